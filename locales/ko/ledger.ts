@@ -1,0 +1,3 @@
+import type en from '../en/ledger';
+
+export default {} satisfies typeof en;

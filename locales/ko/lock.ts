@@ -1,0 +1,3 @@
+import type en from '../en/lock';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/news';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/phoneCalendar';
+
+export default {} satisfies typeof en;

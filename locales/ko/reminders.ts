@@ -1,0 +1,3 @@
+import type en from '../en/reminders';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/schedule';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/space';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,91 @@
+// Day maths. A day is `YYYY-MM-DD` and a month `YYYY-MM`; "local" is the device's zone at the time of the call.
+import type { Schedule, ScheduleTimes } from './schedule';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+function utcDay(ms: number): string {
+  return new Date(ms).toISOString().slice(0, 10);
+}
+
+export function localDayOf(instant: number | Date): string {
+  const date = new Date(instant);
+  return utcDay(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()));
+}
+
+export function localMidnight(day: string): Date {
+  return new Date(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8, 10)));
+}
+
+export function shiftDay(day: string, by: number): string {
+  return utcDay(Date.parse(day) + by * DAY_MS);
+}
+
+export function daysApart(from: string, to: string): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+export function monthOfDay(day: string): string {
+  return day.slice(0, 7);
+}
+
+export function shiftMonth(month: string, by: number): string {
+  return monthOfDay(utcDay(Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5, 7)) - 1 + by)));
+}
+
+export function lastDayOf(month: string): string {
+  return shiftDay(`${shiftMonth(month, 1)}-01`, -1);
+}
+
+/** That day of the month, or the month's last day when it is shorter. */
+export function dayInMonth(month: string, dayOfMonth: number): string {
+  const [wanted, last] = [`${month}-${String(dayOfMonth).padStart(2, '0')}`, lastDayOf(month)];
+  return wanted < last ? wanted : last;
+}
+
+export function daysFrom(first: string, count: number): string[] {
+  return Array.from({ length: count }, (_, offset) => shiftDay(first, offset));
+}
+
+/** The Sunday-to-Saturday week that holds the day. */
+export function weekAround(day: string): string[] {
+  return daysFrom(shiftDay(day, -new Date(day).getUTCDay()), 7);
+}
+
+/** The whole weeks that cover the month. */
+export function weeksCovering(month: string): string[] {
+  const first = weekAround(`${month}-01`)[0]!;
+  return daysFrom(first, Math.ceil((daysApart(first, lastDayOf(month)) + 1) / 7) * 7);
+}
+
+/** An all-day schedule starts at local 00:00. */
+export function startsAt(schedule: Pick<Schedule, 'start' | 'allDay'>): number {
+  return schedule.allDay ? localMidnight(schedule.start).getTime() : Date.parse(schedule.start);
+}
+
+/** When the reminder rings, counted in real minutes before the start; null when there is none. */
+export function ringsAt(schedule: Pick<Schedule, 'start' | 'allDay' | 'reminderMin'>): number | null {
+  return schedule.reminderMin === null ? null : startsAt(schedule) - schedule.reminderMin * MINUTE_MS;
+}
+
+/**
+ * Puts each schedule on every one of the consecutive `days` that it touches: all-day ones first, then by start.
+ * One that ends at 00:00 does not touch that day.
+ */
+export function groupByDay<Item extends ScheduleTimes & Pick<Schedule, 'id' | 'title'>>(
+  schedules: readonly Item[],
+  days: readonly string[],
+): Record<string, Item[]> {
+  const order = (item: Item): string => `${item.allDay ? 0 : 1}${item.start}${item.title}\n${item.id}`;
+  const sorted = schedules.map((item) => ({ item, key: order(item) })).sort((a, b) => (a.key < b.key ? -1 : 1));
+  return Object.fromEntries(
+    days.map((day) => {
+      const opens = localMidnight(day).toISOString();
+      const closes = localMidnight(shiftDay(day, 1)).toISOString();
+      const touches = ({ allDay, start, end }: Item): boolean =>
+        allDay ? start <= day && day <= end : start < closes && (end > opens || start >= opens);
+      return [day, sorted.filter(({ item }) => touches(item)).map(({ item }) => item)];
+    }),
+  );
+}

@@ -1,0 +1,68 @@
+// Inbox items are stored as facts, so that each reader's app can word them in its own language.
+import { z } from 'zod';
+import { instantField, uuidField } from './fields';
+import { roleField } from './space';
+import { scheduleSchema } from './schedule';
+
+export const INBOX_KINDS = {
+  reminder_rang: 'reminder',
+  you_joined: 'invite',
+  member_joined: 'invite',
+  schedule_added: 'activity',
+  schedule_edited: 'activity',
+  schedule_done: 'activity',
+  post_added: 'activity',
+  comment_added: 'activity',
+  member_left: 'activity',
+  schedule_moved: 'change',
+  schedule_deleted: 'change',
+  edit_lost: 'change',
+  entry_edit_lost: 'change',
+  role_changed: 'change',
+  you_were_removed: 'change',
+  space_deleted: 'change',
+  child_linked: 'change',
+  child_unlinked: 'change',
+} as const;
+export type InboxEvent = keyof typeof INBOX_KINDS;
+
+export const inboxDetailSchema = z.object({
+  /** The schedule's times, for every schedule event. */
+  times: scheduleSchema.pick({ start: true, end: true, allDay: true }).optional(),
+  /** The rest of what a losing edit wrote. */
+  written: scheduleSchema.pick({ memo: true, reminderMin: true }).optional(),
+  /** What a losing edit of a ledger entry wrote; only ever in its owner's Inbox. */
+  entry: z.object({ type: z.enum(['income', 'expense']), amount: z.number(), date: z.string() }).optional(),
+  role: roleField.optional(),
+});
+export type InboxDetail = z.infer<typeof inboxDetailSchema>;
+
+export const inboxItemSchema = z.object({
+  id: z.string(),
+  /** Rises with each item of one person; pages are cut by it. */
+  seq: z.number(),
+  userId: z.string(),
+  kind: z.enum(['reminder', 'invite', 'activity', 'change']),
+  event: z.enum(Object.keys(INBOX_KINDS) as InboxEvent[]),
+  /** The subject in its author's words: a schedule's title, a space's or child's name, the start of a post. */
+  title: z.string(),
+  /** Who did it; null when nobody did, or that account is deleted. */
+  actorName: z.string().nullable(),
+  spaceId: z.string().nullable(),
+  detail: inboxDetailSchema,
+  targetType: z.enum(['schedule', 'space', 'post', 'entry']),
+  targetId: z.string(),
+  createdAt: z.string(),
+  read: z.boolean(),
+});
+export type InboxItem = z.infer<typeof inboxItemSchema>;
+
+/** `POST /inbox/read`: one item, or every item up to a `seq`. */
+export const markReadInput = z.union([z.object({ id: uuidField }), z.object({ upTo: z.int32().min(0) })]);
+export type MarkReadInput = z.infer<typeof markReadInput>;
+
+/** `POST /inbox/reminders`: reminders that rang on a device. Each is kept once, however many devices report it. */
+export const rungInput = z.object({
+  items: z.array(z.object({ scheduleId: uuidField, rangAt: instantField })).max(200),
+});
+export type RungInput = z.infer<typeof rungInput>;

@@ -1,0 +1,20 @@
+// Every stated limit. Lengths count characters as a person sees them.
+export const LIMITS = {
+  title: 100,
+  memo: 2000,
+  displayName: 30,
+  spaceName: 30,
+  post: 2000,
+  comment: 500,
+  categoryName: 20,
+  amount: 1_000_000_000,
+  firstYear: 1900,
+  lastYear: 2200,
+  spacesPerPerson: 50,
+  membersPerSpace: 100,
+  membersPerCouple: 2,
+  requestBytes: 1024 * 1024,
+  inviteHours: 72,
+  linkCodeHours: 24,
+  adultAge: 14,
+} as const;

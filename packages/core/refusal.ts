@@ -1,0 +1,56 @@
+// Every way the server says no: its code, status and English message.
+import type { FieldProblem } from './problems';
+
+export const REFUSALS = {
+  invalid_input: [400, 'The request is not valid'],
+  bad_provider_token: [400, 'The provider did not confirm this sign-in'],
+  provider_not_configured: [400, 'This server does not accept that provider'],
+  signed_out: [401, 'Sign in to continue'],
+  not_allowed: [403, 'Your role does not allow this'],
+  link_code_required: [403, 'Ask a guardian for a link code'],
+  not_found: [404, 'Not found'],
+  profile_required: [409, 'A new account needs a display name and birth year'],
+  couple_full: [409, 'A couple space already has two members'],
+  space_full: [409, 'This space has reached its member limit'],
+  too_many_spaces: [409, 'This account has reached its limit of spaces'],
+  already_member: [409, 'You are already a member of this space'],
+  transfer_first: [409, 'Transfer ownership or delete the space first'],
+  unlink_children_first: [409, 'Unlink your children first'],
+  adult_account: [409, 'An adult account cannot use a link code'],
+  identity_taken: [409, 'That social account belongs to someone else'],
+  provider_linked: [409, 'Another account of that provider is already linked'],
+  last_identity: [409, 'At least one social account must stay linked'],
+  name_taken: [409, 'That name is already in use'],
+  invite_invalid: [410, 'Invite no longer valid'],
+  link_code_invalid: [410, 'Link code no longer valid'],
+  too_large: [413, 'The request is larger than 1 MB'],
+  too_many_tries: [429, 'Too many tries; wait a few minutes'],
+  server_error: [500, 'The server failed'],
+  unavailable: [503, 'The service is unavailable; try again'],
+} as const satisfies Record<string, readonly [number, string]>;
+
+export type RefusalCode = keyof typeof REFUSALS;
+
+export interface RefusalBody extends Partial<FieldProblem> {
+  code: RefusalCode;
+  message: string;
+}
+
+/** Thrown by the server to refuse a request, and by the app's client on receiving that refusal. */
+export class Refusal extends Error {
+  readonly status: number;
+  readonly body: RefusalBody;
+
+  constructor(
+    readonly code: RefusalCode,
+    detail: Partial<Omit<RefusalBody, 'code'>> = {},
+  ) {
+    super(detail.message ?? REFUSALS[code][1]);
+    this.status = REFUSALS[code][0];
+    this.body = { ...detail, code, message: this.message };
+  }
+}
+
+export function isRefusal(error: unknown, ...codes: RefusalCode[]): error is Refusal {
+  return error instanceof Refusal && (codes.length === 0 || codes.includes(error.code));
+}

@@ -1,0 +1,64 @@
+// Spaces, their members and invites.
+import { z } from 'zod';
+import { typedCode } from './codes';
+import { uuidField } from './fields';
+import { LIMITS } from './limits';
+import { lineOf } from './text';
+
+export const SPACE_TYPES = ['family', 'couple', 'friends'] as const;
+export type SpaceType = (typeof SPACE_TYPES)[number];
+
+export const roleField = z.enum(['owner', 'editor', 'viewer', 'child']);
+export type Role = z.infer<typeof roleField>;
+
+export const SPACE_COLOUR_COUNT = 5;
+
+/** A space as one member sees it: `role` and `colour` (an index into the palette) are that member's own. */
+export const spaceSchema = z.object({
+  id: z.string(),
+  type: z.enum(SPACE_TYPES),
+  name: z.string(),
+  ownerId: z.string(),
+  createdAt: z.string(),
+  role: roleField,
+  colour: z.number(),
+});
+export type Space = z.infer<typeof spaceSchema>;
+
+export const memberSchema = z.object({
+  spaceId: z.string(),
+  userId: z.string(),
+  displayName: z.string(),
+  role: roleField,
+  joinedAt: z.string(),
+  status: z.enum(['active', 'removed']),
+});
+export type Member = z.infer<typeof memberSchema>;
+
+/** With an `id` made by the client, sending the same request twice makes one space. */
+export const spaceInput = z.object({
+  id: uuidField.optional(),
+  type: z.enum(SPACE_TYPES),
+  name: lineOf(LIMITS.spaceName),
+});
+export type SpaceInput = z.infer<typeof spaceInput>;
+
+export const inviteInput = z.object({ spaceId: uuidField, role: roleField.extract(['editor', 'viewer']) });
+export type InviteInput = z.infer<typeof inviteInput>;
+
+export const inviteSchema = z.object({
+  id: z.string(),
+  spaceId: z.string(),
+  code: z.string(),
+  role: inviteInput.shape.role,
+  createdBy: z.string(),
+  expiresAt: z.string(),
+  state: z.enum(['open', 'used', 'revoked', 'expired']),
+});
+export type Invite = z.infer<typeof inviteSchema>;
+
+export const codeInput = z.object({ code: typedCode });
+
+export function seatsIn(type: SpaceType): number {
+  return type === 'couple' ? LIMITS.membersPerCouple : LIMITS.membersPerSpace;
+}

@@ -1,0 +1,52 @@
+// What a device and the server exchange to stay level.
+import { z } from 'zod';
+import { alertPrefsSchema, identitySchema, userSchema } from './account';
+import { uuidField } from './fields';
+import { goneSchema, scheduleSchema } from './schedule';
+import { memberSchema, spaceSchema } from './space';
+
+/** `GET /me`: the person and everything that frames their schedules. Only active members are listed. */
+export const householdSchema = z.object({
+  user: userSchema,
+  identities: z.array(identitySchema),
+  prefs: alertPrefsSchema,
+  spaces: z.array(spaceSchema.extend({ members: z.array(memberSchema) })),
+});
+export type Household = z.infer<typeof householdSchema>;
+export type HouseholdSpace = Household['spaces'][number];
+
+export const TOPICS = ['household', 'inbox', 'news', 'ledger'] as const;
+export type Topic = (typeof TOPICS)[number];
+
+/** `GET /schedules?since=`. */
+export const changesSchema = z.object({
+  items: z.array(z.discriminatedUnion('deleted', [scheduleSchema, goneSchema])),
+  cursor: z.string(),
+  more: z.boolean(),
+  spaceIds: z.array(z.string()),
+  /** A topic's stamp differs from the last one seen whenever the caller's view of that topic has changed. */
+  stamps: z.record(z.enum(TOPICS), z.number()),
+  /** Whether the Inbox holds anything unread. */
+  unread: z.boolean(),
+  /** The cursor is ahead of the server, as after a restored backup: drop every schedule and take these instead. */
+  reset: z.boolean().optional(),
+});
+export type Changes = z.infer<typeof changesSchema>;
+
+/** The first frame that a device sends on the `/live` WebSocket. It also stores the device's PushToken. */
+export const liveHello = z.object({
+  sessionToken: z.string().max(256),
+  pushToken: uuidField,
+  platform: z.enum(['ios', 'android', 'web']),
+});
+export type LiveHello = z.infer<typeof liveHello>;
+
+/** Frames from the server carry no content: `ready` and `changed` mean "sync now", `beat` that the line is alive. */
+export interface LiveMessage {
+  type: 'ready' | 'changed' | 'beat';
+}
+
+export const LIVE_BEAT_MS = 25_000;
+
+/** The close code for a session that is not, or no longer, valid. */
+export const LIVE_SIGNED_OUT = 4401;
