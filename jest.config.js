@@ -1,0 +1,56 @@
+// The test projects: `node` and `faults` run plain Node code; `ios` and `android` run the app under Expo's presets.
+const aliases = { '^@core/(.*)$': '<rootDir>/packages/core/$1', '^@/(.*)$': '<rootDir>/$1' };
+const esmOnly = 'jose|uuid';
+const outsideProject = ['/node_modules/', '<rootDir>/dist/'];
+
+const common = {
+  testEnvironment: '<rootDir>/tests/jest/environment.js',
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+};
+
+function babelFor(caller) {
+  return ['babel-jest', { caller, plugins: [require.resolve('./tests/jest/import-as-require.js')] }];
+}
+
+const inNode = {
+  ...common,
+  moduleNameMapper: aliases,
+  transform: { '\\.[jt]sx?$': babelFor({ name: 'metro', bundler: 'jest', platform: 'web', isServer: true }) },
+  transformIgnorePatterns: [`/node_modules/(?!(${esmOnly})/)`],
+};
+
+function onPhone(platform) {
+  const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [packagesToSkip, ...otherSkips] = preset.transformIgnorePatterns;
+  return {
+    ...preset,
+    ...common,
+    displayName: platform,
+    testEnvironmentOptions: { platform, customExportConditions: ['require', 'react-native'] },
+    testMatch: ['<rootDir>/tests/phone/**/*.test.ts?(x)', '**/*.phone.test.ts?(x)'],
+    testPathIgnorePatterns: outsideProject,
+    resolver: '<rootDir>/tests/jest/resolver.js',
+    moduleNameMapper: {
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      ...preset.moduleNameMapper,
+    },
+    transform: { ...preset.transform, '\\.[jt]sx?$': babelFor({ name: 'metro', bundler: 'jest', platform }) },
+    transformIgnorePatterns: [packagesToSkip.replace('(?!(', `(?!(${esmOnly}|`), ...otherSkips],
+    setupFilesAfterEnv: ['<rootDir>/tests/phone/setup.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...inNode,
+      displayName: 'node',
+      testMatch: ['**/__tests__/**/*.test.ts'],
+      testPathIgnorePatterns: [...outsideProject, '\\.(phone|system)\\.test\\.ts$'],
+    },
+    { ...inNode, displayName: 'faults', testMatch: ['**/*.system.test.ts'], testPathIgnorePatterns: outsideProject },
+    onPhone('ios'),
+    onPhone('android'),
+  ],
+};
