@@ -1,0 +1,122 @@
+// Lint rules: the usual ones for TypeScript and hooks, and the project's own floors and boundaries.
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig } from 'eslint/config';
+import path from 'node:path';
+import tseslint from 'typescript-eslint';
+
+const TESTS = ['**/__tests__/**', 'tests/**'];
+
+/** Top floor first. A folder imports from itself and from the floors below. */
+const FLOORS = [['app'], ['components'], ['hooks'], ['contexts'], ['lib'], ['constants', 'locales'], ['packages']];
+
+function mayImport(from, to) {
+  if (from === to) return true;
+  if (from === 'apps') return to === 'packages' || to === 'package.json';
+  const floorOf = (folder) => FLOORS.findIndex((floor) => floor.includes(folder));
+  return to === 'assets' || floorOf(to) > floorOf(from);
+}
+
+const topFolder = (file) => path.relative(import.meta.dirname, file).split(path.sep)[0];
+
+function importedFolder(specifier, importer) {
+  if (specifier.startsWith('@core/')) return 'packages';
+  if (specifier.startsWith('@/')) return specifier.split('/')[1];
+  return specifier.startsWith('.') ? topFolder(path.resolve(path.dirname(importer), specifier)) : undefined;
+}
+
+const importsPointDown = {
+  create(context) {
+    const from = topFolder(context.filename);
+    return {
+      'ImportDeclaration, ImportExpression, ExportAllDeclaration, ExportNamedDeclaration'({ source }) {
+        const to = typeof source?.value === 'string' && importedFolder(source.value, context.filename);
+        if (to && !mayImport(from, to)) {
+          context.report({ node: source, message: `Imports point down: ${from}/ may not import ${to}/.` });
+        }
+      },
+    };
+  },
+};
+
+const EVERYWHERE = [
+  {
+    name: 'react-native',
+    importNames: ['Modal', 'Alert', 'ActionSheetIOS', 'ToastAndroid'],
+    message: 'It would be drawn above the app lock. Use the sheets, confirmations and toasts in components/ui.',
+  },
+  {
+    name: 'react-native-screens',
+    importNames: ['FullWindowOverlay'],
+    message: 'It would be drawn above the app lock.',
+  },
+  {
+    name: 'lucide-react-native',
+    allowTypeImports: true,
+    message: 'The barrel adds every icon to the bundle. Import lucide-react-native/icons/<name>.',
+  },
+];
+
+const DEVICE_LIBRARY = [
+  'expo-(apple-authentication|background-task|calendar|constants|crypto|haptics|linking|local-authentication)',
+  'expo-(localization|notifications|screen-capture|secure-store|sqlite|task-manager)',
+  '@react-native-(async-storage|community|google-signin|kakao)',
+  'react-native-share',
+].join('|');
+const DEVICE_ONLY = 'Only lib/device imports a device library.';
+
+const NATIVE_PRESENTATION = {
+  selector: 'Property[key.name="presentation"]:not([value.value=/^(card|contained(Transparent)?Modal)$/])',
+  message: 'A natively presented route would be drawn above the app lock.',
+};
+
+export default defineConfig(
+  { ignores: ['dist', '.expo', 'ios', 'android', 'data', 'test-results'] },
+  tseslint.configs.recommended,
+  {
+    plugins: { 'react-hooks': reactHooks, house: { rules: { 'imports-point-down': importsPointDown } } },
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'no-empty': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: [...FLOORS.flat(), 'apps'].map((folder) => `${folder}/**/*.{ts,tsx}`),
+    ignores: TESTS,
+    rules: {
+      'house/imports-point-down': 'error',
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: EVERYWHERE,
+          patterns: [{ regex: `^(${DEVICE_LIBRARY})`, allowTypeImports: true, message: DEVICE_ONLY }],
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        NATIVE_PRESENTATION,
+        { selector: `ImportExpression[source.value=/^(${DEVICE_LIBRARY})/]`, message: DEVICE_ONLY },
+      ],
+    },
+  },
+  {
+    files: ['lib/device/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { paths: EVERYWHERE }], 'no-restricted-syntax': 'off' },
+  },
+  {
+    files: ['**/*.{js,cjs}', 'lib/device/**/*.{ts,tsx}', ...TESTS],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  { files: TESTS, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
+);
