@@ -1,0 +1,83 @@
+// The device's cache: one connection, used in turns so that no query falls inside another's transaction.
+import { oneAtATime } from '../turns';
+import type { Connection, SqlValue } from './connection';
+import { readDocument, writeDocument } from './documents';
+import { CACHE_MIGRATIONS } from './migrations';
+
+export interface Sql {
+  /** Whose cache this is. */
+  userId: string;
+  run(source: string, ...values: SqlValue[]): Promise<unknown>;
+  all<Row>(source: string, ...values: SqlValue[]): Promise<Row[]>;
+}
+
+export interface Cache extends Sql {
+  /** Inside `work`, use only the `sql` that it is given: the cache itself is waiting for it to end. */
+  transaction(work: (sql: Sql) => Promise<void>): Promise<void>;
+  /** Empties the cache and refuses all further use, so that a late answer cannot fill it again. */
+  wipe(options: { keepUnsent: boolean }): Promise<void>;
+}
+
+export interface CacheFile {
+  /** The cache of one account. Whatever another account left is dropped, apart from its unsent items, kept unseen. */
+  openFor(userId: string): Promise<Cache>;
+}
+
+async function migrate(connection: Connection): Promise<void> {
+  const [stored] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+  const version = stored!.user_version;
+  if (version > CACHE_MIGRATIONS.length) throw new Error('The cache was written by a newer release');
+  for (const [index, statements] of CACHE_MIGRATIONS.entries()) {
+    if (index < version) continue;
+    await connection.withTransactionAsync(() =>
+      connection.execAsync(`${statements} PRAGMA user_version = ${index + 1}`),
+    );
+  }
+}
+
+async function dropAllButUnsent(sql: Sql): Promise<void> {
+  const tables = await sql.all<{ name: string }>(
+    `SELECT name FROM sqlite_master WHERE type = 'table' AND name <> 'outbox'`,
+  );
+  for (const { name } of tables) await sql.run(`DELETE FROM "${name}"`);
+}
+
+export async function prepareCacheFile(connection: Connection): Promise<CacheFile> {
+  await connection.execAsync('PRAGMA secure_delete = ON');
+  await migrate(connection);
+  const inTurn = oneAtATime();
+
+  async function openFor(userId: string): Promise<Cache> {
+    let wiped = false;
+    const direct: Sql = {
+      userId,
+      run: (source, ...values) => connection.runAsync(source, values),
+      all: (source, ...values) => connection.getAllAsync(source, values),
+    };
+    const whileOpen = <Result>(work: () => Promise<Result>): Promise<Result> =>
+      wiped ? Promise.reject(new Error('This account has signed out')) : inTurn(work);
+    const cache: Cache = {
+      userId,
+      run: (source, ...values) => whileOpen(() => direct.run(source, ...values)),
+      all: (source, ...values) => whileOpen(() => direct.all(source, ...values)),
+      transaction: (work) => whileOpen(() => connection.withTransactionAsync(() => work(direct))),
+      wipe({ keepUnsent }) {
+        const wiping = cache.transaction(async (sql) => {
+          await dropAllButUnsent(sql);
+          if (!keepUnsent) await sql.run('DELETE FROM outbox WHERE userId = ?', userId);
+        });
+        wiped = true;
+        return wiping;
+      },
+    };
+    if ((await readDocument(cache, 'owner')) !== userId) {
+      await cache.transaction(async (sql) => {
+        await dropAllButUnsent(sql);
+        await writeDocument(sql, 'owner', userId);
+      });
+    }
+    return cache;
+  }
+
+  return { openFor };
+}

@@ -1,0 +1,62 @@
+// Records made on this device that the server has not yet confirmed. They outlive a restart and a lost session.
+import type { RefusalBody } from '@core/refusal';
+import type { Sql } from './cache';
+
+export type OutboxKind = 'schedule' | 'entry';
+
+export interface Unsent<Body = unknown> {
+  id: string;
+  kind: OutboxKind;
+  body: Body;
+  /** Deleted before it was confirmed. The server may have it even so, and is told. */
+  removed: boolean;
+  /** Why the server refused it. It then waits to be edited or deleted. */
+  refusal: RefusalBody | null;
+}
+
+interface Row {
+  id: string;
+  kind: OutboxKind;
+  json: string;
+  removed: number;
+  refusal: string | null;
+}
+
+async function select<Body>(sql: Sql, condition: string, ...values: string[]): Promise<Unsent<Body>[]> {
+  const source = `SELECT * FROM outbox WHERE userId = ? AND ${condition} ORDER BY rowid`;
+  return (await sql.all<Row>(source, sql.userId, ...values)).map(({ id, kind, json, removed, refusal }) => ({
+    id,
+    kind,
+    body: JSON.parse(json) as Body,
+    removed: removed === 1,
+    refusal: JSON.parse(refusal ?? 'null') as RefusalBody | null,
+  }));
+}
+
+export function listUnsent<Body>(sql: Sql, kind?: OutboxKind): Promise<Unsent<Body>[]> {
+  return kind ? select(sql, 'kind = ?', kind) : select(sql, '1');
+}
+
+export async function findUnsent<Body>(sql: Sql, id: string): Promise<Unsent<Body> | undefined> {
+  return (await select<Body>(sql, 'id = ?', id))[0];
+}
+
+export async function enqueue(sql: Sql, kind: OutboxKind, body: { id: string }, removed = false): Promise<void> {
+  const values = [body.id, sql.userId, kind, JSON.stringify(body), Number(removed)];
+  await sql.run('REPLACE INTO outbox VALUES (?, ?, ?, ?, ?, NULL)', ...values);
+}
+
+// An item may be edited while it is on its way. The answer then concerns the old text, and the new one stays queued.
+const UNCHANGED = 'id = ? AND json = ? AND removed = ?';
+
+function asSent({ id, body, removed }: Unsent): [string, string, number] {
+  return [id, JSON.stringify(body), Number(removed)];
+}
+
+export async function markSent(sql: Sql, item: Unsent): Promise<void> {
+  await sql.run(`DELETE FROM outbox WHERE ${UNCHANGED}`, ...asSent(item));
+}
+
+export async function markRefused(sql: Sql, item: Unsent, refusal: RefusalBody): Promise<void> {
+  await sql.run(`UPDATE outbox SET refusal = ? WHERE ${UNCHANGED}`, JSON.stringify(refusal), ...asSent(item));
+}

@@ -1,0 +1,64 @@
+// Who is signed in on this device. The record lives in secure storage; this store mirrors it.
+import { createStore } from 'zustand/vanilla';
+import type { SignedIn, User } from '@core/account';
+import { secrets } from '../device/vault';
+import { oneAtATime } from '../turns';
+
+const RECORD_KEY = 'session';
+
+export interface SessionRecord {
+  token: string;
+  /** The person as of signing in; the household in the cache is more current. */
+  user: User;
+  /** A copy of the lock preference that outlives a reinstall. */
+  lockEnabled: boolean;
+}
+
+export type SessionState =
+  | { status: 'loading' | 'signedOut'; record: null }
+  | { status: 'unreadable'; record: null; error: unknown }
+  | { status: 'signedIn'; record: SessionRecord };
+
+export const sessionStore = createStore<SessionState>(() => ({ status: 'loading', record: null }));
+
+const inTurn = oneAtATime();
+
+function publish(record: SessionRecord | null): void {
+  sessionStore.setState(record ? { status: 'signedIn', record } : { status: 'signedOut', record }, true);
+}
+
+async function keep(record: SessionRecord): Promise<void> {
+  await secrets.write(RECORD_KEY, JSON.stringify(record));
+  publish(record);
+}
+
+/** Reads the stored session, unless that is already done. */
+export function restoreSession(): Promise<void> {
+  return inTurn(async () => {
+    if (!['loading', 'unreadable'].includes(sessionStore.getState().status)) return;
+    try {
+      publish(JSON.parse((await secrets.read(RECORD_KEY)) ?? 'null') as SessionRecord | null);
+    } catch (error) {
+      sessionStore.setState({ status: 'unreadable', record: null, error }, true);
+    }
+  });
+}
+
+export function beginSession({ sessionToken, user }: SignedIn): Promise<void> {
+  return inTurn(() => keep({ token: sessionToken, user, lockEnabled: user.lockEnabled }));
+}
+
+export function rememberLock(lockEnabled: boolean): Promise<void> {
+  return inTurn(async () => {
+    const { record } = sessionStore.getState();
+    if (record) await keep({ ...record, lockEnabled });
+  });
+}
+
+/** Forgets the token only. To sign out, use `leaveAccount`, which also clears the cache. */
+export function forgetSession(): Promise<void> {
+  return inTurn(async () => {
+    await secrets.erase(RECORD_KEY);
+    publish(null);
+  });
+}

@@ -1,0 +1,71 @@
+// Builds an Account from its cache and a way to call the server. Nothing here waits for the network.
+import { createStore } from 'zustand/vanilla';
+import type { User } from '@core/account';
+import { isRefusal } from '@core/refusal';
+import type { Household } from '@core/sync';
+import { Unreachable, type Method } from '../api/client';
+import type { Cache } from '../cache/cache';
+import { readDocument } from '../cache/documents';
+import { coalesced } from '../turns';
+import { createFence } from './fence';
+import { pullChanges, readPosition } from './pull';
+import { sendOutbox } from './send';
+import type { Account, AccountState, ApiCall, Subject } from './types';
+
+export interface AccountParts {
+  user: User;
+  cache: Cache;
+  call: ApiCall;
+  /** The server no longer accepts the session. */
+  onSignedOut(): void;
+}
+
+export async function buildAccount({ user, cache, call, onSignedOut }: AccountParts): Promise<Account> {
+  const [household, position] = await Promise.all([readDocument<Household>(cache, 'household'), readPosition(cache)]);
+  const prefs = { reminders: true, invites: true, activity: true };
+  const state = createStore<AccountState>(() => ({
+    household: household ?? { user, identities: [], prefs, spaces: [] },
+    unread: position?.unread ?? false,
+    loaded: position?.loaded ?? false,
+    offline: false,
+    failure: null,
+  }));
+  const listeners = new Set<(subject: Subject) => void>();
+  const fence = createFence();
+
+  async function request<Answer>(method: Method, path: string, body?: unknown): Promise<Answer> {
+    try {
+      const answer = await call<Answer>(method, path, body);
+      state.setState({ offline: false });
+      return answer;
+    } catch (error) {
+      state.setState({ offline: error instanceof Unreachable });
+      if (isRefusal(error, 'signed_out')) onSignedOut();
+      throw error;
+    }
+  }
+
+  async function syncOnce(): Promise<void> {
+    let failure: unknown = null;
+    // An item that the server fails on must not keep everyone else's changes from arriving.
+    await sendOutbox(account).catch((error: unknown) => (failure = error));
+    if (!(failure instanceof Unreachable))
+      await pullChanges(account, fence).catch((error: unknown) => (failure = error));
+    state.setState({ failure });
+  }
+
+  const account: Account = {
+    userId: user.id,
+    cache,
+    state,
+    request,
+    write: fence.write,
+    sync: coalesced(syncOnce),
+    announce: (...subjects) => subjects.forEach((subject) => listeners.forEach((listener) => listener(subject))),
+    onChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+  return account;
+}

@@ -1,0 +1,56 @@
+// The one Account of this device, shared by the screens and the background task, and the ways of leaving it.
+import { callApi } from '../api/client';
+import { prepareCacheFile, type CacheFile } from '../cache/cache';
+import { connectToCache } from '../device/database';
+import { forgetSession, restoreSession, sessionStore, type SessionRecord } from '../session/session';
+import { oneAtATime } from '../turns';
+import { buildAccount } from './account';
+import type { Account } from './types';
+
+const inTurn = oneAtATime();
+let file: CacheFile | undefined;
+let opened: { token: string; account: Account } | undefined;
+
+async function accountFor({ token, user }: SessionRecord): Promise<Account> {
+  if (opened?.token === token) return opened.account;
+  file ??= await prepareCacheFile(await connectToCache());
+  const account = await buildAccount({
+    user,
+    cache: await file.openFor(user.id),
+    call: (method, path, body) => callApi(method, path, body, token),
+    onSignedOut: () => void leave(token, true),
+  });
+  opened = { token, account };
+  return account;
+}
+
+/** Opens the signed-in account if it is not open yet; null when nobody is signed in. */
+export function currentAccount(): Promise<Account | null> {
+  return inTurn(async () => {
+    await restoreSession();
+    const { record } = sessionStore.getState();
+    return record && accountFor(record);
+  });
+}
+
+function leave(token: string, keepUnsent: boolean): Promise<void> {
+  return inTurn(async () => {
+    const { record } = sessionStore.getState();
+    if (record?.token !== token) return;
+    try {
+      await (await accountFor(record)).cache.wipe({ keepUnsent });
+    } finally {
+      opened = undefined;
+      await forgetSession();
+    }
+  });
+}
+
+/** Signs out and wipes the device. With `keepUnsent`, the queue waits for the same account to sign in again. */
+export async function leaveAccount({ keepUnsent }: { keepUnsent: boolean }): Promise<void> {
+  const token = sessionStore.getState().record?.token;
+  if (!token) return;
+  // Leaving never waits for the network. If this fails, the token is still gone from the only place that held it.
+  void Promise.allSettled([callApi('POST', '/auth/logout', undefined, token)]);
+  await leave(token, keepUnsent);
+}

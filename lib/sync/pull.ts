@@ -1,0 +1,62 @@
+// Fetches what changed on the server since the stored cursor, and stores each page together with its new cursor.
+import { TOPICS, type Changes, type Household } from '@core/sync';
+import type { Sql } from '../cache/cache';
+import { readDocument, writeDocument } from '../cache/documents';
+import { storeSchedules } from '../cache/schedules';
+import type { Fence } from './fence';
+import type { Account, Subject } from './types';
+
+export interface Position extends Pick<Changes, 'cursor' | 'stamps' | 'spaceIds' | 'unread'> {
+  loaded: boolean;
+}
+
+export function readPosition(sql: Sql): Promise<Position | null> {
+  return readDocument(sql, 'position');
+}
+
+async function dropSpace(sql: Sql, spaceId: string): Promise<void> {
+  await sql.run('DELETE FROM schedules WHERE spaceId = ?', spaceId);
+  await sql.run('DELETE FROM documents WHERE spaceId = ?', spaceId);
+}
+
+async function storePage(
+  account: Account,
+  before: Position | null,
+  page: Changes,
+  fresh: Household | null,
+): Promise<void> {
+  const { cursor, stamps, spaceIds, unread, items, reset } = page;
+  const position: Position = { cursor, stamps, spaceIds, unread, loaded: Boolean(before?.loaded) || !page.more };
+  if (items.length === 0 && !reset && JSON.stringify(position) === JSON.stringify(before)) return;
+
+  const known = account.state.getState().household;
+  const held = new Set([...(before?.spaceIds ?? []), ...known.spaces.map(({ id }) => id)]);
+  const lost = [...held].filter((id) => !spaceIds.includes(id));
+  await account.cache.transaction(async (sql) => {
+    if (reset) await sql.run('DELETE FROM schedules');
+    for (const spaceId of lost) await dropSpace(sql, spaceId);
+    await storeSchedules(sql, items);
+    if (fresh) await writeDocument(sql, 'household', fresh);
+    await writeDocument(sql, 'position', position);
+  });
+
+  account.state.setState({ household: fresh ?? known, unread, loaded: position.loaded });
+  const changed: Subject[] = TOPICS.filter((topic) => reset || before?.stamps[topic] !== stamps[topic]);
+  if (reset || items.length > 0 || lost.length > 0) changed.push('schedules');
+  account.announce(...changed);
+}
+
+export async function pullChanges(account: Account, fence: Fence): Promise<void> {
+  for (;;) {
+    const before = await readPosition(account.cache);
+    const overtaken = await fence.quiet();
+    const since = before ? `?since=${encodeURIComponent(before.cursor)}` : '';
+    const page = await account.request<Changes>('GET', `/schedules${since}`);
+    // The household comes with the page, so that a schedule is never shown before its space's name and colour.
+    const reframed = page.reset || page.stamps.household !== before?.stamps.household;
+    const household = reframed ? await account.request<Household>('GET', '/me') : null;
+    if (overtaken()) continue;
+    await storePage(account, before, page, household);
+    if (!page.more) return;
+  }
+}

@@ -1,0 +1,105 @@
+// Saving, ticking and deleting schedules. A new personal schedule is queued, so it needs no connection; the rest ask
+// the server at once and throw when it refuses or cannot be reached.
+import { isRefusal } from '@core/refusal';
+import { contentOf, sameContent, type Gone, type Schedule, type ScheduleContent } from '@core/schedule';
+import { enqueue, findUnsent, markSent, type Unsent } from '../cache/outbox';
+import { storeSchedules, type LocalSchedule } from '../cache/schedules';
+import type { Account } from './types';
+
+export interface ScheduleEdit {
+  id: string;
+  content: ScheduleContent;
+  /** When the person saved. A retry keeps it, which is how the server knows the write again. */
+  savedAt: string;
+  /** The version that the form opened with; null for a new schedule. */
+  original: LocalSchedule | null;
+}
+
+async function keepAnswer(account: Account, answer: Schedule | Gone, sent?: Unsent): Promise<void> {
+  await account.cache.transaction(async (sql) => {
+    await storeSchedules(sql, [answer]);
+    if (sent) await markSent(sql, sent);
+  });
+}
+
+async function queue(account: Account, schedule: Schedule, removed = false): Promise<void> {
+  await enqueue(account.cache, 'schedule', schedule, removed);
+  account.announce('schedules', 'outbox');
+  void account.sync();
+}
+
+async function put(account: Account, id: string, body: object, ticked: boolean): Promise<Schedule | Gone> {
+  const stored = await account.request<Schedule | Gone>('PUT', `/schedules/${id}`, body);
+  return stored.deleted || stored.done || !ticked ? stored : putDone(account, id, true);
+}
+
+function putDone(account: Account, id: string, done: boolean): Promise<Schedule> {
+  return account.request('PUT', `/schedules/${id}/done`, { done });
+}
+
+async function remove(account: Account, id: string): Promise<Gone> {
+  try {
+    await account.request('DELETE', `/schedules/${id}`);
+  } catch (error) {
+    if (!isRefusal(error, 'not_found')) throw error;
+  }
+  return { id, deleted: true };
+}
+
+/** Asks the server in turn, keeps its answer, and takes any queued version off the queue. */
+function writeNow(account: Account, id: string, ask: () => Promise<Schedule | Gone>): Promise<Schedule | Gone> {
+  return account.write(async () => {
+    const queued = await findUnsent(account.cache, id);
+    const answer = await ask();
+    await keepAnswer(account, answer, queued);
+    account.announce('schedules', 'outbox');
+    return answer;
+  });
+}
+
+/** An instant that is after the earlier version's even if the clock was set back between the two. */
+function notBefore(savedAt: string, earlier?: Schedule | null): string {
+  return earlier && earlier.updatedAt >= savedAt ? new Date(Date.parse(earlier.updatedAt) + 1).toISOString() : savedAt;
+}
+
+/** Gives false when a later change by someone else won; the server has then put this one in the Inbox. */
+export async function saveSchedule(
+  account: Account,
+  { id, content, savedAt, original }: ScheduleEdit,
+): Promise<boolean> {
+  const queued = (await findUnsent<Schedule>(account.cache, id))?.body;
+  // An unsent version's `updatedAt` is not the server's, so it is no base; the new one only has to be later.
+  const base = original && !original.unsent ? original.updatedAt : undefined;
+  const updatedAt = base ? savedAt : notBefore(savedAt, queued ?? original);
+  if (content.spaceId === null && (queued || !original)) {
+    const blank = { ownerId: account.userId, done: false, doneBy: null, readOnly: false, deleted: false } as const;
+    const unlinked = { externalEventId: null, externalCalendarId: null };
+    await queue(account, { id, ...blank, ...unlinked, ...queued, ...content, updatedAt });
+    return true;
+  }
+  const body = { ...content, updatedAt, baseUpdatedAt: base };
+  const winner = await writeNow(account, id, () => put(account, id, body, queued?.done ?? false));
+  return !winner.deleted && sameContent(winner, content);
+}
+
+export async function tickSchedule(account: Account, id: string, done: boolean): Promise<void> {
+  const queued = await findUnsent<Schedule>(account.cache, id);
+  if (queued) await queue(account, { ...queued.body, done, doneBy: done ? account.userId : null });
+  else await writeNow(account, id, () => putDone(account, id, done));
+}
+
+export async function deleteSchedule(account: Account, id: string): Promise<void> {
+  const queued = await findUnsent<Schedule>(account.cache, id);
+  if (queued) await queue(account, queued.body, true);
+  else await writeNow(account, id, () => remove(account, id));
+}
+
+export async function sendQueuedSchedule(account: Account, item: Unsent<Schedule>): Promise<void> {
+  const { id, body } = item;
+  let answer = item.removed
+    ? await remove(account, id)
+    : await put(account, id, { ...contentOf(body), updatedAt: body.updatedAt }, body.done);
+  // An earlier try may have ticked it, and the person unticked it since.
+  if (!answer.deleted && answer.done && !body.done) answer = await putDone(account, id, false);
+  await keepAnswer(account, answer, item);
+}

@@ -1,0 +1,32 @@
+// Sends the queue of unsent items, oldest first.
+import { isRefusal } from '@core/refusal';
+import { findUnsent, listUnsent, markRefused, type OutboxKind, type Unsent } from '../cache/outbox';
+import { sendQueuedSchedule } from './schedule-writes';
+import type { Account } from './types';
+
+/** Sends one item, then stores the answer and marks the item sent in one transaction. */
+type Sender = (account: Account, item: Unsent<never>) => Promise<void>;
+
+const SENDERS: Partial<Record<OutboxKind, Sender>> = { schedule: sendQueuedSchedule };
+
+// These would come back the same however often the item were sent. Any other failure is tried again.
+const FINAL_STATUSES = [400, 403, 404, 409, 410, 413];
+
+async function sendOne(account: Account, id: string): Promise<void> {
+  // Read in its turn: the item may have been edited, or sent by a direct save, while it waited.
+  const item = await findUnsent<never>(account.cache, id);
+  if (!item) return;
+  try {
+    await SENDERS[item.kind]?.(account, item);
+  } catch (error) {
+    if (!isRefusal(error) || !FINAL_STATUSES.includes(error.status)) throw error;
+    await markRefused(account.cache, item, error.body);
+  }
+  account.announce('outbox', item.kind === 'schedule' ? 'schedules' : 'ledger');
+}
+
+export async function sendOutbox(account: Account): Promise<void> {
+  for (const { id, refusal } of await listUnsent(account.cache)) {
+    if (!refusal) await account.write(() => sendOne(account, id));
+  }
+}

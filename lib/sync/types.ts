@@ -1,0 +1,36 @@
+// The signed-in account on this device: its cache, its line to the server and what it knows so far.
+import type { StoreApi } from 'zustand/vanilla';
+import type { Household, Topic } from '@core/sync';
+import type { Method } from '../api/client';
+import type { Cache } from '../cache/cache';
+import type { Turns } from '../turns';
+
+/** What a change concerns: one of the server's topics, the cached schedules, or the queue of unsent items. */
+export type Subject = Topic | 'schedules' | 'outbox';
+
+export type ApiCall = <Answer = void>(method: Method, path: string, body?: unknown) => Promise<Answer>;
+
+export interface AccountState {
+  household: Household;
+  /** The Inbox holds something unread. */
+  unread: boolean;
+  /** The cache has been level with the server at least once. */
+  loaded: boolean;
+  /** The last request got no answer. */
+  offline: boolean;
+  /** Why the last sync failed, or null. */
+  failure: unknown;
+}
+
+export interface Account {
+  userId: string;
+  cache: Cache;
+  state: StoreApi<AccountState>;
+  request: ApiCall;
+  /** Wraps a request that changes schedules together with the storing of its answer, so that no fetch undoes it. */
+  write: Turns;
+  /** Sends what is queued and fetches what changed. It never rejects: a failure is kept in `state`. */
+  sync(): Promise<void>;
+  announce(...subjects: Subject[]): void;
+  onChange(listener: (subject: Subject) => void): () => void;
+}
