@@ -1,0 +1,133 @@
+// expo-notifications: the system's list of pending notifications, its tray, the permission and Android's channels.
+import { appProcess, native, nativeEvent, onProcessEnd } from '../harness/process';
+import { appState } from './app-state';
+
+interface Notice {
+  id: string;
+  title: string;
+  body: string;
+  data: Record<string, unknown>;
+  at: number;
+  channelId?: string;
+}
+type Permission = 'granted' | 'denied' | 'undetermined';
+
+const ios = host.platform === 'ios';
+const received = nativeEvent<object>();
+const tapped = nativeEvent<object>();
+let handler: { handleNotification(notification: object): Promise<{ shouldShowList: boolean }> } | null = null;
+let lastResponse: object | null = null;
+
+const fresh = () => ({
+  /** Soonest first. */
+  pending: [] as Notice[],
+  tray: [] as Notice[],
+  /** Everything that ever reached the tray. */
+  shown: [] as Notice[],
+  channels: new Map<string, { name: string; importance: number }>(),
+  permission: 'granted' as Permission,
+  /** What the person answers when the system asks. */
+  answer: 'granted' as Permission,
+  asked: 0,
+  /** Calls that schedule, cancel or dismiss. */
+  writes: 0,
+});
+
+export const notifications = {
+  ...fresh(),
+  /** Delivers what is due by the wall clock. The harness's clock calls this. */
+  deliverDue() {
+    const due = this.pending.filter(({ at }) => at <= Date.now());
+    this.pending = this.pending.slice(due.length);
+    due.forEach(deliver);
+  },
+  /** Taps a notification. With the app killed, the next launch is the one that the tap caused. */
+  tap(notice: Notice) {
+    this.tray = without(this.tray, notice.id);
+    lastResponse = { actionIdentifier: 'expo.modules.notifications.actions.DEFAULT', notification: delivered(notice) };
+    tapped.emit(lastResponse);
+  },
+};
+
+beforeEach(() => {
+  Object.assign(notifications, fresh());
+  lastResponse = null;
+});
+
+onProcessEnd(() => {
+  handler = null;
+  lastResponse = null;
+});
+
+const without = (notices: Notice[], id: string) => notices.filter((notice) => notice.id !== id);
+
+// iOS turns a date into an interval, so a request read back does not say when it is due.
+function request({ id, title, body, data, at }: Notice) {
+  return { identifier: id, content: { title, body, data }, trigger: ios ? { type: 'timeInterval' } : { value: at } };
+}
+
+const delivered = (notice: Notice) => ({ date: notice.at, request: request(notice) });
+
+function show(notice: Notice) {
+  notifications.tray = [...without(notifications.tray, notice.id), notice];
+  notifications.shown.push(notice);
+}
+
+// In front, a notification is the app's to show; otherwise the app does not hear of it.
+function deliver(notice: Notice) {
+  if (notifications.permission !== 'granted') return;
+  if (!appProcess.alive || appState.current !== 'active') return show(notice);
+  received.emit(delivered(notice));
+  void handler?.handleNotification(delivered(notice)).then(({ shouldShowList }) => shouldShowList && show(notice));
+}
+
+function schedule({ identifier: id, content, trigger }: any) {
+  const { title, body, data } = JSON.parse(JSON.stringify(content));
+  const notice = { id, title, body, data, at: trigger?.date ?? Date.now(), channelId: trigger?.channelId };
+  notifications.writes += 1;
+  if (trigger?.type !== 'date') return deliver(notice);
+  const past = notice.at <= Date.now();
+  if (past && ios) throw new Error('Failed to schedule notification: time interval must be greater than 0');
+  const others = without(notifications.pending, id);
+  if (!ios && others.length >= 500) throw new Error('Maximum limit of concurrent alarms 500 reached');
+  notifications.pending = (past ? others : [...others, notice]).sort((a, b) => a.at - b.at).slice(0, ios ? 64 : 500);
+}
+
+// Android 13 reports a permission that was never asked for as denied, with `canAskAgain`.
+function permission() {
+  const state = notifications.permission;
+  const status = !ios && state === 'undetermined' ? 'denied' : state;
+  return { status, granted: state === 'granted', canAskAgain: state !== 'denied' };
+}
+
+function remove(list: 'pending' | 'tray') {
+  return native((id: string) => {
+    notifications.writes += 1;
+    notifications[list] = without(notifications[list], id);
+  });
+}
+
+jest.doMock('expo-notifications', () => ({
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+  scheduleNotificationAsync: native(schedule),
+  cancelScheduledNotificationAsync: remove('pending'),
+  dismissNotificationAsync: remove('tray'),
+  getAllScheduledNotificationsAsync: native(() => notifications.pending.map(request)),
+  getPresentedNotificationsAsync: native(() => notifications.tray.map(delivered)),
+  setNotificationChannelAsync: native((id: string, channel: any) => void (ios || notifications.channels.set(id, channel))),
+  getPermissionsAsync: native(permission),
+  requestPermissionsAsync: native(() => {
+    // Android shows its question only once the app has a channel.
+    if (notifications.permission === 'undetermined' && (ios || notifications.channels.size > 0)) {
+      notifications.asked += 1;
+      notifications.permission = notifications.answer;
+    }
+    return permission();
+  }),
+  setNotificationHandler: (given: typeof handler) => void (handler = given),
+  addNotificationReceivedListener: received.listen,
+  addNotificationResponseReceivedListener: tapped.listen,
+  getLastNotificationResponse: () => lastResponse,
+  clearLastNotificationResponse: () => void (lastResponse = null),
+}));
