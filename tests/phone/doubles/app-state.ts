@@ -25,5 +25,6 @@ beforeEach(() => {
 });
 
 Object.assign(AppState, {
-  addEventListener: (type: keyof typeof events, listener: () => void) => (events[type] ?? nativeEvent()).listen(listener),
+  addEventListener: (type: keyof typeof events, listener: () => void) =>
+    (events[type] ?? nativeEvent()).listen(listener),
 });

@@ -115,7 +115,9 @@ jest.doMock('expo-notifications', () => ({
   dismissNotificationAsync: remove('tray'),
   getAllScheduledNotificationsAsync: native(() => notifications.pending.map(request)),
   getPresentedNotificationsAsync: native(() => notifications.tray.map(delivered)),
-  setNotificationChannelAsync: native((id: string, channel: any) => void (ios || notifications.channels.set(id, channel))),
+  setNotificationChannelAsync: native(
+    (id: string, channel: any) => void (ios || notifications.channels.set(id, channel)),
+  ),
   getPermissionsAsync: native(permission),
   requestPermissionsAsync: native(() => {
     // Android shows its question only once the app has a channel.

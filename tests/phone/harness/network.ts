@@ -60,7 +60,9 @@ async function exchange(path: string, { signal: _signal, ...init }: RequestInit)
 
 function phoneFetch(address: unknown, init: RequestInit = {}) {
   if (!appProcess.alive) return never;
-  const aborted = new Promise((_, reject) => init.signal?.addEventListener('abort', () => reject(new Error('Aborted'))));
+  const aborted = new Promise((_, reject) =>
+    init.signal?.addEventListener('abort', () => reject(new Error('Aborted'))),
+  );
   return forThisProcess(Promise.race([exchange(pathOf(address), init), aborted]));
 }
 

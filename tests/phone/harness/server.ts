@@ -26,7 +26,6 @@ beforeAll(async () => {
     });
     child.on('exit', (code) => reject(new Error(`The server ended with code ${code}`)));
   });
-  process.env.EXPO_PUBLIC_API_URL = server.url;
 });
 
 afterAll(() => void child.kill('SIGKILL'));

@@ -10,7 +10,7 @@ const pause = (ms: number) => new Promise((resolve) => host.setTimeout(resolve, 
 /** Resolves when the app has nothing left to do without the clock moving or the test letting something go. */
 export async function settle() {
   const deadline = host.now() + PATIENCE_MS;
-  for (let quiet = 0; quiet < QUIET_TURNS; ) {
+  for (let quiet = 0; quiet < QUIET_TURNS;) {
     if (host.now() > deadline) throw new Error('The app never came to rest');
     const before = appProcess.calls;
     jest.advanceTimersByTime(0);

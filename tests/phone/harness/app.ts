@@ -1,0 +1,115 @@
+// The real app, launched and killed as a phone does it. Storage and notifications outlive a kill; memory does not.
+import { cleanup, render } from '@testing-library/react-native';
+import { ExpoRoot, router, type Href } from 'expo-router';
+import { store } from 'expo-router/build/global-state/router-store';
+import { getMockContext } from 'expo-router/testing-library';
+import { createElement } from 'react';
+import { appState } from '../doubles/app-state';
+import { asyncStorage } from '../doubles/async-storage';
+import { backgroundTasks } from '../doubles/background-task';
+import { linking } from '../doubles/linking';
+import { notifications } from '../doubles/notifications';
+import { secureStore } from '../doubles/secure-store';
+import { sqlite } from '../doubles/sqlite';
+import { dropTimers } from './clock';
+import type { Person } from './people';
+import { appProcess, nextTurn } from './process';
+import { settle } from './settle';
+
+// `launch` takes the place of the router's own entry.
+jest.doMock('expo-router/entry', () => ({}));
+
+process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+
+let view: ReturnType<typeof render> | undefined;
+
+function startProcess() {
+  host.forgetAppModules();
+  appProcess.start();
+  require('@/index');
+}
+
+export const app = {
+  /** Puts this person's session on the device, as signing in does, and leaves the app closed. */
+  async signInAs(person: Person) {
+    await app.kill();
+    startProcess();
+    await require('@/lib/session/session').beginSession(person);
+    await app.kill();
+  },
+
+  /** Starts the app, killing it first if it runs. With `wait: false` it returns on the first frame. */
+  async launch({ as, link, wait = true }: { as?: Person; link?: string; wait?: boolean } = {}) {
+    await (as ? app.signInAs(as) : view && app.kill());
+    linking.launchPath = link ?? null;
+    appState.set('active');
+    startProcess();
+    // `renderRouter` would install fake timers of its own, so its root is rendered here.
+    view = render(createElement(ExpoRoot, { context: getMockContext('./app'), location: link ?? '/' }));
+    if (wait) await settle();
+  },
+
+  async kill() {
+    appProcess.end();
+    cleanup();
+    view = undefined;
+    await nextTurn();
+    appProcess.end();
+    dropTimers();
+  },
+
+  /** Removes all that the app stored, apart from the iOS keychain. */
+  async uninstall() {
+    await app.kill();
+    for (const kept of [asyncStorage.values, sqlite.files, backgroundTasks.registered]) kept.clear();
+    Object.assign(notifications, { pending: [], tray: [] });
+    if (host.platform === 'android') secureStore.values.clear();
+  },
+
+  /** The person goes to the home screen. iOS passes through `inactive`. */
+  async leave() {
+    if (host.platform === 'ios') appState.set('inactive');
+    appState.set('background');
+    await settle();
+  },
+
+  async return() {
+    appState.set('active');
+    await settle();
+  },
+
+  /** The system runs the background task. A closed app is started for it with no screen, and ended after. */
+  async runBackgroundTask() {
+    if (view) return backgroundTasks.run();
+    appState.set('background');
+    startProcess();
+    const results = await backgroundTasks.run();
+    await app.kill();
+    return results;
+  },
+
+  /** Navigates as a link inside the app would. */
+  async open(path: string) {
+    router.push(path as Href);
+    await settle();
+  },
+
+  async back() {
+    router.back();
+    await settle();
+  },
+
+  get path() {
+    return store.getRouteInfo().pathname;
+  },
+
+  /** A module of the running process. An `import` at the top of a test file would be a copy that the app never sees. */
+  module: (path: string) => require(path),
+};
+
+// Outside `act`, React schedules its work as it does on a phone, and `settle` waits for it.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
+afterEach(app.kill);

@@ -1,0 +1,34 @@
+// What a person does on the screen. Each action waits for its target to appear, then for the app to come to rest.
+import { fireEvent, screen } from '@testing-library/react-native';
+import { eventually, settle } from './settle';
+
+type Name = string | RegExp;
+
+const CONTROLS = /^(button|link|tab|checkbox|switch|radio|togglebutton|menuitem)$/;
+
+/** The topmost control of that name that a screen reader could reach. */
+export function control(name: Name) {
+  return eventually(() => screen.getAllByRole(CONTROLS, { name }).at(-1)!);
+}
+
+export async function tap(name: Name) {
+  const target = await control(name);
+  if (target.type === 'RCTSwitch') fireEvent(target, 'valueChange', !target.props.value);
+  else fireEvent.press(target);
+  await settle();
+}
+
+/** Replaces the text of the field with that label. */
+export async function fill(label: Name, text: string) {
+  const isField = ({ type }: { type: unknown }) => type === 'TextInput';
+  fireEvent.changeText(await eventually(() => screen.getAllByLabelText(label).findLast(isField)!), text);
+  await settle();
+}
+
+export function see(text: Name) {
+  return eventually(() => screen.getAllByText(text));
+}
+
+export function seeNo(text: Name) {
+  return eventually(() => expect(screen.queryAllByText(text)).toHaveLength(0));
+}
