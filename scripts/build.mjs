@@ -1,8 +1,11 @@
-// `npm run build`: the server and the browser app, or only those named (`server`, `web`).
-import { buildServer, buildWeb } from './bundles.mjs';
+// `npm run build`: the server and the browser app, or only those named (`server`, `web`, `phones`).
+import { buildPhones, buildServer, buildWeb } from './bundles.mjs';
 import { finish } from './step.mjs';
 
-const BUILDS = { server: buildServer, web: buildWeb };
-const named = process.argv.slice(2);
+const BUILDS = { server: buildServer, web: buildWeb, phones: buildPhones };
+const named = process.argv.length > 2 ? process.argv.slice(2) : ['server', 'web'];
 
-await finish(...(named.length > 0 ? named : Object.keys(BUILDS)).map((name) => BUILDS[name]()));
+for (const name of named) {
+  if (!Object.hasOwn(BUILDS, name)) throw new Error(`No build is called ${name}: ${Object.keys(BUILDS).join(', ')}`);
+  await finish(BUILDS[name]());
+}

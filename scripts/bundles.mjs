@@ -57,3 +57,11 @@ export async function buildServer() {
   });
   await esbuild.stop();
 }
+
+/** Hermes bytecode for both phones, which catches imports that only a browser accepts. */
+export function buildPhones() {
+  const command = 'expo export --platform ios --platform android --output-dir dist/phones --max-workers 2';
+  // Hermes ships no compiler for Linux on Arm.
+  const flags = process.platform === 'linux' && process.arch === 'arm64' ? ' --no-bytecode' : '';
+  return step('Bundling for iOS and Android', command + flags, { quiet: true });
+}

@@ -1,0 +1,93 @@
+// One person's own browser profile, with what it has shown them outside the page.
+import type { BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
+import type { SessionRecord } from '@/lib/session/session';
+import type { Account } from './account';
+
+export interface ProfileOptions {
+  /** The screen to open at. */
+  path?: string;
+  language?: 'en' | 'ko';
+  scheme?: 'light' | 'dark';
+  zone?: string;
+  viewport?: { width: number; height: number };
+  notifications?: 'granted' | 'denied';
+  /** How far this device's clock is ahead of the server's. */
+  clockAheadMs?: number;
+}
+
+export interface ShownNotification {
+  title: string;
+  body: string;
+  /** By the device's clock. */
+  shownAt: number;
+  closed: boolean;
+}
+
+function storedSession(origin: string, { sessionToken, user }: Account): BrowserContextOptions['storageState'] {
+  const record: SessionRecord = { token: sessionToken, user, lockEnabled: user.lockEnabled };
+  return { cookies: [], origins: [{ origin, localStorage: [{ name: 'session', value: JSON.stringify(record) }] }] };
+}
+
+export function contextOptions(url: string, account?: Account, options: ProfileOptions = {}): BrowserContextOptions {
+  return {
+    baseURL: url,
+    storageState: account && storedSession(url, account),
+    locale: options.language === 'ko' ? 'ko-KR' : 'en-GB',
+    colorScheme: options.scheme ?? 'light',
+    timezoneId: options.zone ?? 'Asia/Seoul',
+    viewport: options.viewport ?? { width: 390, height: 844 },
+    // An empty list denies every permission.
+    permissions: options.notifications === 'denied' ? [] : ['notifications'],
+    reducedMotion: 'reduce',
+  };
+}
+
+/** Runs in the page: the browser's own Notification, with a record of each one made. */
+function recordNotifications() {
+  const tray: Notification[] = [];
+  window.Notification = class extends Notification {
+    shownAt = Date.now();
+    closed = false;
+    constructor(title: string, options?: NotificationOptions) {
+      super(title, options);
+      tray.push(this);
+    }
+    close() {
+      this.closed = true;
+      super.close();
+    }
+  };
+  Object.assign(window, { tray });
+}
+
+export class Profile {
+  private constructor(
+    readonly context: BrowserContext,
+    readonly page: Page,
+  ) {}
+
+  static async in(context: BrowserContext): Promise<Profile> {
+    await context.addInitScript(recordNotifications);
+    return new Profile(context, await context.newPage());
+  }
+
+  /** Every notification that the page has raised since it loaded, oldest first. */
+  notifications(): Promise<ShownNotification[]> {
+    return this.page.evaluate(() =>
+      (window as any).tray.map(({ title, body, shownAt, closed }: any) => ({ title, body, shownAt, closed })),
+    );
+  }
+
+  async tapNotification(title: string): Promise<void> {
+    await this.page.evaluate((wanted) => {
+      (window as any).tray.findLast((shown: Notification) => shown.title === wanted).dispatchEvent(new Event('click'));
+    }, title);
+  }
+
+  /** Writes `<name>.png` into SCREENSHOT_DIR, and does nothing when that is not set. */
+  async screenshot(name: string): Promise<void> {
+    if (!process.env.SCREENSHOT_DIR) return;
+    await this.page.evaluate(() => document.fonts.ready);
+    await this.page.screenshot({ path: `${process.env.SCREENSHOT_DIR}/${name}.png` });
+  }
+}

@@ -1,0 +1,79 @@
+// The real server on an in-memory database, the browser profiles that use it, and the clock that they share.
+import type { Browser } from '@playwright/test';
+import path from 'node:path';
+import { startServer } from '@/apps/server/start';
+import { Account, type Backend } from './account';
+import { contextOptions, Profile, type ProfileOptions } from './profile';
+
+type RunningServer = Awaited<ReturnType<typeof startServer>>;
+
+export class World implements Backend {
+  /** Uncaught errors of every page. A test fails unless this ends empty. */
+  readonly pageErrors: string[] = [];
+  server!: RunningServer;
+  private readonly profiles: Profile[] = [];
+  private aheadMs: number;
+
+  constructor(
+    private readonly browser: Browser,
+    startsAt: string,
+  ) {
+    this.aheadMs = Date.parse(startsAt) - Date.now();
+  }
+
+  /** WebAuthn and the browser's storage need the name `localhost`. */
+  get url(): string {
+    return `http://localhost:${this.server.port}`;
+  }
+
+  /** The clock runs at its usual speed between moves. */
+  now(): number {
+    return Date.now() + this.aheadMs;
+  }
+
+  async start(): Promise<void> {
+    this.server = await startServer({
+      local: true,
+      port: 0,
+      databaseUrl: ':memory:',
+      webDir: path.resolve('dist/web'),
+      now: () => this.now(),
+    });
+  }
+
+  async stop(): Promise<void> {
+    await Promise.all(this.profiles.map(({ context }) => context.close()));
+    await this.server.close();
+  }
+
+  /** Moves the server's clock and every profile's. Timers that fall due on the way fire once, at the end. */
+  async advance(ms: number): Promise<void> {
+    this.aheadMs += ms;
+    await Promise.all(this.profiles.map(({ context }) => context.clock.fastForward(ms)));
+  }
+
+  advanceTo(instant: string): Promise<void> {
+    return this.advance(Date.parse(instant) - this.now());
+  }
+
+  account(name: string, birthYear?: number): Promise<Account> {
+    return Account.signIn(this, name, birthYear);
+  }
+
+  /** A new profile on a blank page, for setting it up before the app first loads. */
+  async blank(account?: Account, options: ProfileOptions = {}): Promise<Profile> {
+    const context = await this.browser.newContext(contextOptions(this.url, account, options));
+    context.on('weberror', (failure) => this.pageErrors.push(failure.error().stack ?? failure.error().message));
+    await context.clock.install({ time: this.now() + (options.clockAheadMs ?? 0) });
+    const profile = await Profile.in(context);
+    this.profiles.push(profile);
+    return profile;
+  }
+
+  /** A new profile at Sign-in or, given an account, already signed in to it. */
+  async open(account?: Account, options: ProfileOptions = {}): Promise<Profile> {
+    const profile = await this.blank(account, options);
+    await profile.page.goto(options.path ?? '/');
+    return profile;
+  }
+}
