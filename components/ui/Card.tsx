@@ -1,0 +1,35 @@
+// A parchment card, with an optional serif heading.
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { CORNER, GAP } from '@/constants';
+import { usePalette } from '@/contexts/ThemeContext';
+import { Txt } from './Txt';
+
+interface CardProps extends ViewProps {
+  title?: string;
+  /** Sits at the right of the heading. */
+  action?: ReactNode;
+}
+
+export function Card({ title, action, children, style, ...rest }: CardProps): ReactNode {
+  const { card, cardShadow } = usePalette();
+  return (
+    <View style={[styles.card, { backgroundColor: card, boxShadow: cardShadow }, style]} {...rest}>
+      {title !== undefined && (
+        <View style={styles.head}>
+          <Txt variant="heading" role="heading" aria-level={2} style={styles.title}>
+            {title}
+          </Txt>
+          {action}
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: CORNER.lg, padding: GAP.lg, gap: GAP.sm },
+  head: { flexDirection: 'row', alignItems: 'center', gap: GAP.sm },
+  title: { flex: 1 },
+});

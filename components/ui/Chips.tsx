@@ -1,0 +1,159 @@
+// Choosing one of a few: a row of chips, or a segmented switch.
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { CORNER, GAP, SIZE } from '@/constants';
+import { usePalette } from '@/contexts/ThemeContext';
+import { feel } from '@/lib/device/haptics';
+import { ColourDot } from './ColourTag';
+import { Tappable, type TappableProps } from './Tappable';
+import { Txt } from './Txt';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  /** Draws a dot of this colour before the label. */
+  colour?: string;
+}
+
+interface ChoiceProps<Value> {
+  /** Names the group for a screen reader. Wrap it in a `Field` to show a label too. */
+  label: string;
+  options: readonly Choice<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  disabled?: boolean;
+}
+
+interface ChipProps extends Omit<TappableProps, 'children'> {
+  label: string;
+  colour?: string;
+  chosen: boolean;
+}
+
+export function Chip({ label, colour, chosen, onPress, ...rest }: ChipProps): ReactNode {
+  const { wood, chip, outline } = usePalette();
+  const themed = { backgroundColor: chosen ? wood : chip, borderColor: chosen ? wood : outline };
+  const choose = (): void => {
+    feel('choice');
+    onPress();
+  };
+  return (
+    <Tappable role="radio" aria-checked={chosen} aria-label={label} onPress={choose} style={styles.target} {...rest}>
+      <View style={[styles.chip, themed]}>
+        {colour && <ColourDot colour={chosen ? chip : colour} />}
+        <Txt variant="control" tone={chosen ? 'onFill' : 'quiet'} numberOfLines={1} style={styles.label}>
+          {label}
+        </Txt>
+      </View>
+    </Tappable>
+  );
+}
+
+/** Wraps onto more lines, or with `scroll` runs sideways to the page's edges. */
+export function ChipGroup<Value>(props: ChoiceProps<Value> & { scroll?: boolean }): ReactNode {
+  const { label, options, value, onChange, disabled, scroll } = props;
+  const group = (
+    <View role="radiogroup" aria-label={label} style={[styles.row, scroll ? styles.inset : styles.wrap]}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          label={option.label}
+          colour={option.colour}
+          chosen={option.value === value}
+          disabled={disabled}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+  if (!scroll) return group;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bleed}
+    >
+      {group}
+    </ScrollView>
+  );
+}
+
+export function SegmentedSwitch<Value>({ label, options, value, onChange, disabled }: ChoiceProps<Value>): ReactNode {
+  const { chip, card, well, outline, scheme } = usePalette();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.segments}>
+      <View style={[styles.track, { backgroundColor: chip, borderColor: outline }]} />
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Tappable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={chosen}
+            aria-label={option.label}
+            disabled={disabled}
+            onPress={() => onChange(option.value)}
+            style={[styles.target, styles.segment]}
+          >
+            <View style={[styles.thumb, chosen && { backgroundColor: scheme === 'dark' ? well : card }]}>
+              <Txt
+                variant="control"
+                tone={chosen ? 'text' : 'quiet'}
+                maxFontSizeMultiplier={1.3}
+                centred
+                style={chosen && styles.bold}
+              >
+                {option.label}
+              </Txt>
+            </View>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', columnGap: GAP.sm },
+  wrap: { flexWrap: 'wrap' },
+  inset: { paddingHorizontal: GAP.lg },
+  bleed: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GAP.lg },
+  target: {
+    minHeight: SIZE.touch,
+    minWidth: SIZE.touch,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    borderRadius: CORNER.round,
+  },
+  chip: {
+    minHeight: SIZE.chip,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: GAP.xs + GAP.hair,
+    marginVertical: GAP.hair,
+    paddingHorizontal: GAP.md + GAP.hair,
+    borderRadius: CORNER.round,
+    borderWidth: SIZE.border,
+  },
+  label: { flexShrink: 1 },
+  segments: { flexDirection: 'row', paddingHorizontal: GAP.xs },
+  track: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: GAP.hair,
+    bottom: GAP.hair,
+    borderRadius: CORNER.round,
+    borderWidth: StyleSheet.hairlineWidth,
+  },
+  segment: { flexGrow: 1, flexShrink: 1 },
+  thumb: {
+    marginVertical: GAP.xs + GAP.hair,
+    paddingVertical: GAP.xs + GAP.hair,
+    paddingHorizontal: GAP.md,
+    borderRadius: CORNER.round,
+  },
+  bold: { fontWeight: '600' },
+});

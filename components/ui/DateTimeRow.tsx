@@ -1,0 +1,88 @@
+// A date, and optionally a time, on a phone. iOS unfolds its picker under the row: its compact popover would float
+// above the app lock. Android opens its dialog.
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { localDayOf } from '@core/days';
+import { LIMITS } from '@core/limits';
+import { GAP } from '@/constants';
+import { usePalette } from '@/contexts/ThemeContext';
+import { InlinePicker, openPickerDialog, type PickerMode } from '@/lib/device/date-picker';
+import { clockText, dayText } from '@/lib/format';
+import { DateTimeLayout, ValuePill, type DateTimeRowProps } from './DateTimeLayout';
+import { Tappable } from './Tappable';
+
+// Dates are picked at noon and times on a fixed day, so that no change of the clocks can shift either.
+const TIME_ONLY_DAY = '2001-01-15';
+
+function pickerValues(
+  mode: PickerMode,
+  day: string,
+  time = '12:00',
+): { value: Date; minimumDate?: Date; maximumDate?: Date } {
+  if (mode === 'time') return { value: new Date(`${TIME_ONLY_DAY}T${time}:00`) };
+  return {
+    value: new Date(`${day}T12:00:00`),
+    minimumDate: new Date(LIMITS.firstYear, 0, 1, 12),
+    maximumDate: new Date(LIMITS.lastYear, 11, 31, 12),
+  };
+}
+
+export function DateTimeRow({ label, day, time, onDayChange, onTimeChange, error }: DateTimeRowProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { accent, scheme } = usePalette();
+  const [asked, setAsked] = useState<PickerMode | null>(null);
+  const mode = asked === 'time' && time === undefined ? null : asked;
+
+  const pick = (picked: Date): void =>
+    mode === 'time' ? onTimeChange?.(clockText(picked)) : onDayChange(localDayOf(picked));
+  const onPick = useEffectEvent(pick);
+  const shownValues = useEffectEvent((open: PickerMode) => pickerValues(open, day, time));
+  useEffect(() => {
+    if (!mode || Platform.OS !== 'android') return;
+    return openPickerDialog({
+      mode,
+      ...shownValues(mode),
+      onPick: (picked) => onPick(picked),
+      onClose: () => setAsked(null),
+    });
+  }, [mode]);
+
+  const pill = (own: PickerMode, text: string): ReactNode => (
+    <Tappable
+      aria-label={t(own === 'date' ? 'common.dateOf' : 'common.timeOf', { label })}
+      aria-valuetext={text}
+      aria-expanded={mode === own}
+      onPress={() => {
+        Keyboard.dismiss();
+        setAsked(mode === own ? null : own);
+      }}
+    >
+      <ValuePill text={text} active={mode === own} />
+    </Tappable>
+  );
+
+  const unfolded = mode && Platform.OS === 'ios' && (
+    <InlinePicker
+      key={mode}
+      mode={mode}
+      display={mode === 'date' ? 'inline' : 'spinner'}
+      {...pickerValues(mode, day, time)}
+      // A British locale gives the wheel the 24-hour clock that the rest of the app shows.
+      locale={mode === 'time' ? 'en-GB' : i18n.language}
+      accentColor={accent}
+      themeVariant={scheme}
+      onValueChange={(_event, picked) => pick(picked)}
+      style={styles.picker}
+    />
+  );
+
+  return (
+    <DateTimeLayout label={label} error={error} below={unfolded}>
+      {pill('date', dayText(day, 'short'))}
+      {time !== undefined && pill('time', time)}
+    </DateTimeLayout>
+  );
+}
+
+const styles = StyleSheet.create({ picker: { alignSelf: 'center', marginHorizontal: -GAP.lg } });

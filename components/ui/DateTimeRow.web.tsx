@@ -1,0 +1,81 @@
+// A date, and optionally a time, in a browser: real inputs lie unseen over the pills and show while they have focus.
+import { useState, type CSSProperties, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { dayField } from '@core/fields';
+import { LIMITS } from '@core/limits';
+import { CORNER, GAP, SIZE, TYPE_SCALE } from '@/constants';
+import { usePalette } from '@/contexts/ThemeContext';
+import { dayText } from '@/lib/format';
+import { DateTimeLayout, ValuePill, type DateTimeRowProps } from './DateTimeLayout';
+
+interface InputPillProps {
+  type: 'date' | 'time';
+  label: string;
+  value: string;
+  onChange?: (value: string) => void;
+}
+
+function InputPill({ type, label, value, onChange }: InputPillProps): ReactNode {
+  const { well, text, hand, danger, scheme } = usePalette();
+  // A half-typed value stays here, so that the form only ever holds a whole one.
+  const [typed, setTyped] = useState<string | null>(null);
+  const isWhole = (entry: string): boolean => (type === 'date' ? dayField.validate(entry) : entry !== '');
+  const borderColor = isWhole(typed ?? value) ? hand : danger;
+  return (
+    <View>
+      <ValuePill text={type === 'date' ? dayText(value, 'short') : value} />
+      <input
+        type={type}
+        aria-label={label}
+        value={typed ?? value}
+        {...(type === 'date' && { min: `${LIMITS.firstYear}-01-01`, max: `${LIMITS.lastYear}-12-31` })}
+        onFocus={() => setTyped(value)}
+        onBlur={() => setTyped(null)}
+        onClick={({ currentTarget }) => currentTarget.showPicker()}
+        onChange={({ target }) => {
+          setTyped((before) => (before === null ? null : target.value));
+          if (isWhole(target.value)) onChange?.(target.value);
+        }}
+        style={{
+          ...input,
+          ...(typed === null && unseen),
+          background: well,
+          color: text,
+          borderColor,
+          colorScheme: scheme,
+        }}
+      />
+    </View>
+  );
+}
+
+export function DateTimeRow({ label, day, time, onDayChange, onTimeChange, error }: DateTimeRowProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <DateTimeLayout label={label} error={error}>
+      <InputPill type="date" label={t('common.dateOf', { label })} value={day} onChange={onDayChange} />
+      {time !== undefined && (
+        <InputPill type="time" label={t('common.timeOf', { label })} value={time} onChange={onTimeChange} />
+      )}
+    </DateTimeLayout>
+  );
+}
+
+const input: CSSProperties = {
+  position: 'absolute',
+  top: 0,
+  right: 0,
+  height: '100%',
+  minWidth: '100%',
+  boxSizing: 'border-box',
+  padding: `0 ${GAP.sm}px`,
+  borderStyle: 'solid',
+  borderWidth: SIZE.border,
+  borderRadius: CORNER.sm,
+  outline: 'none',
+  fontFamily: 'system-ui, sans-serif',
+  fontSize: TYPE_SCALE.body.fontSize,
+};
+
+const unseen: CSSProperties = { width: '100%', opacity: 0, cursor: 'pointer' };

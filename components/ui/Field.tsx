@@ -1,0 +1,108 @@
+// The parts of a form: a label above any control with its error below, and a text field.
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { CORNER, GAP, SIZE, TYPE_SCALE } from '@/constants';
+import { usePalette } from '@/contexts/ThemeContext';
+import { Txt } from './Txt';
+
+/** iOS has no live regions, so text that appears is read out by hand there. */
+export function useSpokenOnIos(message: string | undefined): void {
+  useEffect(() => {
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}
+
+export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useSpokenOnIos(message);
+  if (!message) return null;
+  return (
+    <Txt variant="quiet" tone="danger" role="alert" aria-live="assertive">
+      {message}
+    </Txt>
+  );
+}
+
+interface FieldProps {
+  label?: string;
+  hint?: string;
+  error?: string;
+  children: ReactNode;
+}
+
+export function Field({ label, hint, error, children }: FieldProps): ReactNode {
+  return (
+    <View style={styles.field}>
+      {label && <Txt variant="label">{label}</Txt>}
+      {children}
+      <FieldError message={error} />
+      {hint && !error && <Txt variant="quiet">{hint}</Txt>}
+    </View>
+  );
+}
+
+/** There is no `maxLength`: it breaks Hangul composition, so lengths are checked on save. */
+interface TextFieldProps extends Omit<TextInputProps, 'maxLength'>, Omit<FieldProps, 'children'> {
+  label: string;
+  /** Leaves the label to screen readers, for a sheet's first field whose placeholder says the same. */
+  labelHidden?: boolean;
+  /** Large, spaced and centred, for an invite or link code. */
+  code?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  labelHidden,
+  hint,
+  error,
+  code,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps): ReactNode {
+  const palette = usePalette();
+  const [focused, setFocused] = useState(false);
+  const resting = focused ? palette.hand : palette.line;
+  const themed = { color: palette.text, backgroundColor: palette.card, borderColor: error ? palette.danger : resting };
+  return (
+    <Field label={labelHidden ? undefined : label} hint={hint} error={error}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        placeholderTextColor={palette.quiet}
+        cursorColor={palette.accent}
+        keyboardAppearance={palette.scheme}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, input.multiline && styles.multiline, code && styles.code, themed, style]}
+        {...input}
+      />
+    </Field>
+  );
+}
+
+const { fontSize, fontWeight, letterSpacing } = TYPE_SCALE.code;
+
+const styles = StyleSheet.create({
+  field: { gap: GAP.xs + GAP.hair },
+  input: {
+    minHeight: SIZE.row,
+    paddingHorizontal: GAP.lg,
+    paddingVertical: GAP.md,
+    borderRadius: CORNER.md,
+    borderWidth: SIZE.border,
+    fontSize: TYPE_SCALE.body.fontSize,
+    // The border shows focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: SIZE.memo, textAlignVertical: 'top' },
+  code: { fontSize, fontWeight, letterSpacing, textAlign: 'center' },
+});

@@ -1,0 +1,44 @@
+// Round emblems: a large icon on a disc, and the small disc that leads a row.
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { CORNER, SIZE, tintOf } from '@/constants';
+import { usePalette } from '@/contexts/ThemeContext';
+import { Glyph, type IconShape } from './Glyph';
+import { Txt } from './Txt';
+
+export function Medallion({ icon }: { icon: IconShape }): ReactNode {
+  const { card, line } = usePalette();
+  return (
+    <View style={[styles.disc, styles.large, { backgroundColor: card, borderColor: line }]}>
+      <Glyph icon={icon} size={SIZE.iconHero} />
+    </View>
+  );
+}
+
+/** An icon, or the first character of a name, on a tint of `colour`. */
+export function Emblem({ of, colour }: { of: IconShape | string; colour?: string }): ReactNode {
+  const { wood } = usePalette();
+  const ink = colour ?? wood;
+  return (
+    <View aria-hidden style={[styles.disc, styles.small, { backgroundColor: tintOf(ink) }]}>
+      {typeof of === 'string' ? (
+        <Txt variant="strong" colour={ink} allowFontScaling={false}>
+          {firstCharacter(of)}
+        </Txt>
+      ) : (
+        <Glyph icon={of} colour={ink} />
+      )}
+    </View>
+  );
+}
+
+function firstCharacter(name: string): string {
+  return splitGraphemes(name).next().value?.toUpperCase() ?? '';
+}
+
+const styles = StyleSheet.create({
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: CORNER.round },
+  large: { width: SIZE.medallion, height: SIZE.medallion, borderWidth: SIZE.border },
+  small: { width: SIZE.avatar, height: SIZE.avatar },
+});

@@ -1,0 +1,138 @@
+// Draws the toast and the confirmation above its children, in the app's own tree, so that the app lock covers them.
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CORNER, GAP, SIZE } from '@/constants';
+import { useOpenQuestion, type OpenQuestion } from '@/contexts/ConfirmContext';
+import { usePalette } from '@/contexts/ThemeContext';
+import { useNoticeSlot, type ShownNotice } from '@/contexts/ToastContext';
+import { Button, IconButton } from './Button';
+import { Card } from './Card';
+import { useSpokenOnIos } from './Field';
+import { Inert } from './Inert';
+import { KeyboardSafe } from './KeyboardSafe';
+import { usePillClearance } from './Pages';
+import { Tappable } from './Tappable';
+import { Txt } from './Txt';
+import { useDismissKey } from './useDismissKey';
+
+const SHOWN_MS = { plain: 5000, withRetry: 12_000 };
+
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  const question = useOpenQuestion();
+  const { notice, dismiss } = useNoticeSlot();
+  return (
+    <View style={styles.fill}>
+      <Inert when={question !== null}>
+        {children}
+        <KeyboardSafe style={[StyleSheet.absoluteFill, styles.passThrough]}>
+          <View aria-live="polite" style={[styles.toastArea, styles.passThrough]}>
+            {notice && <NoticeStrip key={notice.id} notice={notice} dismiss={dismiss} />}
+          </View>
+        </KeyboardSafe>
+      </Inert>
+      {question && <QuestionCard {...question} />}
+    </View>
+  );
+}
+
+function NoticeStrip({ notice: { message, retry }, dismiss }: { notice: ShownNotice; dismiss: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { text, floatShadow } = usePalette();
+  const marginBottom = usePillClearance() + GAP.md;
+  useSpokenOnIos(message);
+  useEffect(() => {
+    const timer = setTimeout(dismiss, retry ? SHOWN_MS.withRetry : SHOWN_MS.plain);
+    return () => clearTimeout(timer);
+  }, [dismiss, retry]);
+  const again = (): void => {
+    dismiss();
+    retry?.();
+  };
+  return (
+    <View role="alert" style={[styles.toast, { marginBottom, backgroundColor: text, boxShadow: floatShadow }]}>
+      <Txt variant="control" tone="onFill" style={styles.message}>
+        {message}
+      </Txt>
+      {retry && (
+        <Tappable aria-label={t('common.retry')} onPress={again} style={styles.retry}>
+          <Txt variant="strong" tone="onFill">
+            {t('common.retry')}
+          </Txt>
+        </Tappable>
+      )}
+      <IconButton icon={X} tone="onFill" label={t('common.dismiss')} onPress={dismiss} />
+    </View>
+  );
+}
+
+function QuestionCard({ title, message, confirmLabel, cancelLabel, destructive, answer }: OpenQuestion): ReactNode {
+  const { t } = useTranslation();
+  const { backdrop, floatShadow } = usePalette();
+  const { top, bottom } = useSafeAreaInsets();
+  const cancel = useRef<View>(null);
+  const refuse = (): void => answer(false);
+  useDismissKey(true, refuse);
+  useSpokenOnIos(title);
+  useEffect(() => {
+    Keyboard.dismiss();
+    if (Platform.OS === 'web') cancel.current?.focus();
+  }, []);
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.centre, { paddingTop: top, paddingBottom: bottom }]}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={refuse}
+        style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}
+      />
+      <Card
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={refuse}
+        style={[styles.dialog, { boxShadow: floatShadow }]}
+      >
+        <ScrollView contentContainerStyle={styles.question}>
+          <Txt variant="figure" role="heading" aria-level={2} aria-live="assertive" centred>
+            {title}
+          </Txt>
+          {message && (
+            <Txt tone="quiet" centred>
+              {message}
+            </Txt>
+          )}
+          <Button
+            kind={destructive ? 'destructive' : 'primary'}
+            label={confirmLabel}
+            onPress={() => answer(true)}
+            style={styles.first}
+          />
+          <Button ref={cancel} kind="secondary" label={cancelLabel ?? t('common.cancel')} onPress={refuse} />
+        </ScrollView>
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  passThrough: { pointerEvents: 'box-none' },
+  toastArea: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingHorizontal: GAP.lg },
+  toast: {
+    width: '100%',
+    maxWidth: SIZE.dialog,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: GAP.lg,
+    borderRadius: CORNER.lg,
+  },
+  message: { flex: 1, paddingVertical: GAP.md },
+  retry: { minHeight: SIZE.touch, justifyContent: 'center', paddingLeft: GAP.md, paddingRight: GAP.xs },
+  centre: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: GAP.xl },
+  dialog: { width: '100%', maxWidth: SIZE.dialog, maxHeight: '90%', padding: 0, borderRadius: CORNER.sheet },
+  question: { gap: GAP.sm, padding: GAP.xl },
+  first: { marginTop: GAP.md },
+});

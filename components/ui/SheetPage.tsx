@@ -1,0 +1,115 @@
+// The frame of an editor. Its route is a transparent card, so this draws the backdrop and the rising panel.
+import { router, useIsFocused, useNavigation, type Href } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { useImperativeHandle, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN, CORNER, GAP, SIZE } from '@/constants';
+import { usePalette } from '@/contexts/ThemeContext';
+import { Button, IconButton } from './Button';
+import { Inert } from './Inert';
+import { KeyboardSafe } from './KeyboardSafe';
+import { PageBody, type BodyProps } from './PageBody';
+import { goBackOrHome } from './Pages';
+import { Txt } from './Txt';
+import { useDiscardGuard } from './useDiscardGuard';
+
+export interface SheetHandle {
+  /** Closes the sheet without a question, as after a save: back, or on to `next`. */
+  leave: (next?: Href) => void;
+}
+
+interface SheetPageProps extends BodyProps {
+  title: string;
+  /** Whether leaving would lose something that was typed. */
+  dirty?: boolean;
+  onSave?: () => void;
+  saveLabel?: string;
+  saving?: boolean;
+  saveDisabled?: boolean;
+  ref?: Ref<SheetHandle>;
+}
+
+export function SheetPage({
+  title,
+  dirty = false,
+  onSave,
+  saveLabel,
+  saving,
+  saveDisabled,
+  ref,
+  ...body
+}: SheetPageProps): ReactNode {
+  const { t } = useTranslation();
+  const { backdrop, ground, outline } = usePalette();
+  const { top, bottom } = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const liftGuard = useDiscardGuard(dirty);
+
+  // A sheet stays on screen while it slides away, and a second tap then must not close the screen beneath.
+  const close = (next?: Href): void => {
+    if (!navigation.isFocused()) return;
+    Keyboard.dismiss();
+    if (next) router.replace(next);
+    else goBackOrHome();
+  };
+  useImperativeHandle(ref, () => ({
+    leave: (next) => {
+      liftGuard();
+      close(next);
+    },
+  }));
+
+  return (
+    <Inert when={!useIsFocused()}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => close()}
+        style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}
+      />
+      <KeyboardSafe style={[styles.passThrough, { paddingTop: top + GAP.xl }]}>
+        <View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={() => close()}
+          style={[styles.panel, { backgroundColor: ground }]}
+        >
+          <View style={[styles.grabber, { backgroundColor: outline }]} />
+          <View style={styles.bar}>
+            <View style={styles.side}>
+              <IconButton icon={X} label={t('common.close')} onPress={() => close()} style={styles.close} />
+            </View>
+            <Txt variant="heading" role="heading" aria-level={1} centred numberOfLines={2} style={styles.title}>
+              {title}
+            </Txt>
+            <View style={[styles.side, styles.end]}>
+              {onSave && (
+                <Button
+                  small
+                  label={saveLabel ?? t('common.save')}
+                  busy={saving}
+                  disabled={saveDisabled}
+                  onPress={onSave}
+                />
+              )}
+            </View>
+          </View>
+          <PageBody clearance={bottom} gap={GAP.lg} {...body} />
+        </View>
+      </KeyboardSafe>
+    </Inert>
+  );
+}
+
+const styles = StyleSheet.create({
+  passThrough: { pointerEvents: 'box-none' },
+  panel: { ...COLUMN, flex: 1, borderTopLeftRadius: CORNER.sheet, borderTopRightRadius: CORNER.sheet },
+  grabber: { alignSelf: 'center', width: SIZE.chip, height: GAP.xs, marginTop: GAP.sm, borderRadius: CORNER.round },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: GAP.xs, paddingHorizontal: GAP.lg, paddingVertical: GAP.xs },
+  side: { flexGrow: 1, minWidth: SIZE.touch + GAP.xl, alignItems: 'flex-start' },
+  end: { alignItems: 'flex-end' },
+  close: { marginLeft: -GAP.md },
+  title: { flexShrink: 1 },
+});

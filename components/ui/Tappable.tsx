@@ -1,0 +1,43 @@
+// Anything that can be pressed. It dims under a finger, and in a browser shows focus and answers the space bar.
+import type { KeyboardEvent, ReactNode, Ref } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import { OPACITY } from '@/constants';
+
+export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+  ref?: Ref<View>;
+}
+
+export function Tappable({ role = 'button', onPress, disabled, style, ...rest }: TappableProps): ReactNode {
+  // react-native-web presses only buttons on the space bar.
+  const onKeyDown = (event: KeyboardEvent): void => {
+    if (event.key !== ' ' || role === 'button' || disabled) return;
+    event.preventDefault();
+    onPress();
+  };
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...(Platform.OS === 'web' && { onKeyDown })}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: OPACITY.pressed },
+  disabled: { opacity: OPACITY.disabled },
+});

@@ -1,0 +1,34 @@
+// All text. The variants with a display face (hero to tab in the scale) are never for what a person typed.
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { TYPE_SCALE, type TextVariant, type Tone, type TypeStep } from '@/constants';
+import { usePalette, useTypefaces } from '@/contexts/ThemeContext';
+
+export interface TxtProps extends TextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  /** A colour from the palette that is no tone, such as a space's. */
+  colour?: string;
+  centred?: boolean;
+}
+
+export function Txt({ variant = 'body', tone, colour, centred, style, ...rest }: TxtProps): ReactNode {
+  const palette = usePalette();
+  const faces = useTypefaces();
+  const { face, tone: usualTone = 'text', maxScale, ...metrics }: TypeStep = TYPE_SCALE[variant];
+  const themed = { color: colour ?? palette[tone ?? usualTone], fontFamily: face && faces?.[face] };
+  return (
+    <Text
+      maxFontSizeMultiplier={maxScale}
+      lineBreakStrategyIOS="hangul-word"
+      style={[styles.wrapping, metrics, themed, centred && styles.centred, style]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Korean breaks between words, and a word longer than the line breaks anywhere.
+  wrapping: Platform.select({ web: { wordBreak: 'keep-all', overflowWrap: 'anywhere' } as TextStyle, default: {} }),
+  centred: { textAlign: 'center' },
+});

@@ -1,0 +1,24 @@
+// The design system. Tokens are in `@/constants`, and the palette comes from `usePalette`.
+export { Banner, type OfferedAction } from './Banner';
+export { Button, IconButton } from './Button';
+export { Card } from './Card';
+export { Chip, ChipGroup, SegmentedSwitch, type Choice } from './Chips';
+export { ColourDot, ColourTag } from './ColourTag';
+export { DateTimeRow } from './DateTimeRow';
+export { Field, FieldError, TextField, useSpokenOnIos } from './Field';
+export { Glyph, type IconShape } from './Glyph';
+export { Inert } from './Inert';
+export { KeyboardSafe } from './KeyboardSafe';
+export { Emblem, Medallion } from './Medallion';
+export { OverlayHost } from './OverlayHost';
+export { PageList } from './PageBody';
+export { BannerSlot, goBackOrHome, PushedPage, TabPage } from './Pages';
+export { PeriodStepper } from './PeriodStepper';
+export { Hairline, Row, RowGroup, ToggleRow } from './Rows';
+export { SheetPage, type SheetHandle } from './SheetPage';
+export { EmptyNote, ErrorNote, LoadingNote, SectionBoundary } from './States';
+export { Tappable } from './Tappable';
+export { TickBox } from './TickBox';
+export { Txt } from './Txt';
+export { useDiscardGuard } from './useDiscardGuard';
+export { Wash } from './Wash';

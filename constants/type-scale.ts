@@ -1,0 +1,35 @@
+// Text styles. `face` names a display typeface; the rest use the system font, as anything a person typed must.
+import type { Tone } from './palette';
+
+export interface TypeStep {
+  fontSize: number;
+  lineHeight: number;
+  fontWeight?: '600' | '700';
+  letterSpacing?: number;
+  face?: 'serif' | 'hand';
+  tone?: Tone;
+  /** Text that is large already, or sits in a bar, stops growing with the system size here. */
+  maxScale?: number;
+}
+
+export const TYPE_SCALE = {
+  hero: { fontSize: 36, lineHeight: 44, face: 'serif', maxScale: 1.3 },
+  title: { fontSize: 28, lineHeight: 35, face: 'serif', maxScale: 1.3 },
+  subtitle: { fontSize: 23, lineHeight: 30, face: 'serif', maxScale: 1.4 },
+  heading: { fontSize: 19, lineHeight: 26, face: 'serif', maxScale: 1.6 },
+  hand: { fontSize: 19, lineHeight: 24, face: 'hand', tone: 'hand', maxScale: 1.4 },
+  tab: { fontSize: 15, lineHeight: 17, face: 'hand', tone: 'quiet', maxScale: 1.15 },
+  /** A title that a person typed. */
+  name: { fontSize: 22, lineHeight: 29, fontWeight: '700', maxScale: 1.6 },
+  code: { fontSize: 32, lineHeight: 42, fontWeight: '700', letterSpacing: 6, maxScale: 1.2 },
+  figure: { fontSize: 19, lineHeight: 25, fontWeight: '700' },
+  body: { fontSize: 16, lineHeight: 22 },
+  strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
+  control: { fontSize: 15, lineHeight: 20 },
+  quiet: { fontSize: 14, lineHeight: 20, tone: 'quiet' },
+  label: { fontSize: 13, lineHeight: 18, fontWeight: '600', tone: 'quiet' },
+  caption: { fontSize: 12, lineHeight: 17, tone: 'quiet' },
+  tag: { fontSize: 12, lineHeight: 17, fontWeight: '600' },
+} as const satisfies Record<string, TypeStep>;
+
+export type TextVariant = keyof typeof TYPE_SCALE;

@@ -1,0 +1,46 @@
+// The one toast on screen. `OverlayHost` draws it.
+import { createContext, useCallback, useContext, useMemo, useRef, useState, type ReactNode } from 'react';
+
+export interface NoticeOptions {
+  /** Adds a Retry button, and keeps the toast up for longer. */
+  retry?: () => void;
+}
+
+export interface ShownNotice extends NoticeOptions {
+  id: number;
+  message: string;
+}
+
+export type Notify = (message: string, options?: NoticeOptions) => void;
+
+interface NoticeSlot {
+  notice: ShownNotice | null;
+  dismiss: () => void;
+}
+
+const NotifyContext = createContext<Notify | null>(null);
+const SlotContext = createContext<NoticeSlot>({ notice: null, dismiss: () => undefined });
+
+export function NoticeProvider({ children }: { children: ReactNode }): ReactNode {
+  const [notice, setNotice] = useState<ShownNotice | null>(null);
+  const count = useRef(0);
+  const notify = useCallback<Notify>((message, options) => setNotice({ ...options, message, id: ++count.current }), []);
+  const dismiss = useCallback(() => setNotice(null), []);
+  const slot = useMemo(() => ({ notice, dismiss }), [notice, dismiss]);
+  return (
+    <NotifyContext value={notify}>
+      <SlotContext value={slot}>{children}</SlotContext>
+    </NotifyContext>
+  );
+}
+
+/** `notify(message, { retry })` shows a toast in place of the last one. */
+export function useNotice(): Notify {
+  const notify = useContext(NotifyContext);
+  if (!notify) throw new Error('useNotice needs a NoticeProvider');
+  return notify;
+}
+
+export function useNoticeSlot(): NoticeSlot {
+  return useContext(SlotContext);
+}
