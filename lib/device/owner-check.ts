@@ -51,7 +51,10 @@ export async function ownerCheckMethod(): Promise<CheckMethod> {
 }
 
 /** One call covers biometrics and then the passcode; the system decides when to move from one to the other. */
-export async function askOwner({ reason, cancel, usePasscode }: PromptWords, deliberate: boolean): Promise<CheckOutcome> {
+export async function askOwner(
+  { reason, cancel, usePasscode }: PromptWords,
+  deliberate: boolean,
+): Promise<CheckOutcome> {
   const result = await authenticateAsync({
     promptMessage: reason,
     cancelLabel: cancel,

@@ -11,6 +11,7 @@ const FULL_BLUR = 1;
 
 /** iOS blurs the app's card. Android blanks it with FLAG_SECURE, which also stops screenshots. */
 export function setScreenPrivacy(on: boolean): Promise<void> {
-  if (Platform.OS === 'ios') return on ? enableAppSwitcherProtectionAsync(FULL_BLUR) : disableAppSwitcherProtectionAsync();
+  if (Platform.OS === 'ios')
+    return on ? enableAppSwitcherProtectionAsync(FULL_BLUR) : disableAppSwitcherProtectionAsync();
   return on ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
 }

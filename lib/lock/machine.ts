@@ -45,6 +45,8 @@ export type LockEvent =
   | { type: 'moved'; presence: Presence }
   | { type: 'lockNow' }
   | { type: 'unlockPressed' }
+  /** The session is over: no prompt of its own may stay open or open later. */
+  | { type: 'ended' }
   | { type: 'checkAsked'; purpose: CheckPurpose }
   | { type: 'answered'; id: number; outcome: CheckOutcome };
 
@@ -100,6 +102,8 @@ function react(state: LockState, event: LockEvent, now: Stamp): LockState {
     case 'unlockPressed':
       if (viewOf(state) !== 'locked' || state.presence === 'background') return state;
       return state.prompt && !isStuck(state.prompt, now) ? state : openUnlockPrompt(state, now);
+    case 'ended':
+      return { ...state, presence: 'background', prompt: null, waiting: null };
     case 'checkAsked':
       return queueCheck(state, event.purpose, now);
     case 'answered':
@@ -108,10 +112,7 @@ function react(state: LockState, event: LockEvent, now: Stamp): LockState {
 }
 
 function configure(state: LockState, enabled: boolean, byOwner: boolean): LockState {
-  if (!enabled) {
-    if (state.guard === 'unknown') return { ...admit(state), guard: 'off' };
-    return byOwner && !state.owed ? { ...state, guard: 'off' } : state;
-  }
+  if (!enabled) return { ...(state.guard === 'unknown' ? admit(state) : state), guard: 'off' };
   if (state.guard === 'on' || (state.guard === 'off' && byOwner)) return { ...state, guard: 'on' };
   return { ...lock(state), guard: 'on', prompt: null };
 }
@@ -139,7 +140,14 @@ function leave(state: LockState, presence: Presence, now: Stamp): LockState {
 function comeBack(state: LockState, now: Stamp): LockState {
   const { answer, leftAt, wentBehind } = state;
   const prompt = state.prompt && !isStale(state, state.prompt, now) ? state.prompt : null;
-  const back: LockState = { ...state, presence: 'active', wentBehind: false, leftAt: null, promptFading: false, prompt };
+  const back: LockState = {
+    ...state,
+    presence: 'active',
+    wentBehind: false,
+    leftAt: null,
+    promptFading: false,
+    prompt,
+  };
   const fromPrompt = answer !== null && !hasRunOut(answer.at, now, SETTLE_MS);
 
   if (state.owed) {

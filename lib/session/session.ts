@@ -10,8 +10,8 @@ export interface SessionRecord {
   token: string;
   /** The person as of signing in; the household in the cache is more current. */
   user: User;
-  /** A copy of the lock preference that outlives a reinstall. */
-  lockEnabled: boolean;
+  /** A copy of the lock preference that outlives a reinstall; null from signing in until the lock has decided. */
+  lockEnabled: boolean | null;
 }
 
 export type SessionState =
@@ -45,13 +45,14 @@ export function restoreSession(): Promise<void> {
 }
 
 export function beginSession({ sessionToken, user }: SignedIn): Promise<void> {
-  return inTurn(() => keep({ token: sessionToken, user, lockEnabled: user.lockEnabled }));
+  return inTurn(() => keep({ token: sessionToken, user, lockEnabled: null }));
 }
 
-export function rememberLock(lockEnabled: boolean): Promise<void> {
+export function rememberLock(token: string, lockEnabled: boolean): Promise<void> {
   return inTurn(async () => {
     const { record } = sessionStore.getState();
-    if (record) await keep({ ...record, lockEnabled });
+    // `user` stands in for the account while the cache is empty, so it must not bring an old choice back.
+    if (record?.token === token) await keep({ token, user: { ...record.user, lockEnabled }, lockEnabled });
   });
 }
 

@@ -1,0 +1,23 @@
+// Whether the app is in front, partly hidden or in the background.
+import { AppState, Platform, type AppStateStatus } from 'react-native';
+import type { Presence } from '../lock/machine';
+
+function toPresence(status: AppStateStatus): Presence {
+  return status === 'active' || status === 'background' ? status : 'inactive';
+}
+
+export function currentPresence(): Presence {
+  return toPresence(AppState.currentState);
+}
+
+export function onPresence(listener: (presence: Presence) => void): () => void {
+  const subscriptions = [AppState.addEventListener('change', (status) => listener(toPresence(status)))];
+  // Android has no inactive state: under the notification shade or the switcher its window only loses focus.
+  if (Platform.OS === 'android') {
+    subscriptions.push(
+      AppState.addEventListener('blur', () => currentPresence() === 'active' && listener('inactive')),
+      AppState.addEventListener('focus', () => listener(currentPresence())),
+    );
+  }
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
