@@ -1,1 +1,58 @@
-export default {};
+export default {
+  title: 'Spaces',
+  line: 'the people you plan with',
+  create: 'Create space',
+  enterCode: 'Enter code',
+  type: { family: 'Family', couple: 'Couple', friends: 'Friends' },
+  role: { owner: 'Owner', editor: 'Editor', viewer: 'Viewer', child: 'Child' },
+  memberCount_one: '{{count}} member',
+  memberCount_other: '{{count}} members',
+  empty: {
+    title: 'Better together',
+    message: 'Make a space for your family, your partner or your friends, or join one with a code.',
+    child: 'Your family’s space will be here once a guardian links your account.',
+  },
+  adultsOnly: 'A child’s account can’t create or join spaces. Ask your guardian.',
+  form: {
+    title: 'New space',
+    type: 'Who is it for?',
+    name: 'Name',
+    example: { family: 'Our family', couple: 'The two of us', friends: 'Book club' },
+    about: {
+      family: 'For a household. Children can be linked here.',
+      couple: 'For two people, and no more.',
+      friends: 'For a circle of friends.',
+    },
+  },
+  join: {
+    title: 'Join a space',
+    code: 'Invite code',
+    hint: 'The space’s owner can send you its six-character code.',
+    action: 'Join',
+    done: 'You joined {{name}}',
+  },
+  gone: {
+    title: 'Space',
+    message: 'This space was deleted, or you are no longer a member.',
+    action: 'See your spaces',
+  },
+  members: 'Members',
+  you: '{{name}} (you)',
+  invite: {
+    title: 'Invite someone',
+    role: 'Their role',
+    about: {
+      editor: 'Editors add, change and complete schedules, and post news.',
+      viewer: 'Viewers read and comment.',
+    },
+    create: 'Create invite',
+    another: 'Invite someone else',
+    code: 'Invite code {{code}}',
+    terms: 'Works once, until {{until}}',
+    share: 'Share code',
+    copied: 'Invite copied. Paste it into a message.',
+    shareFailed: 'The invite couldn’t be shared. You can send the code yourself.',
+    message:
+      'Join “{{name}}” on Family Calendar. Open Spaces, choose Enter code and type {{code}}. It works once, until {{until}}.',
+  },
+};

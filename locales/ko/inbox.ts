@@ -1,3 +1,45 @@
 import type en from '../en/inbox';
 
-export default {} satisfies typeof en;
+export default {
+  title: '알림함',
+  lineUnread: '새 소식이 있어요',
+  lineRead: '모두 확인했어요',
+  markAllRead: '모두 읽음',
+  unread: '읽지 않음',
+  empty: { title: '아직 조용해요', message: '일정 알림과 공간에서 바뀐 내용이 여기에 모여요.', action: '일정 만들기' },
+  someone: '탈퇴한 멤버가',
+  // 님 gives every name the same last letter, so one particle fits them all.
+  actor: '{{name}}님이',
+  event: {
+    reminder_rang: '일정 알림',
+    you_joined: '공간에 참여했어요',
+    member_joined: '{{actor}} 공간에 들어왔어요',
+    schedule_added: '{{actor}} 일정을 추가했어요',
+    schedule_edited: '{{actor}} 일정을 수정했어요',
+    schedule_done: '{{actor}} 일정을 완료했어요',
+    post_added: '{{actor}} 소식을 올렸어요',
+    comment_added: '{{actor}} 댓글을 남겼어요',
+    member_left: '{{actor}} 공간에서 나갔어요',
+    schedule_moved: '{{actor}} 일정을 옮겼어요',
+    schedule_deleted: '{{actor}} 일정을 삭제했어요',
+    edit_lost: '더 최근 변경이 있어 내 수정은 반영되지 않았어요',
+    entry_edit_lost: '더 최근 변경이 있어 내 가계부 수정은 반영되지 않았어요',
+    role_changed: '{{actor}} 내 역할을 바꿨어요',
+    you_were_removed: '공간에서 제외되었어요',
+    space_deleted: '{{actor}} 공간을 삭제했어요',
+    child_linked: '자녀 계정이 연결되었어요',
+    child_unlinked: '자녀 계정 연결이 해제되었어요',
+  },
+  youWrote: '내가 쓴 내용: {{text}}',
+  role: '내 역할: {{role}}',
+  memo: '메모: {{memo}}',
+  reminder: {
+    none: '알림 없음',
+    0: '시작할 때 알림',
+    5: '5분 전 알림',
+    10: '10분 전 알림',
+    30: '30분 전 알림',
+    60: '1시간 전 알림',
+    1440: '하루 전 알림',
+  },
+} satisfies typeof en;

@@ -1,0 +1,35 @@
+// Words an Inbox item in the reader's language, for the Inbox and for notifications, and says where it leads.
+import type { InboxItem } from '@core/inbox';
+import { dayText, spanText, wonText } from './format';
+import { words } from './words';
+
+export interface InboxWording {
+  /** Who did what. */
+  headline: string;
+  /** What it was done to. For a losing edit, all that was written, on several lines. */
+  detail: string;
+}
+
+export function describeInboxItem({ event, title, actorName, detail }: InboxItem): InboxWording {
+  const { times, written, entry, role } = detail;
+  const actor = actorName === null ? words.t('inbox.someone') : words.t('inbox.actor', { name: actorName });
+  const subject = [
+    title,
+    times && spanText(times),
+    entry && wonText(entry.type === 'income' ? entry.amount : -entry.amount, { signed: true }),
+    entry && dayText(entry.date, 'short'),
+    event === 'role_changed' && role && words.t('inbox.role', { role: words.t(`space.role.${role}`) }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const lines = [
+    written || entry ? words.t('inbox.youWrote', { text: subject }) : subject,
+    written && words.t(`inbox.reminder.${written.reminderMin ?? 'none'}`),
+    written?.memo && words.t('inbox.memo', { memo: written.memo }),
+  ];
+  return { headline: words.t(`inbox.event.${event}`, { actor }), detail: lines.filter(Boolean).join('\n') };
+}
+
+export function inboxTarget({ targetType, targetId }: Pick<InboxItem, 'targetType' | 'targetId'>): string {
+  return targetType === 'entry' ? '/ledger' : `/${targetType}/${targetId}`;
+}
