@@ -1,8 +1,9 @@
-// Opens the signed-in account and keeps it level with the server. It draws nothing, so it can sit outside the lock.
+// Opens the signed-in account and keeps it and its notifications up to date. It draws nothing, so it can sit outside the lock.
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import type { LiveHello } from '@core/sync';
+import { watchAccount, watchDevice } from '@/lib/alerts/upkeep';
 import { freshId } from '@/lib/device/ids';
 import { socketGateway } from '@/lib/push/socket-gateway';
 import { currentAccount } from '@/lib/sync/current';
@@ -24,22 +25,25 @@ export function AccountProvider({ children }: { children: ReactNode }): ReactNod
   const [attempt, setAttempt] = useState(0);
   const [result, setResult] = useState<{ token: string; account?: Account; error?: unknown }>();
 
+  useEffect(watchDevice, []);
+
   useEffect(() => {
     if (!token) return;
     let wanted = true;
-    let stop: (() => void) | undefined;
+    let stops: (() => void)[] = [];
     currentAccount().then(
       (account) => {
         if (!wanted || !account) return;
         const platform = Platform.OS as LiveHello['platform'];
-        stop = keepLevel(account, socketGateway({ sessionToken: token, pushToken: freshId(), platform }));
+        const gateway = socketGateway({ sessionToken: token, pushToken: freshId(), platform });
+        stops = [watchAccount(account), keepLevel(account, gateway)];
         setResult({ token, account });
       },
       (error: unknown) => wanted && setResult({ token, error }),
     );
     return () => {
       wanted = false;
-      stop?.();
+      stops.forEach((stop) => stop());
     };
   }, [token, attempt]);
 

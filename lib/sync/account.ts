@@ -10,7 +10,7 @@ import { coalesced } from '../turns';
 import { createFence } from './fence';
 import { pullChanges, readPosition } from './pull';
 import { sendOutbox } from './send';
-import type { Account, AccountState, ApiCall, Subject } from './types';
+import type { Account, AccountState, ApiCall, Subject, SyncStep } from './types';
 
 export interface AccountParts {
   user: User;
@@ -31,6 +31,8 @@ export async function buildAccount({ user, cache, call, onSignedOut }: AccountPa
     failure: null,
   }));
   const listeners = new Set<(subject: Subject) => void>();
+  // A list, since the screens and the background task may each add the same step and take it away again.
+  const steps: SyncStep[] = [];
   const fence = createFence();
 
   async function request<Answer>(method: Method, path: string, body?: unknown): Promise<Answer> {
@@ -45,12 +47,16 @@ export async function buildAccount({ user, cache, call, onSignedOut }: AccountPa
     }
   }
 
+  async function fetchChanges(): Promise<void> {
+    await pullChanges(account, fence);
+    for (const step of new Set(steps)) await step(account);
+  }
+
   async function syncOnce(): Promise<void> {
     let failure: unknown = null;
     // An item that the server fails on must not keep everyone else's changes from arriving.
     await sendOutbox(account).catch((error: unknown) => (failure = error));
-    if (!(failure instanceof Unreachable))
-      await pullChanges(account, fence).catch((error: unknown) => (failure = error));
+    if (!(failure instanceof Unreachable)) await fetchChanges().catch((error: unknown) => (failure = error));
     state.setState({ failure });
   }
 
@@ -61,6 +67,10 @@ export async function buildAccount({ user, cache, call, onSignedOut }: AccountPa
     request,
     write: fence.write,
     sync: coalesced(syncOnce),
+    afterFetch(step) {
+      steps.push(step);
+      return () => steps.splice(steps.indexOf(step), 1);
+    },
     announce: (...subjects) => subjects.forEach((subject) => listeners.forEach((listener) => listener(subject))),
     onChange(listener) {
       listeners.add(listener);

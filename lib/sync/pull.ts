@@ -33,7 +33,10 @@ async function storePage(
   const held = new Set([...(before?.spaceIds ?? []), ...known.spaces.map(({ id }) => id)]);
   const lost = [...held].filter((id) => !spaceIds.includes(id));
   await account.cache.transaction(async (sql) => {
-    if (reset) await sql.run('DELETE FROM schedules');
+    if (reset) {
+      await sql.run('DELETE FROM schedules');
+      await sql.run(`DELETE FROM documents WHERE key <> 'owner'`);
+    }
     for (const spaceId of lost) await dropSpace(sql, spaceId);
     await storeSchedules(sql, items);
     if (fresh) await writeDocument(sql, 'household', fresh);

@@ -22,6 +22,8 @@ export interface AccountState {
   failure: unknown;
 }
 
+export type SyncStep = (account: Account) => Promise<void>;
+
 export interface Account {
   userId: string;
   cache: Cache;
@@ -31,6 +33,8 @@ export interface Account {
   write: Turns;
   /** Sends what is queued and fetches what changed. It never rejects: a failure is kept in `state`. */
   sync(): Promise<void>;
+  /** Adds a step to each sync, run once the changes are stored. If it throws, the sync has failed and is tried again. */
+  afterFetch(step: SyncStep): () => void;
   announce(...subjects: Subject[]): void;
   onChange(listener: (subject: Subject) => void): () => void;
 }

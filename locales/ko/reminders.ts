@@ -1,3 +1,23 @@
 import type en from '../en/reminders';
 
-export default {} satisfies typeof en;
+export default {
+  channel: { reminders: '일정 알림', updates: '초대와 활동' },
+  notice: { hiddenTitle: '일정 알림', hidden: '다가오는 일정이 있어요: {{when}}' },
+  alert: { hiddenTitle: '알림함에 새 소식이 있어요', hidden: '{{time}}에 도착했어요. 앱 잠금을 풀고 확인해 주세요.' },
+  note: {
+    today: '오늘 {{time}}에 울려요',
+    tomorrow: '내일 {{time}}에 울려요',
+    onDay: '{{day}} {{time}}에 울려요',
+    whilePageOpen: '이 페이지가 열려 있으면 {{rings}}',
+    passed: '알림 시간이 이미 지나서 울리지 않아요.',
+  },
+  silent: {
+    off: '일정 알림을 꺼 두어서 울리지 않아요.',
+    unasked: '알림을 허용해야 일정 알림이 울려요.',
+    denied: '이 앱의 알림이 꺼져 있어서 일정 알림이 울리지 않아요.',
+    blocked: '브라우저가 알림을 차단해서 울리지 않아요. 사이트 설정에서 알림을 허용해 주세요.',
+    unsupported: '이 브라우저는 알림을 지원하지 않아서 여기서는 울리지 않아요.',
+    failed: '이 기기에 일정 알림을 설정하지 못했어요.',
+  },
+  allow: '허용하기',
+} satisfies typeof en;

@@ -1,0 +1,47 @@
+// Whether reminders can ring on this device, and the way to put it right when they cannot.
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useAccount } from '@/contexts/AccountContext';
+import { askToNotify, notifyStore, refreshNotices } from '@/lib/alerts/upkeep';
+import { openSystemSettings } from '@/lib/device/system-settings';
+import { upcomingReminders } from '@/lib/reminders/upcoming';
+import { useAccountState } from './useHousehold';
+import { useMinute } from './useNow';
+
+export { askToNotify };
+
+export interface Silence {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function useRemindersOn(): boolean {
+  return useAccountState(({ household }) => household.prefs.reminders);
+}
+
+/** Why the device would not ring a reminder; null when it would. */
+export function useSilence(): Silence | null {
+  const { t } = useTranslation();
+  const { permission, failure } = useStore(notifyStore);
+  if (permission === 'unsupported') return { message: t('reminders.silent.unsupported') };
+  if (permission === 'unasked') {
+    return { message: t('reminders.silent.unasked'), action: { label: t('reminders.allow'), onPress: askToNotify } };
+  }
+  if (permission === 'denied') {
+    if (!openSystemSettings) return { message: t('reminders.silent.blocked') };
+    const action = { label: t('common.openSettings'), onPress: openSystemSettings };
+    return { message: t('reminders.silent.denied'), action };
+  }
+  if (!failure) return null;
+  return { message: t('reminders.silent.failed'), action: { label: t('common.retry'), onPress: refreshNotices } };
+}
+
+export function useHasUpcomingReminder(): boolean {
+  const { cache } = useAccount();
+  const { data: lastAt = 0 } = useQuery({
+    queryKey: ['schedules', 'last-reminder'],
+    queryFn: async () => (await upcomingReminders(cache, Date.now())).at(-1)?.at ?? 0,
+  });
+  return lastAt > useMinute();
+}

@@ -1,0 +1,36 @@
+// A local notification, and what the app needs of the system that shows it.
+export interface Notice {
+  /** Handing in the same id again replaces the notice. */
+  id: string;
+  channel: 'reminders' | 'updates';
+  title: string;
+  body: string;
+  /** When it is, or was, due. */
+  at: number;
+  /** The screen that a tap opens. */
+  path: string;
+  userId: string;
+  /** Its text holds a title or a name. */
+  revealing: boolean;
+  /** It leaves the tray when this schedule or space leaves the device. */
+  scheduleId?: string;
+  spaceId?: string;
+}
+
+/** `unasked` means that the system would still show its question. */
+export type NotifyPermission = 'granted' | 'unasked' | 'denied' | 'unsupported';
+
+export interface Notifier {
+  permission(): Promise<NotifyPermission>;
+  ask(): Promise<void>;
+  pending(): Promise<Notice[]>;
+  shown(): Promise<Notice[]>;
+  /** Shows the notice at its time, or now if that has come. */
+  post(notice: Notice): Promise<void>;
+  cancel(id: string): Promise<void>;
+  dismiss(id: string): Promise<void>;
+  /** Tells of a notice that was delivered with the app in front. */
+  onDelivered(listener: (notice: Notice) => void): () => void;
+  /** Tells of each tap once, also of the one that launched the app. */
+  onTap(listener: (path: string) => void): () => void;
+}

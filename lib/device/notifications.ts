@@ -1,0 +1,79 @@
+// Local notifications on a phone.
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { Notice, Notifier } from '../alerts/notice';
+import { words } from '../words';
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+let channelLanguage: string | undefined;
+
+/** Android's settings list these by name, and it asks for the permission only once one exists. */
+async function nameChannels(): Promise<void> {
+  const { language } = words;
+  if (Platform.OS !== 'android' || channelLanguage === language) return;
+  const { HIGH, DEFAULT } = Notifications.AndroidImportance;
+  for (const [id, importance] of [
+    ['reminders', HIGH],
+    ['updates', DEFAULT],
+  ] as const) {
+    await Notifications.setNotificationChannelAsync(id, { name: words.t(`reminders.channel.${id}`), importance });
+  }
+  channelLanguage = language;
+}
+
+// The whole notice travels in `data`, since iOS gives back a date trigger as an interval with no start.
+function noticesIn(requests: Notifications.NotificationRequest[]): Notice[] {
+  return requests.flatMap(({ content }) => (content.data?.notice as Notice | undefined) ?? []);
+}
+
+export const notifier: Notifier = {
+  // On Android `status` is denied before the first question, and `granted` stays true when the app is muted.
+  async permission() {
+    const { granted, status, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted) return status === 'granted' ? 'granted' : 'denied';
+    return canAskAgain ? 'unasked' : 'denied';
+  },
+  async ask() {
+    await nameChannels();
+    await Notifications.requestPermissionsAsync();
+  },
+  pending: async () => noticesIn(await Notifications.getAllScheduledNotificationsAsync()),
+  shown: async () => noticesIn((await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request)),
+  async post(notice) {
+    await nameChannels();
+    const { id, title, body, at, channel: channelId } = notice;
+    const type = Notifications.SchedulableTriggerInputTypes.DATE;
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, sound: true, data: { notice } },
+      // iOS rejects a date that has passed, and Android drops it.
+      trigger: at > Date.now() ? { type, date: at, channelId } : { channelId },
+    });
+  },
+  cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+  dismiss: (id) => Notifications.dismissNotificationAsync(id),
+  onDelivered(listener) {
+    const subscription = Notifications.addNotificationReceivedListener(({ request }) =>
+      noticesIn([request]).forEach((notice) => listener(notice)),
+    );
+    return () => subscription.remove();
+  },
+  onTap(listener) {
+    function follow(response: Notifications.NotificationResponse | null): void {
+      if (!response) return;
+      Notifications.clearLastNotificationResponse();
+      for (const { path } of noticesIn([response.notification.request])) listener(path);
+    }
+    const subscription = Notifications.addNotificationResponseReceivedListener(follow);
+    follow(Notifications.getLastNotificationResponse());
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,48 @@
+// Makes the device's pending reminders equal the wanted ones, writing only what differs.
+import { HOUR_MS } from '@core/days';
+import type { Schedule } from '@core/schedule';
+import type { Notice, Notifier } from '../alerts/notice';
+import { findSchedule } from '../cache/schedules';
+import type { Account } from '../sync/types';
+import { recordArmed } from './rung';
+import { dueAt, upcomingReminders } from './upcoming';
+import { reminderNotice } from './wording';
+
+/** Android may deliver an alarm this late. One that is later still was lost. */
+const LONGEST_DELAY_MS = HOUR_MS;
+
+const COMPARED = ['at', 'title', 'body', 'userId'] as const;
+
+async function wantedNotices(account: Account, pending: Notice[], revealing: boolean, now: number): Promise<Notice[]> {
+  const wanted: { schedule: Schedule; at: number }[] = await upcomingReminders(account.cache, now);
+  // Due but not yet delivered, like the second of two at one minute: cancelling it now would silence it.
+  for (const { at, scheduleId } of pending.filter(({ at }) => at <= now && at > now - LONGEST_DELAY_MS)) {
+    const schedule = await findSchedule(account.cache, scheduleId!);
+    if (schedule && dueAt(schedule) === at) wanted.push({ schedule, at });
+  }
+  const { household } = account.state.getState();
+  return wanted.map(({ schedule, at }) => reminderNotice(schedule, at, household, revealing));
+}
+
+/** With no account, no permission or reminders switched off, none is wanted. */
+export async function levelReminders(account: Account | null, notifier: Notifier, revealing: boolean): Promise<void> {
+  const [pending, permission] = await Promise.all([notifier.pending(), notifier.permission()]);
+  const now = Date.now();
+  const ringing = permission === 'granted' && account?.state.getState().household.prefs.reminders;
+  const wanted = ringing ? await wantedNotices(account, pending, revealing, now) : [];
+
+  // A force stop on Android drops every alarm but leaves the list. An entry long overdue is the only sign of it.
+  const trusted = pending.every(({ at }) => at > now - LONGEST_DELAY_MS) ? pending : [];
+  const isSet = (notice: Notice): boolean =>
+    trusted.some((held) => COMPARED.every((key) => held[key] === notice[key]) && held.id === notice.id);
+  const unwanted = pending.filter(({ id }) => !wanted.some((notice) => notice.id === id));
+
+  // Cancelling comes first, to stay within the system's limit. One write that fails does not stop the others.
+  const outcomes = [
+    ...(await Promise.allSettled(unwanted.map(({ id }) => notifier.cancel(id)))),
+    ...(await Promise.allSettled(wanted.filter((notice) => !isSet(notice)).map((notice) => notifier.post(notice)))),
+  ];
+  if (account) await recordArmed(account.cache, wanted, now);
+  const failed = outcomes.find((outcome) => outcome.status === 'rejected');
+  if (failed) throw failed.reason;
+}

@@ -1,0 +1,41 @@
+// What a reminder says when it rings, and what the form says about it beforehand.
+import { localDayOf, shiftDay } from '@core/days';
+import type { Schedule } from '@core/schedule';
+import type { Household } from '@core/sync';
+import type { Notice } from '../alerts/notice';
+import { clockText, dayText, momentText, nearDayText } from '../format';
+import { words } from '../words';
+
+/** "Today" and "Tomorrow" are counted from the day on which it rings. */
+function startText({ start, allDay }: Schedule, at: number): string {
+  const ringDay = localDayOf(at);
+  if (!allDay) return momentText(start, ringDay);
+  return words.t('common.dates.withTime', { day: nearDayText(start, ringDay), time: words.t('common.allDay') });
+}
+
+export function reminderNotice(schedule: Schedule, at: number, household: Household, revealing: boolean): Notice {
+  const { id, title, spaceId } = schedule;
+  const when = startText(schedule, at);
+  const space = household.spaces.find((held) => held.id === spaceId);
+  const text = revealing
+    ? { title, body: space ? `${when} · ${space.name}` : when }
+    : { title: words.t('reminders.notice.hiddenTitle'), body: words.t('reminders.notice.hidden', { when }) };
+  return {
+    ...text,
+    id: `reminder-${id}`,
+    channel: 'reminders',
+    at,
+    path: `/schedule/${id}`,
+    userId: household.user.id,
+    revealing,
+    scheduleId: id,
+  };
+}
+
+/** Rings today at 14:30. */
+export function ringText(at: number, now: number): string {
+  const [day, today, time] = [localDayOf(at), localDayOf(now), clockText(at)];
+  if (day === today) return words.t('reminders.note.today', { time });
+  if (day === shiftDay(today, 1)) return words.t('reminders.note.tomorrow', { time });
+  return words.t('reminders.note.onDay', { day: dayText(day, 'short'), time });
+}
