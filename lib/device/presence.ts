@@ -2,6 +2,14 @@
 import { AppState, Platform, type AppStateStatus } from 'react-native';
 import type { Presence } from '../lock/machine';
 
+let ownDialogs = 0;
+
+/** An Android dialog of our own takes the focus as a system panel does. Call the result when it has closed. */
+export function expectFocusLoss(): () => void {
+  ownDialogs += 1;
+  return () => void (ownDialogs -= 1);
+}
+
 function toPresence(status: AppStateStatus): Presence {
   return status === 'active' || status === 'background' ? status : 'inactive';
 }
@@ -15,7 +23,10 @@ export function onPresence(listener: (presence: Presence) => void): () => void {
   // Android has no inactive state: under the notification shade or the switcher its window only loses focus.
   if (Platform.OS === 'android') {
     subscriptions.push(
-      AppState.addEventListener('blur', () => currentPresence() === 'active' && listener('inactive')),
+      AppState.addEventListener(
+        'blur',
+        () => ownDialogs === 0 && currentPresence() === 'active' && listener('inactive'),
+      ),
       AppState.addEventListener('focus', () => listener(currentPresence())),
     );
   }

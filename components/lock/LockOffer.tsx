@@ -1,0 +1,35 @@
+// Offers the lock after the first sign-in. Once answered, either way, it never comes back.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Card, Glyph, Txt } from '@/components/ui';
+import { GAP, SIZE } from '@/constants';
+import { useNotice } from '@/contexts/ToastContext';
+import { useCheckMethod } from '@/hooks/useLock';
+import { useLockSettings } from '@/hooks/useLockSettings';
+import { iconOfMethod } from './method-icons';
+
+export function LockOffer(): ReactNode {
+  const { t } = useTranslation();
+  const notify = useNotice();
+  const method = useCheckMethod();
+  const { preference, change } = useLockSettings();
+  if (preference.enabled || preference.offered || method === null || method === 'none') return null;
+
+  const accept = async (): Promise<void> => {
+    if (await change({ enabled: true })) notify(t('lock.turnedOn'));
+  };
+  return (
+    <Card title={t('lock.offer.title')} action={<Glyph icon={iconOfMethod(method)} size={SIZE.iconLg} />}>
+      <Txt variant="quiet">{t('lock.offer.body')}</Txt>
+      <View style={styles.answers}>
+        <Button small kind="quiet" label={t('lock.offer.decline')} onPress={() => void change({ offered: true })} />
+        <Button small label={t('lock.offer.accept')} onPress={() => void accept()} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  answers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: GAP.sm },
+});

@@ -1,0 +1,18 @@
+// Says that the device cannot check its owner, and leads to where that is put right.
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui';
+import { useNotice } from '@/contexts/ToastContext';
+import { HAS_SYSTEM_SETTINGS, openScreenLockSettings } from '@/lib/device/screen-lock-settings';
+import { explainCheck } from '@/lib/lock/explain';
+
+export function NoScreenLockNote(): ReactNode {
+  const { t } = useTranslation();
+  const notify = useNotice();
+  const action = {
+    label: t('lock.openSettings'),
+    onPress: () => void openScreenLockSettings().catch(() => notify(t('lock.settingsFailed'))),
+  };
+  return <Banner icon={ShieldAlert} message={explainCheck('noScreenLock')} {...(HAS_SYSTEM_SETTINGS && { action })} />;
+}

@@ -1,0 +1,89 @@
+// The lock screen: one button that names the device's method, and words for whatever went wrong.
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, Medallion, Txt, useSpokenOnIos } from '@/components/ui';
+import { GAP, SIZE } from '@/constants';
+import { useLockPanel } from '@/hooks/useLockPanel';
+import { iconOfMethod } from './method-icons';
+
+/** Android's back button leaves the app instead of moving the screens behind the lock. */
+function useBackLeavesApp(): void {
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const watcher = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => watcher.remove();
+  }, []);
+}
+
+export function UnlockPanel(): ReactNode {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const { method, unlockLabel, hint, trouble, unlock, openSettings, signInAgain } = useLockPanel();
+  const button = useRef<View>(null);
+  useBackLeavesApp();
+  useSpokenOnIos(trouble ?? undefined);
+  useEffect(() => {
+    if (Platform.OS === 'web') button.current?.focus();
+    else if (button.current) AccessibilityInfo.sendAccessibilityEvent(button.current, 'focus');
+  }, []);
+
+  return (
+    <ScrollView
+      role="main"
+      contentContainerStyle={[styles.page, { paddingTop: top + GAP.xl, paddingBottom: bottom + GAP.lg }]}
+    >
+      <View style={styles.above}>
+        <Medallion icon={iconOfMethod(method)} />
+        <Txt variant="title" role="heading" aria-level={1} centred style={styles.title}>
+          {t('lock.title')}
+        </Txt>
+        <Txt variant="hand" centred>
+          {t('lock.line')}
+        </Txt>
+      </View>
+      <View style={styles.below}>
+        {openSettings && <Button label={t('lock.openSettings')} onPress={openSettings} style={styles.button} />}
+        <Button
+          ref={button}
+          kind={openSettings ? 'secondary' : 'primary'}
+          label={unlockLabel}
+          onPress={unlock}
+          style={styles.button}
+        />
+        <Txt variant="quiet" tone={trouble ? 'text' : 'quiet'} aria-live="polite" centred>
+          {trouble ?? hint}
+        </Txt>
+        {signInAgain && (
+          <View style={styles.wayBack}>
+            <Button kind="quiet" small label={t('lock.signInAgain')} onPress={signInAgain} />
+            <Txt variant="caption" centred>
+              {t('lock.signInAgainNote')}
+            </Txt>
+          </View>
+        )}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: SIZE.dialog, paddingHorizontal: GAP.xl },
+  // The halves share the spare height from a fixed base, so the button stays under the thumb when words appear.
+  above: {
+    flexGrow: 1,
+    minHeight: '54%',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: GAP.xs,
+    paddingBottom: GAP.xxl,
+  },
+  below: { minHeight: '46%', alignItems: 'center', gap: GAP.md },
+  title: { marginTop: GAP.lg },
+  button: { minWidth: '70%' },
+  wayBack: { alignItems: 'center', marginTop: 'auto' },
+});

@@ -1,0 +1,63 @@
+// What the lock screen says and offers, from the device's method and the last attempt.
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { useStore } from 'zustand';
+import { HAS_SYSTEM_SETTINGS, openScreenLockSettings } from '@/lib/device/screen-lock-settings';
+import type { CheckFailure, CheckMethod } from '@/lib/lock/check';
+import { explainCheck } from '@/lib/lock/explain';
+import { reportLockFault } from '@/lib/lock/ports';
+import { leaveAccount } from '@/lib/sync/current';
+import { useCheckMethod, useSessionLock } from './useLock';
+
+/** Failures that trying again may never cure. */
+const DEAD_ENDS: readonly (CheckFailure | null)[] = ['noScreenLock', 'unconfirmed', 'sensorUnavailable', 'broken'];
+
+interface LockPanel {
+  /** The method to lead with. */
+  method: CheckMethod | null;
+  unlockLabel: string;
+  hint: string | null;
+  trouble: string | null;
+  unlock(): void;
+  openSettings?: () => void;
+  signInAgain?: () => void;
+}
+
+export function useLockPanel(): LockPanel {
+  const { t } = useTranslation();
+  const lock = useSessionLock();
+  const deviceMethod = useCheckMethod();
+  const lastFailure = useStore(lock.state, (state) => state.failure);
+  const passcodeFirst = useStore(lock.state, (state) => state.passcodeFirst);
+  const [mishap, setMishap] = useState<'settingsFailed' | 'signOutFailed' | null>(null);
+
+  const secret = Platform.OS === 'ios' ? 'passcode' : 'screenLock';
+  const method = passcodeFirst && deviceMethod !== 'none' ? secret : deviceMethod;
+  const named = method === 'none' ? null : method;
+  const failure = method === 'none' ? 'noScreenLock' : lastFailure;
+
+  const attempt = (action: () => Promise<void>, onFailure: typeof mishap) => (): void => {
+    setMishap(null);
+    action().catch((error: unknown) => {
+      reportLockFault(error);
+      setMishap(onFailure);
+    });
+  };
+
+  return {
+    method,
+    unlockLabel: named ? t(`lock.unlockWith.${named}`) : t('lock.unlock'),
+    hint: named && named !== secret ? t(`lock.alsoWorks.${named === 'browser' ? named : secret}`) : null,
+    trouble: mishap ? t(`lock.${mishap}`) : failure && failure !== 'duplicate' ? explainCheck(failure) : null,
+    unlock() {
+      setMishap(null);
+      lock.send({ type: 'unlockPressed' });
+    },
+    ...(failure === 'noScreenLock' &&
+      HAS_SYSTEM_SETTINGS && { openSettings: attempt(openScreenLockSettings, 'settingsFailed') }),
+    ...(DEAD_ENDS.includes(failure) && {
+      signInAgain: attempt(() => leaveAccount({ keepUnsent: true }), 'signOutFailed'),
+    }),
+  };
+}

@@ -1,0 +1,29 @@
+// The lock's settings, and changing them with a word on whatever went wrong.
+import { useStore } from 'zustand';
+import { useNotice } from '@/contexts/ToastContext';
+import type { LockChange } from '@/lib/lock/app-lock';
+import { explainUnlessMeant } from '@/lib/lock/explain';
+import type { LockPreference } from '@/lib/lock/preference';
+import { useSessionLock } from './useLock';
+
+interface LockSettings {
+  preference: LockPreference;
+  /** Resolves with whether the change was made. */
+  change(wanted: LockChange): Promise<boolean>;
+  lockNow(): void;
+}
+
+export function useLockSettings(): LockSettings {
+  const lock = useSessionLock();
+  const notify = useNotice();
+
+  async function change(wanted: LockChange): Promise<boolean> {
+    const outcome = await lock.change(wanted);
+    if (outcome === 'passed') return true;
+    const message = explainUnlessMeant(outcome);
+    if (message) notify(message, outcome === 'noScreenLock' ? undefined : { retry: () => void change(wanted) });
+    return false;
+  }
+
+  return { preference: useStore(lock.preference), change, lockNow: () => lock.send({ type: 'lockNow' }) };
+}
