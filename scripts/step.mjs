@@ -5,6 +5,12 @@ import path from 'node:path';
 
 export const ROOT = path.dirname(import.meta.dirname);
 
+/** This script's own arguments, quoted for a step's command. */
+export const passedOn = process.argv
+  .slice(2)
+  .map((argument) => JSON.stringify(argument))
+  .join(' ');
+
 const STILL_GOING_MS = 20_000;
 
 /**
