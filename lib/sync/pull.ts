@@ -33,10 +33,9 @@ async function storePage(
   const held = new Set([...(before?.spaceIds ?? []), ...known.spaces.map(({ id }) => id)]);
   const lost = [...held].filter((id) => !spaceIds.includes(id));
   await account.cache.transaction(async (sql) => {
-    if (reset) {
-      await sql.run('DELETE FROM schedules');
-      await sql.run(`DELETE FROM documents WHERE key <> 'owner'`);
-    }
+    // A first page names no deletions, so a schedule that was saved before it may be gone by now.
+    if (reset || !before) await sql.run('DELETE FROM schedules');
+    if (reset) await sql.run(`DELETE FROM documents WHERE key <> 'owner'`);
     for (const spaceId of lost) await dropSpace(sql, spaceId);
     await storeSchedules(sql, items);
     if (fresh) await writeDocument(sql, 'household', fresh);
@@ -45,7 +44,7 @@ async function storePage(
 
   account.state.setState({ household: fresh ?? known, unread, loaded: position.loaded });
   const changed: Subject[] = TOPICS.filter((topic) => reset || before?.stamps[topic] !== stamps[topic]);
-  if (reset || items.length > 0 || lost.length > 0) changed.push('schedules');
+  if (reset || !before || items.length > 0 || lost.length > 0) changed.push('schedules');
   account.announce(...changed);
 }
 

@@ -3,7 +3,7 @@
 import { isRefusal } from '@core/refusal';
 import { contentOf, sameContent, type Gone, type Schedule, type ScheduleContent } from '@core/schedule';
 import { enqueue, findUnsent, markSent, type Unsent } from '../cache/outbox';
-import { storeSchedules, type LocalSchedule } from '../cache/schedules';
+import { findSchedule, storeSchedules, type LocalSchedule } from '../cache/schedules';
 import type { Account } from './types';
 
 export interface ScheduleEdit {
@@ -15,6 +15,9 @@ export interface ScheduleEdit {
   original: LocalSchedule | null;
 }
 
+/** `ticked` says that the person has touched the tick. Otherwise a retry must leave another device's tick alone. */
+type Queued = Schedule & { ticked?: true };
+
 async function keepAnswer(account: Account, answer: Schedule | Gone, sent?: Unsent): Promise<void> {
   await account.cache.transaction(async (sql) => {
     await storeSchedules(sql, [answer]);
@@ -22,15 +25,15 @@ async function keepAnswer(account: Account, answer: Schedule | Gone, sent?: Unse
   });
 }
 
-async function queue(account: Account, schedule: Schedule, removed = false): Promise<void> {
+async function queue(account: Account, schedule: Queued, removed = false): Promise<void> {
   await enqueue(account.cache, 'schedule', schedule, removed);
   account.announce('schedules', 'outbox');
   void account.sync();
 }
 
-async function put(account: Account, id: string, body: object, ticked: boolean): Promise<Schedule | Gone> {
+async function put(account: Account, id: string, body: object, queued?: Queued): Promise<Schedule | Gone> {
   const stored = await account.request<Schedule | Gone>('PUT', `/schedules/${id}`, body);
-  return stored.deleted || stored.done || !ticked ? stored : putDone(account, id, true);
+  return queued?.ticked && !stored.deleted && stored.done !== queued.done ? putDone(account, id, queued.done) : stored;
 }
 
 function putDone(account: Account, id: string, done: boolean): Promise<Schedule> {
@@ -62,14 +65,19 @@ function notBefore(savedAt: string, earlier?: Schedule | null): string {
   return earlier && earlier.updatedAt >= savedAt ? new Date(Date.parse(earlier.updatedAt) + 1).toISOString() : savedAt;
 }
 
+/** The server's version that the form opened with. One opened while unsent has it only if it was confirmed since. */
+async function baseOf(account: Account, original: LocalSchedule | null): Promise<string | undefined> {
+  const held = original?.unsent ? await findSchedule(account.cache, original.id) : original;
+  return held && !held.unsent && sameContent(held, original!) ? held.updatedAt : undefined;
+}
+
 /** Gives false when a later change by someone else won; the server has then put this one in the Inbox. */
 export async function saveSchedule(
   account: Account,
   { id, content, savedAt, original }: ScheduleEdit,
 ): Promise<boolean> {
-  const queued = (await findUnsent<Schedule>(account.cache, id))?.body;
-  // An unsent version's `updatedAt` is not the server's, so it is no base; the new one only has to be later.
-  const base = original && !original.unsent ? original.updatedAt : undefined;
+  const queued = (await findUnsent<Queued>(account.cache, id))?.body;
+  const base = await baseOf(account, original);
   const updatedAt = base ? savedAt : notBefore(savedAt, queued ?? original);
   if (content.spaceId === null && (queued || !original)) {
     const blank = { ownerId: account.userId, done: false, doneBy: null, readOnly: false, deleted: false } as const;
@@ -78,13 +86,13 @@ export async function saveSchedule(
     return true;
   }
   const body = { ...content, updatedAt, baseUpdatedAt: base };
-  const winner = await writeNow(account, id, () => put(account, id, body, queued?.done ?? false));
+  const winner = await writeNow(account, id, () => put(account, id, body, queued));
   return !winner.deleted && sameContent(winner, content);
 }
 
 export async function tickSchedule(account: Account, id: string, done: boolean): Promise<void> {
   const queued = await findUnsent<Schedule>(account.cache, id);
-  if (queued) await queue(account, { ...queued.body, done, doneBy: done ? account.userId : null });
+  if (queued) await queue(account, { ...queued.body, done, doneBy: done ? account.userId : null, ticked: true });
   else await writeNow(account, id, () => putDone(account, id, done));
 }
 
@@ -94,12 +102,10 @@ export async function deleteSchedule(account: Account, id: string): Promise<void
   else await writeNow(account, id, () => remove(account, id));
 }
 
-export async function sendQueuedSchedule(account: Account, item: Unsent<Schedule>): Promise<void> {
+export async function sendQueuedSchedule(account: Account, item: Unsent<Queued>): Promise<void> {
   const { id, body } = item;
-  let answer = item.removed
+  const answer = item.removed
     ? await remove(account, id)
-    : await put(account, id, { ...contentOf(body), updatedAt: body.updatedAt }, body.done);
-  // An earlier try may have ticked it, and the person unticked it since.
-  if (!answer.deleted && answer.done && !body.done) answer = await putDone(account, id, false);
+    : await put(account, id, { ...contentOf(body), updatedAt: body.updatedAt }, body);
   await keepAnswer(account, answer, item);
 }

@@ -1,6 +1,6 @@
 // Sends the queue of unsent items, oldest first.
 import { isRefusal } from '@core/refusal';
-import { findUnsent, listUnsent, markRefused, type OutboxKind, type Unsent } from '../cache/outbox';
+import { findUnsent, listUnsent, markRefused, markSent, type OutboxKind, type Unsent } from '../cache/outbox';
 import { sendQueuedSchedule } from './schedule-writes';
 import type { Account } from './types';
 
@@ -20,7 +20,8 @@ async function sendOne(account: Account, id: string): Promise<void> {
     await SENDERS[item.kind]?.(account, item);
   } catch (error) {
     if (!isRefusal(error) || !FINAL_STATUSES.includes(error.status)) throw error;
-    await markRefused(account.cache, item, error.body);
+    // A refused deletion has nothing to correct. Left in the queue, it would hide the record for good.
+    await (item.removed ? markSent(account.cache, item) : markRefused(account.cache, item, error.body));
   }
   account.announce('outbox', item.kind === 'schedule' ? 'schedules' : 'ledger');
 }
