@@ -1,1 +1,31 @@
-export default {};
+export default {
+  line: 'your day and theirs, in one view',
+  provider: { kakao: 'Kakao', apple: 'Apple', google: 'Google' },
+  continueWith: { kakao: 'Continue with Kakao', apple: 'Continue with Apple', google: 'Continue with Google' },
+  needsPhone: 'Signing in needs the phone app. Open Family Calendar on your iPhone or Android phone.',
+  noProvider: 'This copy of the app and its server have no way of signing in in common. Ask whoever runs the server.',
+  local: {
+    name: 'Name for local sign-in',
+    example: 'Mina',
+    hint: 'This is a local sign-in: no real account is used. The same name and button bring you back.',
+    sample: 'Look around a sample household',
+  },
+  profile: {
+    title: 'Nice to meet you',
+    line: 'two things, and you’re in',
+    name: 'Display name',
+    nameHint: 'People in your spaces see this.',
+    birthYear: 'Birth year',
+    birthYearExample: 'YYYY',
+    birthYearHint: 'Anyone under 14 joins through a guardian.',
+    birthYearError: 'Enter the year you were born in four digits, such as 1985.',
+    action: 'Get started',
+  },
+  guardian: {
+    title: 'Ask a guardian',
+    line: 'you’ll join your family together',
+    message:
+      'You’re under 14, so a parent or guardian sets up your account. Ask them for a link code. Nothing about you has been saved.',
+    back: 'Back to sign-in',
+  },
+};

@@ -1,0 +1,136 @@
+// The floating pill: the tabs, and a + that adds what fits the open one.
+import { router, type Href } from 'expo-router';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import House from 'lucide-react-native/icons/house';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ColourDot, Glyph, IconButton, Tappable, Txt, usePillClearance, type IconShape } from '@/components/ui';
+import { CORNER, GAP, SIZE } from '@/constants';
+import { usePalette } from '@/contexts/ThemeContext';
+import { useAccountState, useIsChild } from '@/hooks/useHousehold';
+import { feel } from '@/lib/device/haptics';
+
+const TABS = [
+  { route: 'index', name: 'home', icon: House, adds: 'schedule' },
+  { route: 'calendar', name: 'calendar', icon: CalendarDays, adds: 'schedule' },
+  { route: 'spaces', name: 'spaces', icon: Users, adds: 'space' },
+  { route: 'ledger', name: 'ledger', icon: Wallet, adds: 'entry' },
+  { route: 'inbox', name: 'inbox', icon: Inbox, adds: 'schedule' },
+] as const;
+
+const EDITORS = { schedule: '/schedule/new', space: '/space/new', entry: '/ledger/entry/new' } as const;
+
+export function TabPill({ state, navigation }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const { card, line, accent, floatShadow } = usePalette();
+  const child = useIsChild();
+  const unread = useAccountState((account) => account.unread);
+  const bottom = usePillClearance() - SIZE.tabPill;
+
+  const open = state.routes[state.index]!;
+  const adds = (!child && TABS.find(({ route }) => route === open.name)?.adds) || 'schedule';
+  const { day } = (open.params ?? {}) as { day?: string };
+  const editor: Href = { pathname: EDITORS[adds], params: open.name === 'calendar' && day ? { day } : {} };
+
+  return (
+    <View style={[styles.dock, { bottom }]}>
+      <View style={[styles.pill, { backgroundColor: card, borderColor: line, boxShadow: floatShadow }]}>
+        <View role="tablist" style={styles.tabs}>
+          {TABS.map(({ route, name, icon }) => {
+            const target = state.routes.find((candidate) => candidate.name === route);
+            if (!target || (child && name === 'ledger')) return null;
+            return (
+              <TabCell
+                key={route}
+                icon={icon}
+                label={t(`common.tabs.${name}`)}
+                chosen={target === open}
+                dot={name === 'inbox' && unread}
+                onPress={() => navigation.navigate(route, target.params)}
+              />
+            );
+          })}
+        </View>
+        <IconButton
+          icon={Plus}
+          tone="onFill"
+          label={t(`common.add.${adds}`)}
+          onPress={() => router.navigate(editor)}
+          style={[styles.add, { backgroundColor: accent }]}
+        />
+      </View>
+    </View>
+  );
+}
+
+interface TabCellProps {
+  icon: IconShape;
+  label: string;
+  chosen: boolean;
+  dot: boolean;
+  onPress: () => void;
+}
+
+function TabCell({ icon, label, chosen, dot, onPress }: TabCellProps): ReactNode {
+  const { t } = useTranslation();
+  const { well, accent } = usePalette();
+  const tone = chosen ? 'accent' : 'quiet';
+  const choose = (): void => {
+    feel('choice');
+    onPress();
+  };
+  return (
+    <Tappable
+      role="tab"
+      aria-selected={chosen}
+      aria-label={dot ? t('common.tabs.unread') : label}
+      onPress={choose}
+      style={[styles.cell, chosen && { backgroundColor: well }]}
+    >
+      <View>
+        <Glyph icon={icon} tone={tone} />
+        {dot && (
+          <View style={styles.dot}>
+            <ColourDot colour={accent} size={SIZE.badge} />
+          </View>
+        )}
+      </View>
+      <Txt variant="tab" tone={tone} numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
+        {label}
+      </Txt>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { position: 'absolute', left: GAP.md, right: GAP.md, alignItems: 'center', pointerEvents: 'box-none' },
+  pill: {
+    width: '100%',
+    maxWidth: SIZE.dialog,
+    height: SIZE.tabPill,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: GAP.xs,
+    borderRadius: CORNER.round,
+    borderWidth: SIZE.border,
+  },
+  tabs: { flex: 1, flexDirection: 'row', alignSelf: 'stretch' },
+  cell: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: SIZE.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNER.round,
+  },
+  // Handwriting leans past its own box, which would clip the last letter.
+  label: { paddingHorizontal: GAP.hair },
+  dot: { position: 'absolute', top: -GAP.hair, right: -GAP.sm },
+  add: { width: SIZE.touch + GAP.xs, height: SIZE.touch + GAP.xs, marginLeft: GAP.hair },
+});
