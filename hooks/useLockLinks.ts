@@ -2,14 +2,10 @@
 import { router, type Href } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { heldLink, takeHeldLink } from '@/lib/lock/links';
+import { followHeldLink, heldLink } from '@/lib/lock/links';
+import type { LockView } from '@/lib/lock/machine';
 
-export function useLockLinks(open: boolean): void {
+export function useLockLinks(view: LockView): void {
   const held = useStore(heldLink);
-  useEffect(() => {
-    const link = open && held ? takeHeldLink() : null;
-    if (!link) return;
-    if ('path' in link) router.navigate(link.path as Href);
-    else link.release(true);
-  }, [open, held]);
+  useEffect(() => followHeldLink(view, (path) => router.navigate(path as Href)), [view, held]);
 }

@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConcealedContext } from '@/contexts/ConcealedContext';
 import { useAppLock } from '@/contexts/LockContext';
+import { useSession } from '@/contexts/SessionContext';
 import { useLockView } from '@/hooks/useLock';
 import { useLockLinks } from '@/hooks/useLockLinks';
 import { feel } from '@/lib/device/haptics';
@@ -24,14 +25,18 @@ function useCheckHaptics(): void {
 
 export function LockGate({ children }: { children: ReactNode }): ReactNode {
   const { view, admitted } = useLockView();
+  const userId = useSession().record?.user.id;
   const hidden = view !== 'open';
-  useLockLinks(!hidden);
+  useLockLinks(view);
   useCheckHaptics();
 
   return (
     <View style={styles.fill}>
       <Sealed hidden={hidden} locked={view === 'locked'}>
-        <ConcealedContext value={hidden}>{admitted && children}</ConcealedContext>
+        {/* Keyed, so that no toast, question or closing screen of one session is left standing in the next. */}
+        <ConcealedContext key={userId} value={hidden}>
+          {admitted && children}
+        </ConcealedContext>
       </Sealed>
       {hidden && <Curtain marked={view === 'covered'}>{view === 'locked' && <UnlockPanel />}</Curtain>}
     </View>

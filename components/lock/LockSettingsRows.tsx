@@ -33,7 +33,7 @@ export function LockSettingsRows(): ReactNode {
           <Field label={t('lock.settings.delay')}>
             <ChipGroup
               label={t('lock.settings.delay')}
-              options={LOCK_DELAYS.map((value) => ({ value, label: t(`lock.settings.delays.${value}`) }))}
+              options={LOCK_DELAYS.map((value) => ({ value, label: t(`lock.settings.delays.after${value}`) }))}
               value={delaySeconds}
               onChange={(seconds) => void change({ delaySeconds: seconds })}
             />
