@@ -6,6 +6,7 @@ import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { localDayOf } from '@core/days';
 import { LIMITS } from '@core/limits';
 import { GAP } from '@/constants';
+import { useConcealed } from '@/contexts/ConcealedContext';
 import { usePalette } from '@/contexts/ThemeContext';
 import { InlinePicker, openPickerDialog, type PickerMode } from '@/lib/device/date-picker';
 import { clockText, dayText } from '@/lib/format';
@@ -31,8 +32,9 @@ function pickerValues(
 export function DateTimeRow({ label, day, time, onDayChange, onTimeChange, error }: DateTimeRowProps): ReactNode {
   const { t, i18n } = useTranslation();
   const { accent, scheme } = usePalette();
-  const [asked, setAsked] = useState<PickerMode | null>(null);
-  const mode = asked === 'time' && time === undefined ? null : asked;
+  const [mode, setMode] = useState<PickerMode | null>(null);
+  const concealed = useConcealed();
+  if (mode && (concealed || (mode === 'time' && time === undefined))) setMode(null);
 
   const pick = (picked: Date): void =>
     mode === 'time' ? onTimeChange?.(clockText(picked)) : onDayChange(localDayOf(picked));
@@ -44,7 +46,7 @@ export function DateTimeRow({ label, day, time, onDayChange, onTimeChange, error
       mode,
       ...shownValues(mode),
       onPick: (picked) => onPick(picked),
-      onClose: () => setAsked(null),
+      onClose: () => setMode(null),
     });
   }, [mode]);
 
@@ -55,7 +57,7 @@ export function DateTimeRow({ label, day, time, onDayChange, onTimeChange, error
       aria-expanded={mode === own}
       onPress={() => {
         Keyboard.dismiss();
-        setAsked(mode === own ? null : own);
+        setMode(mode === own ? null : own);
       }}
     >
       <ValuePill text={text} active={mode === own} />

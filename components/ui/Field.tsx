@@ -1,15 +1,20 @@
 // The parts of a form: a label above any control with its error below, and a text field.
-import { useEffect, useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { CORNER, GAP, SIZE, TYPE_SCALE } from '@/constants';
+import { useConcealed } from '@/contexts/ConcealedContext';
 import { usePalette } from '@/contexts/ThemeContext';
 import { Txt } from './Txt';
 
-/** iOS has no live regions, so text that appears is read out by hand there. */
+/** iOS has no live regions, so text that appears is read out by hand there: once, and never through the app lock. */
 export function useSpokenOnIos(message: string | undefined): void {
+  const concealed = useConcealed();
+  const spoken = useRef<string>(undefined);
   useEffect(() => {
+    if (concealed || message === spoken.current) return;
+    spoken.current = message;
     if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  }, [message, concealed]);
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {

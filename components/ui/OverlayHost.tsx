@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, GAP, SIZE } from '@/constants';
+import { useConcealed } from '@/contexts/ConcealedContext';
 import { useOpenQuestion, type OpenQuestion } from '@/contexts/ConfirmContext';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useNoticeSlot, type ShownNotice } from '@/contexts/ToastContext';
@@ -43,10 +44,12 @@ function NoticeStrip({ notice: { message, retry }, dismiss }: { notice: ShownNot
   const { text, floatShadow } = usePalette();
   const marginBottom = usePillClearance() + GAP.md;
   useSpokenOnIos(message);
+  const concealed = useConcealed();
   useEffect(() => {
+    if (concealed) return;
     const timer = setTimeout(dismiss, retry ? SHOWN_MS.withRetry : SHOWN_MS.plain);
     return () => clearTimeout(timer);
-  }, [dismiss, retry]);
+  }, [dismiss, retry, concealed]);
   const again = (): void => {
     dismiss();
     retry?.();

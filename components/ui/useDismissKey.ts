@@ -1,8 +1,10 @@
 // The key that dismisses what is on top: Android's back button, or Escape in a browser.
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { useConcealed } from '@/contexts/ConcealedContext';
 
-export function useDismissKey(active: boolean, dismiss: () => void): void {
+export function useDismissKey(wanted: boolean, dismiss: () => void): void {
+  const active = !useConcealed() && wanted;
   const onKey = useEffectEvent(dismiss);
   useEffect(() => {
     if (!active) return;

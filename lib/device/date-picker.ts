@@ -1,6 +1,7 @@
 // The phone's own date and time pickers: a view on iOS, a dialog on Android.
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { AppState } from 'react-native';
+import { expectFocusLoss } from './presence';
 
 export { default as InlinePicker } from '@react-native-community/datetimepicker';
 
@@ -21,10 +22,12 @@ interface DialogOptions {
  */
 export function openPickerDialog({ onPick, onClose, ...shown }: DialogOptions): () => void {
   let open = true;
+  const focusDue = expectFocusLoss();
   const closed = (): void => {
     if (!open) return;
     open = false;
     watcher.remove();
+    focusDue();
     onClose();
   };
   const dismiss = (): void => {
