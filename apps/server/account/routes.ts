@@ -1,0 +1,70 @@
+// The signed-in person: their household, name and preferences.
+import { accountPatch, userSchema, type AccountPatch, type User } from '@core/account';
+import { householdSchema, type Household } from '@core/sync';
+import type { Api, Context } from '../context';
+import { inSnapshot, type Db } from '../database/store';
+import { flag } from '../database/tables';
+import { transact, type Write } from '../database/write';
+import { membersOf, spacesOf } from '../spaces/access';
+import { readUser } from './users';
+
+async function readHousehold(db: Db, userId: string): Promise<Household> {
+  const user = await readUser(db, userId);
+  const identities = await db
+    .selectFrom('identities')
+    .select(['provider', 'linkedAt'])
+    .where('userId', '=', userId)
+    .orderBy('linkedAt')
+    .execute();
+  const prefs = await db.selectFrom('alert_prefs').selectAll().where('userId', '=', userId).executeTakeFirstOrThrow();
+  const spaces = await spacesOf(db, userId);
+  const members = await membersOf(
+    db,
+    spaces.map((space) => space.id),
+  );
+  return {
+    user,
+    identities,
+    prefs: { reminders: prefs.reminders === 1, invites: prefs.invites === 1, activity: prefs.activity === 1 },
+    spaces: spaces.map((space) => ({ ...space, members: members.filter((member) => member.spaceId === space.id) })),
+  };
+}
+
+async function patchAccount(
+  write: Write,
+  userId: string,
+  { displayName, lockEnabled, prefs = {} }: AccountPatch,
+): Promise<User> {
+  const user = write.db.updateTable('users').where('id', '=', userId);
+  if (lockEnabled !== undefined) await user.set({ lockEnabled: flag(lockEnabled) }).execute();
+  if (displayName !== undefined) {
+    await user.set({ displayName }).execute();
+    const spaces = await spacesOf(write.db, userId);
+    const members = await membersOf(
+      write.db,
+      spaces.map((space) => space.id),
+    );
+    write.stamp(
+      'household',
+      members.map((member) => member.userId),
+    );
+  }
+  const toggles = Object.entries(prefs).map(([kind, on]) => [kind, flag(on)] as const);
+  if (toggles.length > 0) {
+    await write.db.updateTable('alert_prefs').set(Object.fromEntries(toggles)).where('userId', '=', userId).execute();
+  }
+  write.stamp('household', [userId]);
+  return readUser(write.db, userId);
+}
+
+export function accountRoutes(app: Api, context: Context): void {
+  app.get('/me', { schema: { response: { 200: householdSchema } } }, ({ caller }) =>
+    inSnapshot(context.store.db, (view) => readHousehold(view, caller.id)),
+  );
+
+  app.patch(
+    '/me',
+    { config: { access: 'account' }, schema: { body: accountPatch, response: { 200: userSchema } } },
+    ({ caller, body }) => transact(context, (write) => patchAccount(write, caller.id, body)),
+  );
+}

@@ -1,0 +1,57 @@
+// Making and reading people.
+import { randomUUID } from 'node:crypto';
+import type { ProfileInput, User } from '@core/account';
+import { Refusal } from '@core/refusal';
+import type { Identity } from '../auth/providers';
+import type { Db } from '../database/store';
+import type { Write } from '../database/write';
+
+export async function createUser(
+  write: Write,
+  identity: Identity,
+  person: ProfileInput & Pick<User, 'kind'>,
+): Promise<string> {
+  const userId = randomUUID();
+  await write.db
+    .insertInto('users')
+    .values({ ...person, id: userId, authId: randomUUID(), createdAt: write.at })
+    .execute();
+  await write.db
+    .insertInto('identities')
+    .values({ ...identity, userId, linkedAt: write.at })
+    .execute();
+  await write.db.insertInto('alert_prefs').values({ userId }).execute();
+  return userId;
+}
+
+export async function userIdOf(db: Db, { provider, providerSubject }: Identity): Promise<string | undefined> {
+  const found = await db
+    .selectFrom('identities')
+    .select('userId')
+    .where('provider', '=', provider)
+    .where('providerSubject', '=', providerSubject)
+    .executeTakeFirst();
+  return found?.userId;
+}
+
+export async function guardiansOf(db: Db, childId: string): Promise<string[]> {
+  const links = await db
+    .selectFrom('child_links')
+    .select('guardianId')
+    .distinct()
+    .where('childUserId', '=', childId)
+    .where('state', '=', 'linked')
+    .orderBy('guardianId')
+    .execute();
+  return links.map((link) => link.guardianId);
+}
+
+export async function readUser(db: Db, id: string): Promise<User> {
+  const row = await db
+    .selectFrom('users')
+    .select(['id', 'authId', 'displayName', 'birthYear', 'kind', 'lockEnabled', 'createdAt'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => new Refusal('signed_out'));
+  const guardianIds = row.kind === 'child' ? await guardiansOf(db, id) : [];
+  return { ...row, guardianIds, lockEnabled: row.lockEnabled === 1 };
+}

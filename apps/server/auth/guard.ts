@@ -1,0 +1,37 @@
+// Lets a request through only with a valid session, unless its route says otherwise.
+import { Refusal } from '@core/refusal';
+import { guardiansOf } from '../account/users';
+import type { Api, Context } from '../context';
+import { callerWith, type Caller } from './sessions';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on every route that is not public. */
+    caller: Caller;
+  }
+  interface FastifyContextConfig {
+    /**
+     * `public` needs no session, `account` any session, and `adult` an adult's. With none of these, a route needs a
+     * session, and a child who has no guardian can only read.
+     */
+    access?: 'public' | 'account' | 'adult';
+  }
+}
+
+export function guardRoutes(app: Api, { store }: Context): void {
+  app.decorateRequest('caller');
+  app.addHook('onRequest', async (request) => {
+    const { access } = request.routeOptions.config;
+    if (access === 'public' || request.is404) return;
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const caller = token && (await callerWith(store.db, token));
+    if (!caller) throw new Refusal('signed_out');
+    request.caller = caller;
+
+    if (caller.kind === 'adult' || access === 'account') return;
+    if (access === 'adult') throw new Refusal('not_allowed');
+    if (request.method !== 'GET' && (await guardiansOf(store.db, caller.id)).length === 0) {
+      throw new Refusal('link_code_required');
+    }
+  });
+}

@@ -1,0 +1,63 @@
+// Limits wrong guesses at a code. They are counted in the guessing transaction, so processes and parallel requests
+// share one count.
+import { isIPv6 } from 'node:net';
+import { MINUTE_MS } from '@core/days';
+import { Refusal, type RefusalCode } from '@core/refusal';
+import type { Context } from '../context';
+import { digestOf, transact, type Write } from '../database/write';
+
+export const GUESS_WINDOW_MS = 15 * MINUTE_MS;
+export const WRONG_GUESSES = { account: 10, address: 30 };
+
+export interface Guesser {
+  /** A user's id or, before they have one, their provider and subject. */
+  account: string;
+  address: string;
+}
+
+/** One home holds a whole IPv6 /64, so that is what counts as its address. */
+function networkOf(address: string): string {
+  if (!isIPv6(address) || address.includes('.')) return address.replace(/^::ffff:/i, '');
+  const [head = [], tail = []] = address.split('::').map((half) => half.split(':').filter(Boolean));
+  const groups = [...head, ...Array<string>(8 - head.length - tail.length).fill('0'), ...tail];
+  return groups
+    .slice(0, 4)
+    .map((group) => parseInt(group, 16))
+    .join(':');
+}
+
+/** Runs `attempt` as a write. When it finds nothing, the guess is counted and refused with `wrong`. */
+export async function limitGuesses<Result>(
+  context: Context,
+  { account, address }: Guesser,
+  wrong: RefusalCode,
+  attempt: (write: Write) => Promise<Result | undefined>,
+): Promise<Result> {
+  const allowances = [
+    { guesser: digestOf(`account ${account}`), limit: WRONG_GUESSES.account },
+    { guesser: digestOf(`address ${networkOf(address)}`), limit: WRONG_GUESSES.address },
+  ];
+  const result = await transact(context, async (write) => {
+    const { db, at } = write;
+    const windowStart = new Date(Date.parse(at) - GUESS_WINDOW_MS).toISOString();
+    for (const { guesser, limit } of allowances) {
+      const recent = await db
+        .selectFrom('wrong_guesses')
+        .select('at')
+        .where('guesser', '=', guesser)
+        .where('at', '>', windowStart)
+        .execute();
+      if (recent.length >= limit) throw new Refusal('too_many_tries');
+    }
+    const found = await attempt(write);
+    if (found !== undefined) return found;
+    await db.deleteFrom('wrong_guesses').where('at', '<=', windowStart).execute();
+    await db
+      .insertInto('wrong_guesses')
+      .values(allowances.map(({ guesser }) => ({ guesser, at })))
+      .execute();
+    return undefined;
+  });
+  if (result === undefined) throw new Refusal(wrong);
+  return result;
+}

@@ -1,0 +1,26 @@
+// What every feature is handed: the database, the clock and the sign-in issuers.
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Issuer } from './auth/providers';
+import type { Store } from './database/store';
+
+export interface Context {
+  store: Store;
+  /** Milliseconds since 1970. Nothing on the server reads the date in any other way. */
+  now: () => number;
+  issuers: readonly Issuer[];
+}
+
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;

@@ -1,0 +1,40 @@
+// Opens the database that the settings name and brings its schema up to date.
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import type { FastifyBaseLogger } from 'fastify';
+import { Migrator } from 'kysely';
+import * as first from './migrations/001-first';
+import { openSqlite } from './sqlite';
+import type { Store } from './store';
+
+const MIGRATIONS = { '001-first': first };
+
+export interface DatabaseSettings {
+  /** `postgres://…` or `:memory:`. Without it, the SQLite file in `dataDir`. */
+  databaseUrl?: string;
+  dataDir?: string;
+}
+
+export function sqlitePath(dataDir = 'data'): string {
+  return join(dataDir, 'calendar.sqlite');
+}
+
+async function connect({ databaseUrl, dataDir }: DatabaseSettings, log: FastifyBaseLogger): Promise<Store> {
+  if (databaseUrl === ':memory:') return openSqlite(databaseUrl);
+  if (databaseUrl) {
+    if (!/^postgres(ql)?:\/\//.test(databaseUrl)) throw new Error('DATABASE_URL must be postgres://… or :memory:');
+    return (await import('./postgres')).openPostgres(databaseUrl, log);
+  }
+  const path = sqlitePath(dataDir);
+  mkdirSync(join(path, '..'), { recursive: true, mode: 0o700 });
+  return openSqlite(path);
+}
+
+export async function openStore(settings: DatabaseSettings, log: FastifyBaseLogger): Promise<Store> {
+  const store = await connect(settings, log);
+  const migrator = new Migrator({ db: store.db, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateToLatest();
+  if (!error) return store;
+  await store.close();
+  throw error;
+}

@@ -1,0 +1,63 @@
+// SQLite: one process, one connection, and every commit on disk before it is acknowledged.
+import Sqlite from 'better-sqlite3';
+import { CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import type { DatabaseConnection, SqliteDatabase, TransactionSettings } from 'kysely';
+import type { Signal, Store } from './store';
+import type { Tables } from './tables';
+
+const STATEMENTS_KEPT = 500;
+
+class WriteFirstDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
+    await connection.executeQuery(
+      CompiledQuery.raw(settings?.accessMode === 'read only' ? 'begin' : 'begin immediate'),
+    );
+  }
+}
+
+/** Kysely runs SQLite's migrations outside a transaction, where a crash would leave half a schema. */
+class AtomicMigrationAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+function keepingStatements(file: Sqlite.Database): SqliteDatabase {
+  const kept = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => file.close(),
+    get inTransaction() {
+      return file.inTransaction;
+    },
+    prepare(text) {
+      if (kept.size > STATEMENTS_KEPT) kept.clear();
+      if (!kept.has(text)) kept.set(text, file.prepare(text));
+      return kept.get(text)!;
+    },
+  };
+}
+
+export function openSqlite(path: string): Store {
+  const file = new Sqlite(path);
+  for (const setting of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']) {
+    file.pragma(setting);
+  }
+  const config = { database: keepingStatements(file) };
+  const dialect = Object.assign(new SqliteDialect(config), {
+    createDriver: () => new WriteFirstDriver(config),
+    createAdapter: () => new AtomicMigrationAdapter(),
+  });
+  const db = new Kysely<Tables>({ dialect });
+  const listeners: ((signal: Signal) => void)[] = [];
+  return {
+    db,
+    async commit(work) {
+      const { result, signals } = await db.transaction().execute(work);
+      for (const listener of listeners) signals.forEach(listener);
+      return result;
+    },
+    onSignal: (listener) => void listeners.push(listener),
+    isOutage: ({ code = '' }) => /^SQLITE_(BUSY|FULL|IOERR|READONLY|CANTOPEN)/.test(code),
+    close: () => db.destroy(),
+  };
+}

@@ -1,0 +1,65 @@
+// The one way to change the database: a transaction that also raises stamps and wakes devices.
+import { createHash } from 'node:crypto';
+import type { Topic } from '@core/sync';
+import type { Context } from '../context';
+import type { Db, Signal } from './store';
+
+export interface Write {
+  /** The transaction. Any other handle would hang on SQLite. */
+  db: Db;
+  /** The server's time, the same for the whole write. */
+  at: string;
+  /** These people's view of a topic has changed: raises their stamp and wakes their devices. */
+  stamp(topic: Topic, userIds: readonly string[]): void;
+  /** After the commit, these people's devices are told to sync. */
+  wake(userIds: readonly string[]): void;
+  /** After the commit, this person's sockets are closed if their sessions are gone. */
+  revoked(userId: string): void;
+}
+
+/**
+ * Writes behave as if they ran one at a time, so a check made inside `work` still holds when it commits. `work` may be
+ * run a second time, so it must touch nothing but `write`. Throwing undoes it.
+ */
+export function transact<Result>({ store, now }: Context, work: (write: Write) => Promise<Result>): Promise<Result> {
+  return store.commit(async (db) => {
+    const stamped = new Map<Topic, Set<string>>();
+    const told = { changed: new Set<string>(), revoked: new Set<string>() };
+    const wake = (userIds: readonly string[]): void => userIds.forEach((id) => told.changed.add(id));
+    const result = await work({
+      db,
+      at: new Date(now()).toISOString(),
+      stamp(topic, userIds) {
+        for (const id of userIds) stamped.set(topic, (stamped.get(topic) ?? new Set<string>()).add(id));
+        wake(userIds);
+      },
+      wake,
+      revoked: (userId) => void told.revoked.add(userId),
+    });
+
+    for (const [topic, userIds] of stamped) {
+      const column = `${topic}Stamp` as const;
+      await db
+        .updateTable('users')
+        .set(column, (eb) => eb(column, '+', 1))
+        .where('id', 'in', [...userIds])
+        .execute();
+    }
+    const signals = (['revoked', 'changed'] as const).map((type): Signal => ({ type, userIds: [...told[type]] }));
+    return { result, signals };
+  });
+}
+
+export function digestOf(text: string): string {
+  return createHash('sha256').update(text).digest('base64url');
+}
+
+/** Remembers a request by its `parts`, and says whether this person has sent it before. */
+export async function isReplay(write: Write, userId: string, parts: readonly unknown[]): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await write.db
+    .insertInto('seen_writes')
+    .values({ userId, digest: digestOf(JSON.stringify(parts)) })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirstOrThrow();
+  return !numInsertedOrUpdatedRows;
+}

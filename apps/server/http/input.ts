@@ -1,0 +1,35 @@
+// Reads requests: JSON bodies, checked by the routes' zod schemas.
+import { z } from 'zod';
+import { uuidField } from '@core/fields';
+import { problemOf } from '@core/problems';
+import { Refusal } from '@core/refusal';
+import type { Api } from '../context';
+
+export const idParams = z.object({ id: uuidField });
+
+/** The response schema of a route that answers 204. */
+export const noContent = { 204: z.undefined().describe('Done') };
+
+const utf8 = new TextDecoder('utf-8', { fatal: true });
+
+function refusalFor(issue: z.core.$ZodIssue, part: string): Refusal {
+  const found = problemOf(issue);
+  const field = found.field || part;
+  const reason = issue.code === 'custom' ? issue.message : `is not valid (${issue.message})`;
+  return new Refusal('invalid_input', { ...found, field, message: `${field} ${reason}` });
+}
+
+export function readJsonInput(app: Api): void {
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('application/json', { parseAs: 'buffer' }, async (_request: unknown, bytes: Buffer) => {
+    try {
+      return bytes.length === 0 ? undefined : (JSON.parse(utf8.decode(bytes)) as unknown);
+    } catch {
+      throw new Refusal('invalid_input', { field: 'body', problem: 'invalid', message: 'body is not JSON in UTF-8' });
+    }
+  });
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart = 'body' }) => (data) => {
+    const parsed = schema.safeParse(data);
+    return parsed.success ? { value: parsed.data } : { error: refusalFor(parsed.error.issues[0]!, httpPart) };
+  });
+}

@@ -1,0 +1,33 @@
+// Every feature's routes. A new feature adds one line here.
+import { z } from 'zod';
+import { accountRoutes } from './account/routes';
+import { authRoutes } from './auth/routes';
+import type { Api, Context } from './context';
+import { inboxRoutes } from './inbox/routes';
+import { inviteRoutes } from './invites/routes';
+import { liveRoutes } from './live/routes';
+import type { LocalIssuer } from './local/issuer';
+import { localRoutes } from './local/routes';
+import { scheduleRoutes } from './schedules/routes';
+import { spaceRoutes } from './spaces/routes';
+import { syncRoutes } from './sync/routes';
+
+export function addRoutes(app: Api, context: Context, localIssuer: LocalIssuer | undefined): void {
+  app.get(
+    '/health',
+    { config: { access: 'public' }, schema: { response: { 200: z.object({ ok: z.boolean() }) } } },
+    async () => {
+      await context.store.db.selectFrom('history').select('era').execute();
+      return { ok: true };
+    },
+  );
+  if (localIssuer) localRoutes(app, context, localIssuer);
+  authRoutes(app, context, localIssuer !== undefined);
+  accountRoutes(app, context);
+  spaceRoutes(app, context);
+  inviteRoutes(app, context);
+  scheduleRoutes(app, context);
+  syncRoutes(app, context);
+  inboxRoutes(app, context);
+  liveRoutes(app, context);
+}

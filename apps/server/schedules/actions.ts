@@ -1,0 +1,40 @@
+// Ticking and deleting a schedule.
+import { Refusal } from '@core/refusal';
+import type { Schedule } from '@core/schedule';
+import { flag } from '../database/tables';
+import type { Write } from '../database/write';
+import { announce } from '../inbox/announce';
+import { advanceFeed, leaveFeed } from '../sync/feeds';
+import { aboutSchedule, announceChange } from './news';
+import { nextVersion, requireRow, requireWritable, scheduleOf } from './rows';
+
+/** Leaves `updatedAt` alone, so that a tick never conflicts with an edit. */
+export async function tickSchedule(write: Write, userId: string, id: string, done: boolean): Promise<Schedule> {
+  const row = await requireRow(write.db, userId, id, 'tickSchedules');
+  if (row.deleted) throw new Refusal('not_found');
+  if (row.done === flag(done)) return scheduleOf(row);
+
+  const { rev, readerIds } = await advanceFeed(write, row);
+  const tick = { done: flag(done), doneBy: done ? userId : null, rev };
+  await write.db.updateTable('schedules').set(tick).where('id', '=', id).execute();
+  const schedule = scheduleOf({ ...row, ...tick });
+  const others = readerIds.filter((readerId) => readerId !== userId);
+  if (done) await announce(write, others, aboutSchedule('schedule_done', id, schedule, userId));
+  return schedule;
+}
+
+/** The row stays, emptied of what was written, so that a late edit can be judged against the deletion. */
+export async function eraseSchedule(write: Write, userId: string, id: string): Promise<void> {
+  const row = await requireRow(write.db, userId, id, 'editSchedules');
+  if (row.deleted) return;
+  requireWritable(row);
+
+  const readerIds = await leaveFeed(write, row);
+  await write.db
+    .updateTable('schedules')
+    .set({ title: '', memo: '', start: '', end: '', deleted: 1, rev: null })
+    .set({ updatedAt: nextVersion(row, write.at), updatedBy: userId })
+    .where('id', '=', id)
+    .execute();
+  await announceChange(write, userId, { schedule: scheduleOf(row), readerIds }, undefined);
+}

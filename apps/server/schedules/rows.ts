@@ -1,0 +1,61 @@
+// Stored schedules: reading them, and who may.
+import type { Selectable } from 'kysely';
+import { Refusal } from '@core/refusal';
+import type { SpaceAction } from '@core/roles';
+import type { Schedule } from '@core/schedule';
+import type { Db } from '../database/store';
+import type { Tables } from '../database/tables';
+import { requireRole, spaceSeenBy } from '../spaces/access';
+
+export type ScheduleRow = Selectable<Tables['schedules']>;
+
+export function scheduleOf(row: ScheduleRow): Schedule {
+  return {
+    id: row.id,
+    ownerId: row.ownerId,
+    spaceId: row.spaceId,
+    title: row.title,
+    start: row.start,
+    end: row.end,
+    allDay: row.allDay === 1,
+    reminderMin: row.reminderMin,
+    memo: row.memo,
+    done: row.done === 1,
+    doneBy: row.doneBy,
+    externalEventId: row.externalEventId,
+    externalCalendarId: row.externalCalendarId,
+    readOnly: row.readOnly === 1,
+    updatedAt: row.updatedAt,
+    deleted: false,
+  };
+}
+
+export function findRow(db: Db, id: string): Promise<ScheduleRow | undefined> {
+  return db.selectFrom('schedules').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export async function canSee(db: Db, userId: string, row: ScheduleRow): Promise<boolean> {
+  return row.spaceId ? Boolean(await spaceSeenBy(db, userId, row.spaceId)) : row.ownerId === userId;
+}
+
+export async function scheduleSeenBy(db: Db, userId: string, id: string): Promise<Schedule | undefined> {
+  const row = await findRow(db, id);
+  return row && !row.deleted && (await canSee(db, userId, row)) ? scheduleOf(row) : undefined;
+}
+
+/** The row, deleted or not, if this person may do that to it. What they cannot see is not found. */
+export async function requireRow(db: Db, userId: string, id: string, action: SpaceAction): Promise<ScheduleRow> {
+  const row = await findRow(db, id);
+  if (row?.spaceId) await requireRole(db, userId, row.spaceId, action);
+  else if (row?.ownerId !== userId) throw new Refusal('not_found');
+  return row;
+}
+
+export function requireWritable(row: ScheduleRow): void {
+  if (row.readOnly) throw new Refusal('not_allowed', { message: "Only the phone's calendar can change this schedule" });
+}
+
+/** Stored `updatedAt` strictly rises, so that it also names a version. */
+export function nextVersion(row: ScheduleRow | undefined, wanted: string): string {
+  return !row || wanted > row.updatedAt ? wanted : new Date(Date.parse(row.updatedAt) + 1).toISOString();
+}

@@ -1,0 +1,66 @@
+// Making a space and taking a seat in one.
+import { randomUUID } from 'node:crypto';
+import { LIMITS } from '@core/limits';
+import { Refusal } from '@core/refusal';
+import { seatsIn, SPACE_COLOUR_COUNT, type Role, type Space, type SpaceInput } from '@core/space';
+import type { Write } from '../database/write';
+import { memberIdsOf, requireRole, spaceSeenBy, spacesOf } from './access';
+
+function leastUsedColour(spaces: readonly Space[]): number {
+  const uses = Array.from(
+    { length: SPACE_COLOUR_COUNT },
+    (_, colour) => spaces.filter((space) => space.colour === colour).length,
+  );
+  return uses.indexOf(Math.min(...uses));
+}
+
+export async function takeSeat(
+  write: Write,
+  userId: string,
+  space: Pick<Space, 'id' | 'type'>,
+  role: Role,
+): Promise<Space> {
+  const { db } = write;
+  const memberIds = await memberIdsOf(db, space.id);
+  if (memberIds.includes(userId)) throw new Refusal('already_member');
+  if (memberIds.length >= seatsIn(space.type))
+    throw new Refusal(space.type === 'couple' ? 'couple_full' : 'space_full');
+  const joined = await spacesOf(db, userId);
+  if (joined.length >= LIMITS.spacesPerPerson) throw new Refusal('too_many_spaces', { limit: LIMITS.spacesPerPerson });
+
+  const { lastSlot } = await db
+    .updateTable('users')
+    .set((eb) => ({ lastSlot: eb('lastSlot', '+', 1) }))
+    .where('id', '=', userId)
+    .returning('lastSlot')
+    .executeTakeFirstOrThrow();
+  const seat = { role, status: 'active', joinedAt: write.at, colour: leastUsedColour(joined) } as const;
+  await db
+    .insertInto('memberships')
+    .values({ ...seat, spaceId: space.id, userId, slot: lastSlot })
+    .onConflict((conflict) => conflict.columns(['spaceId', 'userId']).doUpdateSet(seat))
+    .execute();
+  write.stamp('household', [...memberIds, userId]);
+  return requireRole(db, userId, space.id, 'read');
+}
+
+export async function createSpace(
+  write: Write,
+  ownerId: string,
+  { id = randomUUID(), type, name }: SpaceInput,
+): Promise<Space> {
+  const { db } = write;
+  const made = await spaceSeenBy(db, ownerId, id);
+  if (made?.ownerId === ownerId) return made;
+  // Spaces and people both name feeds, so a space may not borrow a person's id either.
+  const taken = await db
+    .selectFrom('spaces')
+    .select('id')
+    .where('id', '=', id)
+    .unionAll(db.selectFrom('users').select('id').where('id', '=', id))
+    .executeTakeFirst();
+  if (taken) throw new Refusal('invalid_input', { field: 'id', problem: 'invalid', message: 'id is already in use' });
+
+  await db.insertInto('spaces').values({ id, type, name, ownerId, createdAt: write.at }).execute();
+  return takeSeat(write, ownerId, { id, type }, 'owner');
+}

@@ -1,0 +1,98 @@
+// Puts the server together and starts it listening.
+import type { AddressInfo } from 'node:net';
+import fastifyCompress from '@fastify/compress';
+import fastify, { type FastifyError } from 'fastify';
+import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { LIMITS } from '@core/limits';
+import { Refusal } from '@core/refusal';
+import { guardRoutes } from './auth/guard';
+import { realIssuers, type ProviderSettings } from './auth/providers';
+import type { Api, Context } from './context';
+import { openStore, type DatabaseSettings } from './database/open';
+import type { Db, Store } from './database/store';
+import { loggedError, refuse } from './http/errors';
+import { readJsonInput } from './http/input';
+import { publishOpenApi } from './http/openapi';
+import { serveWebBuild } from './http/web';
+import { acceptSockets } from './live/routes';
+import { answerOwnNamesOnly } from './local/hosts';
+import { createLocalIssuer } from './local/issuer';
+import { addRoutes } from './routes';
+
+export interface ServerOptions extends DatabaseSettings {
+  local?: boolean;
+  /** Opens local mode to the LAN. */
+  lan?: boolean;
+  /** 0, the default, takes any free port. */
+  port?: number;
+  /** The address to listen on outside local mode. */
+  host?: string;
+  /** The proxies whose X-Forwarded-For is believed outside local mode. */
+  trustProxy?: string;
+  providers?: ProviderSettings;
+  webDir?: string;
+  now?: () => number;
+  /** Where log lines go; standard error by default. */
+  logTo?: { write(line: string): void };
+}
+
+export interface RunningServer {
+  port: number;
+  db: Db;
+  close(): Promise<void>;
+}
+
+const LOOPBACK = '127.0.0.1';
+
+async function assemble(app: Api, store: Store, options: ServerOptions): Promise<void> {
+  const { local, lan = false, providers = {}, webDir, now = () => Date.now() } = options;
+  const localIssuer = local ? await createLocalIssuer(now) : undefined;
+  const context: Context = { store, now, issuers: [...realIssuers(providers), ...(localIssuer?.issuers ?? [])] };
+
+  readJsonInput(app);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler((error: FastifyError, request, reply) => refuse(error, request, reply, store));
+  app.setNotFoundHandler((request, reply) => refuse(new Refusal('not_found'), request, reply));
+  await acceptSockets(app);
+  await app.register(fastifyCompress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
+  });
+  if (local) answerOwnNamesOnly(app, lan);
+  if (webDir) await serveWebBuild(app, webDir);
+  guardRoutes(app, context);
+  await publishOpenApi(app);
+  addRoutes(app, context, localIssuer);
+}
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { local, lan, port = 0, host = LOOPBACK, trustProxy = 'loopback', providers = {} } = options;
+  if (!local && Object.keys(providers).length === 0) {
+    throw new Error(
+      'No sign-in provider is set. Set KAKAO_NATIVE_APP_KEY, APPLE_BUNDLE_ID or GOOGLE_CLIENT_IDS, or use --local.',
+    );
+  }
+  const app = fastify({
+    bodyLimit: LIMITS.requestBytes,
+    requestTimeout: 60_000,
+    return503OnClosing: false,
+    trustProxy: local ? false : trustProxy,
+    frameworkErrors: refuse,
+    logger: {
+      level: 'warn',
+      stream: options.logTo ?? process.stderr,
+      serializers: { err: loggedError, req: ({ method }) => ({ method }) },
+    },
+  }).withTypeProvider<ZodTypeProvider>();
+
+  const store = await openStore(options, app.log);
+  app.addHook('onClose', () => store.close());
+  try {
+    await assemble(app, store, options);
+    await app.listen({ port, host: local ? (lan ? '0.0.0.0' : LOOPBACK) : host });
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+  return { port: (app.server.address() as AddressInfo).port, db: store.db, close: () => app.close() };
+}

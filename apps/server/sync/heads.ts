@@ -1,0 +1,58 @@
+// Where everything that a person reads now stands, in one query.
+import { sql } from 'kysely';
+import { Refusal } from '@core/refusal';
+import type { Changes } from '@core/sync';
+import type { Db } from '../database/store';
+import { seenSpaces } from '../spaces/access';
+
+export interface FeedHead {
+  slot: number;
+  feedId: string;
+  rev: number;
+}
+
+export interface Heads extends Pick<Changes, 'spaceIds' | 'stamps' | 'unread'> {
+  era: number;
+  feeds: FeedHead[];
+}
+
+export async function readHeads(db: Db, userId: string): Promise<Heads> {
+  const rows = await db
+    .selectFrom('users')
+    .leftJoin(seenSpaces(db, userId).select(['slot', 'spaceId', 'spaces.rev']).as('seen'), (join) => join.onTrue())
+    .select(['users.rev', 'householdStamp', 'inboxStamp', 'newsStamp', 'ledgerStamp'])
+    .select(['seen.slot', 'seen.spaceId', 'seen.rev as spaceRev'])
+    .select((eb) => [
+      eb.selectFrom('history').select('era').as('era'),
+      eb
+        .selectFrom('inbox_items')
+        .select('seq')
+        .where('userId', '=', userId)
+        .where('read', '=', sql.lit(0))
+        .orderBy('seq', 'desc')
+        .limit(sql.lit(1))
+        .as('unreadSeq'),
+    ])
+    .where('users.id', '=', userId)
+    .orderBy('seen.slot')
+    .execute();
+  const [own] = rows;
+  if (!own) throw new Refusal('signed_out');
+
+  const era = own.era!;
+  const spaces = rows.flatMap((row) =>
+    row.spaceId ? { slot: row.slot!, feedId: row.spaceId, rev: row.spaceRev! } : [],
+  );
+  return {
+    era,
+    feeds: [{ slot: 0, feedId: userId, rev: own.rev }, ...spaces],
+    spaceIds: spaces.map((feed) => feed.feedId),
+    stamps: {
+      household: era + own.householdStamp,
+      inbox: era + own.inboxStamp,
+      news: era + own.newsStamp,
+      ledger: era + own.ledgerStamp,
+    },
+    unread: own.unreadSeq !== null,
+  };
+}

@@ -1,0 +1,33 @@
+// The sync request.
+import { z } from 'zod';
+import { instantField } from '@core/fields';
+import { Refusal } from '@core/refusal';
+import { changesSchema } from '@core/sync';
+import type { Api, Context } from '../context';
+import { readChanges, type Since } from './changes';
+import { readCursor } from './cursor';
+
+const syncQuery = z.object({ since: z.string().optional().describe("The last answer's cursor, or an instant") });
+
+function sinceOf(text: string | undefined): Since {
+  if (!text) return undefined;
+  const cursor = readCursor(text);
+  if (cursor) return cursor;
+  // The + of an offset arrives as a space unless it was escaped.
+  const instant = instantField.safeParse(text.replace(' ', '+'));
+  if (instant.success) return Math.max(0, Date.parse(instant.data));
+  const message = 'since is neither a cursor nor an ISO 8601 instant';
+  throw new Refusal('invalid_input', { field: 'since', problem: 'invalid', message });
+}
+
+export function syncRoutes(app: Api, { store }: Context): void {
+  app.get(
+    '/schedules',
+    {
+      schema: { querystring: syncQuery, response: { 200: changesSchema } },
+      // The items are built field by field, so thousands of them need no second pass through zod.
+      serializerCompiler: () => JSON.stringify,
+    },
+    ({ caller, query }) => readChanges(store.db, caller.id, sinceOf(query.since)),
+  );
+}
