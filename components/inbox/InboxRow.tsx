@@ -1,0 +1,57 @@
+// One Inbox item: who did what, to what, and when.
+import Bell from 'lucide-react-native/icons/bell';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { InboxItem } from '@core/inbox';
+import { Card, ColourDot, ColourTag, Emblem, Tappable, Txt } from '@/components/ui';
+import { colourOf, CORNER, GAP, SIZE } from '@/constants';
+import { usePalette } from '@/contexts/ThemeContext';
+import { useSpace } from '@/hooks/useHousehold';
+import { momentText } from '@/lib/format';
+import { describeInboxItem } from '@/lib/inbox-words';
+
+const ICONS = { reminder: Bell, invite: UserPlus, activity: Sparkles, change: RefreshCw };
+
+interface InboxRowProps {
+  item: InboxItem;
+  today: string;
+  onOpen: (item: InboxItem) => void;
+}
+
+export const InboxRow = memo(function InboxRow({ item, today, onOpen }: InboxRowProps): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const space = useSpace(item.spaceId);
+  const colour = space && colourOf(palette, space);
+  const { headline, detail } = describeInboxItem(item);
+  const when = momentText(item.createdAt, today);
+  const spoken = [!item.read && t('inbox.unread'), headline, detail, space?.name, when].filter(Boolean).join(', ');
+  return (
+    <Tappable aria-label={spoken} onPress={() => onOpen(item)} style={styles.target}>
+      <Card style={styles.card}>
+        <Emblem of={ICONS[item.kind]} colour={colour} />
+        <View style={styles.words}>
+          <Txt variant={item.read ? 'body' : 'strong'}>{headline}</Txt>
+          <Txt variant="quiet">{detail}</Txt>
+          <View style={styles.foot}>
+            {colour && item.targetType !== 'space' && <ColourTag colour={colour} label={space.name} />}
+            <Txt variant="caption">{when}</Txt>
+          </View>
+        </View>
+        <View style={styles.dot}>{!item.read && <ColourDot colour={palette.accent} size={SIZE.badge} />}</View>
+      </Card>
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  target: { borderRadius: CORNER.lg },
+  card: { flexDirection: 'row', gap: GAP.md, padding: GAP.md },
+  words: { flex: 1, gap: GAP.hair },
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP.sm, marginTop: GAP.hair },
+  dot: { width: SIZE.badge, paddingTop: GAP.sm },
+});
