@@ -2,13 +2,9 @@
 import { set } from 'date-fns/set';
 import { DAY_MS, daysApart, HOUR_MS, localDayOf, localMidnight, shiftDay } from '@core/days';
 import type { ScheduleTimes } from '@core/schedule';
+import { clockText } from '../format';
 
 const USUAL_START = '09:00';
-
-export function clockOf(instant: string | number): string {
-  const date = new Date(instant);
-  return [date.getHours(), date.getMinutes()].map((part) => String(part).padStart(2, '0')).join(':');
-}
 
 function instantAt(day: string, clock: string): number {
   return set(localMidnight(day), { hours: Number(clock.slice(0, 2)), minutes: Number(clock.slice(3, 5)) }).getTime();
@@ -36,18 +32,18 @@ export function suggestedTimes(day: string, now: number): ScheduleTimes {
 /** Moving the start moves the end with it. */
 export function withStart(times: ScheduleTimes, day: string, clock?: string): ScheduleTimes {
   if (times.allDay) return { allDay: true, start: day, end: shiftDay(day, lengthOf(times) / DAY_MS) };
-  const start = instantAt(day, clock ?? clockOf(times.start));
+  const start = instantAt(day, clock ?? clockText(times.start));
   return timed(start, start + lengthOf(times));
 }
 
 export function withEndDay(times: ScheduleTimes, day: string): ScheduleTimes {
   if (times.allDay) return { allDay: true, start: times.start, end: day };
-  return timed(Date.parse(times.start), instantAt(day, clockOf(times.end)));
+  return timed(Date.parse(times.start), instantAt(day, clockText(times.end)));
 }
 
 /** For a schedule shorter than a day, the end is the next time that the clock shows this: 22:00 to 02:00 runs overnight. */
 export function withEndClock(times: ScheduleTimes, clock: string): ScheduleTimes {
-  const overnight = clock < clockOf(times.start) ? 1 : 0;
+  const overnight = clock < clockText(times.start) ? 1 : 0;
   const day = lengthOf(times) < DAY_MS ? shiftDay(dayAt(times, 'start'), overnight) : dayAt(times, 'end');
   return timed(Date.parse(times.start), instantAt(day, clock));
 }
@@ -64,6 +60,6 @@ export function asTimed(times: ScheduleTimes, earlier: ScheduleTimes): ScheduleT
   const moved = withStart(earlier, times.start);
   if (span(times) === span(asAllDay(earlier))) return moved;
   const start = Date.parse(moved.start);
-  const end = instantAt(times.end, clockOf(earlier.end));
+  const end = instantAt(times.end, clockText(earlier.end));
   return timed(start, end > start ? end : start + HOUR_MS);
 }

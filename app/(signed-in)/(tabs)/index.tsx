@@ -1,0 +1,46 @@
+// Home: today's personal and shared schedules in one timeline, and a look at tomorrow.
+import { router } from 'expo-router';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shiftDay } from '@core/days';
+import { NotifyBanner } from '@/components/reminders/NotifyBanner';
+import { DayCard } from '@/components/schedule/DayCard';
+import { IconButton, TabPage } from '@/components/ui';
+import { useLocalDay, useMinute } from '@/hooks/useNow';
+import { useSchedulesOn } from '@/hooks/useSchedules';
+import { dayText } from '@/lib/format';
+import { homeLine } from '@/lib/schedule/home-line';
+
+export default function HomeRoute(): ReactNode {
+  const { t } = useTranslation();
+  const today = useLocalDay();
+  const tomorrow = shiftDay(today, 1);
+  const source = useSchedulesOn([today, tomorrow]);
+  return (
+    <TabPage
+      title={dayText(today)}
+      line={homeLine(useMinute(), source.data?.[today])}
+      actions={
+        <IconButton
+          raised
+          icon={Settings}
+          label={t('schedule.home.settings')}
+          onPress={() => router.push('/settings')}
+        />
+      }
+    >
+      <NotifyBanner />
+      <DayCard
+        title={t('common.today')}
+        day={today}
+        source={source}
+        empty={t('schedule.home.emptyToday')}
+        addPath="/schedule/new"
+      />
+      {source.data && (
+        <DayCard title={t('common.tomorrow')} day={tomorrow} source={source} empty={t('schedule.home.emptyTomorrow')} />
+      )}
+    </TabPage>
+  );
+}

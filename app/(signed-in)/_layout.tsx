@@ -1,0 +1,24 @@
+// Everything behind sign-in: the tabs, and the pages and sheets that open above them.
+import Stack from 'expo-router/js-stack';
+import type { ReactNode } from 'react';
+import { AccountReady } from '@/components/shell/AccountReady';
+import { SyncBanner } from '@/components/shell/SyncBanner';
+import { useCardOptions } from '@/components/shell/useCardOptions';
+import { BannerSlot } from '@/components/ui';
+
+// A link to any screen opens with the tabs beneath it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+const SHEET_ROUTE = /(new|edit|join)$/;
+const banner = <SyncBanner />;
+
+export default function SignedInLayout(): ReactNode {
+  const { page, sheet } = useCardOptions();
+  return (
+    <AccountReady>
+      <BannerSlot value={banner}>
+        <Stack screenOptions={({ route }) => (SHEET_ROUTE.test(route.name) ? sheet : page)} />
+      </BannerSlot>
+    </AccountReady>
+  );
+}

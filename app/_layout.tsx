@@ -1,0 +1,30 @@
+// The root: providers that draw nothing, then everything that can be seen.
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { RootNavigator } from '@/components/shell/RootNavigator';
+import { OverlayHost } from '@/components/ui';
+import { AccountProvider } from '@/contexts/AccountContext';
+import { ConfirmProvider } from '@/contexts/ConfirmContext';
+import { SessionProvider } from '@/contexts/SessionContext';
+import { AppearanceProvider } from '@/contexts/ThemeContext';
+import { NoticeProvider } from '@/contexts/ToastContext';
+
+export default function RootLayout(): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <AppearanceProvider>
+        <SessionProvider>
+          <AccountProvider>
+            <NoticeProvider>
+              <ConfirmProvider>
+                <OverlayHost>
+                  <RootNavigator />
+                </OverlayHost>
+              </ConfirmProvider>
+            </NoticeProvider>
+          </AccountProvider>
+        </SessionProvider>
+      </AppearanceProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,79 @@
+// Everything about one schedule, with its completion switch.
+import Bell from 'lucide-react-native/icons/bell';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Refusal } from '@core/refusal';
+import { ReminderNote } from '@/components/reminders/ReminderNote';
+import { Banner, Card, ColourTag, Field, Row, RowGroup, ToggleRow, Txt } from '@/components/ui';
+import { useAccount } from '@/contexts/AccountContext';
+import { useSpace } from '@/hooks/useHousehold';
+import { useSpaceLook } from '@/hooks/useSpaceLook';
+import { useTick } from '@/hooks/useTick';
+import type { LocalSchedule } from '@/lib/cache/schedules';
+import { explainError, explainFields } from '@/lib/explain';
+import { spanText } from '@/lib/format';
+import { reminderPhrase } from '@/lib/schedule/wording';
+
+export function ScheduleFacts({ schedule }: { schedule: LocalSchedule }): ReactNode {
+  const { t } = useTranslation();
+  const { userId } = useAccount();
+  const { spaceId, ownerId, doneBy, reminderMin, unsent } = schedule;
+  const members = useSpace(spaceId)?.members;
+  const look = useSpaceLook()(spaceId);
+  const { done, disabled, setDone } = useTick(schedule);
+
+  const nameOf = (id: string | null): string =>
+    members?.find((member) => member.userId === id)?.displayName ?? t('common.formerMember');
+  const tickedBy =
+    doneBy === userId ? t('schedule.detail.doneByYou') : t('schedule.detail.doneBy', { name: nameOf(doneBy) });
+  const refusal = unsent?.refusal && new Refusal(unsent.refusal.code, unsent.refusal);
+
+  return (
+    <>
+      {refusal && (
+        <Banner
+          icon={CircleAlert}
+          tone="danger"
+          title={t('schedule.refused')}
+          message={Object.values(explainFields(refusal))[0] ?? explainError(refusal)}
+        />
+      )}
+      <Card>
+        <ColourTag {...look} />
+        <Txt variant="name" role="heading" aria-level={2} selectable>
+          {schedule.title}
+        </Txt>
+        <Txt tone="quiet">{spanText(schedule)}</Txt>
+        {unsent && !refusal && <Txt variant="caption">{t('schedule.unsent')}</Txt>}
+        {schedule.readOnly && <Txt variant="quiet">{t('schedule.detail.fromPhone')}</Txt>}
+      </Card>
+      <RowGroup>
+        <ToggleRow
+          icon={CircleCheck}
+          label={t('schedule.detail.done')}
+          detail={done && schedule.done && spaceId ? tickedBy : undefined}
+          value={done}
+          disabled={disabled}
+          onChange={setDone}
+        />
+        <Row icon={Bell} label={t('schedule.form.reminder')} value={reminderPhrase(reminderMin)} />
+        <Row
+          icon={UserRound}
+          label={t('schedule.detail.createdBy')}
+          value={ownerId === userId ? t('schedule.detail.you') : nameOf(ownerId)}
+        />
+      </RowGroup>
+      {!done && <ReminderNote times={schedule} reminderMin={reminderMin} />}
+      {schedule.memo !== '' && (
+        <Field label={t('schedule.form.memo')}>
+          <Card>
+            <Txt selectable>{schedule.memo}</Txt>
+          </Card>
+        </Field>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+// Draws its children once the account's cache is open.
+import AppWindow from 'lucide-react-native/icons/app-window';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyNote, ErrorNote, LoadingNote } from '@/components/ui';
+import { AccountScope, useAccountOpening } from '@/contexts/AccountContext';
+import { OpenElsewhere } from '@/lib/cache/connection';
+import { Threshold } from './Threshold';
+
+export function AccountReady({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const { account, error, retry } = useAccountOpening();
+  if (account) return <AccountScope account={account}>{children}</AccountScope>;
+  if (error instanceof OpenElsewhere) {
+    const action = { label: t('common.retry'), onPress: retry };
+    return (
+      <Threshold>
+        <EmptyNote
+          icon={AppWindow}
+          title={t('schedule.sync.otherTab')}
+          message={t('schedule.sync.closeOtherTab')}
+          action={action}
+        />
+      </Threshold>
+    );
+  }
+  return <Threshold>{error ? <ErrorNote error={error} onRetry={retry} /> : <LoadingNote />}</Threshold>;
+}

@@ -1,0 +1,53 @@
+// The schedule form's state, from its first value to the save.
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { contentOf, sameContent, scheduleInput, type ScheduleContent } from '@core/schedule';
+import { useAccount } from '@/contexts/AccountContext';
+import { useNotice } from '@/contexts/ToastContext';
+import type { LocalSchedule } from '@/lib/cache/schedules';
+import { freshId } from '@/lib/device/ids';
+import { saveSchedule, type ScheduleEdit } from '@/lib/sync/schedule-writes';
+import { useAction, type Action } from './useAction';
+
+export interface ScheduleDraft {
+  content: ScheduleContent;
+  change(part: Partial<ScheduleContent>): void;
+  dirty: boolean;
+  save: Action<[]>;
+}
+
+const FIELDS = ['title', 'spaceId', 'start', 'end', 'memo'];
+
+/** `initial` and `original` count only as they were when the form opened; what others change meanwhile is a conflict. */
+export function useScheduleDraft(
+  initial: ScheduleContent,
+  original: LocalSchedule | null,
+  onSaved: () => void,
+): ScheduleDraft {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const notify = useNotice();
+  const [opened] = useState(() => ({ id: original?.id ?? freshId(), original, content: contentOf(initial) }));
+  const [content, setContent] = useState(opened.content);
+  const tried = useRef<ScheduleEdit | null>(null);
+
+  const save = useAction(async () => {
+    const savedAt = new Date().toISOString();
+    const clean = contentOf(scheduleInput.parse({ ...content, updatedAt: savedAt }));
+    const untouched =
+      opened.original && !opened.original.unsent && !tried.current && sameContent(clean, opened.content);
+    if (!untouched) {
+      if (!tried.current || !sameContent(tried.current.content, clean))
+        tried.current = { ...opened, content: clean, savedAt };
+      if (!(await saveSchedule(account, tried.current))) notify(t('schedule.form.lost'));
+    }
+    onSaved();
+  }, FIELDS);
+
+  return {
+    content,
+    change: (part) => setContent((before) => ({ ...before, ...part })),
+    dirty: !sameContent(content, opened.content),
+    save,
+  };
+}

@@ -1,0 +1,18 @@
+// Small phrases about schedules, in the app's language.
+import type { ReminderMinutes } from '@core/schedule';
+import { words } from '../words';
+
+/** The options for a phrase that counts in words up to nine, as handwriting would. */
+export function counted(count: number): { count: number; number: string } {
+  return { count, number: words.t('schedule.numbers').split(' ')[count - 1] ?? String(count) };
+}
+
+/** 30 min. */
+export function reminderLabel(minutes: ReminderMinutes | null): string {
+  return words.t(`schedule.reminder.${minutes ?? 'none'}`);
+}
+
+/** 30 min before. */
+export function reminderPhrase(minutes: ReminderMinutes | null): string {
+  return minutes ? words.t('schedule.before', { time: reminderLabel(minutes) }) : reminderLabel(minutes);
+}
