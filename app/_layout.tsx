@@ -1,10 +1,12 @@
-// The root: providers that draw nothing, then everything that can be seen.
+// The root: providers that draw nothing, then the lock's gate around everything that can be seen.
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { LockGate } from '@/components/lock/LockGate';
 import { RootNavigator } from '@/components/shell/RootNavigator';
 import { OverlayHost } from '@/components/ui';
 import { AccountProvider } from '@/contexts/AccountContext';
 import { ConfirmProvider } from '@/contexts/ConfirmContext';
+import { LockProvider } from '@/contexts/LockContext';
 import { SessionProvider } from '@/contexts/SessionContext';
 import { AppearanceProvider } from '@/contexts/ThemeContext';
 import { NoticeProvider } from '@/contexts/ToastContext';
@@ -15,13 +17,17 @@ export default function RootLayout(): ReactNode {
       <AppearanceProvider>
         <SessionProvider>
           <AccountProvider>
-            <NoticeProvider>
-              <ConfirmProvider>
-                <OverlayHost>
-                  <RootNavigator />
-                </OverlayHost>
-              </ConfirmProvider>
-            </NoticeProvider>
+            <LockProvider>
+              <LockGate>
+                <NoticeProvider>
+                  <ConfirmProvider>
+                    <OverlayHost>
+                      <RootNavigator />
+                    </OverlayHost>
+                  </ConfirmProvider>
+                </NoticeProvider>
+              </LockGate>
+            </LockProvider>
           </AccountProvider>
         </SessionProvider>
       </AppearanceProvider>

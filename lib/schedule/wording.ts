@@ -9,7 +9,7 @@ export function counted(count: number): { count: number; number: string } {
 
 /** 30 min. */
 export function reminderLabel(minutes: ReminderMinutes | null): string {
-  return words.t(`schedule.reminder.${minutes ?? 'none'}`);
+  return words.t(minutes === null ? 'schedule.reminder.none' : `schedule.reminder.m${minutes}`);
 }
 
 /** 30 min before. */

@@ -40,12 +40,12 @@ export default {
   refused: 'Not saved',
   reminder: {
     none: 'None',
-    0: 'At start',
-    5: '5 min',
-    10: '10 min',
-    30: '30 min',
-    60: '1 hour',
-    1440: '1 day',
+    m0: 'At start',
+    m5: '5 min',
+    m10: '10 min',
+    m30: '30 min',
+    m60: '1 hour',
+    m1440: '1 day',
   },
   before: '{{time}} before',
   form: {

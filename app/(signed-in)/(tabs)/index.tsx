@@ -4,6 +4,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shiftDay } from '@core/days';
+import { LockOffer } from '@/components/lock/LockOffer';
 import { NotifyBanner } from '@/components/reminders/NotifyBanner';
 import { DayCard } from '@/components/schedule/DayCard';
 import { IconButton, TabPage } from '@/components/ui';
@@ -41,6 +42,7 @@ export default function HomeRoute(): ReactNode {
       {source.data && (
         <DayCard title={t('common.tomorrow')} day={tomorrow} source={source} empty={t('schedule.home.emptyTomorrow')} />
       )}
+      <LockOffer />
     </TabPage>
   );
 }
