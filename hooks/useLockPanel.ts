@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
-import { HAS_SYSTEM_SETTINGS, openScreenLockSettings } from '@/lib/device/screen-lock-settings';
+import { openScreenLockSettings } from '@/lib/device/screen-lock-settings';
 import type { CheckFailure, CheckMethod } from '@/lib/lock/check';
 import { explainCheck } from '@/lib/lock/explain';
 import { reportLockFault } from '@/lib/lock/ports';
@@ -55,7 +55,7 @@ export function useLockPanel(): LockPanel {
       lock.send({ type: 'unlockPressed' });
     },
     ...(failure === 'noScreenLock' &&
-      HAS_SYSTEM_SETTINGS && { openSettings: attempt(openScreenLockSettings, 'settingsFailed') }),
+      openScreenLockSettings && { openSettings: attempt(openScreenLockSettings, 'settingsFailed') }),
     ...(DEAD_ENDS.includes(failure) && {
       signInAgain: attempt(() => leaveAccount({ keepUnsent: true }), 'signOutFailed'),
     }),

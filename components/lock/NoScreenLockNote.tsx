@@ -4,15 +4,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
 import { useNotice } from '@/contexts/ToastContext';
-import { HAS_SYSTEM_SETTINGS, openScreenLockSettings } from '@/lib/device/screen-lock-settings';
+import { openScreenLockSettings } from '@/lib/device/screen-lock-settings';
 import { explainCheck } from '@/lib/lock/explain';
 
 export function NoScreenLockNote(): ReactNode {
   const { t } = useTranslation();
   const notify = useNotice();
-  const action = {
-    label: t('lock.openSettings'),
-    onPress: () => void openScreenLockSettings().catch(() => notify(t('lock.settingsFailed'))),
+  const open = openScreenLockSettings;
+  const action = open && {
+    label: t('common.openSettings'),
+    onPress: () => void open().catch(() => notify(t('lock.settingsFailed'))),
   };
-  return <Banner icon={ShieldAlert} message={explainCheck('noScreenLock')} {...(HAS_SYSTEM_SETTINGS && { action })} />;
+  return <Banner icon={ShieldAlert} message={explainCheck('noScreenLock')} action={action ?? undefined} />;
 }

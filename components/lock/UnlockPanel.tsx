@@ -47,7 +47,7 @@ export function UnlockPanel(): ReactNode {
         </Txt>
       </View>
       <View style={styles.below}>
-        {openSettings && <Button label={t('lock.openSettings')} onPress={openSettings} style={styles.button} />}
+        {openSettings && <Button label={t('common.openSettings')} onPress={openSettings} style={styles.button} />}
         <Button
           ref={button}
           kind={openSettings ? 'secondary' : 'primary'}

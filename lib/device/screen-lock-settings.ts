@@ -1,10 +1,6 @@
-// The way out to where the system's screen lock is set.
-import { openSettings } from 'expo-linking';
+// The way out to where the system's screen lock is set. Android has a page for it; iOS lets an app open only its own.
 import { Linking, Platform } from 'react-native';
+import { openSystemSettings } from './system-settings';
 
-export const HAS_SYSTEM_SETTINGS = Platform.OS !== 'web';
-
-/** Android has a page for the screen lock; iOS lets an app open only its own. */
-export function openScreenLockSettings(): Promise<void> {
-  return Platform.OS === 'android' ? Linking.sendIntent('android.settings.SECURITY_SETTINGS') : openSettings();
-}
+export const openScreenLockSettings: typeof openSystemSettings =
+  Platform.OS === 'android' ? () => Linking.sendIntent('android.settings.SECURITY_SETTINGS') : openSystemSettings;

@@ -20,7 +20,6 @@ export default {
   signInAgain: 'Sign in again',
   signInAgainNote: 'Anything not yet sent is kept for your account.',
   signOutFailed: 'Could not sign out. Try again.',
-  openSettings: 'Open Settings',
   settingsFailed: 'Settings did not open. Open it from your home screen.',
   failure: {
     cancelled: 'The check was cancelled. Try again when you are ready.',

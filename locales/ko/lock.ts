@@ -20,7 +20,6 @@ export default {
   signInAgain: '다시 로그인',
   signInAgainNote: '아직 보내지 못한 항목은 그대로 보관돼요.',
   signOutFailed: '로그아웃하지 못했어요. 다시 시도해 주세요.',
-  openSettings: '설정 열기',
   settingsFailed: '설정을 열지 못했어요. 홈 화면에서 직접 열어 주세요.',
   failure: {
     cancelled: '본인 확인을 취소했어요. 준비되면 다시 시도해 주세요.',
