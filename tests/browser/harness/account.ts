@@ -22,7 +22,7 @@ async function send<Answer>(url: string, method: string, body?: unknown, session
   });
   const text = await response.text();
   if (!response.ok) throw new Error(`${method} ${url}: ${response.status} ${text}`);
-  return text ? JSON.parse(text) : undefined;
+  return JSON.parse(text || 'null');
 }
 
 export class Account {
