@@ -3,7 +3,7 @@ import { cleanup, render } from '@testing-library/react-native';
 import { ExpoRoot, router, type Href } from 'expo-router';
 import { store } from 'expo-router/build/global-state/router-store';
 import { getMockContext } from 'expo-router/testing-library';
-import { createElement } from 'react';
+import { createElement, type ComponentType } from 'react';
 import { appState } from '../doubles/app-state';
 import { asyncStorage } from '../doubles/async-storage';
 import { backgroundTasks } from '../doubles/background-task';
@@ -23,6 +23,25 @@ process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
 let view: ReturnType<typeof render> | undefined;
 
+interface Launch {
+  as?: Person;
+  /** The path of a link that opens the app. */
+  link?: string;
+  /** Further routes by file name, such as `(signed-in)/probe`. */
+  routes?: Record<string, ComponentType>;
+  /** False returns on the first frame. */
+  wait?: boolean;
+}
+
+function routeFiles(extra: Record<string, ComponentType>) {
+  const files = getMockContext('./app');
+  const added = Object.fromEntries(
+    Object.entries(extra).map(([name, screen]) => [`./${name}.tsx`, { default: screen }]),
+  );
+  const keys = [...new Set([...files.keys(), ...Object.keys(added)])];
+  return Object.assign((key: string) => added[key] ?? files(key), files, { keys: () => keys });
+}
+
 function startProcess() {
   host.forgetAppModules();
   appProcess.start();
@@ -38,14 +57,14 @@ export const app = {
     await app.kill();
   },
 
-  /** Starts the app, killing it first if it runs. With `wait: false` it returns on the first frame. */
-  async launch({ as, link, wait = true }: { as?: Person; link?: string; wait?: boolean } = {}) {
+  /** Starts the app, killing it first if it runs. */
+  async launch({ as, link, routes = {}, wait = true }: Launch = {}) {
     await (as ? app.signInAs(as) : view && app.kill());
     linking.launchPath = link ?? null;
     appState.set('active');
     startProcess();
     // `renderRouter` would install fake timers of its own, so its root is rendered here.
-    view = render(createElement(ExpoRoot, { context: getMockContext('./app'), location: link ?? '/' }));
+    view = render(createElement(ExpoRoot, { context: routeFiles(routes) }));
     if (wait) await settle();
   },
 
@@ -97,6 +116,10 @@ export const app = {
   async back() {
     router.back();
     await settle();
+  },
+
+  get running() {
+    return view !== undefined;
   },
 
   get path() {
