@@ -6,6 +6,8 @@ interface SystemLink {
   initial: boolean;
 }
 
-export function redirectSystemPath({ path, initial }: SystemLink): string | Promise<string | null> {
+function afterUnlock({ path, initial }: SystemLink): string | Promise<string | null> {
   return initial ? path : waitForUnlock().then((follow) => (follow ? path : null));
 }
+
+export { afterUnlock as redirectSystemPath };
