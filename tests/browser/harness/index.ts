@@ -4,6 +4,8 @@ import { test as base, expect, type Page } from '@playwright/test';
 import { World } from './world';
 
 export { expect };
+export * from './ringing';
+export * from './screens';
 export type { Account } from './account';
 export type { Profile } from './profile';
 export type { World };

@@ -18,6 +18,7 @@ export interface ProfileOptions {
 export interface ShownNotification {
   title: string;
   body: string;
+  tag: string;
   /** By the device's clock. */
   shownAt: number;
   closed: boolean;
@@ -60,6 +61,35 @@ function recordNotifications() {
   Object.assign(window, { tray });
 }
 
+/** Runs in the page: counts the requests and the questions to the cache's worker that still await an answer. */
+function countOpenWork() {
+  const work = { open: 0, begun: 0 };
+  const begin = () => void (work.open++, work.begun++);
+  const end = () => void work.open--;
+  const { fetch } = window;
+  window.fetch = async (...request) => {
+    begin();
+    try {
+      const response = await fetch(...request);
+      await response.clone().arrayBuffer();
+      return response;
+    } finally {
+      end();
+    }
+  };
+  window.Worker = class extends Worker {
+    constructor(...source: ConstructorParameters<typeof Worker>) {
+      super(...source);
+      this.addEventListener('message', end);
+    }
+    postMessage(message: unknown) {
+      begin();
+      super.postMessage(message);
+    }
+  };
+  Object.assign(window, { work });
+}
+
 export class Profile {
   private constructor(
     readonly context: BrowserContext,
@@ -68,13 +98,25 @@ export class Profile {
 
   static async in(context: BrowserContext): Promise<Profile> {
     await context.addInitScript(recordNotifications);
+    await context.addInitScript(countOpenWork);
     return new Profile(context, await context.newPage());
+  }
+
+  /** Waits until the app has done what it does unseen after a change, such as setting reminders. */
+  async settled(): Promise<void> {
+    await this.page.evaluate(async () => {
+      const { work } = window as any;
+      for (let seen = -1; work.open > 0 || work.begun !== seen;) {
+        seen = work.begun;
+        await new Promise((resolve) => setTimeout(resolve, 100));
+      }
+    });
   }
 
   /** Every notification that the page has raised since it loaded, oldest first. */
   notifications(): Promise<ShownNotification[]> {
     return this.page.evaluate(() =>
-      (window as any).tray.map(({ title, body, shownAt, closed }: any) => ({ title, body, shownAt, closed })),
+      (window as any).tray.map(({ title, body, tag, shownAt, closed }: any) => ({ title, body, tag, shownAt, closed })),
     );
   }
 

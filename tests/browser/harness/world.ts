@@ -52,12 +52,18 @@ export class World implements Backend {
     await Promise.all(this.profiles.map(({ context }) => context.clock.fastForward(ms)));
   }
 
-  advanceTo(instant: string): Promise<void> {
-    return this.advance(Date.parse(instant) - this.now());
+  advanceTo(instant: string | number): Promise<void> {
+    return this.advance(new Date(instant).getTime() - this.now());
   }
 
   account(name: string, birthYear?: number): Promise<Account> {
     return Account.signIn(this, name, birthYear);
+  }
+
+  /** Mina owns "Our family", and Jun is an editor there. */
+  async family() {
+    const [mina, jun] = [await this.account('Mina'), await this.account('Jun')];
+    return { mina, jun, space: await mina.createSpace('Our family', { editors: [jun] }) };
   }
 
   /** A new profile on a blank page, for setting it up before the app first loads. */

@@ -1,0 +1,20 @@
+// Waiting for reminders on the shared clock.
+import { expect } from '@playwright/test';
+import type { Profile } from './profile';
+import type { World } from './world';
+
+/** The titles of the reminders that have rung, leaving out notifications of Inbox items. */
+export async function reminders(profile: Profile): Promise<string[]> {
+  const shown = await profile.notifications();
+  return shown.filter(({ tag }) => tag.startsWith('reminder')).map(({ title }) => title);
+}
+
+/** Stops the jump two seconds short, so a reminder that is set too early shows itself by its time. */
+export async function ringsAt(world: World, profile: Profile, title: string, instant: string): Promise<void> {
+  const due = Date.parse(instant);
+  await profile.settled();
+  await world.advanceTo(due - 2000);
+  await expect.poll(() => reminders(profile), { intervals: [200] }).toContain(title);
+  const shown = (await profile.notifications()).find((notification) => notification.title === title)!;
+  expect(shown.shownAt).toBeGreaterThanOrEqual(due);
+}
