@@ -3,7 +3,7 @@ import { cleanup, render } from '@testing-library/react-native';
 import { ExpoRoot, router, type Href } from 'expo-router';
 import { store } from 'expo-router/build/global-state/router-store';
 import { getMockContext } from 'expo-router/testing-library';
-import { createElement, type ComponentType } from 'react';
+import { Component, createElement, type ComponentType, type ReactNode } from 'react';
 import { appState } from '../doubles/app-state';
 import { asyncStorage } from '../doubles/async-storage';
 import { backgroundTasks } from '../doubles/background-task';
@@ -31,6 +31,19 @@ interface Launch {
   routes?: Record<string, ComponentType>;
   /** False returns on the first frame. */
   wait?: boolean;
+}
+
+class CrashWatch extends Component<{ children: ReactNode }> {
+  override state = { crashed: false };
+
+  static getDerivedStateFromError(error: unknown) {
+    appProcess.crash = error;
+    return { crashed: true };
+  }
+
+  override render() {
+    return !this.state.crashed && this.props.children;
+  }
 }
 
 function routeFiles(extra: Record<string, ComponentType>) {
@@ -64,7 +77,7 @@ export const app = {
     appState.set('active');
     startProcess();
     // `renderRouter` would install fake timers of its own, so its root is rendered here.
-    view = render(createElement(ExpoRoot, { context: routeFiles(routes) }));
+    view = render(createElement(ExpoRoot, { context: routeFiles(routes) }), { wrapper: CrashWatch });
     if (wait) await settle();
   },
 

@@ -9,7 +9,10 @@ export const appProcess = {
   busy: 0,
   /** Rises with every call, so that a quiet spell can be told from a gap between two calls. */
   calls: 0,
+  /** What the screens threw, if they did. */
+  crash: null as unknown,
   start() {
+    this.crash = null;
     this.alive = true;
   },
   end() {

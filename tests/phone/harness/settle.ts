@@ -11,6 +11,7 @@ const pause = (ms: number) => new Promise((resolve) => host.setTimeout(resolve, 
 export async function settle() {
   const deadline = host.now() + PATIENCE_MS;
   for (let quiet = 0; quiet < QUIET_TURNS;) {
+    if (appProcess.crash) throw appProcess.crash;
     if (host.now() > deadline) throw new Error('The app never came to rest');
     const before = appProcess.calls;
     jest.advanceTimersByTime(0);
