@@ -1,5 +1,5 @@
 // The real app, launched and killed as a phone does it. Storage and notifications outlive a kill; memory does not.
-import { cleanup, render } from '@testing-library/react-native';
+import { cleanupAsync, render } from '@testing-library/react-native';
 import { ExpoRoot, router, type Href } from 'expo-router';
 import { store } from 'expo-router/build/global-state/router-store';
 import { getMockContext } from 'expo-router/testing-library';
@@ -83,7 +83,7 @@ export const app = {
 
   async kill() {
     appProcess.end();
-    cleanup();
+    await cleanupAsync();
     view = undefined;
     await nextTurn();
     appProcess.end();
