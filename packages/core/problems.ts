@@ -28,5 +28,7 @@ export function failing(problem: Problem, limit?: number): { message: string; pa
 
 export function problemOf(issue: z.core.$ZodIssue): FieldProblem {
   const own = issue.code === 'custom' ? (issue.params as Omit<FieldProblem, 'field'> | undefined) : undefined;
-  return { field: issue.path.join('.'), problem: 'invalid', ...own };
+  // An issue holds its input only when parsed with `reportInput`.
+  const missing = issue.code === 'invalid_type' && 'input' in issue && issue.input === undefined;
+  return { field: issue.path.join('.'), problem: missing ? 'required' : 'invalid', ...own };
 }

@@ -27,5 +27,9 @@ export function refuse(error: FastifyError, request: FastifyRequest, reply: Fast
   if (refusal.status >= 500) {
     request.log.error({ err: error, route: `${request.method} ${request.routeOptions.url}` }, refusal.message);
   }
-  void reply.code(refusal.status).type('application/json').send(JSON.stringify(refusal.body));
+  void reply
+    .code(refusal.status)
+    .header('cache-control', 'no-store')
+    .type('application/json')
+    .send(JSON.stringify(refusal.body));
 }

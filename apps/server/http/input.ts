@@ -1,7 +1,7 @@
 // Reads requests: JSON bodies, checked by the routes' zod schemas.
 import { z } from 'zod';
 import { uuidField } from '@core/fields';
-import { problemOf } from '@core/problems';
+import { failing, problemOf } from '@core/problems';
 import { Refusal } from '@core/refusal';
 import type { Api } from '../context';
 
@@ -15,7 +15,10 @@ const utf8 = new TextDecoder('utf-8', { fatal: true });
 function refusalFor(issue: z.core.$ZodIssue, part: string): Refusal {
   const found = problemOf(issue);
   const field = found.field || part;
-  const reason = issue.code === 'custom' ? issue.message : `is not valid (${issue.message})`;
+  const reason =
+    found.problem === 'invalid' && issue.code !== 'custom'
+      ? `is not valid (${issue.message})`
+      : failing(found.problem, found.limit).message;
   return new Refusal('invalid_input', { ...found, field, message: `${field} ${reason}` });
 }
 
@@ -29,7 +32,7 @@ export function readJsonInput(app: Api): void {
     }
   });
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart = 'body' }) => (data) => {
-    const parsed = schema.safeParse(data);
+    const parsed = schema.safeParse(data, { reportInput: true });
     return parsed.success ? { value: parsed.data } : { error: refusalFor(parsed.error.issues[0]!, httpPart) };
   });
 }

@@ -61,12 +61,12 @@ function placesIn({ era, feeds }: Heads, since: Since): { places: Map<number, Pl
   return { places, reset };
 }
 
-async function readPage(db: Db, heads: Heads, since: Since): Promise<Changes> {
+async function readPage(db: Db, heads: Heads, since: Since, pageSize: number): Promise<Changes> {
   const { era, feeds, ...summary } = heads;
   const { places, reset } = placesIn(heads, since);
   const readable = new Set(feeds.map((feed) => feed.feedId));
   const items = new Map<string, Changes['items'][number]>();
-  let room = CHANGES_PER_PAGE;
+  let room = pageSize;
   let more = false;
 
   for (const feed of feeds) {
@@ -91,10 +91,10 @@ async function readPage(db: Db, heads: Heads, since: Since): Promise<Changes> {
   };
 }
 
-export async function readChanges(db: Db, userId: string, since: Since): Promise<Changes> {
+export async function readChanges(db: Db, userId: string, since: Since, pageSize = CHANGES_PER_PAGE): Promise<Changes> {
   const heads = await readHeads(db, userId);
   const { places } = placesIn(heads, since);
   const isLevel = heads.feeds.every(({ slot, rev }) => places.get(slot)!.rev === rev);
-  if (isLevel) return readPage(db, heads, since);
-  return inSnapshot(db, async (view) => readPage(view, await readHeads(view, userId), since));
+  if (isLevel) return readPage(db, heads, since, pageSize);
+  return inSnapshot(db, async (view) => readPage(view, await readHeads(view, userId), since, pageSize));
 }
