@@ -1,6 +1,6 @@
 // The test projects: `node` and `faults` run plain Node code; `ios` and `android` run the app under Expo's presets.
 const aliases = { '^@core/(.*)$': '<rootDir>/packages/core/$1', '^@/(.*)$': '<rootDir>/$1' };
-const esmOnly = 'jose|uuid';
+const esmOnly = 'jose|uuid|@mj-studio/js-util';
 const outsideProject = ['/node_modules/', '<rootDir>/dist/'];
 
 const common = {

@@ -55,6 +55,14 @@ interface TextFieldProps extends Omit<TextInputProps, 'maxLength'>, Omit<FieldPr
   ref?: Ref<TextInput>;
 }
 
+// Codes are Latin letters, and a Korean keyboard would otherwise open on Hangul.
+const CODE_KEYBOARD = {
+  keyboardType: Platform.select({ ios: 'ascii-capable', android: 'visible-password' } as const),
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+  autoComplete: 'off',
+} as const;
+
 export function TextField({
   label,
   labelHidden,
@@ -87,6 +95,7 @@ export function TextField({
           onBlur?.(event);
         }}
         style={[styles.input, input.multiline && styles.multiline, code && styles.code, themed, style]}
+        {...(code && CODE_KEYBOARD)}
         {...input}
       />
     </Field>

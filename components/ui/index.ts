@@ -20,6 +20,6 @@ export { EmptyNote, ErrorNote, LoadingNote, SectionBoundary } from './States';
 export { Tappable } from './Tappable';
 export { TickBox } from './TickBox';
 export { Txt } from './Txt';
-export { useDiscardGuard } from './useDiscardGuard';
+export { useDiscardGuard, useDiscardQuestion } from './useDiscardGuard';
 export { useDismissKey } from './useDismissKey';
 export { Wash } from './Wash';

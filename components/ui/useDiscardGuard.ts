@@ -6,24 +6,28 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useConfirm } from '@/contexts/ConfirmContext';
 
-/** Returns a function that lifts the guard, for leaving after a save. */
-export function useDiscardGuard(dirty: boolean): () => void {
+/** The question alone, for a form that goes away without its route being left. */
+export function useDiscardQuestion(): () => Promise<boolean> {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  return () =>
+    confirm({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      destructive: true,
+    });
+}
+
+/** Returns a function that lifts the guard, for leaving after a save. */
+export function useDiscardGuard(dirty: boolean): () => void {
+  const mayDiscard = useDiscardQuestion();
   const navigation = useNavigation();
   const lifted = useRef(false);
 
   usePreventRemove(dirty, async ({ data }) => {
-    const mayLeave =
-      lifted.current ||
-      (await confirm({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        destructive: true,
-      }));
-    if (mayLeave) navigation.dispatch(data.action);
+    if (lifted.current || (await mayDiscard())) navigation.dispatch(data.action);
   });
 
   useEffect(() => {

@@ -8,6 +8,8 @@ export default {
   edit: 'Edit',
   delete: 'Delete',
   retry: 'Retry',
+  on: 'On',
+  off: 'Off',
   loading: 'Loading',
   openSettings: 'Open Settings',
   personal: 'Personal',

@@ -12,7 +12,6 @@ export default {
     message: 'Make a space for your family, your partner or your friends, or join one with a code.',
     child: 'Your family’s space will be here once a guardian links your account.',
   },
-  adultsOnly: 'A child’s account can’t create or join spaces. Ask your guardian.',
   form: {
     title: 'New space',
     type: 'Who is it for?',
@@ -36,7 +35,6 @@ export default {
     message: 'This space was deleted, or you are no longer a member.',
     action: 'See your spaces',
   },
-  members: 'Members',
   you: '{{name}} (you)',
   invite: {
     title: 'Invite someone',
@@ -51,7 +49,6 @@ export default {
     terms: 'Works once, until {{until}}',
     share: 'Share code',
     copied: 'Invite copied. Paste it into a message.',
-    shareFailed: 'The invite couldn’t be shared. You can send the code yourself.',
     message:
       'Join “{{name}}” on Family Calendar. Open Spaces, choose Enter code and type {{code}}. It works once, until {{until}}.',
   },

@@ -10,6 +10,8 @@ export default {
   edit: '수정',
   delete: '삭제',
   retry: '다시 시도',
+  on: '켜짐',
+  off: '꺼짐',
   loading: '불러오는 중',
   openSettings: '설정 열기',
   personal: '개인',

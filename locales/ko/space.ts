@@ -14,7 +14,6 @@ export default {
     message: '가족, 연인, 친구와 쓸 공간을 만들거나 초대 코드로 참여해 보세요.',
     child: '보호자가 계정을 연결하면 가족 공간이 여기에 보여요.',
   },
-  adultsOnly: '자녀 계정은 공간을 만들거나 참여할 수 없어요. 보호자에게 부탁해 주세요.',
   form: {
     title: '새 공간',
     type: '누구와 함께하나요?',
@@ -34,7 +33,6 @@ export default {
     done: '{{name}}에 참여했어요',
   },
   gone: { title: '공간', message: '삭제되었거나 더 이상 참여하고 있지 않은 공간이에요.', action: '내 공간 보기' },
-  members: '멤버',
   you: '{{name}} (나)',
   invite: {
     title: '초대하기',
@@ -49,7 +47,6 @@ export default {
     terms: '{{until}}까지 한 번만 쓸 수 있어요',
     share: '코드 공유',
     copied: '초대 문구를 복사했어요. 메시지에 붙여 넣어 주세요.',
-    shareFailed: '초대를 공유하지 못했어요. 코드를 직접 보내 주세요.',
     message:
       '가족 달력의 ‘{{name}}’ 공간에 초대해요. 공간 탭에서 ‘코드 입력’을 누르고 입력해 주세요: {{code}} ({{until}}까지 한 번만 쓸 수 있어요)',
   },

@@ -1,0 +1,81 @@
+// The first screen: the ways of signing in that this server and this device share.
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, useWindowDimensions } from 'react-native';
+import type { Provider, SignInOptions } from '@core/account';
+import { Banner, Button, ErrorNote, LoadingNote, TextField } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import type { SignInFlow } from '@/hooks/useSignIn';
+import { useSignInOptions } from '@/hooks/useSignInOptions';
+import { AuthPage } from './AuthPage';
+import { HomeDrawing } from './HomeDrawing';
+import { ProviderButton } from './ProviderButton';
+
+const PICTURE_SHARE = 0.23;
+
+export function WelcomeStep({ flow }: { flow: SignInFlow }): ReactNode {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const { data: options, error, retry } = useSignInOptions();
+  const waiting = error ? <ErrorNote compact error={error} onRetry={retry} /> : <LoadingNote />;
+  return (
+    <AuthPage
+      picture={<HomeDrawing height={height * PICTURE_SHARE} />}
+      title={t('common.appName')}
+      line={t('auth.line')}
+    >
+      {options ? <WaysIn flow={flow} {...options} /> : waiting}
+    </AuthPage>
+  );
+}
+
+function WaysIn({ flow, local, providers }: SignInOptions & { flow: SignInFlow }): ReactNode {
+  const { t } = useTranslation();
+  const [name, setName] = useState('');
+  const [chosen, setChosen] = useState<Provider | 'sample'>();
+  const { run, busy, errors } = useAction(
+    (way: Provider | 'sample') => {
+      setChosen(way);
+      return way === 'sample' ? flow.openSample() : flow.start(way, local ? name : undefined);
+    },
+    ['name'],
+  );
+
+  if (providers.length === 0) {
+    return <Banner icon={Smartphone} message={t(Platform.OS === 'web' ? 'auth.needsPhone' : 'auth.noProvider')} />;
+  }
+  return (
+    <>
+      {local && (
+        <TextField
+          label={t('auth.local.name')}
+          placeholder={t('auth.local.example')}
+          hint={t('auth.local.hint')}
+          error={errors.name}
+          value={name}
+          onChangeText={setName}
+          autoCorrect={false}
+          onSubmitEditing={() => run(providers[0]!)}
+        />
+      )}
+      {providers.map((provider) => (
+        <ProviderButton
+          key={provider}
+          provider={provider}
+          busy={busy && chosen === provider}
+          onPress={() => run(provider)}
+        />
+      ))}
+      {local && (
+        <Button
+          small
+          kind="quiet"
+          label={t('auth.local.sample')}
+          busy={busy && chosen === 'sample'}
+          onPress={() => run('sample')}
+        />
+      )}
+    </>
+  );
+}
