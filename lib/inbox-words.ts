@@ -24,7 +24,8 @@ export function describeInboxItem({ event, title, actorName, detail }: InboxItem
     .join(' · ');
   const lines = [
     written || entry ? words.t('inbox.youWrote', { text: subject }) : subject,
-    written && words.t(`inbox.reminder.${written.reminderMin ?? 'none'}`),
+    written &&
+      words.t(written.reminderMin === null ? 'inbox.reminder.none' : `inbox.reminder.before${written.reminderMin}`),
     written?.memo && words.t('inbox.memo', { memo: written.memo }),
   ];
   return { headline: words.t(`inbox.event.${event}`, { actor }), detail: lines.filter(Boolean).join('\n') };

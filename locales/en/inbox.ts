@@ -36,11 +36,11 @@ export default {
   memo: 'Memo: {{memo}}',
   reminder: {
     none: 'No reminder',
-    0: 'Reminder at the start',
-    5: 'Reminder 5 min before',
-    10: 'Reminder 10 min before',
-    30: 'Reminder 30 min before',
-    60: 'Reminder 1 hour before',
-    1440: 'Reminder 1 day before',
+    before0: 'Reminder at the start',
+    before5: 'Reminder 5 min before',
+    before10: 'Reminder 10 min before',
+    before30: 'Reminder 30 min before',
+    before60: 'Reminder 1 hour before',
+    before1440: 'Reminder 1 day before',
   },
 };

@@ -35,11 +35,11 @@ export default {
   memo: '메모: {{memo}}',
   reminder: {
     none: '알림 없음',
-    0: '시작할 때 알림',
-    5: '5분 전 알림',
-    10: '10분 전 알림',
-    30: '30분 전 알림',
-    60: '1시간 전 알림',
-    1440: '하루 전 알림',
+    before0: '시작할 때 알림',
+    before5: '5분 전 알림',
+    before10: '10분 전 알림',
+    before30: '30분 전 알림',
+    before60: '1시간 전 알림',
+    before1440: '하루 전 알림',
   },
 } satisfies typeof en;
