@@ -24,15 +24,18 @@ export interface ShownNotification {
   closed: boolean;
 }
 
-function storedSession(origin: string, { sessionToken, user }: Account): BrowserContextOptions['storageState'] {
+/** What the app keeps in localStorage once it is signed in. */
+export function sessionEntry({ sessionToken, user }: Account): { name: string; value: string } {
   const record: SessionRecord = { token: sessionToken, user, lockEnabled: user.lockEnabled };
-  return { cookies: [], origins: [{ origin, localStorage: [{ name: 'session', value: JSON.stringify(record) }] }] };
+  return { name: 'session', value: JSON.stringify(record) };
 }
 
 export function contextOptions(url: string, account?: Account, options: ProfileOptions = {}): BrowserContextOptions {
   return {
     baseURL: url,
-    storageState: account && storedSession(url, account),
+    ...(account && {
+      storageState: { cookies: [], origins: [{ origin: url, localStorage: [sessionEntry(account)] }] },
+    }),
     locale: options.language === 'ko' ? 'ko-KR' : 'en-GB',
     colorScheme: options.scheme ?? 'light',
     timezoneId: options.zone ?? 'Asia/Seoul',
