@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { shiftDay } from '@core/days';
 import { LockOffer } from '@/components/lock/LockOffer';
 import { NotifyBanner } from '@/components/reminders/NotifyBanner';
@@ -13,14 +14,19 @@ import { useSchedulesOn } from '@/hooks/useSchedules';
 import { dayText } from '@/lib/format';
 import { homeLine } from '@/lib/schedule/home-line';
 
+// On a narrower screen the full date would take two lines.
+const LONG_DATE_WIDTH = 360;
+
 export default function HomeRoute(): ReactNode {
   const { t } = useTranslation();
   const today = useLocalDay();
   const tomorrow = shiftDay(today, 1);
   const source = useSchedulesOn([today, tomorrow]);
+  const { width, fontScale } = useWindowDimensions();
+  const narrow = width / fontScale < LONG_DATE_WIDTH;
   return (
     <TabPage
-      title={dayText(today)}
+      title={dayText(today, narrow ? 'short' : 'long')}
       line={homeLine(useMinute(), source.data?.[today])}
       actions={
         <IconButton
