@@ -22,8 +22,8 @@ export const monthField = z.string().refine((month) => dayField.validate(`${mont
 /** Any ISO 8601 instant, rewritten in UTC with milliseconds so that instants sort as text. */
 export const instantField = z
   .string()
-  .refine((instant) => isoInstant.validate(instant) && inYears(instant), failing('bad_date'))
-  .overwrite((instant) => (isoInstant.validate(instant) ? new Date(instant).toISOString() : instant));
+  .overwrite((instant) => (isoInstant.validate(instant) ? new Date(instant).toISOString() : ''))
+  .refine(inYears, failing('bad_date'));
 
 export function wholeNumber(min: number, max: number): z.ZodNumber {
   return z

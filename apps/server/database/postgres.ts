@@ -8,9 +8,10 @@ import type { Tables } from './tables';
 
 // Serialization failure, lock wait given up, deadlock, duplicate key: what losing a race looks like.
 const LOST_RACE = ['40001', '55P03', '40P01', '23505'];
-// SQLSTATE classes 08, 53 and 57 and Node's socket errors; pg's own connection errors carry only a message.
-const OUTAGE_CODE = /^(08|53|57|E[A-Z_]+$)/;
-const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded|Query read timeout|Client has encountered)/;
+// Connection, resource and shutdown errors, a read-only standby, a stalled transaction, and Node's socket errors.
+// pg's own connection errors carry only a message.
+const OUTAGE_CODE = /^(08|53|57|25006|25P03|E[A-Z_]+$)/;
+const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded|Client has encountered|Client was closed)/;
 
 // Writes run side by side as SERIALIZABLE. One that loses a race runs again alone, where it cannot lose, so no feature
 // has a lock order to keep. LOCK takes no snapshot, and a lock wait is given up long before it could be a deadlock.

@@ -14,12 +14,13 @@ export async function serveWebBuild(app: Api, webDir: string): Promise<void> {
 
   await app.register(fastifyHelmet, {
     global: false,
-    // expo-sqlite's worker compiles WebAssembly and shares memory, and react-native-web writes inline styles.
+    // expo-sqlite's worker starts from a blob and compiles WebAssembly, and react-native-web writes inline styles.
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'"],
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        workerSrc: ["'self'", 'blob:'],
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:'],
         objectSrc: ["'none'"],

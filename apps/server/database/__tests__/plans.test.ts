@@ -16,7 +16,7 @@ function planOf(query: CompiledQuery): Promise<string> {
   return server.db.transaction().execute(async (trx) => {
     // Small tables are quicker to scan, so PostgreSQL is asked what it would do with large ones.
     if (ON_POSTGRES)
-      await sql`set local enable_seqscan = off; set local enable_mergejoin = off; set local enable_hashjoin = off`.execute(
+      await sql`set local enable_seqscan = off; set local enable_mergejoin = off; set local enable_hashjoin = off; set local jit = off`.execute(
         trx,
       );
     const explain = `${ON_POSTGRES ? 'explain' : 'explain query plan'} ${query.sql}`;
@@ -49,7 +49,6 @@ test('no query scans a table, and none that reads a history sorts it', async () 
   const faults = [];
   for (const query of distinct.values()) {
     const plan = await planOf(query);
-    if (process.env.SHOW) console.log(query.sql + '\n' + plan);
     const scans = /(^SCAN|Seq Scan on) (?!history|seen)/m.test(plan);
     const sorts = !ON_POSTGRES && /^select.* limit \?$/.test(query.sql) && plan.includes('TEMP B-TREE');
     const wadesThroughRead = /"read" = 0 (order|and "seq")/.test(query.sql) && !plan.includes('inbox_unread');

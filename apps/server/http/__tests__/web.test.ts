@@ -25,7 +25,7 @@ test.each(['/', '/spaces', '/inbox', '/schedule/abc?x=1'])('a browser that opens
   expect(Object.fromEntries(response.headers)).toMatchObject({
     vary: expect.stringMatching(/accept(,|$)/i),
     'cache-control': 'no-cache',
-    'content-security-policy': expect.stringContaining("script-src 'self' 'wasm-unsafe-eval';"),
+    'content-security-policy': expect.stringContaining("script-src 'self' 'wasm-unsafe-eval';worker-src 'self' blob:;"),
   });
 });
 
