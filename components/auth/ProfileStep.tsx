@@ -54,7 +54,6 @@ export function ProfileStep({ flow, applicant }: { flow: SignInFlow; applicant: 
         value={year}
         onChangeText={setYear}
         inputMode="numeric"
-        autoComplete="birthdate-year"
         onSubmitEditing={() => run()}
       />
       <Button label={t('auth.profile.action')} busy={busy} onPress={run} />
