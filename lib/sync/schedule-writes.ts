@@ -15,8 +15,12 @@ export interface ScheduleEdit {
   original: LocalSchedule | null;
 }
 
-/** `ticked` says that the person has touched the tick. Otherwise a retry must leave another device's tick alone. */
-type Queued = Schedule & { ticked?: true };
+interface Queued extends Schedule {
+  /** The person has touched the tick. Otherwise a retry must leave another device's tick alone. */
+  ticked?: true;
+  /** The version first queued. It may have arrived unconfirmed, and been edited elsewhere since. */
+  base?: string;
+}
 
 async function keepAnswer(account: Account, answer: Schedule | Gone, sent?: Unsent): Promise<void> {
   await account.cache.transaction(async (sql) => {
@@ -65,24 +69,25 @@ function notBefore(savedAt: string, earlier?: Schedule | null): string {
   return earlier && earlier.updatedAt >= savedAt ? new Date(Date.parse(earlier.updatedAt) + 1).toISOString() : savedAt;
 }
 
-/** The server's version that the form opened with. One opened while unsent has it only if it was confirmed since. */
-async function baseOf(account: Account, original: LocalSchedule | null): Promise<string | undefined> {
-  const held = original?.unsent ? await findSchedule(account.cache, original.id) : original;
-  return held && !held.unsent && sameContent(held, original!) ? held.updatedAt : undefined;
+/** The version that an edit was made on, as far as this device can know what the server calls it. */
+async function baseOf(account: Account, { id, original }: ScheduleEdit, queued?: Queued): Promise<string | undefined> {
+  if (queued) return queued.base ?? queued.updatedAt;
+  if (!original?.unsent) return original?.updatedAt;
+  // The form opened before it was confirmed, and the server may have corrected its time.
+  const confirmed = await findSchedule(account.cache, id);
+  return (confirmed && sameContent(confirmed, original) ? confirmed : original).updatedAt;
 }
 
 /** Gives false when a later change by someone else won; the server has then put this one in the Inbox. */
-export async function saveSchedule(
-  account: Account,
-  { id, content, savedAt, original }: ScheduleEdit,
-): Promise<boolean> {
+export async function saveSchedule(account: Account, edit: ScheduleEdit): Promise<boolean> {
+  const { id, content, savedAt, original } = edit;
   const queued = (await findUnsent<Queued>(account.cache, id))?.body;
-  const base = await baseOf(account, original);
-  const updatedAt = base ? savedAt : notBefore(savedAt, queued ?? original);
+  const base = await baseOf(account, edit, queued);
+  const updatedAt = original && !original.unsent ? savedAt : notBefore(savedAt, queued ?? original);
   if (content.spaceId === null && (queued || !original)) {
     const blank = { ownerId: account.userId, done: false, doneBy: null, readOnly: false, deleted: false } as const;
     const unlinked = { externalEventId: null, externalCalendarId: null };
-    await queue(account, { id, ...blank, ...unlinked, ...queued, ...content, updatedAt });
+    await queue(account, { id, ...blank, ...unlinked, ...queued, ...content, updatedAt, base });
     return true;
   }
   const body = { ...content, updatedAt, baseUpdatedAt: base };
@@ -106,6 +111,6 @@ export async function sendQueuedSchedule(account: Account, item: Unsent<Queued>)
   const { id, body } = item;
   const answer = item.removed
     ? await remove(account, id)
-    : await put(account, id, { ...contentOf(body), updatedAt: body.updatedAt }, body);
+    : await put(account, id, { ...contentOf(body), updatedAt: body.updatedAt, baseUpdatedAt: body.base }, body);
   await keepAnswer(account, answer, item);
 }

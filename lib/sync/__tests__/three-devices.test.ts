@@ -1,0 +1,191 @@
+// Three devices edit at random over a bad network, with restarts and skewed clocks, against the real server.
+import fc from 'fast-check';
+import { DAY_MS, HOUR_MS, ringsAt } from '@core/days';
+import type { InboxItem } from '@core/inbox';
+import { isRefusal } from '@core/refusal';
+import { contentOf, REMINDER_MINUTES, type Schedule } from '@core/schedule';
+import { startServer, type RunningServer } from '../../../apps/server/start';
+import { callApi, Unreachable } from '../../api/client';
+import { listUnsent } from '../../cache/outbox';
+import { selectSchedules, type LocalSchedule } from '../../cache/schedules';
+import { localGateway } from '../../push/gateway';
+import { deleteSchedule, saveSchedule, tickSchedule } from '../schedule-writes';
+import { keepLevel } from '../upkeep';
+import { FAULTS, signIn, simulatedDevice, type Device } from './simulated-device';
+
+let mockServer: RunningServer;
+jest.mock('../../device/server-address', () => ({ serverAddress: () => `http://localhost:${mockServer.port}` }));
+jest.mock('../../device/language', () => ({ deviceLanguage: () => 'en' }));
+jest.mock('../../device/wake', () => ({ onWake: () => () => {} }));
+
+beforeAll(async () => {
+  mockServer = await startServer({ local: true, databaseUrl: ':memory:' });
+});
+afterAll(() => mockServer.close());
+
+const SKEWS = [0, -HOUR_MS, -400 * DAY_MS, HOUR_MS, 365 * DAY_MS];
+const ACTIONS = [
+  'create',
+  'edit',
+  'edit',
+  'edit',
+  'openForm',
+  'move',
+  'tick',
+  'delete',
+  'sync',
+  'sync',
+  'startSync',
+  'restart',
+  'skew',
+] as const;
+
+const step = fc.record({
+  device: fc.nat(2),
+  action: fc.constantFrom(...ACTIONS),
+  pick: fc.nat(999),
+  faults: fc.array(fc.constantFrom('none' as const, ...FAULTS), { maxLength: 3 }),
+});
+type Step = typeof step extends fc.Arbitrary<infer Value> ? Value : never;
+
+const heldBy = ({ account }: Device) => selectSchedules(account.cache, 'SELECT json FROM schedules');
+const byId = <Item extends { id: string }>(items: Item[]) => Object.fromEntries(items.map((item) => [item.id, item]));
+
+async function inboxOf({ ask }: Device, before?: number): Promise<InboxItem[]> {
+  const { items, next } = await ask('GET', before ? `/inbox?before=${before}` : '/inbox');
+  return next ? [...items, ...(await inboxOf({ ask } as Device, next))] : items;
+}
+
+/** Mina on two devices and Jun on one, sharing a space. Each edit has a title of its own, by which it is traced. */
+async function playOut(steps: Step[]) {
+  const [mina, jun] = [crypto.randomUUID(), crypto.randomUUID()];
+  const sessions = [await signIn(mina), await signIn(mina), await signIn(jun)];
+  /** The device that made each edit that was queued, confirmed or reached the server. */
+  const edits = new Map<string, Device>();
+  /** Edits that someone went on from, or that a deletion took. */
+  const superseded = new Set<string>();
+  const parents = new Map<string, string>();
+  const made = (title: string, device: Device) => {
+    edits.set(title, device);
+    superseded.add(parents.get(title)!);
+  };
+
+  const devices: Device[] = [];
+  for (const session of sessions) {
+    const device: Device = await simulatedDevice(session, async (method, path, body: any) => {
+      const id = path.split('/')[2]!;
+      if (method === 'DELETE') {
+        const row = await mockServer.db.selectFrom('schedules').select('title').where('id', '=', id).executeTakeFirst();
+        if (row) superseded.add(row.title);
+      }
+      const answer = await callApi(method, path, body, session.sessionToken);
+      if (body?.title) made(body.title, device);
+      return answer;
+    });
+    devices.push(device);
+  }
+  const space = await devices[0]!.ask('POST', '/spaces', { type: 'family', name: 'Home' });
+  const { code } = await devices[0]!.ask('POST', '/invites', { spaceId: space.id, role: 'editor' });
+  await devices[2]!.ask('POST', '/invites/redeem', { code });
+
+  const skews = new Map<Device, number>();
+  const failedSaves = new Map<string, string>();
+  const openForms = new Map<Device, LocalSchedule | undefined>();
+
+  async function save(device: Device, original: LocalSchedule | null, spaceId: string | null, pick: number) {
+    const title = `edit ${parents.size}`;
+    parents.set(title, original?.title ?? '');
+    const instant = new Date(Date.now() + (pick % 9 === 0 ? -3 : 3 + pick) * DAY_MS).toISOString();
+    const start = pick % 4 === 0 ? instant.slice(0, 10) : instant;
+    const reminderMin = REMINDER_MINUTES[pick % 7] ?? null;
+    const content = { spaceId, title, start, end: start, allDay: start !== instant, reminderMin, memo: '' };
+    const savedAt = new Date(Date.now() + (skews.get(device) ?? 0)).toISOString();
+    const id = original?.id ?? crypto.randomUUID();
+    // A save that the person was told had failed is theirs to replace, even if it did arrive.
+    const slot = `${devices.indexOf(device)} ${id}`;
+    superseded.add(failedSaves.get(slot)!);
+    failedSaves.set(slot, title);
+    openForms.delete(device);
+    await saveSchedule(device.account, { id, content, savedAt, original });
+    failedSaves.delete(slot);
+    made(title, device);
+  }
+
+  async function act(device: Device, { action, pick }: Step) {
+    const held = (await heldBy(device)).sort((a, b) => a.title.localeCompare(b.title));
+    const target = held[pick % held.length];
+    if (action === 'sync') return device.account.sync();
+    if (action === 'startSync') return void device.account.sync();
+    if (action === 'restart') return device.restart();
+    if (action === 'skew') return skews.set(device, SKEWS[pick % SKEWS.length]!);
+    if (action === 'openForm') return openForms.set(device, target);
+    if (action === 'create' || !target) return save(device, null, pick % 2 ? space.id : null, pick);
+    if (action === 'move') return save(device, target, target.spaceId ? null : space.id, pick);
+    if (action === 'tick') return tickSchedule(device.account, target.id, !target.done);
+    if (action === 'delete') return superseded.add(target.title) && deleteSchedule(device.account, target.id);
+    const original = openForms.get(device) ?? target;
+    return save(device, original, original.spaceId, pick);
+  }
+
+  for (const next of steps) {
+    const device = devices[next.device]!;
+    device.faults = [...next.faults];
+    // The person sees these, and the form keeps what they wrote.
+    await act(device, next).catch((error) => {
+      if (!(error instanceof Unreachable || isRefusal(error, 'not_found', 'not_allowed'))) throw error;
+    });
+  }
+  for (const device of devices) device.faults = [];
+  for (const device of [...devices, ...devices]) await device.account.sync();
+  return { devices, edits, superseded };
+}
+
+test('all end equal to the server, every losing edit is in an Inbox, and reminders match the schedules', async () => {
+  const seen = { lost: 0, reminders: 0 };
+  const property = fc.asyncProperty(fc.array(step, { minLength: 60, maxLength: 60 }), async (steps) => {
+    const { devices, edits, superseded } = await playOut(steps);
+    const accounted = new Set(superseded);
+    for (const device of devices) {
+      const stored: Schedule[] = (await device.ask('GET', '/schedules')).items;
+      expect(device.account.state.getState().failure).toBeNull();
+      expect(await listUnsent(device.account.cache)).toEqual([]);
+      expect(byId(await heldBy(device))).toEqual(byId(stored));
+
+      const due = stored.filter((schedule) => !schedule.done && ringsAt(schedule)! > Date.now());
+      const pending = (await device.pending()).map(({ title, at }) => `${title} ${at}`);
+      expect(pending.sort()).toEqual(due.map((schedule) => `${schedule.title} ${ringsAt(schedule)}`).sort());
+
+      const lost = (await inboxOf(device)).filter(({ event }) => event === 'edit_lost').map(({ title }) => title);
+      expect(lost).toEqual([...new Set(lost)]);
+      for (const title of lost) expect(edits.get(title)?.account.userId).toBe(device.account.userId);
+      for (const title of [...lost, ...stored.map((schedule) => schedule.title)]) accounted.add(title);
+      seen.lost += lost.length;
+      seen.reminders += due.length;
+    }
+    expect([...edits.keys()].filter((title) => !accounted.has(title))).toEqual([]);
+  });
+  const { FAULT_SEED = '2027', FAULT_RUNS = '20' } = process.env;
+  await fc.assert(property, { seed: Number(FAULT_SEED), numRuns: Number(FAULT_RUNS), endOnFailure: true });
+  expect(Math.min(seen.lost, seen.reminders)).toBeGreaterThan(10);
+}, 600_000);
+
+test('the local PushGateway makes a device sync while it is registered, and not after', async () => {
+  const subject = crypto.randomUUID();
+  const device = await simulatedDevice(await signIn(subject));
+  const gateway = localGateway();
+  const stop = keepLevel(device.account, gateway);
+  await device.account.sync();
+  expect(gateway.register(device.account.userId)).toBe(`local-${device.account.userId}`);
+
+  const content = { title: 'Market', allDay: true, start: '2027-03-02', end: '2027-03-02' };
+  const market = await device.ask('PUT', `/schedules/${crypto.randomUUID()}`, { ...content, updatedAt: new Date() });
+  const changed = new Promise((resolve) => device.account.onChange(resolve));
+  gateway.deliver();
+  await changed;
+  expect((await heldBy(device)).map(contentOf)).toEqual([contentOf(market)]);
+
+  stop();
+  const sync = jest.spyOn(device.account, 'sync');
+  gateway.deliver();
+  expect(sync).not.toHaveBeenCalled();
+});
