@@ -39,6 +39,8 @@ export function restoreSession(): Promise<void> {
     try {
       publish(JSON.parse((await secrets.read(RECORD_KEY)) ?? 'null') as SessionRecord | null);
     } catch (error) {
+      // A repeat is no news. Announcing it would set off listeners that read the session again, without end.
+      if (sessionStore.getState().status === 'unreadable') return;
       sessionStore.setState({ status: 'unreadable', record: null, error }, true);
     }
   });
