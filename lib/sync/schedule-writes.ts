@@ -78,9 +78,20 @@ async function baseOf(account: Account, { id, original }: ScheduleEdit, queued?:
   return (confirmed && sameContent(confirmed, original) ? confirmed : original).updatedAt;
 }
 
+/** Before a move to a space. Left in the queue, the personal version would undo a move whose answer was lost. */
+function flush(account: Account, id: string): Promise<void> {
+  return account.write(async () => {
+    const item = await findUnsent<Queued>(account.cache, id);
+    if (!item || item.refusal) return;
+    await sendQueuedSchedule(account, item);
+    account.announce('schedules', 'outbox');
+  });
+}
+
 /** Gives false when a later change by someone else won; the server has then put this one in the Inbox. */
 export async function saveSchedule(account: Account, edit: ScheduleEdit): Promise<boolean> {
   const { id, content, savedAt, original } = edit;
+  if (content.spaceId !== null && original?.unsent) await flush(account, id);
   const queued = (await findUnsent<Queued>(account.cache, id))?.body;
   const base = await baseOf(account, edit, queued);
   const updatedAt = original && !original.unsent ? savedAt : notBefore(savedAt, queued ?? original);

@@ -9,6 +9,7 @@ import { callApi, Unreachable } from '../../api/client';
 import { listUnsent } from '../../cache/outbox';
 import { selectSchedules, type LocalSchedule } from '../../cache/schedules';
 import { localGateway } from '../../push/gateway';
+import { oneAtATime } from '../../turns';
 import { deleteSchedule, saveSchedule, tickSchedule } from '../schedule-writes';
 import { keepLevel } from '../upkeep';
 import { FAULTS, signIn, simulatedDevice, type Device } from './simulated-device';
@@ -70,18 +71,26 @@ async function playOut(steps: Step[]) {
     superseded.add(parents.get(title)!);
   };
 
+  // Requests arrive one by one, so that a deletion takes the version that was read just before it.
+  const inTurn = oneAtATime();
   const devices: Device[] = [];
   for (const session of sessions) {
-    const device: Device = await simulatedDevice(session, async (method, path, body: any) => {
-      const id = path.split('/')[2]!;
-      if (method === 'DELETE') {
-        const row = await mockServer.db.selectFrom('schedules').select('title').where('id', '=', id).executeTakeFirst();
-        if (row) superseded.add(row.title);
-      }
-      const answer = await callApi(method, path, body, session.sessionToken);
-      if (body?.title) made(body.title, device);
-      return answer;
-    });
+    const device: Device = await simulatedDevice(session, (method, path, body: any) =>
+      inTurn(async () => {
+        const id = path.split('/')[2]!;
+        if (method === 'DELETE') {
+          const row = await mockServer.db
+            .selectFrom('schedules')
+            .select('title')
+            .where('id', '=', id)
+            .executeTakeFirst();
+          if (row) superseded.add(row.title);
+        }
+        const answer = await callApi(method, path, body, session.sessionToken);
+        if (body?.title) made(body.title, device);
+        return answer;
+      }),
+    );
     devices.push(device);
   }
   const space = await devices[0]!.ask('POST', '/spaces', { type: 'family', name: 'Home' });

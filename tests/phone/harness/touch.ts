@@ -8,7 +8,14 @@ const CONTROLS = /^(button|link|tab|checkbox|switch|radio|togglebutton|menuitem)
 
 /** The topmost control of that name that a screen reader could reach. */
 export function control(name: Name) {
-  return eventually(() => screen.getAllByRole(CONTROLS, { name }).at(-1)!);
+  return eventually(() => {
+    // Testing Library also matches any text inside a control, so one that is labelled so comes first.
+    const found = screen.getAllByRole(CONTROLS, { name });
+    const labels = ({ props }: (typeof found)[0]) => String(props['aria-label'] ?? props.accessibilityLabel);
+    const isLabelled = (each: (typeof found)[0]) =>
+      typeof name === 'string' ? labels(each) === name : name.test(labels(each));
+    return found.findLast(isLabelled) ?? found.at(-1)!;
+  });
 }
 
 export async function tap(name: Name) {

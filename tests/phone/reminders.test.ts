@@ -1,0 +1,310 @@
+// Reminders and alerts, in the real app against the real server.
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@core/days';
+import {
+  app,
+  backgroundTasks,
+  clock,
+  editSchedule,
+  hourFrom,
+  language,
+  linking,
+  makeFamily,
+  makePerson,
+  makeSchedule,
+  makeSpace,
+  join,
+  network,
+  notifications,
+  secureStore,
+  see,
+  seeNo,
+  settle,
+  sqlite,
+  tap,
+  type Person,
+} from './harness';
+
+const local = (moment: string) => new Date(moment).getTime();
+const today = (time: string) => local(hourFrom(time).start);
+const pendingTimes = () => notifications.pending.map(({ at }) => at);
+const reminders = (notices: typeof notifications.tray) => notices.filter(({ id }) => id.startsWith('reminder'));
+const alerts = () => notifications.shown.filter(({ id }) => id.startsWith('inbox'));
+const inboxOf = async (person: Person) => (await person.call('GET', '/inbox')).items;
+const rungIn = async (person: Person) => (await inboxOf(person)).filter((item: any) => item.kind === 'reminder');
+
+/** Mina's app is open, and Jun has put "Swimming" at 15:00 in their space with a reminder 10 minutes before. */
+async function withSwimming() {
+  const family = await makeFamily();
+  await app.launch({ as: family.mina });
+  const swimming = await makeSchedule(family.jun, { spaceId: family.space.id, title: 'Swimming', reminderMin: 10 });
+  await see('Swimming');
+  return { ...family, swimming };
+}
+
+describe('pending reminders', () => {
+  test('C5: they follow another member moving and then deleting the schedule', async () => {
+    const { jun, swimming } = await withSwimming();
+    expect(notifications.pending).toMatchObject([
+      { at: today('14:50'), title: 'Swimming', body: 'Today, 15:00 · Our family' },
+    ]);
+    await editSchedule(jun, swimming, hourFrom('17:00'));
+    await see('17:00');
+    expect(pendingTimes()).toEqual([today('16:50')]);
+    await jun.call('DELETE', `/schedules/${swimming.id}`);
+    await seeNo('Swimming');
+    expect(pendingTimes()).toEqual([]);
+  });
+
+  test('C4: a day before is 24 real hours, across the start of daylight saving', async () => {
+    clock.setZone('America/New_York');
+    const mina = await makePerson();
+    await makeSchedule(mina, { ...hourFrom('2027-03-14T09:00'), reminderMin: 1440 });
+    await app.launch({ as: mina });
+    expect(notifications.pending).toMatchObject([{ at: local('2027-03-13T08:00-05:00'), body: 'Tomorrow, 09:00' }]);
+  });
+
+  test('an all-day reminder follows the zone, and the words follow the language', async () => {
+    const mina = await makePerson();
+    await makeSchedule(mina, { allDay: true, start: '2027-03-03', end: '2027-03-03', reminderMin: 30 });
+    await app.launch({ as: mina });
+    expect(pendingTimes()).toEqual([local('2027-03-02T23:30+09:00')]);
+    clock.setZone('America/New_York');
+    await clock.advance(MINUTE_MS);
+    expect(pendingTimes()).toEqual([local('2027-03-02T23:30-05:00')]);
+    await app.leave();
+    language.tag = 'ko-KR';
+    await app.return();
+    expect(notifications.pending).toMatchObject([{ body: '내일 종일' }]);
+    expect(notifications.channels.get('reminders')?.name).toBe(host.platform === 'android' ? '일정 알림' : undefined);
+  });
+
+  test('C7: of 600 the soonest 60 are pending, topped up as they ring, and left alone otherwise', async () => {
+    const mina = await makePerson();
+    const times = Array.from({ length: 600 }, (_, index) => today('10:00') + index * 6 * HOUR_MS);
+    for (const start of times.toReversed()) await makeSchedule(mina, { ...hourFrom(start), reminderMin: 0 });
+    await app.launch({ as: mina });
+    expect(pendingTimes()).toEqual(times.slice(0, 60));
+
+    notifications.writes = 0;
+    await makeSchedule(mina, { title: 'No reminder' });
+    await see('No reminder');
+    await app.leave();
+    await app.return();
+    await app.launch();
+    expect(notifications.writes).toBe(0);
+
+    await clock.advanceTo(times[0]!);
+    expect(pendingTimes()).toEqual(times.slice(1, 61));
+    expect(notifications.writes).toBe(1);
+  });
+
+  test('finding them reads only an index', async () => {
+    await withSwimming();
+    const { sql, params } = sqlite.log.findLast((statement) => statement.sql.includes('ringMs >'))!;
+    const plan = [...sqlite.files.values()][0]!.db.prepare(`EXPLAIN QUERY PLAN ${sql}`).all(...params);
+    const steps = plan.map(({ detail }: any) => detail).filter((detail) => /schedules|B-TREE/.test(detail));
+    expect(steps).toEqual(Array(3).fill(expect.stringMatching(/^SEARCH .*schedules_by_ring \(allDay=\? AND ringMs>/)));
+  });
+
+  test('one that is due but not yet delivered is not cancelled', async () => {
+    await withSwimming();
+    clock.shiftWall(today('14:50') - Date.now() + 500);
+    await app.leave();
+    await app.return();
+    notifications.deliverDue();
+    await settle();
+    expect(reminders(notifications.shown)).toHaveLength(1);
+  });
+
+  test('one that is an hour overdue shows that the alarms were lost, and all are set again', async () => {
+    const { mina } = await withSwimming();
+    await makeSchedule(mina, { ...hourFrom('20:00'), reminderMin: 0 });
+    await see('Dentist');
+    await app.kill();
+    clock.shiftWall(today('16:00') - Date.now());
+    const [, before] = notifications.pending;
+    await app.launch();
+    expect(notifications.pending).toEqual([before]);
+    expect(notifications.pending[0]).not.toBe(before);
+  });
+
+  test('the Reminders toggle cancels and restores them', async () => {
+    const { mina } = await withSwimming();
+    await mina.call('PATCH', '/me', { prefs: { reminders: false } });
+    await settle();
+    expect(pendingTimes()).toEqual([]);
+    await mina.call('PATCH', '/me', { prefs: { reminders: true } });
+    await settle();
+    expect(pendingTimes()).toEqual([today('14:50')]);
+  });
+
+  test('a keychain that cannot be read cancels nothing', async () => {
+    await withSwimming();
+    await app.kill();
+    secureStore.failing.reads = true;
+    await app.runBackgroundTask();
+    expect(pendingTimes()).toEqual([today('14:50')]);
+  });
+
+  test('a lost session leaves no reminder, no notification and no background task', async () => {
+    const { mina } = await withSwimming();
+    expect([notifications.tray.length, backgroundTasks.registered.size]).toEqual([1, 1]);
+    await mina.call('POST', '/auth/logout');
+    await seeNo('Swimming');
+    expect([notifications.pending, notifications.tray, [...backgroundTasks.registered]]).toEqual([[], [], []]);
+  });
+
+  test("a removed member loses the space's schedules, reminders and notifications, and is told", async () => {
+    const { mina, jun, space } = await makeFamily();
+    await app.launch({ as: jun });
+    await makeSchedule(mina, { spaceId: space.id, title: 'Swimming', reminderMin: 10 });
+    await makeSchedule(jun, { reminderMin: 0 });
+    await see('Swimming');
+    await mina.call('DELETE', `/spaces/${space.id}/members/${jun.user.id}`);
+    await seeNo('Swimming');
+    expect(notifications.pending).toMatchObject([{ title: 'Dentist' }]);
+    expect(notifications.tray).toMatchObject([{ title: expect.stringMatching(/removed/), body: 'Our family' }]);
+    expect([...sqlite.files.values()][0]!.db.serialize().includes('Swimming')).toBe(false);
+  });
+
+  test('Home warns of a reminder set by another member until notifications are allowed', async () => {
+    notifications.permission = 'undetermined';
+    const { mina, jun, space } = await makeFamily();
+    await app.launch({ as: mina });
+    await seeNo(/will not ring/);
+    await makeSchedule(jun, { spaceId: space.id, reminderMin: 10 });
+    await see('Reminders will not ring until you allow notifications.');
+    expect(notifications.asked).toBe(0);
+    await tap('Allow');
+    await seeNo(/will not ring/);
+    expect(pendingTimes()).toEqual([today('14:50')]);
+
+    await app.leave();
+    notifications.permission = 'denied';
+    await app.return();
+    await tap('Open Settings');
+    expect(linking.settingsOpened).toBe(1);
+  });
+});
+
+describe('a reminder that has rung', () => {
+  test('a tap opens its schedule, also when that launches the app, and only once', async () => {
+    const { swimming } = await withSwimming();
+    await clock.advanceTo(today('14:50'));
+    const [rung] = reminders(notifications.tray);
+    expect(rung!.channelId).toBe('reminders');
+    notifications.tap(rung!);
+    await settle();
+    expect(app.path).toBe(`/schedule/${swimming.id}`);
+
+    await app.kill();
+    notifications.tap(rung!);
+    await app.launch();
+    expect(app.path).toBe(`/schedule/${swimming.id}`);
+    await app.back();
+    expect(app.path).toBe('/');
+  });
+
+  test('C6: a sync clears it when its schedule is deleted, and an earlier tap says so', async () => {
+    const { mina, jun, swimming } = await withSwimming();
+    const dentist = await makeSchedule(mina, { reminderMin: 10 });
+    await see('Dentist');
+    await app.kill();
+    await clock.sleep(6 * HOUR_MS);
+    await jun.call('DELETE', `/schedules/${swimming.id}`);
+    await mina.call('DELETE', `/schedules/${dentist.id}`);
+    expect(reminders(notifications.tray)).toHaveLength(2);
+    notifications.tap(reminders(notifications.tray)[0]!);
+    await app.launch();
+    await see(/was deleted/);
+    expect(notifications.tray).toMatchObject([{ title: expect.stringMatching(/Jun deleted/) }]);
+  });
+
+  test('it reaches the Inbox once, although the app was closed, then offline, and an answer was lost', async () => {
+    const { mina } = await withSwimming();
+    await app.kill();
+    await clock.sleep(DAY_MS);
+    network.goOffline();
+    await app.launch();
+    await app.kill();
+    network.goOnline();
+    network.loseAnswer(/POST \/inbox\/reminders/);
+    await app.launch();
+    await clock.advance(30_000);
+    expect(await rungIn(mina)).toMatchObject([{ title: 'Swimming' }]);
+    await app.launch();
+    expect(network.count(/POST \/inbox\/reminders/)).toBe(2);
+    expect(alerts()).toHaveLength(1);
+  });
+
+  test('one that was cancelled in time is not reported', async () => {
+    const { mina, jun, swimming } = await withSwimming();
+    await jun.call('PUT', `/schedules/${swimming.id}/done`, { done: true });
+    await clock.advanceTo(today('15:00'));
+    await app.launch();
+    expect([reminders(notifications.shown), await rungIn(mina)]).toEqual([[], []]);
+  });
+});
+
+describe('alerts', () => {
+  test('a new item rings once and opens its target; the backlog at sign-in never rings', async () => {
+    const { mina, swimming } = await withSwimming();
+    expect((await inboxOf(mina)).map(({ event }: any) => event)).toEqual(['schedule_added', 'member_joined']);
+    await app.launch();
+    expect(alerts()).toMatchObject([
+      { title: expect.stringContaining('Jun'), body: expect.stringContaining('Swimming') },
+    ]);
+    notifications.tap(alerts()[0]!);
+    await settle();
+    expect(app.path).toBe(`/schedule/${swimming.id}`);
+  });
+
+  test('each toggle silences its own kind, and the Inbox keeps both', async () => {
+    const mina = await makePerson();
+    const space = await makeSpace(mina);
+    await app.launch({ as: mina });
+    for (const activity of [false, true]) {
+      await mina.call('PATCH', '/me', { prefs: { activity, invites: !activity } });
+      const guest = await makePerson(activity ? 'Sora' : 'Jun');
+      await join(mina, space, guest);
+      await makeSchedule(guest, { spaceId: space.id });
+      await settle();
+    }
+    expect(alerts().map(({ title }) => title)).toEqual([
+      expect.stringMatching(/Jun joined/),
+      expect.stringMatching(/Sora added/),
+    ]);
+    expect(await inboxOf(mina)).toHaveLength(4);
+  });
+});
+
+describe('the background task', () => {
+  test('with no screen and the phone locked, it corrects reminders and announces the newest five items', async () => {
+    const { jun, space, swimming } = await withSwimming();
+    await app.kill();
+    secureStore.screenLocked = true;
+    await editSchedule(jun, swimming, hourFrom('17:00'));
+    for (const title of 'ABCDEF') await makeSchedule(jun, { spaceId: space.id, title });
+    expect(await app.runBackgroundTask()).toEqual([1]);
+    expect(pendingTimes()).toEqual([today('16:50')]);
+    expect(alerts().map(({ body }) => body.split(' ')[0])).toEqual(['Swimming', ...'BCDEF']);
+    await app.launch();
+    expect(alerts()).toHaveLength(6);
+  });
+
+  test('offline it reports failure and leaves the reminders as they are', async () => {
+    await withSwimming();
+    await app.kill();
+    network.goOffline();
+    expect(await app.runBackgroundTask()).toEqual([2]);
+    expect(pendingTimes()).toEqual([today('14:50')]);
+  });
+
+  test('it finds a revoked session and clears the device', async () => {
+    const { mina } = await withSwimming();
+    await app.kill();
+    await mina.call('POST', '/auth/logout');
+    await app.runBackgroundTask();
+    expect([notifications.pending, notifications.tray, secureStore.values.has('session')]).toEqual([[], [], false]);
+  });
+});
