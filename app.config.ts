@@ -105,7 +105,8 @@ export default withoutRemotePush({
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    'expo-router',
+    // The sitemap is a route outside the app lock's gate.
+    ['expo-router', { sitemap: false }],
     'expo-font',
     'expo-apple-authentication',
     'expo-background-task',
