@@ -2,17 +2,17 @@
 // than the window. With SCREENSHOT_DIR set, it also saves a picture of each.
 import en from '@/locales/en';
 import ko from '@/locales/ko';
-import { button, chip, expect, expectAccessible, openTab, seoul, test } from './harness';
+import { button, chip, expect, expectAccessible, expectToFit, openTab, seoul, test } from './harness';
 
+const [PHONE, SMALL] = [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+];
 const LOOKS = [
-  { language: 'en', scheme: 'light', viewport: { width: 390, height: 844 } },
-  { language: 'ko', scheme: 'dark', viewport: { width: 320, height: 568 } },
-  ...(process.env.SCREENSHOT_DIR
-    ? ([
-        { language: 'ko', scheme: 'light', viewport: { width: 390, height: 844 } },
-        { language: 'en', scheme: 'dark', viewport: { width: 320, height: 568 } },
-      ] as const)
-    : []),
+  { language: 'en', scheme: 'light', viewport: PHONE },
+  { language: 'ko', scheme: 'dark', viewport: PHONE },
+  { language: 'en', scheme: 'dark', viewport: SMALL },
+  { language: 'ko', scheme: 'light', viewport: SMALL },
 ] as const;
 
 test.use({ startsAt: seoul('13:42') });
@@ -29,7 +29,7 @@ for (const look of LOOKS) {
     async function inspect(screen: string) {
       await profile.settled();
       await profile.screenshot(`${screen}-${name}`);
-      expect.soft(await page.evaluate(() => document.body.scrollWidth), screen).toBe(look.viewport.width);
+      await expectToFit(page);
       await expectAccessible(page);
     }
     async function visit(screen: string, opener: string | RegExp, closer: string) {
@@ -45,7 +45,10 @@ for (const look of LOOKS) {
     await expect(page.getByRole('checkbox').first()).toBeVisible();
     await inspect('home');
     await visit('schedule-new', common.add.schedule, common.close);
-    await visit('schedule', /, \d\d:\d\d,/, common.back);
+    await button(page, /, 15:00,/).click();
+    await inspect('schedule');
+    await visit('schedule-edit', common.edit, common.close);
+    await button(page, common.back).click();
 
     await openTab(page, common.tabs.calendar);
     await inspect('month');

@@ -35,7 +35,10 @@ export class Account {
   /** Signs in through the local issuer, making the account if it is new. Each call opens a session of its own. */
   static async signIn(backend: Backend, name: string, birthYear = 1988): Promise<Account> {
     const provider = 'kakao';
-    const { token } = await send<{ token: string }>(`${backend.url}/local/token`, 'POST', { provider, subject: name.toLowerCase() });
+    const { token } = await send<{ token: string }>(`${backend.url}/local/token`, 'POST', {
+      provider,
+      subject: name.toLowerCase(),
+    });
     const login = { provider, token, profile: { displayName: name, birthYear } };
     const { sessionToken, user } = await send<SignedIn>(`${backend.url}/auth/login`, 'POST', login);
     return new Account(backend, sessionToken, user);

@@ -29,3 +29,17 @@ export async function expectAccessible(page: Page): Promise<void> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`));
   expect.soft(grave, `accessibility of ${page.url()}`).toEqual([]);
 }
+
+/** Fails on any text or control that reaches past a side of the window, other than in a row that scrolls sideways. */
+export async function expectToFit(page: Page): Promise<void> {
+  const cutOff = await page.locator('[dir], [role], input').evaluateAll((elements) => {
+    const scrollsSideways = (element: Element | null): boolean =>
+      element !== null && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+    return elements
+      .filter((element) => element.checkVisibility({ visibilityProperty: true }) && !scrollsSideways(element))
+      .map((element) => ({ text: element.textContent, box: element.getBoundingClientRect() }))
+      .filter(({ box }) => box.left < -1 || box.right > innerWidth + 1)
+      .map(({ text }) => text);
+  });
+  expect.soft(cutOff, `cut off on ${page.url()}`).toEqual([]);
+}
