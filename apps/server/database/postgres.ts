@@ -21,7 +21,7 @@ const ALONE = sql`lock table write_turns in exclusive mode`;
 export async function openPostgres(connectionString: string, log: FastifyBaseLogger): Promise<Store> {
   const config = {
     connectionString,
-    connectionTimeoutMillis: 5000,
+    connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   };

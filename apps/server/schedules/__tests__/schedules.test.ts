@@ -34,7 +34,10 @@ describe('writing', () => {
     await dad.ok('PUT', `${path}/done`, { done: true });
     await dad.ok('PUT', `${path}/done`, { done: true });
     expect(await dad.ok('PUT', `${path}/done`, { done: false })).toMatchObject({ done: false, doneBy: null });
-    for (const _again of [false, true]) expect((await dad.send('DELETE', path)).status).toBe(204);
+    expect([await dad.send('DELETE', path), await dad.send('DELETE', path)]).toEqual([
+      { status: 204 },
+      { status: 204 },
+    ]);
     expect(await mum.newsOf(id)).toMatchObject([
       { kind: 'activity', event: 'schedule_edited' },
       { kind: 'change', event: 'schedule_moved', detail: { times: FIVE_PM } },
