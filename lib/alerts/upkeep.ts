@@ -65,7 +65,7 @@ async function exchangeWithInbox(account: Account): Promise<void> {
 /** For as long as the app runs, whoever is signed in. */
 export function watchDevice(): () => void {
   const refresh = (): void => void refreshNotices();
-  // No system reports a change of zone to a running app.
+  // The zone can change with the app in front, as when a plane lands.
   let offset = new Date().getTimezoneOffset();
   const zoneWatch = setInterval(() => {
     const before = offset;

@@ -51,11 +51,13 @@ export const notifier: Notifier = {
     await nameChannels();
     const { id, title, body, at, channel: channelId } = notice;
     const type = Notifications.SchedulableTriggerInputTypes.DATE;
+    // iOS rejects a date that has passed, and Android drops it. Showing at once leaves Android's alarm of that id set.
+    const due = at <= Date.now();
+    if (due) await Notifications.cancelScheduledNotificationAsync(id);
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, sound: true, data: { notice } },
-      // iOS rejects a date that has passed, and Android drops it.
-      trigger: at > Date.now() ? { type, date: at, channelId } : { channelId },
+      trigger: due ? { channelId } : { type, date: at, channelId },
     });
   },
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),

@@ -11,7 +11,10 @@ import { reminderNotice } from './wording';
 /** Android may deliver an alarm this late. One that is later still was lost. */
 const LONGEST_DELAY_MS = HOUR_MS;
 
-const COMPARED = ['at', 'title', 'body', 'userId'] as const;
+/** iOS cuts a time to whole seconds. One this close counts as due, or it could be set again just after it rang. */
+const EARLIEST_MS = 1000;
+
+const COMPARED = ['id', 'at', 'title', 'body', 'userId'] as const;
 
 async function wantedNotices(account: Account, pending: Notice[], revealing: boolean, now: number): Promise<Notice[]> {
   const wanted: { schedule: Schedule; at: number }[] = await upcomingReminders(account.cache, now);
@@ -27,14 +30,13 @@ async function wantedNotices(account: Account, pending: Notice[], revealing: boo
 /** With no account, no permission or reminders switched off, none is wanted. */
 export async function levelReminders(account: Account | null, notifier: Notifier, revealing: boolean): Promise<void> {
   const [pending, permission] = await Promise.all([notifier.pending(), notifier.permission()]);
-  const now = Date.now();
+  const now = Date.now() + EARLIEST_MS;
   const ringing = permission === 'granted' && account?.state.getState().household.prefs.reminders;
   const wanted = ringing ? await wantedNotices(account, pending, revealing, now) : [];
 
   // A force stop on Android drops every alarm but leaves the list. An entry long overdue is the only sign of it.
   const trusted = pending.every(({ at }) => at > now - LONGEST_DELAY_MS) ? pending : [];
-  const isSet = (notice: Notice): boolean =>
-    trusted.some((held) => COMPARED.every((key) => held[key] === notice[key]) && held.id === notice.id);
+  const isSet = (notice: Notice): boolean => trusted.some((held) => COMPARED.every((key) => held[key] === notice[key]));
   const unwanted = pending.filter(({ id }) => !wanted.some((notice) => notice.id === id));
 
   // Cancelling comes first, to stay within the system's limit. One write that fails does not stop the others.

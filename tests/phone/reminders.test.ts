@@ -116,6 +116,32 @@ describe('pending reminders', () => {
     expect(reminders(notifications.shown)).toHaveLength(1);
   });
 
+  test('one that is reworded while it is due rings once, in the new words', async () => {
+    const { jun, swimming } = await withSwimming();
+    clock.shiftWall(today('14:50') - Date.now() + 500);
+    await editSchedule(jun, swimming, { title: 'Diving' });
+    await see('Diving');
+    await clock.advance(1000);
+    expect(reminders(notifications.shown)).toMatchObject([{ title: 'Diving' }]);
+  });
+
+  test('one that the system delivers a moment early rings once, and reaches the Inbox', async () => {
+    const { mina } = await withSwimming();
+    notifications.pending[0]!.at -= 500;
+    await clock.advanceTo(today('14:50') - 500);
+    await clock.advance(1000);
+    await app.launch();
+    expect([reminders(notifications.shown).length, (await rungIn(mina)).length]).toEqual([1, 1]);
+  });
+
+  test('signing out leaves none', async () => {
+    await withSwimming();
+    await tap('Settings');
+    await tap('Sign out');
+    await tap('Sign out');
+    expect([app.path, notifications.pending, notifications.tray]).toEqual(['/sign-in', [], []]);
+  });
+
   test('one that is an hour overdue shows that the alarms were lost, and all are set again', async () => {
     const { mina } = await withSwimming();
     await makeSchedule(mina, { ...hourFrom('20:00'), reminderMin: 0 });

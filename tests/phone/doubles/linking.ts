@@ -26,10 +26,5 @@ const shared = {
 };
 
 Object.assign(Linking, shared);
-jest.doMock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  ...shared,
-  getLinkingURL,
-  createURL,
-  resolveScheme: () => SCHEME,
-}));
+// The router already holds the stub that its testing library made, so that one is filled in.
+Object.assign(require('expo-linking'), shared, { getLinkingURL, createURL, resolveScheme: () => SCHEME });
