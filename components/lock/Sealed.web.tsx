@@ -23,4 +23,5 @@ export function Sealed({ hidden, children }: SealedProps): ReactNode {
 }
 
 const fill: CSSProperties = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0, isolation: 'isolate' };
-const unseen: CSSProperties = { ...fill, opacity: 0, visibility: 'hidden' };
+// Unlike `visibility`, neither can be undone from inside; unlike `display`, both keep scroll positions.
+const unseen: CSSProperties = { ...fill, opacity: 0, contentVisibility: 'hidden' };

@@ -1,12 +1,23 @@
 // The lock screen: one button that names the device's method, and words for whatever went wrong.
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Medallion, Txt, useSpokenOnIos } from '@/components/ui';
 import { GAP, SIZE } from '@/constants';
 import { useLockPanel } from '@/hooks/useLockPanel';
 import { iconOfMethod } from './method-icons';
+
+/** The button sits at this share of the screen's height, so it stays under the thumb when words appear below. */
+const BUTTON_AT = 0.56;
 
 /** Android's back button leaves the app instead of moving the screens behind the lock. */
 function useBackLeavesApp(): void {
@@ -23,6 +34,7 @@ function useBackLeavesApp(): void {
 export function UnlockPanel(): ReactNode {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const { method, unlockLabel, hint, trouble, unlock, openSettings, signInAgain } = useLockPanel();
   const button = useRef<View>(null);
   useBackLeavesApp();
@@ -37,7 +49,7 @@ export function UnlockPanel(): ReactNode {
       role="main"
       contentContainerStyle={[styles.page, { paddingTop: top + GAP.xl, paddingBottom: bottom + GAP.lg }]}
     >
-      <View style={styles.above}>
+      <View style={[styles.above, { minHeight: height * BUTTON_AT - top - GAP.xl }]}>
         <Medallion icon={iconOfMethod(method)} />
         <Txt variant="title" role="heading" aria-level={1} centred style={styles.title}>
           {t('lock.title')}
@@ -73,16 +85,13 @@ export function UnlockPanel(): ReactNode {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: SIZE.dialog, paddingHorizontal: GAP.xl },
-  // The halves share the spare height from a fixed base, so the button stays under the thumb when words appear.
   above: {
-    flexGrow: 1,
-    minHeight: '54%',
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: GAP.xs,
     paddingBottom: GAP.xxl,
   },
-  below: { minHeight: '46%', alignItems: 'center', gap: GAP.md },
+  below: { flexGrow: 1, alignItems: 'center', gap: GAP.md },
   title: { marginTop: GAP.lg },
   button: { minWidth: '70%' },
   wayBack: { alignItems: 'center', marginTop: 'auto' },

@@ -71,7 +71,7 @@ export default {
     },
     sharedDevice: 'Anyone who can unlock this device with its passcode, face or fingerprint can open the app too.',
     delay: 'Lock after leaving',
-    delays: { after0: 'Immediately', after30: '30 seconds', after60: '1 minute', after300: '5 minutes' },
+    delays: { after0: 'Immediately', after30: '30 sec', after60: '1 min', after300: '5 min' },
     notifications: 'Notifications',
     showText: 'Show titles and names',
     textHidden: 'Notifications show only a time.',

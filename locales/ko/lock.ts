@@ -71,7 +71,7 @@ export default {
     },
     sharedDevice: '이 기기의 암호를 알거나 얼굴, 지문이 등록된 사람은 앱도 열 수 있어요.',
     delay: '앱을 나간 뒤 잠그기',
-    delays: { after0: '즉시', after30: '30초 뒤', after60: '1분 뒤', after300: '5분 뒤' },
+    delays: { after0: '즉시', after30: '30초', after60: '1분', after300: '5분' },
     notifications: '알림',
     showText: '제목과 이름 표시',
     textHidden: '알림에 시간만 보여요.',
