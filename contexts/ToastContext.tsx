@@ -11,7 +11,8 @@ export interface ShownNotice extends NoticeOptions {
   message: string;
 }
 
-export type Notify = (message: string, options?: NoticeOptions) => void;
+/** Returns a function that takes this toast down, if it is still up. */
+export type Notify = (message: string, options?: NoticeOptions) => () => void;
 
 interface NoticeSlot {
   notice: ShownNotice | null;
@@ -24,7 +25,11 @@ const SlotContext = createContext<NoticeSlot>({ notice: null, dismiss: () => und
 export function NoticeProvider({ children }: { children: ReactNode }): ReactNode {
   const [notice, setNotice] = useState<ShownNotice | null>(null);
   const count = useRef(0);
-  const notify = useCallback<Notify>((message, options) => setNotice({ ...options, message, id: ++count.current }), []);
+  const notify = useCallback<Notify>((message, options) => {
+    const id = ++count.current;
+    setNotice({ ...options, message, id });
+    return () => setNotice((shown) => (shown?.id === id ? null : shown));
+  }, []);
   const dismiss = useCallback(() => setNotice(null), []);
   const slot = useMemo(() => ({ notice, dismiss }), [notice, dismiss]);
   return (

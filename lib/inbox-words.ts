@@ -8,6 +8,8 @@ export interface InboxWording {
   headline: string;
   /** What it was done to. For a losing edit, all that was written, on several lines. */
   detail: string;
+  /** The same with each part on a line of its own, for a narrow row. */
+  stacked: string;
 }
 
 export function describeInboxItem({ event, title, actorName, detail }: InboxItem): InboxWording {
@@ -19,16 +21,18 @@ export function describeInboxItem({ event, title, actorName, detail }: InboxItem
     entry && wonText(entry.type === 'income' ? entry.amount : -entry.amount, { signed: true }),
     entry && dayText(entry.date, 'short'),
     event === 'role_changed' && role && words.t('inbox.role', { role: words.t(`space.role.${role}`) }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
-  const lines = [
-    written || entry ? words.t('inbox.youWrote', { text: subject }) : subject,
-    written &&
-      words.t(written.reminderMin === null ? 'inbox.reminder.none' : `inbox.reminder.before${written.reminderMin}`),
-    written?.memo && words.t('inbox.memo', { memo: written.memo }),
-  ];
-  return { headline: words.t(`inbox.event.${event}`, { actor }), detail: lines.filter(Boolean).join('\n') };
+  ].filter(Boolean);
+  const worded = (between: string): string => {
+    const text = subject.join(between);
+    const lines = [
+      written || entry ? words.t('inbox.youWrote', { text }) : text,
+      written &&
+        words.t(written.reminderMin === null ? 'inbox.reminder.none' : `inbox.reminder.before${written.reminderMin}`),
+      written?.memo && words.t('inbox.memo', { memo: written.memo }),
+    ];
+    return lines.filter(Boolean).join('\n');
+  };
+  return { headline: words.t(`inbox.event.${event}`, { actor }), detail: worded(' · '), stacked: worded('\n') };
 }
 
 export function inboxTarget({ targetType, targetId }: Pick<InboxItem, 'targetType' | 'targetId'>): string {

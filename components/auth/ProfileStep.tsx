@@ -1,5 +1,5 @@
 // Profile setup for a newcomer: a display name and a birth year.
-import Hand from 'lucide-react-native/icons/hand';
+import Sprout from 'lucide-react-native/icons/sprout';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
@@ -28,7 +28,7 @@ export function ProfileStep({ flow, applicant }: { flow: SignInFlow; applicant: 
 
   return (
     <AuthPage
-      picture={<Medallion icon={Hand} />}
+      picture={<Medallion icon={Sprout} />}
       title={t('auth.profile.title')}
       line={t('auth.profile.line')}
       onBack={() => void back()}

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     minHeight: SIZE.button,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: GAP.xl,
+    paddingHorizontal: GAP.lg + GAP.hair,
     paddingVertical: GAP.sm,
     borderRadius: CORNER.round,
     borderWidth: SIZE.border,

@@ -12,7 +12,8 @@ import { AuthPage } from './AuthPage';
 import { HomeDrawing } from './HomeDrawing';
 import { ProviderButton } from './ProviderButton';
 
-const PICTURE_SHARE = 0.23;
+// The picture takes what the buttons leave of the screen's height.
+const PICTURE = { least: 80, most: 200, rest: 520 };
 
 export function WelcomeStep({ flow }: { flow: SignInFlow }): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +22,7 @@ export function WelcomeStep({ flow }: { flow: SignInFlow }): ReactNode {
   const waiting = error ? <ErrorNote compact error={error} onRetry={retry} /> : <LoadingNote />;
   return (
     <AuthPage
-      picture={<HomeDrawing height={height * PICTURE_SHARE} />}
+      picture={<HomeDrawing height={Math.min(Math.max(height - PICTURE.rest, PICTURE.least), PICTURE.most)} />}
       title={t('common.appName')}
       line={t('auth.line')}
     >

@@ -1,8 +1,10 @@
 // One Inbox item: who did what, to what, and when.
 import Bell from 'lucide-react-native/icons/bell';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +16,8 @@ import { useSpace } from '@/hooks/useHousehold';
 import { momentText } from '@/lib/format';
 import { describeInboxItem } from '@/lib/inbox-words';
 
-const ICONS = { reminder: Bell, invite: UserPlus, activity: Sparkles, change: RefreshCw };
+const ICONS = { reminder: Bell, invite: UserPlus, change: RefreshCw };
+const ACTIVITY_ICONS = { schedule: CalendarDays, post: MessageCircle, space: Users, entry: RefreshCw };
 
 interface InboxRowProps {
   item: InboxItem;
@@ -27,16 +30,16 @@ export const InboxRow = memo(function InboxRow({ item, today, onOpen }: InboxRow
   const palette = usePalette();
   const space = useSpace(item.spaceId);
   const colour = space && colourOf(palette, space);
-  const { headline, detail } = describeInboxItem(item);
+  const { headline, detail, stacked } = describeInboxItem(item);
   const when = momentText(item.createdAt, today);
   const spoken = [!item.read && t('inbox.unread'), headline, detail, space?.name, when].filter(Boolean).join(', ');
   return (
     <Tappable aria-label={spoken} onPress={() => onOpen(item)} style={styles.target}>
       <Card style={styles.card}>
-        <Emblem of={ICONS[item.kind]} colour={colour} />
+        <Emblem of={item.kind === 'activity' ? ACTIVITY_ICONS[item.targetType] : ICONS[item.kind]} colour={colour} />
         <View style={styles.words}>
           <Txt variant={item.read ? 'body' : 'strong'}>{headline}</Txt>
-          <Txt variant="quiet">{detail}</Txt>
+          <Txt variant="quiet">{stacked}</Txt>
           <View style={styles.foot}>
             {colour && item.targetType !== 'space' && <ColourTag colour={colour} label={space.name} />}
             <Txt variant="caption">{when}</Txt>

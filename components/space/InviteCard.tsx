@@ -52,10 +52,11 @@ function InviteCode({ invite: { code, role, expiresAt }, name }: { invite: Invit
   const until = momentText(expiresAt);
   const spelt = t('space.invite.code', { code: [...code].join(' ') });
   useSpokenOnIos(spelt);
-  const share = useAction(async () => {
-    const outcome = await shareText(t('space.invite.message', { name, code, until }));
-    if (outcome === 'copied') notify(t('space.invite.copied'));
-  });
+  const share = (): Promise<unknown> =>
+    shareText(t('space.invite.message', { name, code, until })).then(
+      (outcome) => outcome === 'copied' && notify(t('space.invite.copied')),
+      () => notify(t('space.invite.shareFailed'), { retry: share }),
+    );
   return (
     <>
       <View style={[styles.ticket, { backgroundColor: usePalette().well }]}>
@@ -63,10 +64,10 @@ function InviteCode({ invite: { code, role, expiresAt }, name }: { invite: Invit
           {code}
         </Txt>
         <Txt variant="quiet" centred>
-          {`${t(`space.role.${role}`)} · ${t('space.invite.terms', { until })}`}
+          {t('space.invite.terms', { role: t(`space.role.${role}`), until })}
         </Txt>
       </View>
-      <Button icon={Share} label={t('space.invite.share')} onPress={share.run} />
+      <Button icon={Share} label={t('space.invite.share')} onPress={share} />
     </>
   );
 }

@@ -1,4 +1,5 @@
-// A date, and optionally a time, in a browser: real inputs lie unseen over the pills and show while they have focus.
+// A date, and optionally a time, in a browser: real inputs lie unseen over the pills and show while the keyboard
+// is on them. A click opens the browser's picker.
 import { useState, type CSSProperties, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,21 +18,27 @@ interface InputPillProps {
 }
 
 function InputPill({ type, label, value, onChange }: InputPillProps): ReactNode {
-  const { well, text, hand, danger, scheme } = usePalette();
+  const { well, text, hand, danger, floatShadow, scheme } = usePalette();
   // A half-typed value stays here, so that the form only ever holds a whole one.
   const [typed, setTyped] = useState<string | null>(null);
+  const [pointed, setPointed] = useState(false);
   const isWhole = (entry: string): boolean => (type === 'date' ? dayField.validate(entry) : entry !== '');
   const borderColor = isWhole(typed ?? value) ? hand : danger;
   return (
     <View>
-      <ValuePill text={type === 'date' ? dayText(value, 'short') : value} />
+      <ValuePill text={type === 'date' ? dayText(value, 'short') : value} active={typed !== null} />
       <input
         type={type}
         aria-label={label}
         value={typed ?? value}
         {...(type === 'date' && { min: `${LIMITS.firstYear}-01-01`, max: `${LIMITS.lastYear}-12-31` })}
         onFocus={() => setTyped(value)}
-        onBlur={() => setTyped(null)}
+        onBlur={() => {
+          setTyped(null);
+          setPointed(false);
+        }}
+        onPointerDown={() => typed === null && setPointed(true)}
+        onKeyDown={() => setPointed(false)}
         onClick={({ currentTarget }) => currentTarget.showPicker()}
         onChange={({ target }) => {
           setTyped((before) => (before === null ? null : target.value));
@@ -39,10 +46,11 @@ function InputPill({ type, label, value, onChange }: InputPillProps): ReactNode 
         }}
         style={{
           ...input,
-          ...(typed === null && unseen),
+          ...((typed === null || pointed) && unseen),
           background: well,
           color: text,
           borderColor,
+          boxShadow: floatShadow,
           colorScheme: scheme,
         }}
       />

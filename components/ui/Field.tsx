@@ -1,5 +1,14 @@
 // The parts of a form: a label above any control with its error below, and a text field.
-import { useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+  type RefObject,
+} from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { CORNER, GAP, SIZE, TYPE_SCALE } from '@/constants';
 import { useConcealed } from '@/contexts/ConcealedContext';
@@ -55,6 +64,22 @@ interface TextFieldProps extends Omit<TextInputProps, 'maxLength'>, Omit<FieldPr
   ref?: Ref<TextInput>;
 }
 
+let focusTaken = false;
+
+/** Save may be far from the field that it refuses, so the first such field takes the focus, which scrolls it into view. */
+function useFocusOnError(field: RefObject<TextInput | null>, error: string | undefined): void {
+  const concealed = useConcealed();
+  const take = useEffectEvent(() => {
+    if (focusTaken || concealed) return;
+    focusTaken = true;
+    void Promise.resolve().then(() => (focusTaken = false));
+    field.current?.focus();
+  });
+  useEffect(() => {
+    if (error) take();
+  }, [error]);
+}
+
 // Codes are Latin letters, and a Korean keyboard would otherwise open on Hangul.
 const CODE_KEYBOARD = {
   keyboardType: Platform.select({ ios: 'ascii-capable', android: 'visible-password' } as const),
@@ -72,15 +97,20 @@ export function TextField({
   style,
   onFocus,
   onBlur,
+  ref,
   ...input
 }: TextFieldProps): ReactNode {
   const palette = usePalette();
+  const field = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => field.current!, []);
+  useFocusOnError(field, error);
   const [focused, setFocused] = useState(false);
   const resting = focused ? palette.hand : palette.line;
   const themed = { color: palette.text, backgroundColor: palette.card, borderColor: error ? palette.danger : resting };
   return (
     <Field label={labelHidden ? undefined : label} hint={hint} error={error}>
       <TextInput
+        ref={field}
         aria-label={label}
         aria-invalid={Boolean(error)}
         placeholderTextColor={palette.quiet}

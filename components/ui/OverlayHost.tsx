@@ -1,6 +1,6 @@
 // Draws the toast and the confirmation above its children, in the app's own tree, so that the app lock covers them.
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -76,13 +76,16 @@ function QuestionCard({ title, message, confirmLabel, cancelLabel, destructive, 
   const { backdrop, floatShadow } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const cancel = useRef<View>(null);
+  const [asker] = useState(() => (Platform.OS === 'web' ? (document.activeElement as HTMLElement | null) : null));
   const refuse = (): void => answer(false);
   useDismissKey(true, refuse);
   useSpokenOnIos(title);
   useEffect(() => {
     Keyboard.dismiss();
-    if (Platform.OS === 'web') cancel.current?.focus();
-  }, []);
+    if (Platform.OS !== 'web') return;
+    cancel.current?.focus();
+    return () => asker?.focus();
+  }, [asker]);
   return (
     <View style={[StyleSheet.absoluteFill, styles.centre, { paddingTop: top, paddingBottom: bottom }]}>
       <Pressable

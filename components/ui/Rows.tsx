@@ -100,7 +100,7 @@ interface ToggleRowProps extends RowContent {
 
 /** The whole row is the switch, and it moves only when `value` does. */
 export function ToggleRow({ value, onChange, disabled, ...content }: ToggleRowProps): ReactNode {
-  const { wood, well, hand, onFill } = usePalette();
+  const { wood, outline, quiet, onFill, scheme } = usePalette();
   const toggle = (): void => {
     feel('choice');
     onChange(!value);
@@ -116,14 +116,8 @@ export function ToggleRow({ value, onChange, disabled, ...content }: ToggleRowPr
       style={styles.row}
     >
       <RowBody {...content} />
-      <View
-        style={[
-          styles.track,
-          value && styles.on,
-          { backgroundColor: value ? wood : well, borderColor: value ? wood : hand },
-        ]}
-      >
-        <View style={[styles.knob, { backgroundColor: value ? onFill : hand }]} />
+      <View style={[styles.track, value && styles.on, { backgroundColor: value ? wood : outline }]}>
+        <View style={[styles.knob, { backgroundColor: value || scheme === 'light' ? onFill : quiet }]} />
       </View>
     </Tappable>
   );
@@ -141,7 +135,7 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1 },
   value: { maxWidth: '45%', textAlign: 'right' },
-  track: { width: SIZE.touch + GAP.xs, padding: SIZE.bar, borderRadius: CORNER.round, borderWidth: SIZE.border },
+  track: { width: SIZE.button, padding: SIZE.bar, borderRadius: CORNER.round },
   on: { alignItems: 'flex-end' },
-  knob: { width: SIZE.icon, height: SIZE.icon, borderRadius: CORNER.round },
+  knob: { width: SIZE.tick, height: SIZE.tick, borderRadius: CORNER.round },
 });

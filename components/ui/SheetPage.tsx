@@ -42,7 +42,7 @@ export function SheetPage({
   ...body
 }: SheetPageProps): ReactNode {
   const { t } = useTranslation();
-  const { backdrop, ground, outline } = usePalette();
+  const { backdrop, ground, outline, line } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const navigation = useNavigation();
   const liftGuard = useDiscardGuard(dirty);
@@ -69,12 +69,12 @@ export function SheetPage({
         onPress={() => close()}
         style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}
       />
-      <KeyboardSafe style={[styles.passThrough, { paddingTop: top + GAP.xl }]}>
+      <KeyboardSafe style={[styles.passThrough, { paddingTop: top + GAP.lg }]}>
         <View
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={() => close()}
-          style={[styles.panel, { backgroundColor: ground }]}
+          style={[styles.panel, { backgroundColor: ground, boxShadow: `0 0 0 ${SIZE.border}px ${line}` }]}
         >
           <View style={[styles.grabber, { backgroundColor: outline }]} />
           <View style={styles.bar}>

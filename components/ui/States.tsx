@@ -33,7 +33,14 @@ export function EmptyNote({ icon, title, message, action, compact }: EmptyNotePr
       <Txt tone="quiet" centred style={styles.message}>
         {message}
       </Txt>
-      {action && <Button small={compact} kind={compact ? 'secondary' : 'primary'} {...action} />}
+      {action && (
+        <Button
+          small={compact}
+          kind={compact ? 'secondary' : 'primary'}
+          style={!compact && styles.action}
+          {...action}
+        />
+      )}
     </View>
   );
 }
@@ -79,6 +86,7 @@ export class SectionBoundary extends Component<{ children: ReactNode }, Boundary
 const styles = StyleSheet.create({
   note: { alignItems: 'center', gap: GAP.sm, paddingVertical: GAP.sm },
   roomy: { gap: GAP.md, paddingVertical: GAP.xl, paddingHorizontal: GAP.lg },
+  action: { marginTop: GAP.sm },
   message: { maxWidth: SIZE.dialog },
   loading: { padding: GAP.xxl },
 });

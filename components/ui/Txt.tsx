@@ -16,7 +16,7 @@ export function Txt({ variant = 'body', tone, colour, centred, style, ...rest }:
   const palette = usePalette();
   const faces = useTypefaces();
   const { face, tone: usualTone = 'text', maxScale, ...metrics }: TypeStep = TYPE_SCALE[variant];
-  const themed = { color: colour ?? palette[tone ?? usualTone], fontFamily: face && faces?.[face] };
+  const themed = { color: colour ?? palette[tone ?? usualTone], ...(face && faces?.[face]) };
   return (
     <Text
       maxFontSizeMultiplier={maxScale}

@@ -1,10 +1,11 @@
 // Asks before a screen that holds unsaved text is left, whichever way it is left.
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { useConcealed } from '@/contexts/ConcealedContext';
 import { useConfirm } from '@/contexts/ConfirmContext';
+import { guardBrowserExits } from '@/lib/device/browser-exits';
 
 /** The question alone, for a form that goes away without its route being left. */
 export function useDiscardQuestion(): () => Promise<boolean> {
@@ -27,15 +28,17 @@ export function useDiscardGuard(dirty: boolean): () => void {
   const lifted = useRef(false);
 
   usePreventRemove(dirty, async ({ data }) => {
-    if (lifted.current || (await mayDiscard())) navigation.dispatch(data.action);
+    if (!lifted.current && !(await mayDiscard())) return;
+    lifted.current = true;
+    navigation.dispatch(data.action);
   });
 
+  const concealed = useConcealed();
+  const askToGoBack = useEffectEvent(() => concealed || navigation.goBack());
   useEffect(() => {
-    if (!dirty || Platform.OS !== 'web') return;
-    const ask = (event: BeforeUnloadEvent): void => void (lifted.current || event.preventDefault());
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [dirty]);
+    if (!dirty) return;
+    return guardBrowserExits({ holds: () => !lifted.current && navigation.isFocused(), onHeld: () => askToGoBack() });
+  }, [dirty, navigation]);
 
   return () => {
     lifted.current = true;

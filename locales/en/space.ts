@@ -46,8 +46,9 @@ export default {
     create: 'Create invite',
     another: 'Invite someone else',
     code: 'Invite code {{code}}',
-    terms: 'Works once, until {{until}}',
+    terms: '{{role}} · works once\nUntil {{until}}',
     share: 'Share code',
+    shareFailed: 'That couldn’t be shared. Send the code yourself.',
     copied: 'Invite copied. Paste it into a message.',
     message:
       'Join “{{name}}” on Family Calendar. Open Spaces, choose Enter code and type {{code}}. It works once, until {{until}}.',

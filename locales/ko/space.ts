@@ -44,8 +44,9 @@ export default {
     create: '초대 코드 만들기',
     another: '다른 사람 초대하기',
     code: '초대 코드 {{code}}',
-    terms: '{{until}}까지 한 번만 쓸 수 있어요',
+    terms: '{{role}} · 한 번만 쓸 수 있어요\n{{until}}까지',
     share: '코드 공유',
+    shareFailed: '초대를 공유하지 못했어요. 코드를 직접 보내 주세요.',
     copied: '초대 문구를 복사했어요. 메시지에 붙여 넣어 주세요.',
     message:
       '가족 달력의 ‘{{name}}’ 공간에 초대해요. 공간 탭에서 ‘코드 입력’을 누르고 입력해 주세요: {{code}} ({{until}}까지 한 번만 쓸 수 있어요)',
