@@ -67,6 +67,16 @@ test('a first sync, and a space just joined, bring the older schedules and no to
   expect(await guest.sync(joined.cursor)).toMatchObject({ items: [], spaceIds: [] });
 });
 
+test('a member removed and let back in between two syncs learns what was deleted meanwhile', async () => {
+  const { mum, dad, spaceId } = await server.family();
+  const { id } = await mum.add({ spaceId });
+  const { cursor } = await dad.sync();
+  await server.removeMember(dad, spaceId);
+  await mum.ok('DELETE', `/schedules/${id}`);
+  await mum.bringIn(dad, spaceId);
+  expect((await dad.sync(cursor)).items).toEqual([{ id, deleted: true }]);
+});
+
 test('an instant gives what was updated or deleted after it', async () => {
   const mum = await server.visitor.signIn();
   const [, gone, old] = [await mum.add(), await mum.add(), await mum.add()];
