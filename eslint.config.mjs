@@ -38,7 +38,11 @@ const importsPointDown = {
   },
 };
 
+const NATIVE_STACK = 'A natively presented route would be drawn above the app lock. Use expo-router/js-stack.';
+
 const EVERYWHERE = [
+  { name: 'expo-router', importNames: ['Stack', 'ExperimentalStack'], message: NATIVE_STACK },
+  { name: 'expo-router/stack', message: NATIVE_STACK },
   {
     name: 'react-native',
     importNames: ['Modal', 'Alert', 'ActionSheetIOS', 'ToastAndroid'],
@@ -63,11 +67,6 @@ const DEVICE_LIBRARY = [
   'react-native-share',
 ].join('|');
 const DEVICE_ONLY = 'Only lib/device imports a device library.';
-
-const NATIVE_PRESENTATION = {
-  selector: 'Property[key.name="presentation"]:not([value.value=/^(card|contained(Transparent)?Modal)$/])',
-  message: 'A natively presented route would be drawn above the app lock.',
-};
 
 export default defineConfig(
   { ignores: ['dist', '.expo', 'ios', 'android', 'data', 'test-results'] },
@@ -105,7 +104,6 @@ export default defineConfig(
       ],
       'no-restricted-syntax': [
         'error',
-        NATIVE_PRESENTATION,
         { selector: `ImportExpression[source.value=/^(${DEVICE_LIBRARY})/]`, message: DEVICE_ONLY },
       ],
     },
