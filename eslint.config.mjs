@@ -43,6 +43,7 @@ const NATIVE_STACK = 'A natively presented route would be drawn above the app lo
 const EVERYWHERE = [
   { name: 'expo-router', importNames: ['Stack', 'ExperimentalStack'], message: NATIVE_STACK },
   { name: 'expo-router/stack', message: NATIVE_STACK },
+  { name: 'expo-router/native-stack', message: NATIVE_STACK },
   {
     name: 'react-native',
     importNames: ['Modal', 'Alert', 'ActionSheetIOS', 'ToastAndroid'],

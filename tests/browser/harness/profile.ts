@@ -56,7 +56,7 @@ function recordNotifications() {
       super(title, options);
       tray.push(this);
     }
-    close() {
+    override close() {
       this.closed = true;
       super.close();
     }
@@ -85,7 +85,7 @@ function countOpenWork() {
       super(...source);
       this.addEventListener('message', end);
     }
-    postMessage(message: unknown) {
+    override postMessage(message: unknown) {
       begin();
       super.postMessage(message);
     }
