@@ -1,10 +1,12 @@
 // Opens the signed-in account and keeps it and its notifications up to date. It draws nothing, so it can sit outside the lock.
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import type { LiveHello } from '@core/sync';
 import { watchAccount, watchDevice } from '@/lib/alerts/upkeep';
 import { freshId } from '@/lib/device/ids';
+import { followSystemZone } from '@/lib/device/zone';
 import { socketGateway } from '@/lib/push/socket-gateway';
 import { currentAccount } from '@/lib/sync/current';
 import type { Account } from '@/lib/sync/types';
@@ -36,7 +38,8 @@ export function AccountProvider({ children }: { children: ReactNode }): ReactNod
         if (!wanted || !account) return;
         const platform = Platform.OS as LiveHello['platform'];
         const gateway = socketGateway({ sessionToken: token, pushToken: freshId(), platform });
-        stops = [watchAccount(account), keepLevel(account, gateway)];
+        // With only the tabs open, no form holds anything typed.
+        stops = [watchAccount(account), keepLevel(account, gateway), followSystemZone(() => !router.canDismiss())];
         setResult({ token, account });
       },
       (error: unknown) => wanted && setResult({ token, error }),

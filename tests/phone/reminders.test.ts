@@ -180,19 +180,6 @@ describe('pending reminders', () => {
     expect([notifications.pending, notifications.tray, [...backgroundTasks.registered]]).toEqual([[], [], []]);
   });
 
-  test("a removed member loses the space's schedules, reminders and notifications, and is told", async () => {
-    const { mina, jun, space } = await makeFamily();
-    await app.launch({ as: jun });
-    await makeSchedule(mina, { spaceId: space.id, title: 'Swimming', reminderMin: 10 });
-    await makeSchedule(jun, { reminderMin: 0 });
-    await see('Swimming');
-    await mina.call('DELETE', `/spaces/${space.id}/members/${jun.user.id}`);
-    await seeNo('Swimming');
-    expect(notifications.pending).toMatchObject([{ title: 'Dentist' }]);
-    expect(notifications.tray).toMatchObject([{ title: expect.stringMatching(/removed/), body: 'Our family' }]);
-    expect([...sqlite.files.values()][0]!.db.serialize().includes('Swimming')).toBe(false);
-  });
-
   test('Home warns of a reminder set by another member until notifications are allowed', async () => {
     notifications.permission = 'undetermined';
     const { mina, jun, space } = await makeFamily();

@@ -1,6 +1,7 @@
 // Making and reading schedules through the screens, online and off, in the real app against the real server.
 import { HOUR_MS, MINUTE_MS } from '@core/days';
 import { pickerDialog } from './doubles/date-picker';
+import { systemZone } from './doubles/localization';
 import {
   app,
   clock,
@@ -112,6 +113,22 @@ describe('days', () => {
     await tap(/^Fair,/);
     await see(/7 Oct/);
     await seeNo(/[68] Oct/);
+  });
+
+  test('when the engine has missed a change of zone the app starts again, but not under an open form', async () => {
+    const reload = jest.fn();
+    Object.assign(globalThis.expo, { reloadAppAsync: reload });
+    await openAsMina();
+    systemZone.name = 'Asia/Tokyo';
+    await clock.advance(MINUTE_MS);
+    await startNew('Dentist');
+    systemZone.name = 'America/New_York';
+    await app.leave();
+    await app.return();
+    expect(reload).not.toHaveBeenCalled();
+    await tap('Save');
+    await clock.advance(MINUTE_MS);
+    expect(reload).toHaveBeenCalledTimes(1);
   });
 
   test('C3: 22:00 to 02:00 is on both days, and 23:00 to 00:00 on one', async () => {

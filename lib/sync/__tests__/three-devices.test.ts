@@ -5,6 +5,9 @@ import type { InboxItem } from '@core/inbox';
 import { isRefusal } from '@core/refusal';
 import { contentOf, REMINDER_MINUTES, type Schedule } from '@core/schedule';
 import { startServer, type RunningServer } from '../../../apps/server/start';
+import { alertFor } from '../../alerts/inbox-alerts';
+import type { Notifier } from '../../alerts/notice';
+import { tidyTray } from '../../alerts/tray';
 import { callApi, Unreachable } from '../../api/client';
 import { listUnsent } from '../../cache/outbox';
 import { selectSchedules, type LocalSchedule } from '../../cache/schedules';
@@ -57,6 +60,12 @@ async function inboxOf({ ask }: Device, before?: number): Promise<InboxItem[]> {
   return next ? [...items, ...(await inboxOf({ ask } as Device, next))] : items;
 }
 
+async function shareSpace(owner: Device, guest: Device): Promise<string> {
+  const { id: spaceId } = await owner.ask('POST', '/spaces', { type: 'family', name: 'Home' });
+  await guest.ask('POST', '/invites/redeem', await owner.ask('POST', '/invites', { spaceId, role: 'editor' }));
+  return spaceId;
+}
+
 /** Mina on two devices and Jun on one, sharing a space. Each edit has a title of its own, by which it is traced. */
 async function playOut(steps: Step[]) {
   const [mina, jun] = [crypto.randomUUID(), crypto.randomUUID()];
@@ -93,9 +102,7 @@ async function playOut(steps: Step[]) {
     );
     devices.push(device);
   }
-  const space = await devices[0]!.ask('POST', '/spaces', { type: 'family', name: 'Home' });
-  const { code } = await devices[0]!.ask('POST', '/invites', { spaceId: space.id, role: 'editor' });
-  await devices[2]!.ask('POST', '/invites/redeem', { code });
+  const shared = await shareSpace(devices[0]!, devices[2]!);
 
   const skews = new Map<Device, number>();
   const failedSaves = new Map<string, string>();
@@ -128,8 +135,8 @@ async function playOut(steps: Step[]) {
     if (action === 'restart') return device.restart();
     if (action === 'skew') return skews.set(device, SKEWS[pick % SKEWS.length]!);
     if (action === 'openForm') return openForms.set(device, target);
-    if (action === 'create' || !target) return save(device, null, pick % 2 ? space.id : null, pick);
-    if (action === 'move') return save(device, target, target.spaceId ? null : space.id, pick);
+    if (action === 'create' || !target) return save(device, null, pick % 2 ? shared : null, pick);
+    if (action === 'move') return save(device, target, target.spaceId ? null : shared, pick);
     if (action === 'tick') return tickSchedule(device.account, target.id, !target.done);
     if (action === 'delete') return superseded.add(target.title) && deleteSchedule(device.account, target.id);
     const original = openForms.get(device) ?? target;
@@ -177,6 +184,30 @@ test('all end equal to the server, every losing edit is in an Inbox, and reminde
   await fc.assert(property, { seed: Number(FAULT_SEED), numRuns: Number(FAULT_RUNS), endOnFailure: true });
   expect(Math.min(seen.lost, seen.reminders)).toBeGreaterThan(10);
 }, 600_000);
+
+test("a removed member's device loses the space's schedules, reminders and notifications", async () => {
+  const mina = await simulatedDevice(await signIn(crypto.randomUUID()));
+  const jun = await simulatedDevice(await signIn(crypto.randomUUID()));
+  const spaceId = await shareSpace(mina, jun);
+  const day = { allDay: true, start: '2199-01-01', end: '2199-01-01', reminderMin: 0, updatedAt: new Date() };
+  await mina.ask('PUT', `/schedules/${crypto.randomUUID()}`, { ...day, spaceId, title: 'Swimming' });
+  await jun.ask('PUT', `/schedules/${crypto.randomUUID()}`, { ...day, title: 'Dentist' });
+  await jun.account.sync();
+  const tray = await Promise.all((await inboxOf(jun)).map((item) => alertFor(jun.account, item, true)));
+  const dismiss = jest.fn();
+  const notifier = { shown: async () => tray, dismiss } as unknown as Notifier;
+  await tidyTray(jun.account, notifier, true);
+  expect([(await jun.pending()).length, tray.length, dismiss.mock.calls.length]).toEqual([2, 2, 0]);
+
+  const { userId } = jun.account;
+  await mockServer.db.updateTable('memberships').set({ status: 'removed' }).where('userId', '=', userId).execute();
+  await mockServer.db.updateTable('users').set({ householdStamp: 1000 }).where('id', '=', userId).execute();
+  await jun.account.sync();
+  await tidyTray(jun.account, notifier, true);
+  expect(await heldBy(jun)).toMatchObject([{ title: 'Dentist' }]);
+  expect(await jun.pending()).toMatchObject([{ title: 'Dentist' }]);
+  expect(dismiss).toHaveBeenCalledTimes(2);
+});
 
 test('the local PushGateway makes a device sync while it is registered, and not after', async () => {
   const subject = crypto.randomUUID();

@@ -1,0 +1,4 @@
+// A browser's `Date` follows the system's zone by itself.
+export function followSystemZone(_mayRestart: () => boolean): () => void {
+  return () => {};
+}
