@@ -14,7 +14,6 @@ import { ColourDot, Glyph, IconButton, Tappable, Txt, usePillClearance, type Ico
 import { CORNER, GAP, SIZE } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useAccountState, useIsChild } from '@/hooks/useHousehold';
-import { feel } from '@/lib/device/haptics';
 
 const TABS = [
   { route: 'index', name: 'home', icon: House, adds: 'schedule' },
@@ -81,16 +80,12 @@ function TabCell({ icon, label, chosen, dot, onPress }: TabCellProps): ReactNode
   const { t } = useTranslation();
   const { well, accent } = usePalette();
   const tone = chosen ? 'accent' : 'quiet';
-  const choose = (): void => {
-    feel('choice');
-    onPress();
-  };
   return (
     <Tappable
       role="tab"
       aria-selected={chosen}
       aria-label={dot ? t('common.tabs.unread') : label}
-      onPress={choose}
+      onPress={onPress}
       style={[styles.cell, chosen && { backgroundColor: well }]}
     >
       <View>

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { CORNER, GAP, SIZE } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
-import { feel } from '@/lib/device/haptics';
 import { ColourDot } from './ColourTag';
 import { Tappable, type TappableProps } from './Tappable';
 import { Txt } from './Txt';
@@ -30,15 +29,11 @@ interface ChipProps extends Omit<TappableProps, 'children'> {
   chosen: boolean;
 }
 
-export function Chip({ label, colour, chosen, onPress, ...rest }: ChipProps): ReactNode {
+export function Chip({ label, colour, chosen, ...rest }: ChipProps): ReactNode {
   const { wood, chip, outline } = usePalette();
   const themed = { backgroundColor: chosen ? wood : chip, borderColor: chosen ? wood : outline };
-  const choose = (): void => {
-    feel('choice');
-    onPress();
-  };
   return (
-    <Tappable role="radio" aria-checked={chosen} aria-label={label} onPress={choose} style={styles.target} {...rest}>
+    <Tappable role="radio" aria-checked={chosen} aria-label={label} style={styles.target} {...rest}>
       <View style={[styles.chip, themed]}>
         {colour && <ColourDot colour={chosen ? chip : colour} />}
         <Txt variant="control" tone={chosen ? 'onFill' : 'quiet'} numberOfLines={1} style={styles.label}>

@@ -4,7 +4,6 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, GAP, SIZE, type Tone } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
-import { feel } from '@/lib/device/haptics';
 import { Card } from './Card';
 import { Field } from './Field';
 import { Glyph, type IconShape } from './Glyph';
@@ -101,10 +100,6 @@ interface ToggleRowProps extends RowContent {
 /** The whole row is the switch, and it moves only when `value` does. */
 export function ToggleRow({ value, onChange, disabled, ...content }: ToggleRowProps): ReactNode {
   const { wood, outline, quiet, onFill, scheme } = usePalette();
-  const toggle = (): void => {
-    feel('choice');
-    onChange(!value);
-  };
   return (
     <Tappable
       role="switch"
@@ -112,7 +107,7 @@ export function ToggleRow({ value, onChange, disabled, ...content }: ToggleRowPr
       aria-label={content.label}
       accessibilityHint={content.detail}
       disabled={disabled}
-      onPress={toggle}
+      onPress={() => onChange(!value)}
       style={styles.row}
     >
       <RowBody {...content} />

@@ -1,4 +1,4 @@
-// Anything that can be pressed. It dims under a finger, and in a browser shows focus and answers the space bar.
+// Anything that can be pressed. It dims under a finger, a choice is felt, and in a browser it answers the space bar.
 import type { KeyboardEvent, ReactNode, Ref } from 'react';
 import {
   Platform,
@@ -10,6 +10,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { OPACITY } from '@/constants';
+import { feel } from '@/lib/device/haptics';
+
+const CHOICES = ['radio', 'checkbox', 'switch', 'tab'];
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   onPress: () => void;
@@ -29,7 +32,10 @@ export function Tappable({ role = 'button', onPress, disabled, style, ...rest }:
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => {
+        if (CHOICES.includes(role)) feel('choice');
+        onPress();
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...(Platform.OS === 'web' && { onKeyDown })}
       {...rest}

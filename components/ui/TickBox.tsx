@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, SIZE } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
-import { feel } from '@/lib/device/haptics';
 import { Glyph } from './Glyph';
 import { Tappable } from './Tappable';
 
@@ -17,17 +16,13 @@ interface TickBoxProps {
 
 export function TickBox({ label, checked, onChange, disabled }: TickBoxProps): ReactNode {
   const { wood, hand } = usePalette();
-  const toggle = (): void => {
-    feel('choice');
-    onChange(!checked);
-  };
   return (
     <Tappable
       role="checkbox"
       aria-label={label}
       aria-checked={checked}
       disabled={disabled}
-      onPress={toggle}
+      onPress={() => onChange(!checked)}
       style={styles.target}
     >
       <View style={[styles.box, checked ? { backgroundColor: wood, borderColor: wood } : { borderColor: hand }]}>

@@ -21,6 +21,8 @@ test('a sheet can be worked by keyboard, and a refused field is brought into vie
   const mina = await world.account('Mina');
   const { page } = await world.open(mina, { viewport: { width: 320, height: 568 } });
   await startSchedule(page, {});
+  await button(page, 'Close').press('Shift+Tab');
+  await expect(page.locator('[role=tablist] ~ :focus')).toHaveCount(0);
   await page.getByLabel('Starts date').pressSequentially('05052028');
   await page.getByRole('switch', { name: 'All day' }).press('Space');
   await chip(page, '1 day').press('Space');

@@ -1,8 +1,14 @@
 // The tabs, under their floating pill.
+import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { TabPill } from '@/components/navigation/TabPill';
+import { Inert } from '@/components/ui';
 
 export default function PillTabs(): ReactNode {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <TabPill {...bar} />} />;
+  return (
+    <Inert when={!useIsFocused()}>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(bar) => <TabPill {...bar} />} />
+    </Inert>
+  );
 }
