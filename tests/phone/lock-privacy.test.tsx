@@ -508,10 +508,13 @@ describe('settings', () => {
   });
 
   test('L27: signing in again is no way round a check that the device can still make', async () => {
-    const { mina } = await unlockedPhone();
+    const { mina, schedule } = await unlockedPhone();
+    await app.open(`/schedule/${schedule.id}/edit`);
+    await tap('Delete schedule');
     await stayAway(2 * MINUTE);
     await ownerPrompt.fail('not_available');
-    await tap('Sign in again');
+    // The question that was open names the schedule, and must not be left standing over Sign-in.
+    expect(await everSeen(onScreen.visible, () => tap('Sign in again'))).not.toContain(SECRET);
     await signInAgain(mina);
     expectLocked();
   });

@@ -465,9 +465,12 @@ describe('storage', () => {
   test('L16: with the keychain kept and AsyncStorage gone it is locked, though the account never heard', async () => {
     const { mina } = await unlockedPhone();
     expect((await mina.call('GET', '/me')).user.lockEnabled).toBe(false);
-    // Android's uninstall takes the session too, so there only the preference is lost.
-    if (ios) await app.uninstall();
     asyncStorage.values.clear();
+    await app.launch();
+    expectLocked();
+
+    // Android's uninstall takes the session too, which makes it a fresh sign-in.
+    if (ios) await app.uninstall();
     await app.launch();
     expectLocked();
     await ownerPrompt.pass();
