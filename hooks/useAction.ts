@@ -23,10 +23,14 @@ export function useAction<Args extends unknown[]>(
   useEffect(() => {
     latest.current = work;
   });
+  // A Retry must not outlive the form that it would send, nor a later try.
+  const withdrawRetry = useRef<() => void>(undefined);
+  useEffect(() => () => withdrawRetry.current?.(), []);
 
   async function run(...args: Args): Promise<void> {
     if (running.current) return;
     running.current = true;
+    withdrawRetry.current?.();
     setBusy(true);
     setErrors({});
     try {
@@ -34,7 +38,8 @@ export function useAction<Args extends unknown[]>(
     } catch (error) {
       const refused = explainFields(error);
       setErrors(refused);
-      if (!fields.some((field) => field in refused)) notify(explainError(error), { retry: () => void run(...args) });
+      if (fields.some((field) => field in refused)) return;
+      withdrawRetry.current = notify(explainError(error), { retry: () => void run(...args) });
     } finally {
       running.current = false;
       setBusy(false);

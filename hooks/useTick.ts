@@ -25,7 +25,7 @@ export function useTick(schedule: LocalSchedule): Tick {
     mutationFn: (done: boolean) => tickSchedule(account, schedule.id, done),
     // Stays pending until the lists have been read again, or the old state would show in between.
     onSuccess: () => queries.refetchQueries({ queryKey: ['schedules'], type: 'active' }, { cancelRefetch: false }),
-    onError: (error, done): void => notify(explainError(error), { retry: () => mutate(done) }),
+    onError: (error, done): void => void notify(explainError(error), { retry: () => mutate(done) }),
   });
   return { done: isPending ? variables : schedule.done, disabled, setDone: mutate };
 }
