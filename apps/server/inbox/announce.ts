@@ -1,6 +1,7 @@
 // Writes one item into several people's Inboxes.
 import { randomUUID } from 'node:crypto';
-import { INBOX_KINDS, type InboxItem } from '@core/inbox';
+import { INBOX_KINDS, type InboxDetail, type InboxEvent, type InboxItem } from '@core/inbox';
+import type { Space } from '@core/space';
 import type { Write } from '../database/write';
 
 export interface Announcement extends Pick<
@@ -9,6 +10,15 @@ export interface Announcement extends Pick<
 > {
   actorId: string | null;
   createdAt?: string;
+}
+
+export function aboutSpace(
+  event: InboxEvent,
+  { id, name }: Pick<Space, 'id' | 'name'>,
+  actorId: string,
+  detail: InboxDetail = {},
+): Announcement {
+  return { event, title: name, spaceId: id, actorId, targetType: 'space', targetId: id, detail };
 }
 
 export async function announce(write: Write, userIds: readonly string[], item: Announcement): Promise<void> {

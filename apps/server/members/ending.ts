@@ -1,0 +1,42 @@
+// Takes one person out of one space.
+import { Refusal } from '@core/refusal';
+import type { Write } from '../database/write';
+import { aboutSpace, announce } from '../inbox/announce';
+import { memberIdsOf, spaceSeenBy } from '../spaces/access';
+
+/**
+ * Their devices drop the space at the next sync, and the invites that they made stop working. If `actorId` is the member,
+ * the others are told that they left; if it is someone else, the member is told; if null, nobody is. Does nothing to
+ * someone who is not a member, refuses the owner, and leaves child links to the caller.
+ */
+export async function endMembership(
+  write: Write,
+  spaceId: string,
+  userId: string,
+  actorId: string | null,
+): Promise<void> {
+  const { db } = write;
+  const space = await spaceSeenBy(db, userId, spaceId);
+  if (!space) return;
+  if (space.role === 'owner') throw new Refusal('transfer_first');
+
+  await db
+    .updateTable('memberships')
+    .set({ status: 'removed' })
+    .where('spaceId', '=', spaceId)
+    .where('userId', '=', userId)
+    .execute();
+  await db
+    .updateTable('invites')
+    .set({ state: 'revoked' })
+    .where('spaceId', '=', spaceId)
+    .where('createdBy', '=', userId)
+    .where('state', '=', 'open')
+    .execute();
+
+  const otherIds = await memberIdsOf(db, spaceId);
+  write.stamp('household', [userId, ...otherIds]);
+  write.stamp('news', [userId, ...otherIds]);
+  if (actorId === userId) await announce(write, otherIds, aboutSpace('member_left', space, userId));
+  else if (actorId) await announce(write, [userId], aboutSpace('you_were_removed', space, actorId));
+}
