@@ -13,6 +13,8 @@ export const CACHE_MIGRATIONS: readonly string[] = [
    CREATE INDEX schedules_by_start ON schedules (span, startMs);
    CREATE INDEX schedules_by_ring ON schedules (allDay, ringMs) WHERE ringMs IS NOT NULL;
    CREATE INDEX schedules_by_space ON schedules (spaceId) WHERE spaceId IS NOT NULL;
+   CREATE TABLE entries (id TEXT PRIMARY KEY, month TEXT NOT NULL, json TEXT NOT NULL);
+   CREATE INDEX entries_by_month ON entries (month);
    CREATE TABLE documents (key TEXT PRIMARY KEY, spaceId TEXT, json TEXT NOT NULL);
    CREATE TABLE outbox (
      id TEXT PRIMARY KEY,

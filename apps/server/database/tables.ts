@@ -2,6 +2,7 @@
 import type { Generated } from 'kysely';
 import type { Provider, User } from '@core/account';
 import type { InboxItem } from '@core/inbox';
+import type { MoneyFlow } from '@core/ledger';
 import type { ReminderMinutes } from '@core/schedule';
 import type { Invite, Member, SpaceType } from '@core/space';
 import type { Topic } from '@core/sync';
@@ -11,8 +12,6 @@ export type Flag = 0 | 1;
 export function flag(value: boolean): Flag {
   return value ? 1 : 0;
 }
-
-type MoneyFlow = 'income' | 'expense';
 
 interface UsersTable extends Omit<User, 'guardianIds' | 'lockEnabled'>, Record<`${Topic}Stamp`, Generated<number>> {
   lockEnabled: Generated<Flag>;
@@ -152,10 +151,17 @@ export interface Tables {
   seen_writes: { userId: string; digest: string };
   posts: PostsTable;
   comments: { id: string; postId: string; seq: number; authorId: string | null; body: string; createdAt: string };
-  categories: { id: string; userId: string; name: string; kind: MoneyFlow; archived: Generated<Flag> };
+  categories: {
+    id: string;
+    userId: string;
+    name: string;
+    kind: MoneyFlow;
+    archived: Generated<Flag>;
+    position: Generated<number>;
+  };
   recurring_items: RecurringItemsTable;
-  /** The months for which a recurring item has made its one entry. */
-  recurring_months: { recurringId: string; month: string };
+  /** The months for which a recurring item has made its one entry or, with no `entryId`, never will. */
+  recurring_months: { recurringId: string; month: string; entryId: string | null };
   ledger_entries: LedgerEntriesTable;
   inbox_items: InboxItemsTable;
 }

@@ -56,6 +56,6 @@ export function requireWritable(row: ScheduleRow): void {
 }
 
 /** Stored `updatedAt` strictly rises, so that it also names a version. */
-export function nextVersion(row: ScheduleRow | undefined, wanted: string): string {
+export function nextVersion(row: { updatedAt: string } | undefined, wanted: string): string {
   return !row || wanted > row.updatedAt ? wanted : new Date(Date.parse(row.updatedAt) + 1).toISOString();
 }

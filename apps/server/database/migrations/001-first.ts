@@ -186,7 +186,8 @@ create table categories (
   "userId" text not null references users on delete cascade,
   name text not null,
   kind text not null,
-  archived integer not null default 0
+  archived integer not null default 0,
+  position integer not null default 0
 );
 create index categories_by_user on categories ("userId");
 
@@ -207,6 +208,7 @@ create index recurring_items_by_category on recurring_items ("categoryId");
 create table recurring_months (
   "recurringId" text not null references recurring_items on delete cascade,
   month text not null,
+  "entryId" text,
   primary key ("recurringId", month)
 );
 
