@@ -1,10 +1,17 @@
 // Making and reading people.
 import { randomUUID } from 'node:crypto';
 import type { ProfileInput, User } from '@core/account';
+import { failing } from '@core/problems';
 import { Refusal } from '@core/refusal';
 import type { Identity } from '../auth/providers';
 import type { Db } from '../database/store';
 import type { Write } from '../database/write';
+
+export function requireYearIn(field: string, year: number, first: number, last: number): void {
+  if (year >= first && year <= last) return;
+  const [problem, limit] = year < first ? (['too_small', first] as const) : (['too_large', last] as const);
+  throw new Refusal('invalid_input', { field, problem, limit, message: `${field} ${failing(problem, limit).message}` });
+}
 
 export async function createUser(
   write: Write,

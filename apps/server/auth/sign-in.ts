@@ -1,7 +1,8 @@
 // Signs in someone whom a provider has vouched for, making their account the first time.
 import { needsGuardian, type ProfileInput, type SignedIn } from '@core/account';
+import { LIMITS } from '@core/limits';
 import { Refusal } from '@core/refusal';
-import { createUser, userIdOf } from '../account/users';
+import { createUser, requireYearIn, userIdOf } from '../account/users';
 import type { Write } from '../database/write';
 import type { Identity } from './providers';
 import { openSession } from './sessions';
@@ -12,10 +13,7 @@ export async function admit(write: Write, identity: Identity, profile: ProfileIn
   if (!profile) throw new Refusal('profile_required');
 
   const thisYear = Number(write.at.slice(0, 4));
-  if (profile.birthYear > thisYear) {
-    const message = `birthYear is more than ${thisYear}`;
-    throw new Refusal('invalid_input', { field: 'profile.birthYear', problem: 'too_large', limit: thisYear, message });
-  }
+  requireYearIn('profile.birthYear', profile.birthYear, LIMITS.firstYear, thisYear);
   if (needsGuardian(profile.birthYear, thisYear)) throw new Refusal('link_code_required');
   return openSession(write, await createUser(write, identity, { ...profile, kind: 'adult' }));
 }
