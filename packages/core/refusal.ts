@@ -8,6 +8,7 @@ export const REFUSALS = {
   signed_out: [401, 'Sign in to continue'],
   not_allowed: [403, 'Your role does not allow this'],
   link_code_required: [403, 'Ask a guardian for a link code'],
+  guardian_unknown: [403, 'That code is not from an adult in one of your spaces'],
   not_found: [404, 'Not found'],
   profile_required: [409, 'A new account needs a display name and birth year'],
   couple_full: [409, 'A couple space already has two members'],
