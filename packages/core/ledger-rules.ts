@@ -46,7 +46,10 @@ const WON_MARK = /^(₩|\\|krw)|(원|won|krw)$/gi;
  * `12.000` is a fraction or another country's twelve thousand, so it is never taken for 12.
  */
 export function typedNumber(typed: string): number | undefined {
-  const text = typed.normalize('NFKC').replace(/\s/g, '').replace('−', '-');
+  const text = typed
+    .replace(/[\uff01-\uffe6]/g, (wide) => wide.normalize('NFKC'))
+    .replace(/\s/g, '')
+    .replace('−', '-');
   if (text === '') return undefined;
   const digits = text.replace(WON_MARK, '');
   if (!TYPED_NUMBER.test(digits) || /\.0{3,}$/.test(digits)) return NaN;

@@ -15,6 +15,7 @@ import { saveSchedule } from '../schedules/save';
 import { createSpace } from '../spaces/joining';
 import { LOCAL_SUBJECT } from './issuer';
 import { SAMPLE_PEOPLE, SAMPLE_SCHEDULES, SAMPLE_SPACES, type SampleSchedule } from './sample-content';
+import { fillSampleLedger } from './sample-ledger';
 
 export const sampleInput = z.object({
   language: z.enum(['en', 'ko']),
@@ -66,5 +67,6 @@ export async function createSampleHousehold(write: Write, input: SampleInput): P
     });
     if (schedule.done) await tickSchedule(write, author, id, true);
   }
+  await fillSampleLedger(write, mum, input);
   return openSession(write, mum);
 }

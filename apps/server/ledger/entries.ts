@@ -1,0 +1,101 @@
+// Reading, saving and deleting ledger entries.
+import { lastDayOf } from '@core/days';
+import { sameEntry, writtenIn, type EntryContent, type EntryInput, type LedgerEntry } from '@core/ledger';
+import type { Gone } from '@core/schedule';
+import type { Db } from '../database/store';
+import { flag } from '../database/tables';
+import { isReplay, type Write } from '../database/write';
+import { announce } from '../inbox/announce';
+import { judgeWrite, noLaterThan } from '../schedules/conflict';
+import { nextVersion } from '../schedules/rows';
+import { requireCategory } from './categories';
+import { findOwn, requireOwn, type Row } from './owner';
+
+type EntryRow = Row<'ledger_entries'>;
+
+export function entryOf(row: EntryRow): LedgerEntry {
+  return { ...row, deleted: false };
+}
+
+export async function entriesIn(db: Db, userId: string, month: string): Promise<LedgerEntry[]> {
+  const rows = await db
+    .selectFrom('ledger_entries')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('date', '>=', `${month}-01`)
+    .where('date', '<=', lastDayOf(month))
+    .where('deleted', '=', 0)
+    .orderBy('date', 'desc')
+    .execute();
+  return rows.map(entryOf);
+}
+
+async function announceLoss(write: Write, { id, userId }: EntryRow, lost: EntryContent): Promise<void> {
+  const { type, amount, date, memo, categoryId } = lost;
+  await announce(write, [userId], {
+    event: 'entry_edit_lost',
+    title: memo || (await requireCategory(write.db, userId, categoryId)).name,
+    spaceId: null,
+    actorId: null,
+    targetType: 'entry',
+    targetId: id,
+    detail: { entry: { type, amount, date } },
+  });
+}
+
+/** Whether the edit is to be stored. The losing side of a conflict goes to the owner's Inbox. */
+async function prevails(write: Write, row: EntryRow, edit: EntryInput & { updatedAt: string }): Promise<boolean> {
+  const { userId } = row;
+  const verdict = judgeWrite({ ...row, updatedBy: userId, deleted: row.deleted === 1 }, { ...edit, userId }, write.at);
+  const differs = row.deleted === 1 || !sameEntry(row, edit);
+  if (verdict === 'loses' && differs) await announceLoss(write, row, edit);
+  if (verdict === 'wins' && differs && !row.deleted) await announceLoss(write, row, row);
+  return verdict !== 'loses';
+}
+
+/** Answers with what now stands. */
+export async function saveEntry(
+  write: Write,
+  userId: string,
+  id: string,
+  input: EntryInput,
+): Promise<LedgerEntry | Gone> {
+  const { db } = write;
+  const row = await findOwn(db, 'ledger_entries', userId, id);
+  await requireCategory(db, userId, input.categoryId);
+  if (input.recurringId) await findOwn(db, 'recurring_items', userId, input.recurringId);
+
+  const { updatedAt = write.at, baseUpdatedAt = null } = input;
+  // Without a time of its own, a repeated request cannot be told from a change back to an earlier content.
+  const parts = ['entry', id, writtenIn(input), updatedAt, baseUpdatedAt];
+  const repeated = input.updatedAt !== undefined && (await isReplay(write, userId, parts));
+  if (repeated || (row && !(await prevails(write, row, { ...input, updatedAt })))) {
+    return row && !row.deleted ? entryOf(row) : { id, deleted: true };
+  }
+
+  const version = {
+    ...writtenIn(input),
+    updatedAt: nextVersion(row, noLaterThan(write.at, updatedAt)),
+    deleted: flag(false),
+  };
+  const stored = await db
+    .insertInto('ledger_entries')
+    .values({ ...version, id, userId })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(version))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  write.stamp('ledger', [userId]);
+  return entryOf(stored);
+}
+
+/** The row stays, emptied of what was written, so that a late edit can be judged against the deletion. */
+export async function eraseEntry(write: Write, userId: string, id: string): Promise<void> {
+  const row = await requireOwn(write.db, 'ledger_entries', userId, id);
+  if (row.deleted) return;
+  await write.db
+    .updateTable('ledger_entries')
+    .set({ amount: 0, memo: '', date: '', deleted: 1, updatedAt: nextVersion(row, write.at) })
+    .where('id', '=', id)
+    .execute();
+  write.stamp('ledger', [userId]);
+}
