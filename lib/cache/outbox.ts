@@ -14,6 +14,9 @@ export interface Unsent<Body = unknown> {
   refusal: RefusalBody | null;
 }
 
+/** A record as this device knows it; `unsent` is set until the server has confirmed it. */
+export type Local<Stored> = Stored & { unsent?: { refusal: RefusalBody | null } };
+
 interface Row {
   id: string;
   kind: OutboxKind;
@@ -39,6 +42,28 @@ export function listUnsent<Body>(sql: Sql, kind?: OutboxKind): Promise<Unsent<Bo
 
 export async function findUnsent<Body>(sql: Sql, id: string): Promise<Unsent<Body> | undefined> {
   return (await select<Body>(sql, 'id = ?', id))[0];
+}
+
+/**
+ * The records that a `SELECT json …` finds, with every unsent one of their kind laid over them. The caller narrows the
+ * result. The outbox is read first: an item confirmed between the two reads is then seen twice, never missed.
+ */
+export async function selectWithUnsent<Stored extends { id: string }>(
+  sql: Sql,
+  kind: OutboxKind,
+  source: string,
+  ...values: (string | number)[]
+): Promise<Local<Stored>[]> {
+  const queued = await listUnsent<Stored>(sql, kind);
+  const [found] = await sql.all<{ list: string | null }>(
+    `SELECT group_concat(json) AS list FROM (${source})`,
+    ...values,
+  );
+  const overlaid = new Set(queued.map(({ id }) => id));
+  return [
+    ...(JSON.parse(`[${found?.list ?? ''}]`) as Local<Stored>[]).filter(({ id }) => !overlaid.has(id)),
+    ...queued.filter(({ removed }) => !removed).map(({ body, refusal }) => ({ ...body, unsent: { refusal } })),
+  ];
 }
 
 export async function enqueue(sql: Sql, kind: OutboxKind, body: { id: string }, removed = false): Promise<void> {

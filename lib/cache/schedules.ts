@@ -1,14 +1,10 @@
 // Schedules in the cache. Reading some days costs what those days hold, whatever the size of the history.
 import { DAY_MS, groupByDay, MINUTE_MS } from '@core/days';
-import type { RefusalBody } from '@core/refusal';
 import type { Gone, Schedule } from '@core/schedule';
 import type { Sql } from './cache';
-import { listUnsent } from './outbox';
+import { selectWithUnsent, type Local } from './outbox';
 
-/** A schedule as this device knows it; `unsent` is set until the server has confirmed it. */
-export interface LocalSchedule extends Schedule {
-  unsent?: { refusal: RefusalBody | null };
-}
+export type LocalSchedule = Local<Schedule>;
 
 // Schedules are indexed by the first of these lengths that holds them. Within one length, only those that start at most
 // that long before a day can reach it, so each lookup is a short range of the index. The last covers every allowed year.
@@ -36,25 +32,8 @@ export async function storeSchedules(sql: Sql, items: readonly (Schedule | Gone)
   }
 }
 
-/**
- * The schedules that a `SELECT json …` finds, with every unsent one laid over them. The caller narrows the result.
- * The outbox is read first: an item confirmed between the two reads is then seen twice, never missed.
- */
-export async function selectSchedules(
-  sql: Sql,
-  source: string,
-  ...values: (string | number)[]
-): Promise<LocalSchedule[]> {
-  const queued = await listUnsent<Schedule>(sql, 'schedule');
-  const [found] = await sql.all<{ list: string | null }>(
-    `SELECT group_concat(json) AS list FROM (${source})`,
-    ...values,
-  );
-  const overlaid = new Set(queued.map(({ id }) => id));
-  return [
-    ...(JSON.parse(`[${found?.list ?? ''}]`) as Schedule[]).filter(({ id }) => !overlaid.has(id)),
-    ...queued.filter(({ removed }) => !removed).map(({ body, refusal }) => ({ ...body, unsent: { refusal } })),
-  ];
+export function selectSchedules(sql: Sql, source: string, ...values: (string | number)[]): Promise<LocalSchedule[]> {
+  return selectWithUnsent(sql, 'schedule', source, ...values);
 }
 
 export async function findSchedule(sql: Sql, id: string): Promise<LocalSchedule | null> {

@@ -66,6 +66,7 @@ export async function buildAccount({ user, cache, call, onSignedOut }: AccountPa
     state,
     request,
     write: fence.write,
+    quiet: fence.quiet,
     sync: coalesced(syncOnce),
     afterFetch(step) {
       steps.push(step);

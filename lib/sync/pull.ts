@@ -35,6 +35,7 @@ async function storePage(
   await account.cache.transaction(async (sql) => {
     // A first page names no deletions, so a schedule that was saved before it may be gone by now.
     if (reset || !before) await sql.run('DELETE FROM schedules');
+    if (reset) await sql.run('DELETE FROM entries');
     if (reset) await sql.run(`DELETE FROM documents WHERE key <> 'owner'`);
     for (const spaceId of lost) await dropSpace(sql, spaceId);
     await storeSchedules(sql, items);

@@ -1,13 +1,14 @@
 // Sends the queue of unsent items, oldest first.
 import { isRefusal } from '@core/refusal';
 import { findUnsent, listUnsent, markRefused, markSent, type OutboxKind, type Unsent } from '../cache/outbox';
+import { sendQueuedEntry } from '../ledger/entry-writes';
 import { sendQueuedSchedule } from './schedule-writes';
 import type { Account } from './types';
 
 /** Sends one item, then stores the answer and marks the item sent in one transaction. */
 type Sender = (account: Account, item: Unsent<never>) => Promise<void>;
 
-const SENDERS: Partial<Record<OutboxKind, Sender>> = { schedule: sendQueuedSchedule };
+const SENDERS: Record<OutboxKind, Sender> = { schedule: sendQueuedSchedule, entry: sendQueuedEntry };
 
 // These would come back the same however often the item were sent. Any other failure is tried again.
 const FINAL_STATUSES = [400, 403, 404, 409, 410, 413];
@@ -17,7 +18,7 @@ async function sendOne(account: Account, id: string): Promise<void> {
   const item = await findUnsent<never>(account.cache, id);
   if (!item) return;
   try {
-    await SENDERS[item.kind]?.(account, item);
+    await SENDERS[item.kind](account, item);
   } catch (error) {
     if (!isRefusal(error) || !FINAL_STATUSES.includes(error.status)) throw error;
     // A refused deletion has nothing to correct. Left in the queue, it would hide the record for good.

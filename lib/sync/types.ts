@@ -4,6 +4,7 @@ import type { Household, Topic } from '@core/sync';
 import type { Method } from '../api/client';
 import type { Cache } from '../cache/cache';
 import type { Turns } from '../turns';
+import type { Fence } from './fence';
 
 /** What a change concerns: one of the server's topics, the cached schedules, or the queue of unsent items. */
 export type Subject = Topic | 'schedules' | 'outbox';
@@ -29,8 +30,9 @@ export interface Account {
   cache: Cache;
   state: StoreApi<AccountState>;
   request: ApiCall;
-  /** Wraps a request that changes schedules together with the storing of its answer, so that no fetch undoes it. */
+  /** Wraps a request that changes cached records together with the storing of its answer, so that no fetch undoes it. */
   write: Turns;
+  quiet: Fence['quiet'];
   /** Sends what is queued and fetches what changed. It never rejects: a failure is kept in `state`. */
   sync(): Promise<void>;
   /** Adds a step to each sync, run once the changes are stored. If it throws, the sync has failed and is tried again. */
