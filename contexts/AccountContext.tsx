@@ -7,6 +7,7 @@ import type { LiveHello } from '@core/sync';
 import { watchAccount, watchDevice } from '@/lib/alerts/upkeep';
 import { freshId } from '@/lib/device/ids';
 import { followSystemZone } from '@/lib/device/zone';
+import { levelLedger } from '@/lib/ledger/lists';
 import { socketGateway } from '@/lib/push/socket-gateway';
 import { currentAccount } from '@/lib/sync/current';
 import type { Account } from '@/lib/sync/types';
@@ -39,7 +40,12 @@ export function AccountProvider({ children }: { children: ReactNode }): ReactNod
         const platform = Platform.OS as LiveHello['platform'];
         const gateway = socketGateway({ sessionToken: token, pushToken: freshId(), platform });
         // With only the tabs open, no form holds anything typed.
-        stops = [watchAccount(account), keepLevel(account, gateway), followSystemZone(() => !router.canDismiss())];
+        stops = [
+          watchAccount(account),
+          account.afterFetch(levelLedger),
+          keepLevel(account, gateway),
+          followSystemZone(() => !router.canDismiss()),
+        ];
         setResult({ token, account });
       },
       (error: unknown) => wanted && setResult({ token, error }),

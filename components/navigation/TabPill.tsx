@@ -34,8 +34,9 @@ export function TabPill({ state, navigation }: BottomTabBarProps): ReactNode {
 
   const open = state.routes[state.index]!;
   const adds = (!child && TABS.find(({ route }) => route === open.name)?.adds) || 'schedule';
-  const { day } = (open.params ?? {}) as { day?: string };
-  const editor: Href = { pathname: EDITORS[adds], params: open.name === 'calendar' && day ? { day } : {} };
+  // The Calendar's chosen day, or the Ledger's month.
+  const { day, month } = (open.params ?? {}) as { day?: string; month?: string };
+  const editor: Href = { pathname: EDITORS[adds], params: day ? { day } : month ? { month } : {} };
 
   return (
     <View style={[styles.dock, { bottom }]}>

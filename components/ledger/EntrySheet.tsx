@@ -1,0 +1,109 @@
+// The editor for a new or an existing ledger entry.
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { monthOfDay } from '@core/days';
+import { ENTRY_STATUSES, entryContent, writtenIn } from '@core/ledger';
+import { typedNumber } from '@core/ledger-rules';
+import { Refusal } from '@core/refusal';
+import {
+  Banner,
+  ChipGroup,
+  DateTimeRow,
+  Field,
+  RowGroup,
+  SheetPage,
+  TextField,
+  type SheetHandle,
+} from '@/components/ui';
+import { useAccount } from '@/contexts/AccountContext';
+import { useNotice } from '@/contexts/ToastContext';
+import { useAction } from '@/hooks/useAction';
+import { useEntrySave } from '@/hooks/useEntrySave';
+import { useOffline } from '@/hooks/useHousehold';
+import { NO_MONEY, useLedgerForm, type MoneyValues } from '@/hooks/useLedgerForm';
+import { explainError, explainFields } from '@/lib/explain';
+import { monthText } from '@/lib/format';
+import { deleteEntry } from '@/lib/ledger/entry-writes';
+import type { LocalEntry } from '@/lib/ledger/stored-entries';
+import { MoneyFields } from './MoneyFields';
+import { OfflineNote } from './OfflineNote';
+import { RemoveButton } from './RemoveButton';
+
+type EntryValues = MoneyValues & Pick<LocalEntry, 'date' | 'memo' | 'status'>;
+
+const FIELDS = ['amount', 'categoryId', 'date', 'memo'];
+
+/** `original` is null for a new entry, and `date` is the day that the form opens on. */
+export function EntrySheet({ original, date }: { original: LocalEntry | null; date: string }): ReactNode {
+  const { t } = useTranslation();
+  const sheet = useRef<SheetHandle>(null);
+  const account = useAccount();
+  const notify = useNotice();
+  const offline = useOffline();
+  const { id, values, change, dirty } = useLedgerForm<EntryValues>(
+    original?.id,
+    original
+      ? { ...writtenIn(original), amount: String(original.amount) }
+      : { ...NO_MONEY, date, memo: '', status: 'actual' },
+  );
+  const saveContent = useEntrySave(id, original);
+  const save = useAction(async () => {
+    await saveContent(entryContent.parse({ ...values, amount: typedNumber(values.amount) }, { reportInput: true }));
+    if (monthOfDay(values.date) !== monthOfDay(date))
+      notify(t('ledger.entry.elsewhere', { month: monthText(values.date) }));
+    sheet.current?.leave();
+  }, FIELDS);
+
+  const refused = original?.unsent?.refusal;
+  const refusal = refused && new Refusal(refused.code, refused);
+  const errors = dirty ? save.errors : { ...explainFields(refusal), ...save.errors };
+  const queueable = !original || Boolean(original.unsent);
+
+  return (
+    <SheetPage
+      ref={sheet}
+      title={t(original ? 'ledger.entry.edit' : 'ledger.entry.new')}
+      dirty={dirty}
+      onSave={save.run}
+      saving={save.busy}
+    >
+      <OfflineNote queueable={queueable} />
+      {refusal && (
+        <Banner icon={CircleAlert} tone="danger" title={t('schedule.refused')} message={explainError(refusal)} />
+      )}
+      <MoneyFields values={values} onChange={change} errors={errors} />
+      <RowGroup>
+        <DateTimeRow
+          label={t('ledger.entry.when')}
+          day={values.date}
+          onDayChange={(day) => change({ date: day })}
+          error={errors.date}
+        />
+      </RowGroup>
+      <Field label={t('ledger.status.label')} hint={values.status === 'planned' ? t('ledger.status.hint') : undefined}>
+        <ChipGroup
+          label={t('ledger.status.label')}
+          options={ENTRY_STATUSES.map((value) => ({ value, label: t(`ledger.status.${value}`) }))}
+          value={values.status}
+          onChange={(status) => change({ status })}
+        />
+      </Field>
+      <TextField
+        multiline
+        label={t('schedule.form.memo')}
+        placeholder={t('ledger.entry.memoHint')}
+        value={values.memo}
+        onChangeText={(memo) => change({ memo })}
+        error={errors.memo}
+      />
+      {original && (
+        <RemoveButton
+          record="entry"
+          disabled={offline && !queueable}
+          remove={() => deleteEntry(account, id).then(() => sheet.current?.leave())}
+        />
+      )}
+    </SheetPage>
+  );
+}

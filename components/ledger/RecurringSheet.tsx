@@ -1,0 +1,78 @@
+// The editor for a new or an existing recurring item. A new one starts this month.
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { monthOfDay } from '@core/days';
+import { recurringInput, type RecurringItem } from '@core/ledger';
+import { typedNumber } from '@core/ledger-rules';
+import { SheetPage, TextField, Txt, type SheetHandle } from '@/components/ui';
+import { useAccount } from '@/contexts/AccountContext';
+import { useAction } from '@/hooks/useAction';
+import { useOffline } from '@/hooks/useHousehold';
+import { NO_MONEY, useLedgerForm, type MoneyValues } from '@/hooks/useLedgerForm';
+import { useLocalDay } from '@/hooks/useNow';
+import { deleteRecurring, saveRecurring } from '@/lib/ledger/list-writes';
+import { EndMonthField } from './EndMonthField';
+import { MoneyFields } from './MoneyFields';
+import { OfflineNote } from './OfflineNote';
+import { RemoveButton } from './RemoveButton';
+
+type RecurringValues = MoneyValues & Pick<RecurringItem, 'startMonth' | 'endMonth'> & { dayOfMonth: string };
+
+const FIELDS = ['amount', 'categoryId', 'dayOfMonth', 'endMonth'];
+
+export function RecurringSheet({ original }: { original?: RecurringItem }): ReactNode {
+  const { t } = useTranslation();
+  const sheet = useRef<SheetHandle>(null);
+  const account = useAccount();
+  const offline = useOffline();
+  const current = monthOfDay(useLocalDay());
+  const { id, values, change, dirty } = useLedgerForm<RecurringValues>(
+    original?.id,
+    original
+      ? { ...original, amount: String(original.amount), dayOfMonth: String(original.dayOfMonth) }
+      : { ...NO_MONEY, dayOfMonth: '', startMonth: current, endMonth: null },
+  );
+  const save = useAction(async () => {
+    const numbers = { amount: typedNumber(values.amount), dayOfMonth: typedNumber(values.dayOfMonth) };
+    await saveRecurring(account, id, recurringInput.parse({ ...values, ...numbers }, { reportInput: true }));
+    sheet.current?.leave();
+  }, FIELDS);
+
+  return (
+    <SheetPage
+      ref={sheet}
+      title={t(original ? 'ledger.recurring.edit' : 'ledger.recurring.new')}
+      dirty={dirty}
+      onSave={save.run}
+      saving={save.busy}
+    >
+      <OfflineNote />
+      <MoneyFields values={values} onChange={change} errors={save.errors} />
+      <TextField
+        label={t('ledger.recurring.day')}
+        hint={t('ledger.recurring.dayHint')}
+        keyboardType="number-pad"
+        returnKeyType="done"
+        value={values.dayOfMonth}
+        onChangeText={(dayOfMonth) => change({ dayOfMonth })}
+        error={save.errors.dayOfMonth}
+      />
+      <EndMonthField
+        value={values.endMonth}
+        earliest={values.startMonth > current ? values.startMonth : current}
+        onChange={(endMonth) => change({ endMonth })}
+        error={save.errors.endMonth}
+      />
+      {original && (
+        <>
+          <Txt variant="quiet">{t('ledger.recurring.editHint')}</Txt>
+          <RemoveButton
+            record="recurring"
+            disabled={offline}
+            remove={() => deleteRecurring(account, id).then(() => sheet.current?.leave())}
+          />
+        </>
+      )}
+    </SheetPage>
+  );
+}

@@ -1,0 +1,91 @@
+// The ledger for the screens: read from the cache at once, and fetched behind that only if it has changed.
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { Category, LedgerEntry, MonthTotals, RecurringItem } from '@core/ledger';
+import { totalsOf } from '@core/ledger-rules';
+import { isRefusal } from '@core/refusal';
+import { useAccount } from '@/contexts/AccountContext';
+import { CATEGORIES, levelList, monthList, readList, RECURRING, type LedgerList } from '@/lib/ledger/lists';
+import { entriesOfMonth, findEntry, type LocalEntry } from '@/lib/ledger/stored-entries';
+import type { Account } from '@/lib/sync/types';
+import { useAccountState, useOffline } from './useHousehold';
+import { useLocalDay } from './useNow';
+import type { Remote } from './useRemote';
+
+function useLevelled<Item, Data>(list: LedgerList<Item>, read: (account: Account) => Promise<Data>): Remote<Data> {
+  const account = useAccount();
+  const period = list.period(useLocalDay());
+  const firstSyncFailure = useAccountState(({ loaded, failure }) => (loaded ? null : failure));
+  const cached = useQuery({ queryKey: ['ledger', list.key], queryFn: () => read(account) });
+  const fetched = useQuery({
+    queryKey: ['ledger', list.key, period],
+    queryFn: () => levelList(account, list).then(() => null),
+  });
+  return {
+    data: cached.data,
+    error: cached.error ?? fetched.error ?? firstSyncFailure,
+    retry: () => void Promise.all([cached.refetch(), fetched.refetch(), account.sync()]),
+  };
+}
+
+function useItems<Item>(list: LedgerList<Item>): Remote<Item[]> {
+  const source = useLevelled(list, ({ cache }) => readList(cache, list));
+  return { ...source, data: source.data?.items };
+}
+
+export function useCategories(): Remote<Category[]> {
+  return useItems(CATEGORIES);
+}
+
+export function useCategoryNames(): (id: string) => string {
+  const { data } = useCategories();
+  return useMemo(() => {
+    const names = new Map(data?.map(({ id, name }) => [id, name]));
+    return (id) => names.get(id) ?? '…';
+  }, [data]);
+}
+
+export function useRecurringItems(): Remote<RecurringItem[]> {
+  return useItems(RECURRING);
+}
+
+export interface LedgerMonth {
+  entries: LocalEntry[];
+  totals: MonthTotals;
+  /** False when the month could not be fetched, and these are only the entries that were written on this device. */
+  whole: boolean;
+}
+
+export function useLedgerMonth(month: string): Remote<LedgerMonth> {
+  const list = monthList(month);
+  const offline = useOffline();
+  const source = useLevelled(list, async ({ cache }): Promise<LedgerMonth> => {
+    const whole = (await readList(cache, list)) !== null;
+    const entries = await entriesOfMonth(cache, month);
+    return { entries, totals: totalsOf(entries), whole };
+  });
+  const { data, error } = source;
+  const showable = data?.whole || (data?.entries.length && (offline || error));
+  return { ...source, data: showable ? data : undefined };
+}
+
+async function findOrAsk(account: Account, id: string): Promise<LocalEntry | null> {
+  try {
+    const path = `/ledger/entries/${encodeURIComponent(id)}`;
+    return (await findEntry(account.cache, id)) ?? (await account.request<LedgerEntry>('GET', path));
+  } catch (error) {
+    if (isRefusal(error, 'not_found', 'not_allowed', 'invalid_input')) return null;
+    throw error;
+  }
+}
+
+/** The entry as it stood when the screen opened; null when it is gone. */
+export function useEntry(id: string): Remote<LocalEntry | null> {
+  const account = useAccount();
+  const { data, error, refetch } = useQuery({
+    queryKey: ['opened entry', id],
+    queryFn: () => findOrAsk(account, id),
+    gcTime: 0,
+  });
+  return { data, error, retry: () => void refetch() };
+}

@@ -1,0 +1,47 @@
+// Saving categories and recurring items. These ask the server at once, and its answer shows before the next sync.
+import { localDayOf } from '@core/days';
+import type { Category, CategoryInput, RecurringInput } from '@core/ledger';
+import { Refusal } from '@core/refusal';
+import { writeDocument } from '../cache/documents';
+import { deleteOnServer } from '../sync/record-writes';
+import type { Account } from '../sync/types';
+import { CATEGORIES, readList, RECURRING, type LedgerList } from './lists';
+
+/** A null `body` deletes. */
+async function writeItem<Item extends { id: string }>(
+  account: Account,
+  list: LedgerList<Item>,
+  id: string,
+  body: object | null,
+): Promise<void> {
+  const path = `${list.path}/${id}?today=${localDayOf(Date.now())}`;
+  await account.write(async () => {
+    const answer = await (body ? account.request<Item>('PUT', path, body) : deleteOnServer(account, path));
+    const kept = await readList(account.cache, list);
+    if (!kept) return;
+    const items = new Map(kept.items.map((item) => [item.id, item]));
+    if (answer) items.set(id, answer);
+    else items.delete(id);
+    await writeDocument(account.cache, list.key, { ...kept, items: [...items.values()] });
+  });
+  account.announce('ledger');
+  void account.sync();
+}
+
+/** A name that the person could not tell from another of the same kind, archived or not, is refused. */
+export async function saveCategory(account: Account, id: string, input: CategoryInput): Promise<void> {
+  const known = (await readList(account.cache, CATEGORIES))?.items ?? [];
+  const alike = ({ kind, name }: Category): boolean =>
+    kind === input.kind && name.toLowerCase() === input.name.toLowerCase();
+  const twins = known.filter(alike);
+  if (twins.length > 0 && !twins.some((twin) => twin.id === id)) throw new Refusal('name_taken');
+  await writeItem(account, CATEGORIES, id, input);
+}
+
+export function saveRecurring(account: Account, id: string, input: RecurringInput): Promise<void> {
+  return writeItem(account, RECURRING, id, input);
+}
+
+export function deleteRecurring(account: Account, id: string): Promise<void> {
+  return writeItem(account, RECURRING, id, null);
+}

@@ -1,0 +1,90 @@
+// The ledger's lists in the cache. Each remembers the stamp that it was fetched at, so an unchanged one costs no request.
+import { localDayOf, monthOfDay } from '@core/days';
+import type { Category, LedgerEntry, RecurringItem } from '@core/ledger';
+import type { Sql } from '../cache/cache';
+import { readDocument, writeDocument } from '../cache/documents';
+import { readPosition } from '../sync/pull';
+import type { Account } from '../sync/types';
+import { oneAtATime, type Turns } from '../turns';
+import { words } from '../words';
+import { replaceMonth } from './stored-entries';
+
+export interface LedgerList<Item> {
+  /** Names its document. */
+  key: string;
+  path: string;
+  query(today: string): string;
+  /** What it depends on besides the ledger itself. */
+  period(today: string): string;
+  /** Where its items go, if not into the document. */
+  store?(sql: Sql, items: Item[]): Promise<void>;
+}
+
+export interface KeptList<Item> {
+  mark: string;
+  items: Item[];
+}
+
+export const CATEGORIES: LedgerList<Category> = {
+  key: 'ledger categories',
+  path: '/ledger/categories',
+  query: () => `language=${words.language}`,
+  period: () => '',
+};
+
+export const RECURRING: LedgerList<RecurringItem> = {
+  key: 'ledger recurring',
+  path: '/ledger/recurring',
+  query: (today) => `today=${today}`,
+  period: (today) => today,
+};
+
+export function monthList(month: string): LedgerList<LedgerEntry> {
+  return {
+    key: `ledger ${month}`,
+    path: '/ledger/entries',
+    query: (today) => `month=${month}&today=${today}`,
+    period: monthOfDay,
+    store: (sql, items) => replaceMonth(sql, month, items),
+  };
+}
+
+export function readList<Item>(sql: Sql, list: LedgerList<Item>): Promise<KeptList<Item> | null> {
+  return readDocument(sql, list.key);
+}
+
+async function fetchIfStale<Item>(account: Account, list: LedgerList<Item>): Promise<void> {
+  for (;;) {
+    // The first sync announces the ledger, which brings whoever is waiting back here.
+    const position = await readPosition(account.cache);
+    if (!position) return;
+    const today = localDayOf(Date.now());
+    const mark = `${position.stamps.ledger} ${list.period(today)}`;
+    if ((await readList(account.cache, list))?.mark === mark) return;
+
+    const overtaken = await account.quiet();
+    const { items } = await account.request<{ items: Item[] }>('GET', `${list.path}?${list.query(today)}`);
+    if (overtaken()) continue;
+    await account.cache.transaction(async (sql) => {
+      await list.store?.(sql, items);
+      await writeDocument(sql, list.key, { mark, items: list.store ? [] : items });
+    });
+    return account.announce('ledger');
+  }
+}
+
+const turns = new WeakMap<Account, Record<string, Turns>>();
+
+/** Calls for one list take turns, so that those who ask together share one request. */
+export function levelList<Item>(account: Account, list: LedgerList<Item>): Promise<void> {
+  const lists = turns.get(account) ?? {};
+  turns.set(account, lists);
+  return (lists[list.key] ??= oneAtATime())(() => fetchIfStale(account, list));
+}
+
+/** A step of each sync. It keeps what Home shows, and what a new entry needs offline, whichever screens are opened. */
+export async function levelLedger(account: Account): Promise<void> {
+  if (account.state.getState().household.user.kind === 'child') return;
+  const month = monthOfDay(localDayOf(Date.now()));
+  await Promise.all([levelList(account, CATEGORIES), levelList(account, monthList(month))]);
+}

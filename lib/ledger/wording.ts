@@ -1,0 +1,15 @@
+// Ledger records in words, and the day that a new entry starts on.
+import { lastDayOf, monthOfDay } from '@core/days';
+import type { EntryContent } from '@core/ledger';
+import { wonText } from '../format';
+
+/** +₩3,000,000 for income and −₩84,000 for spending. */
+export function flowText({ type, amount }: Pick<EntryContent, 'type' | 'amount'>): string {
+  return wonText(type === 'income' ? amount : -amount, { signed: true });
+}
+
+/** The day of the month that is closest to today. */
+export function dayNearest(today: string, month: string): string {
+  if (month === monthOfDay(today)) return today;
+  return month < today ? lastDayOf(month) : `${month}-01`;
+}
