@@ -10,5 +10,5 @@ export default function SignInRoute(): ReactNode {
   const { step } = flow;
   if (step.name === 'welcome') return <WelcomeStep flow={flow} />;
   if (step.name === 'profile') return <ProfileStep flow={flow} applicant={step} />;
-  return <GuardianStep flow={flow} />;
+  return <GuardianStep flow={flow} applicant={step} />;
 }

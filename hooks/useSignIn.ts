@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ProfileInput, Provider, ProviderProof, SignedIn } from '@core/account';
+import { linkCodeInput } from '@core/child';
 import { localDayOf } from '@core/days';
 import { isRefusal } from '@core/refusal';
 import { callApi } from '@/lib/api/client';
@@ -20,6 +21,7 @@ export interface SignInFlow {
   step: SignInStep;
   start(provider: Provider, localName?: string): Promise<void>;
   register(applicant: Applicant, profile: ProfileInput): Promise<void>;
+  redeem(applicant: Applicant, code: string): Promise<void>;
   openSample(): Promise<void>;
   startOver(): void;
 }
@@ -37,20 +39,32 @@ export function useSignIn(): SignInFlow {
     }
   }
 
-  async function start(provider: Provider, localName?: string, profile?: ProfileInput): Promise<void> {
+  async function start(provider: Provider, localName?: string): Promise<void> {
     const proof = await obtainProof(provider, localName);
-    if (proof) await logIn({ proof, localName }, profile);
+    if (proof) await logIn({ proof, localName });
+  }
+
+  /** A provider's token lasts minutes. If it ran out while the form was open, ask for a new one and keep the form. */
+  async function withLiveProof(applicant: Applicant, send: (applicant: Applicant) => Promise<void>): Promise<void> {
+    try {
+      await send(applicant);
+    } catch (error) {
+      if (!isRefusal(error, 'bad_provider_token')) throw error;
+      const proof = await obtainProof(applicant.proof.provider, applicant.localName);
+      if (!proof) return;
+      setStep((current) => ({ ...current, proof }));
+      await send({ ...applicant, proof });
+    }
   }
 
   return {
     step,
     start,
-    // A provider's token lasts minutes. If it ran out while the form was open, ask for a new one and keep the form.
-    register: (applicant, profile) =>
-      logIn(applicant, profile).catch((error: unknown) => {
-        if (!isRefusal(error, 'bad_provider_token')) throw error;
-        return start(applicant.proof.provider, applicant.localName, profile);
-      }),
+    register: (applicant, profile) => withLiveProof(applicant, (live) => logIn(live, profile)),
+    redeem: (applicant, code) =>
+      withLiveProof(applicant, async ({ proof }) =>
+        beginSession(await callApi<SignedIn>('POST', '/child-links/redeem', linkCodeInput.parse({ ...proof, code }))),
+      ),
     async openSample() {
       const now = new Date();
       const place = { language: i18n.language, today: localDayOf(now), utcOffsetMinutes: -now.getTimezoneOffset() };

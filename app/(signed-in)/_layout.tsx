@@ -1,6 +1,7 @@
 // Everything behind sign-in: the tabs, and the pages and sheets that open above them.
 import Stack from 'expo-router/js-stack';
 import type { ReactNode } from 'react';
+import { GuardianGate } from '@/components/child/GuardianGate';
 import { AccountReady } from '@/components/shell/AccountReady';
 import { SyncBanner } from '@/components/shell/SyncBanner';
 import { useCardOptions } from '@/components/shell/useCardOptions';
@@ -16,9 +17,11 @@ export default function SignedInLayout(): ReactNode {
   const { page, sheet } = useCardOptions();
   return (
     <AccountReady>
-      <BannerSlot value={banner}>
-        <Stack screenOptions={({ route }) => (SHEET_ROUTE.test(route.name) ? sheet : page)} />
-      </BannerSlot>
+      <GuardianGate>
+        <BannerSlot value={banner}>
+          <Stack screenOptions={({ route }) => (SHEET_ROUTE.test(route.name) ? sheet : page)} />
+        </BannerSlot>
+      </GuardianGate>
     </AccountReady>
   );
 }

@@ -1,13 +1,16 @@
-// What someone under 14 sees in place of an account.
+// What someone under 14 sees in place of an account: ask a guardian for a link code, and enter it.
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LinkCodeField } from '@/components/child/LinkCodeField';
 import { Button, Card, Medallion, Txt } from '@/components/ui';
-import type { SignInFlow } from '@/hooks/useSignIn';
+import { useCodeEntry } from '@/hooks/useCodeEntry';
+import type { Applicant, SignInFlow } from '@/hooks/useSignIn';
 import { AuthPage } from './AuthPage';
 
-export function GuardianStep({ flow }: { flow: SignInFlow }): ReactNode {
+export function GuardianStep({ flow, applicant }: { flow: SignInFlow; applicant: Applicant }): ReactNode {
   const { t } = useTranslation();
+  const entry = useCodeEntry((code) => flow.redeem(applicant, code));
   return (
     <AuthPage
       picture={<Medallion icon={HeartHandshake} />}
@@ -20,7 +23,9 @@ export function GuardianStep({ flow }: { flow: SignInFlow }): ReactNode {
           {t('auth.guardian.message')}
         </Txt>
       </Card>
-      <Button kind="secondary" label={t('auth.guardian.back')} onPress={flow.startOver} />
+      <LinkCodeField entry={entry} hint={t('auth.guardian.where')} />
+      <Button label={t('account.code.action')} busy={entry.busy} onPress={entry.submit} />
+      <Button small kind="quiet" label={t('auth.guardian.back')} onPress={flow.startOver} />
     </AuthPage>
   );
 }

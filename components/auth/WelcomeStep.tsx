@@ -4,12 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions } from 'react-native';
 import type { Provider, SignInOptions } from '@core/account';
-import { Banner, Button, ErrorNote, LoadingNote, TextField } from '@/components/ui';
+import { Banner, Button, ErrorNote, LoadingNote } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import type { SignInFlow } from '@/hooks/useSignIn';
 import { useSignInOptions } from '@/hooks/useSignInOptions';
 import { AuthPage } from './AuthPage';
 import { HomeDrawing } from './HomeDrawing';
+import { LocalNameField } from './LocalNameField';
 import { ProviderButton } from './ProviderButton';
 
 // The picture takes what the buttons leave of the screen's height.
@@ -49,14 +50,10 @@ function WaysIn({ flow, local, providers }: SignInOptions & { flow: SignInFlow }
   return (
     <>
       {local && (
-        <TextField
-          label={t('auth.local.name')}
-          placeholder={t('auth.local.example')}
-          hint={t('auth.local.hint')}
+        <LocalNameField
           error={errors.name}
           value={name}
           onChangeText={setName}
-          autoCorrect={false}
           onSubmitEditing={() => run(providers[0]!)}
         />
       )}

@@ -54,3 +54,12 @@ export async function leaveAccount({ keepUnsent }: { keepUnsent: boolean }): Pro
   void Promise.allSettled([callApi('POST', '/auth/logout', undefined, token)]);
   await leave(token, keepUnsent);
 }
+
+/** Wipes a deleted account. Its first 401 may have signed it out already, and that keeps the queue. */
+export async function forgetAccount(userId: string): Promise<void> {
+  const { record } = sessionStore.getState();
+  if (record?.user.id === userId) await leave(record.token, false);
+  await inTurn(async () => {
+    if (!opened) await (await file?.openFor(userId))?.wipe({ keepUnsent: false });
+  });
+}

@@ -26,6 +26,7 @@ export default {
     line: 'you’ll join your family together',
     message:
       'You’re under 14, so a parent or guardian sets up your account. Ask them for a link code. Nothing about you has been saved.',
+    where: 'They make one in your family’s space, under Members.',
     back: 'Back to sign-in',
   },
 };

@@ -3,6 +3,16 @@ export default {
   signedInWith: 'Signed in with {{providers}}',
   thisDevice: 'This device',
   lock: 'App lock',
+  calendar: 'Calendar sync',
+  alerts: {
+    title: 'Notifications',
+    hint: 'These silence alerts on all your devices. Your Inbox still keeps every invitation and change.',
+    notAllowed: 'This device doesn’t allow notifications from the app, so none of these will show here.',
+    notInBrowser: 'This browser isn’t showing notifications, so none of these will show here. Check its site settings.',
+    reminders: { label: 'Reminders', detail: 'Before a schedule starts' },
+    invites: { label: 'Invitations', detail: 'When you or a guest join a space' },
+    activity: { label: 'Activity', detail: 'Schedules, news and changes in your spaces' },
+  },
   theme: 'Appearance',
   themeNote: 'Light and dark follow your system setting.',
   signOut: {

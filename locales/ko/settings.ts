@@ -5,6 +5,16 @@ export default {
   signedInWith: '{{providers}} 계정으로 로그인했어요',
   thisDevice: '이 기기',
   lock: '앱 잠금',
+  calendar: '캘린더 동기화',
+  alerts: {
+    title: '알림',
+    hint: '끄면 내 모든 기기에서 울리지 않아요. 초대와 변경 내용은 알림함에 그대로 남아요.',
+    notAllowed: '이 기기에서 앱 알림이 허용되어 있지 않아, 아래 알림이 표시되지 않아요.',
+    notInBrowser: '이 브라우저에서는 아래 알림이 표시되지 않아요. 사이트 설정을 확인해 주세요.',
+    reminders: { label: '일정 알림', detail: '일정이 시작되기 전' },
+    invites: { label: '초대', detail: '나 또는 초대한 사람이 공간에 참여할 때' },
+    activity: { label: '활동', detail: '공간의 일정, 소식, 변경 내용' },
+  },
   theme: '화면 모드',
   themeNote: '라이트·다크 모드는 시스템 설정을 따라요.',
   signOut: {

@@ -10,6 +10,8 @@ export const householdSchema = z.object({
   user: userSchema,
   identities: z.array(identitySchema),
   prefs: alertPrefsSchema,
+  /** The spaces in which this person is a child's guardian; left out when there are none. */
+  childSpaceIds: z.array(z.string()).optional(),
   spaces: z.array(spaceSchema.extend({ members: z.array(memberSchema) })),
 });
 export type Household = z.infer<typeof householdSchema>;

@@ -1,9 +1,14 @@
 // Settings.
 import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import Link from 'lucide-react-native/icons/link';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
+import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GuardianRows } from '@/components/child/GuardianRows';
 import { SignOutRow } from '@/components/settings/SignOutRow';
 import { Emblem, PushedPage, Row, RowGroup } from '@/components/ui';
 import { useHousehold } from '@/hooks/useHousehold';
@@ -22,7 +27,14 @@ export default function SettingsRoute(): ReactNode {
           label={user.displayName}
           detail={providers ? t('settings.signedInWith', { providers }) : undefined}
         />
+        <Row icon={Link} label={t('account.identities.title')} onPress={() => router.navigate('/settings/accounts')} />
+        <Row
+          icon={Bell}
+          label={t('settings.alerts.title')}
+          onPress={() => router.navigate('/settings/notifications')}
+        />
       </RowGroup>
+      {user.kind === 'child' && <GuardianRows />}
       <RowGroup label={t('settings.thisDevice')}>
         <Row
           icon={LockKeyhole}
@@ -30,10 +42,17 @@ export default function SettingsRoute(): ReactNode {
           value={t(locked ? 'common.on' : 'common.off')}
           onPress={() => router.navigate('/settings/lock')}
         />
+        <Row icon={CalendarSync} label={t('settings.calendar')} onPress={() => router.navigate('/settings/calendar')} />
         <Row icon={SunMoon} label={t('settings.theme')} detail={t('settings.themeNote')} />
       </RowGroup>
       <RowGroup>
         <SignOutRow />
+        <Row
+          icon={UserX}
+          tone="danger"
+          label={t('account.deletion.title')}
+          onPress={() => router.navigate('/settings/delete')}
+        />
       </RowGroup>
     </PushedPage>
   );

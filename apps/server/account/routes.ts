@@ -22,8 +22,16 @@ async function readHousehold(db: Db, userId: string): Promise<Household> {
     db,
     spaces.map((space) => space.id),
   );
+  const guarded = await db
+    .selectFrom('child_links')
+    .select('spaceId')
+    .distinct()
+    .where('guardianId', '=', userId)
+    .where('state', '=', 'linked')
+    .execute();
   return {
     user,
+    childSpaceIds: guarded.length > 0 ? guarded.map((link) => link.spaceId) : undefined,
     identities,
     prefs: { reminders: prefs.reminders === 1, invites: prefs.invites === 1, activity: prefs.activity === 1 },
     spaces: spaces.map((space) => ({ ...space, members: members.filter((member) => member.spaceId === space.id) })),

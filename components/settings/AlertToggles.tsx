@@ -1,0 +1,54 @@
+// Notifications by kind. A toggle moves once the server has it, and holds on every device of the account.
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { alertPrefsSchema, type AlertPrefs } from '@core/account';
+import { SilenceBanner } from '@/components/reminders/NotifyBanner';
+import { RowGroup, ToggleRow } from '@/components/ui';
+import { useAccountWrites } from '@/hooks/useAccountWrites';
+import { useAction } from '@/hooks/useAction';
+import { useHousehold, useOffline } from '@/hooks/useHousehold';
+import { useSilence } from '@/hooks/useReminders';
+import { notifyStore } from '@/lib/alerts/upkeep';
+
+const ICONS = { reminders: AlarmClock, invites: MailOpen, activity: Users };
+
+export function AlertToggles(): ReactNode {
+  const { t } = useTranslation();
+  const silence = useSilence();
+  const permitted = useStore(notifyStore, ({ permission }) => permission === 'granted');
+  return (
+    <>
+      {silence && !permitted && (
+        <SilenceBanner
+          action={silence.action}
+          message={t(silence.action ? 'settings.alerts.notAllowed' : 'settings.alerts.notInBrowser')}
+        />
+      )}
+      <RowGroup hint={t('settings.alerts.hint')}>
+        {alertPrefsSchema.keyof().options.map((kind) => (
+          <AlertToggle key={kind} kind={kind} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+function AlertToggle({ kind }: { kind: keyof AlertPrefs }): ReactNode {
+  const { t } = useTranslation();
+  const { setAlerts } = useAccountWrites();
+  const { run } = useAction((on: boolean) => setAlerts({ [kind]: on }));
+  return (
+    <ToggleRow
+      icon={ICONS[kind]}
+      label={t(`settings.alerts.${kind}.label`)}
+      detail={t(`settings.alerts.${kind}.detail`)}
+      value={useHousehold().prefs[kind]}
+      disabled={useOffline()}
+      onChange={run}
+    />
+  );
+}

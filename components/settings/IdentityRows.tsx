@@ -1,0 +1,81 @@
+// The social accounts that sign in to this account: unlink any but the last, and link another.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PROVIDERS, type LinkedIdentity } from '@core/account';
+import { localDayOf } from '@core/days';
+import { AwaitingSpaces } from '@/components/space/AwaitingSpaces';
+import { Button, Row, RowGroup } from '@/components/ui';
+import { useConfirm } from '@/contexts/ConfirmContext';
+import { useNotice } from '@/contexts/ToastContext';
+import { useAccountWrites } from '@/hooks/useAccountWrites';
+import { useAction } from '@/hooks/useAction';
+import { useHousehold, useOffline } from '@/hooks/useHousehold';
+import { dayText } from '@/lib/format';
+import { ProviderProofs } from './ProviderProofs';
+
+export function IdentityRows(): ReactNode {
+  const { t } = useTranslation();
+  const notify = useNotice();
+  const { link } = useAccountWrites();
+  const { identities } = useHousehold();
+  const offline = useOffline();
+  if (identities.length === 0) return <AwaitingSpaces>{null}</AwaitingSpaces>;
+
+  const last = identities.length === 1;
+  return (
+    <>
+      <RowGroup hint={t(last ? 'errors.refusal.last_identity' : 'account.identities.any')}>
+        {identities.map((identity) => (
+          <IdentityRow key={identity.provider} identity={identity} last={last} />
+        ))}
+      </RowGroup>
+      {!offline && (
+        <ProviderProofs
+          heading={t('account.identities.another')}
+          among={PROVIDERS.filter((provider) => !identities.some((linked) => linked.provider === provider))}
+          onProof={async (proof) => {
+            await link(proof);
+            notify(t('account.identities.linked', { provider: t(`auth.provider.${proof.provider}`) }));
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+function IdentityRow({ identity, last }: { identity: LinkedIdentity; last: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { unlink } = useAccountWrites();
+  const offline = useOffline();
+  const provider = t(`auth.provider.${identity.provider}`);
+  const label = t('account.identities.unlink');
+  const { run, busy } = useAction(async () => {
+    const sure = await confirm({
+      title: t('account.identities.unlinkTitle', { provider }),
+      message: t('account.identities.unlinkMessage'),
+      confirmLabel: label,
+      destructive: true,
+    });
+    if (sure) await unlink(identity.provider);
+  });
+  return (
+    <Row
+      label={provider}
+      detail={t('account.identities.since', { day: dayText(localDayOf(identity.linkedAt), 'date') })}
+      trailing={
+        !last && (
+          <Button
+            small
+            kind="danger"
+            label={label}
+            aria-label={`${label}, ${provider}`}
+            busy={busy}
+            disabled={offline}
+            onPress={run}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,32 @@
+// A space's child links, and making, ending and accepting one. Each write checks its input as the server will.
+import { childLinkInput, type ChildLink, type ChildLinkInput } from '@core/child';
+import { codeInput } from '@core/space';
+import { useAccount } from '@/contexts/AccountContext';
+import { useRemote, type Remote } from './useRemote';
+
+export interface ChildLinkWrites {
+  register(input: ChildLinkInput): Promise<ChildLink>;
+  revoke(id: string): Promise<void>;
+  /** For a child who is signed in. */
+  accept(code: string): Promise<void>;
+}
+
+export function useChildLinks(spaceId: string): Remote<{ items: ChildLink[] }> {
+  return useRemote('household', `/child-links?spaceId=${spaceId}`, spaceId);
+}
+
+export function useChildLinkWrites(): ChildLinkWrites {
+  const account = useAccount();
+
+  async function post<Answer>(path: string, body?: object): Promise<Answer> {
+    const answer = await account.request<Answer>('POST', path, body);
+    await account.sync();
+    return answer;
+  }
+
+  return {
+    register: async (input) => post('/child-links', childLinkInput.parse(input)),
+    revoke: (id) => post(`/child-links/${id}/revoke`),
+    accept: async (code) => post('/child-links/accept', codeInput.parse({ code })),
+  };
+}
