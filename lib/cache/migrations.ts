@@ -16,6 +16,13 @@ export const CACHE_MIGRATIONS: readonly string[] = [
    CREATE TABLE entries (id TEXT PRIMARY KEY, month TEXT NOT NULL, json TEXT NOT NULL);
    CREATE INDEX entries_by_month ON entries (month);
    CREATE TABLE documents (key TEXT PRIMARY KEY, spaceId TEXT, json TEXT NOT NULL);
+   CREATE TABLE phone_links (
+     scheduleId TEXT PRIMARY KEY,
+     eventId TEXT NOT NULL,
+     via TEXT NOT NULL,
+     endMs REAL NOT NULL,
+     json TEXT NOT NULL
+   );
    CREATE TABLE outbox (
      id TEXT PRIMARY KEY,
      userId TEXT NOT NULL,

@@ -5,10 +5,10 @@ import { getCalendars } from 'expo-localization';
 import { MINUTE_MS } from '@core/days';
 import { onWake } from './wake';
 
-const systemZone = (): string | undefined => getCalendars()[0].timeZone ?? undefined;
+export const systemZone = (): string | undefined => getCalendars()[0].timeZone ?? undefined;
 const zoneAtStart = systemZone();
 
-function isBehindSystem(): boolean {
+export function isBehindSystem(): boolean {
   const timeZone = systemZone();
   if (timeZone === zoneAtStart) return false;
   const now = new Date();

@@ -19,6 +19,12 @@ async function dropSpace(sql: Sql, spaceId: string): Promise<void> {
   await sql.run('DELETE FROM documents WHERE spaceId = ?', spaceId);
 }
 
+/** The links go too: a link with no schedule means that somebody deleted it, and its phone event would follow. */
+async function dropSchedules(sql: Sql): Promise<void> {
+  await sql.run('DELETE FROM schedules');
+  await sql.run('DELETE FROM phone_links');
+}
+
 async function storePage(
   account: Account,
   before: Position | null,
@@ -34,7 +40,7 @@ async function storePage(
   const lost = [...held].filter((id) => !spaceIds.includes(id));
   await account.cache.transaction(async (sql) => {
     // A first page names no deletions, so a schedule that was saved before it may be gone by now.
-    if (reset || !before) await sql.run('DELETE FROM schedules');
+    if (reset || !before) await dropSchedules(sql);
     if (reset) await sql.run('DELETE FROM entries');
     if (reset) await sql.run(`DELETE FROM documents WHERE key <> 'owner'`);
     for (const spaceId of lost) await dropSpace(sql, spaceId);

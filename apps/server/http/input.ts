@@ -12,7 +12,7 @@ export const noContent = { 204: z.undefined().describe('Done') };
 
 const utf8 = new TextDecoder('utf-8', { fatal: true });
 
-function refusalFor(issue: z.core.$ZodIssue, part: string): Refusal {
+export function refusalFor(issue: z.core.$ZodIssue, part: string): Refusal {
   const found = problemOf(issue);
   const field = found.field || part;
   const reason =

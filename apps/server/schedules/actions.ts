@@ -6,7 +6,7 @@ import type { Write } from '../database/write';
 import { announce } from '../inbox/announce';
 import { advanceFeed, leaveFeed } from '../sync/feeds';
 import { aboutSchedule, announceChange } from './news';
-import { nextVersion, requireRow, requireWritable, scheduleOf } from './rows';
+import { nextVersion, requireRow, requireWritable, scheduleOf, type ScheduleRow } from './rows';
 
 /** Leaves `updatedAt` alone, so that a tick never conflicts with an edit. */
 export async function tickSchedule(write: Write, userId: string, id: string, done: boolean): Promise<Schedule> {
@@ -23,18 +23,26 @@ export async function tickSchedule(write: Write, userId: string, id: string, don
   return schedule;
 }
 
-/** The row stays, emptied of what was written, so that a late edit can be judged against the deletion. */
 export async function eraseSchedule(write: Write, userId: string, id: string): Promise<void> {
   const row = await requireRow(write.db, userId, id, 'editSchedules');
   if (row.deleted) return;
   requireWritable(row);
+  await emptyRow(write, userId, row);
+}
 
+/** The row stays, emptied of what was written, so that a late edit can be judged against the deletion. */
+export async function emptyRow(
+  write: Write,
+  userId: string,
+  row: ScheduleRow,
+  columns?: Partial<ScheduleRow>,
+): Promise<void> {
   const readerIds = await leaveFeed(write, row);
   await write.db
     .updateTable('schedules')
-    .set({ title: '', memo: '', start: '', end: '', deleted: 1, rev: null })
+    .set({ title: '', memo: '', start: '', end: '', deleted: 1, rev: null, ...columns })
     .set({ updatedAt: nextVersion(row, write.at), updatedBy: userId })
-    .where('id', '=', id)
+    .where('id', '=', row.id)
     .execute();
   await announceChange(write, userId, { schedule: scheduleOf(row), readerIds }, undefined);
 }

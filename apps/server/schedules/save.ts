@@ -14,14 +14,21 @@ interface Edit {
   id: string;
   userId: string;
   input: ScheduleInput;
+  /** What an import sets beside the content. */
+  columns?: Partial<ScheduleRow>;
 }
 
-async function storeEdit(write: Write, { id, userId, input }: Edit, row?: ScheduleRow): Promise<Schedule> {
+export async function storeEdit(
+  write: Write,
+  { id, userId, input, columns }: Edit,
+  row?: ScheduleRow,
+): Promise<Schedule> {
   const current = row && !row.deleted ? scheduleOf(row) : undefined;
   const feedId = input.spaceId ?? userId;
   const formerReaderIds = current && row && row.feedId !== feedId ? await leaveFeed(write, row) : undefined;
   const { rev, readerIds } = await advanceFeed(write, { feedId, spaceId: input.spaceId });
   const version = {
+    ...columns,
     ...contentOf(input),
     allDay: flag(input.allDay),
     updatedAt: nextVersion(row, noLaterThan(write.at, input.updatedAt)),

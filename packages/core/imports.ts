@@ -1,0 +1,31 @@
+// What a phone tells the server about the events that it imports.
+import { z } from 'zod';
+import { instantField, uuidField } from './fields';
+import { goneSchema, scheduleInput, scheduleSchema } from './schedule';
+import { lineOf } from './text';
+
+export const IMPORTS_PER_BATCH = 200;
+
+const EXTERNAL_ID_LENGTH = 300;
+
+/** One item of `POST /imports`. It is carried out only on top of the version that it names. */
+export const importItem = z.discriminatedUnion('action', [
+  z.object({
+    action: z.literal('save'),
+    id: uuidField,
+    externalEventId: lineOf(EXTERNAL_ID_LENGTH),
+    externalCalendarId: lineOf(EXTERNAL_ID_LENGTH),
+    readOnly: z.boolean(),
+    schedule: scheduleInput,
+  }),
+  /** Deletes a personal schedule because its event is gone or no longer imported, which no phone must pass on. */
+  z.object({ action: z.literal('withdraw'), id: uuidField, baseUpdatedAt: instantField }),
+]);
+export type ImportItem = z.infer<typeof importItem>;
+
+/** The answer to the item in the same place: what now stands, or why the item was refused. */
+export const importResult = z.object({
+  schedule: z.discriminatedUnion('deleted', [scheduleSchema, goneSchema]).optional(),
+  refusal: z.object({ code: z.string(), message: z.string(), field: z.string().optional() }).optional(),
+});
+export type ImportResult = z.infer<typeof importResult>;
