@@ -1,4 +1,4 @@
-// What every feature is handed: the database, the clock and the sign-in issuers.
+// What every feature is handed: the database, the clock and the sign-in providers.
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -7,6 +7,7 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Grants } from './auth/grants';
 import type { Issuer } from './auth/providers';
 import type { Store } from './database/store';
 
@@ -15,6 +16,7 @@ export interface Context {
   /** Milliseconds since 1970. Nothing on the server reads the date in any other way. */
   now: () => number;
   issuers: readonly Issuer[];
+  grants: Grants;
 }
 
 export type Api = FastifyInstance<

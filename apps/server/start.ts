@@ -4,8 +4,9 @@ import fastifyCompress from '@fastify/compress';
 import fastify, { type FastifyError } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { LIMITS } from '@core/limits';
-import { Refusal } from '@core/refusal';
-import { guardRoutes } from './auth/guard';
+import { isRefusal, Refusal } from '@core/refusal';
+import { createGrants, type GrantSettings } from './auth/grants';
+import { guardRoutes, lostItsSession } from './auth/guard';
 import { realIssuers, type ProviderSettings } from './auth/providers';
 import type { Api, Context } from './context';
 import { openStore, type DatabaseSettings } from './database/open';
@@ -30,6 +31,7 @@ export interface ServerOptions extends DatabaseSettings {
   /** The proxies whose X-Forwarded-For is believed outside local mode. */
   trustProxy?: string;
   providers?: ProviderSettings;
+  grants?: GrantSettings;
   webDir?: string;
   now?: () => number;
   /** Where log lines go; standard error by default. */
@@ -47,11 +49,25 @@ const LOOPBACK = '127.0.0.1';
 async function assemble(app: Api, store: Store, options: ServerOptions): Promise<void> {
   const { local, lan = false, providers = {}, webDir, now = () => Date.now() } = options;
   const localIssuer = local ? await createLocalIssuer(now) : undefined;
-  const context: Context = { store, now, issuers: [...realIssuers(providers), ...(localIssuer?.issuers ?? [])] };
+  const grants = createGrants({ store, now }, options.grants ?? {}, app.log);
+  // Close hooks run last first, so this one runs while the database is still open.
+  app.addHook('onClose', grants.settled);
+  const context: Context = {
+    store,
+    now,
+    grants,
+    issuers: [...realIssuers(providers), ...(localIssuer?.issuers ?? [])],
+  };
 
   readJsonInput(app);
   app.setSerializerCompiler(serializerCompiler);
-  app.setErrorHandler((error: FastifyError, request, reply) => refuse(error, request, reply, store));
+  app.setErrorHandler(async (error: FastifyError, request, reply) => {
+    const fault = !isRefusal(error) && !error.statusCode && !store.isOutage(error);
+    // If the session cannot be read either, the first error is the one to report.
+    const overtaken = fault && (await lostItsSession(store.db, request).catch(() => false));
+    refuse(overtaken ? new Refusal('signed_out') : error, request, reply, store);
+    return reply;
+  });
   app.setNotFoundHandler((request, reply) => refuse(new Refusal('not_found'), request, reply));
   await acceptSockets(app);
   await app.register(fastifyCompress, { encodings: ['br', 'gzip'], globalDecompression: false });

@@ -1,37 +1,30 @@
-// The signed-in person: their household, name and preferences.
-import { accountPatch, userSchema, type AccountPatch, type User } from '@core/account';
+// The signed-in person: their household, name and preferences, and the end of their account.
+import { accountPatch, proofInput, userSchema, type AccountPatch, type User } from '@core/account';
+import { Refusal } from '@core/refusal';
 import { householdSchema, type Household } from '@core/sync';
+import { verifyProof } from '../auth/providers';
 import type { Api, Context } from '../context';
 import { inSnapshot, type Db } from '../database/store';
 import { flag } from '../database/tables';
 import { transact, type Write } from '../database/write';
+import { noContent } from '../http/input';
 import { membersOf, spacesOf } from '../spaces/access';
-import { readUser } from './users';
+import { eraseAccount } from './deletion';
+import { guardedSpaceIds, identitiesOf, readUser, userIdOf } from './users';
 
 async function readHousehold(db: Db, userId: string): Promise<Household> {
   const user = await readUser(db, userId);
-  const identities = await db
-    .selectFrom('identities')
-    .select(['provider', 'linkedAt'])
-    .where('userId', '=', userId)
-    .orderBy('linkedAt')
-    .execute();
+  const identities = (await identitiesOf(db, userId)).map(({ provider, linkedAt }) => ({ provider, linkedAt }));
   const prefs = await db.selectFrom('alert_prefs').selectAll().where('userId', '=', userId).executeTakeFirstOrThrow();
   const spaces = await spacesOf(db, userId);
   const members = await membersOf(
     db,
     spaces.map((space) => space.id),
   );
-  const guarded = await db
-    .selectFrom('child_links')
-    .select('spaceId')
-    .distinct()
-    .where('guardianId', '=', userId)
-    .where('state', '=', 'linked')
-    .execute();
+  const guarded = await guardedSpaceIds(db, userId);
   return {
     user,
-    childSpaceIds: guarded.length > 0 ? guarded.map((link) => link.spaceId) : undefined,
+    childSpaceIds: guarded.length > 0 ? guarded : undefined,
     identities,
     prefs: { reminders: prefs.reminders === 1, invites: prefs.invites === 1, activity: prefs.activity === 1 },
     spaces: spaces.map((space) => ({ ...space, members: members.filter((member) => member.spaceId === space.id) })),
@@ -74,5 +67,18 @@ export function accountRoutes(app: Api, context: Context): void {
     '/me',
     { config: { access: 'account' }, schema: { body: accountPatch, response: { 200: userSchema } } },
     ({ caller, body }) => transact(context, (write) => patchAccount(write, caller.id, body)),
+  );
+
+  // A device that cannot check its owner sends a fresh sign-in instead, which must be this account's.
+  app.delete(
+    '/account',
+    { config: { access: 'account' }, schema: { body: proofInput.nullish(), response: noContent } },
+    async ({ caller, body }, reply) => {
+      if (body && (await userIdOf(context.store.db, await verifyProof(context, body))) !== caller.id) {
+        throw new Refusal('bad_provider_token', { message: 'That social account is not linked to this account' });
+      }
+      context.grants.release(await transact(context, (write) => eraseAccount(write, caller.id)));
+      return reply.code(204).send();
+    },
   );
 }

@@ -5,6 +5,7 @@ import { failing } from '@core/problems';
 import { Refusal } from '@core/refusal';
 import type { Identity } from '../auth/providers';
 import type { Db } from '../database/store';
+import type { Tables } from '../database/tables';
 import type { Write } from '../database/write';
 
 export function requireYearIn(field: string, year: number, first: number, last: number): void {
@@ -39,6 +40,22 @@ export async function userIdOf(db: Db, { provider, providerSubject }: Identity):
     .where('providerSubject', '=', providerSubject)
     .executeTakeFirst();
   return found?.userId;
+}
+
+export function identitiesOf(db: Db, userId: string): Promise<Tables['identities'][]> {
+  return db.selectFrom('identities').selectAll().where('userId', '=', userId).orderBy('linkedAt').execute();
+}
+
+/** The spaces in which this person is the guardian of a linked child. */
+export async function guardedSpaceIds(db: Db, guardianId: string): Promise<string[]> {
+  const links = await db
+    .selectFrom('child_links')
+    .select('spaceId')
+    .distinct()
+    .where('guardianId', '=', guardianId)
+    .where('state', '=', 'linked')
+    .execute();
+  return links.map((link) => link.spaceId);
 }
 
 export async function guardiansOf(db: Db, childId: string): Promise<string[]> {

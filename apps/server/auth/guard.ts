@@ -1,7 +1,9 @@
 // Lets a request through only with a valid session, unless its route says otherwise.
+import type { FastifyRequest } from 'fastify';
 import { Refusal } from '@core/refusal';
 import { guardiansOf } from '../account/users';
 import type { Api, Context } from '../context';
+import type { Db } from '../database/store';
 import { callerWith, type Caller } from './sessions';
 
 declare module 'fastify' {
@@ -34,4 +36,10 @@ export function guardRoutes(app: Api, { store }: Context): void {
       throw new Refusal('link_code_required');
     }
   });
+}
+
+/** An account can be deleted after its request was let in, and the request then trips over a row that is gone. */
+export async function lostItsSession(db: Db, { caller }: FastifyRequest): Promise<boolean> {
+  if (!caller) return false;
+  return !(await db.selectFrom('sessions').select('id').where('id', '=', caller.sessionId).executeTakeFirst());
 }

@@ -1,8 +1,10 @@
-// Signing in and out.
-import { loginInput, PROVIDERS, signedInSchema, signInOptionsSchema } from '@core/account';
+// Signing in and out, and linking social accounts.
+import { z } from 'zod';
+import { loginInput, proofInput, providerField, PROVIDERS, signedInSchema, signInOptionsSchema } from '@core/account';
 import type { Api, Context } from '../context';
 import { transact } from '../database/write';
 import { noContent } from '../http/input';
+import { linkIdentity, unlinkIdentity } from './linking';
 import { verifyProof } from './providers';
 import { closeSession } from './sessions';
 import { admit } from './sign-in';
@@ -21,7 +23,25 @@ export function authRoutes(app: Api, context: Context, local: boolean): void {
     { config: { access: 'public' }, schema: { body: loginInput, response: { 200: signedInSchema } } },
     async ({ body }) => {
       const identity = await verifyProof(context, body);
-      return transact(context, (write) => admit(write, identity, body.profile));
+      const signedIn = await transact(context, (write) => admit(write, identity, body.profile));
+      context.grants.keep(identity, body);
+      return signedIn;
+    },
+  );
+
+  app.post('/auth/link', { schema: { body: proofInput, response: noContent } }, async ({ caller, body }, reply) => {
+    const identity = await verifyProof(context, body);
+    await transact(context, (write) => linkIdentity(write, caller.id, identity));
+    context.grants.keep(identity, body);
+    return reply.code(204).send();
+  });
+
+  app.delete(
+    '/auth/link/:provider',
+    { schema: { params: z.object({ provider: providerField }), response: noContent } },
+    async ({ caller, params }, reply) => {
+      context.grants.release(await transact(context, (write) => unlinkIdentity(write, caller.id, params.provider)));
+      return reply.code(204).send();
     },
   );
 

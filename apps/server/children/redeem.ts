@@ -47,7 +47,11 @@ export async function redeemLinkCode(write: Write, who: string | Identity, code:
   const profile = { displayName: link.childName, birthYear: link.birthYear, kind: 'child' } as const;
   const childId = typeof who === 'string' ? who : await createUser(write, who, profile);
   if (!(await spaceSeenBy(db, childId, space.id))) await takeSeat(write, childId, space, 'child');
-  await db.updateTable('child_links').set({ state: 'linked', childUserId: childId }).where('id', '=', link.id).execute();
+  await db
+    .updateTable('child_links')
+    .set({ state: 'linked', childUserId: childId })
+    .where('id', '=', link.id)
+    .execute();
   await announceLink(write, 'child_linked', link, childId, childId);
   return childId;
 }

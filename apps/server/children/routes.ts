@@ -52,10 +52,12 @@ export function childRoutes(app: Api, context: Context): void {
     async ({ body, ip }) => {
       const identity = await verifyProof(context, body);
       const account = (await userIdOf(db, identity)) ?? `${identity.provider} ${identity.providerSubject}`;
-      return limitGuesses(context, { account, address: ip }, 'link_code_invalid', async (write) => {
+      const signedIn = await limitGuesses(context, { account, address: ip }, 'link_code_invalid', async (write) => {
         const childId = await redeemLinkCode(write, (await userIdOf(write.db, identity)) ?? identity, body.code);
         return childId === undefined ? undefined : openSession(write, childId);
       });
+      context.grants.keep(identity, body);
+      return signedIn;
     },
   );
 

@@ -21,7 +21,10 @@ export interface Write {
  * Writes behave as if they ran one at a time, so a check made inside `work` still holds when it commits. `work` may be
  * run a second time, so it must touch nothing but `write`. Throwing undoes it.
  */
-export function transact<Result>({ store, now }: Context, work: (write: Write) => Promise<Result>): Promise<Result> {
+export function transact<Result>(
+  { store, now }: Pick<Context, 'store' | 'now'>,
+  work: (write: Write) => Promise<Result>,
+): Promise<Result> {
   return store.commit(async (db) => {
     const stamped = new Map<Topic, Set<string>>();
     const told = { changed: new Set<string>(), revoked: new Set<string>() };

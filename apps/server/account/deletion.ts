@@ -1,0 +1,42 @@
+// Deletes an account at once. What it shared stays in its spaces with no author; the foreign keys take most of the rest.
+import { Refusal } from '@core/refusal';
+import type { EndedIdentity } from '../auth/grants';
+import { retractLinkNews } from '../children/news';
+import { revokeChildLinks } from '../children/revoke';
+import type { Write } from '../database/write';
+import { endMembership } from '../members/ending';
+import { spacesOf } from '../spaces/access';
+import { guardedSpaceIds, identitiesOf, readUser } from './users';
+
+/** Gives the identities that went with it. */
+export async function eraseAccount(write: Write, userId: string): Promise<EndedIdentity[]> {
+  const { db } = write;
+  const user = await readUser(db, userId);
+  const spaces = await spacesOf(db, userId);
+  if (user.guardianIds.length > 0) throw new Refusal('not_allowed', { message: 'A guardian must unlink you first' });
+  if (spaces.some(({ role }) => role === 'owner')) throw new Refusal('transfer_first');
+  if ((await guardedSpaceIds(db, userId)).length > 0) throw new Refusal('unlink_children_first');
+
+  for (const { id: spaceId } of spaces) {
+    await revokeChildLinks(write, { spaceId, guardianId: userId }, userId);
+    await endMembership(write, spaceId, userId, userId);
+  }
+  if (user.kind === 'child') await retractLinkNews(write, userId);
+  // Inboxes that named this person, and devices that keep a copy of them, now say "Former member".
+  const readers = await db
+    .selectFrom('inbox_items')
+    .select('userId')
+    .distinct()
+    .where('actorId', '=', userId)
+    .execute();
+  const readerIds = readers.map((reader) => reader.userId);
+  write.stamp('inbox', readerIds);
+  write.stamp('news', readerIds);
+
+  const identities = await identitiesOf(db, userId);
+  await db.deleteFrom('schedules').where('feedId', '=', userId).execute();
+  await db.deleteFrom('schedule_exits').where('feedId', '=', userId).execute();
+  await db.deleteFrom('users').where('id', '=', userId).execute();
+  write.revoked(userId);
+  return identities;
+}
