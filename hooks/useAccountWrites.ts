@@ -8,7 +8,9 @@ export interface AccountWrites {
   link(proof: ProviderProof): Promise<void>;
   unlink(provider: Provider): Promise<void>;
   setAlerts(prefs: Partial<AlertPrefs>): Promise<void>;
-  erase(proof?: ProviderProof): Promise<void>;
+  /** Refused unless the proof is of one of this account's own social accounts. */
+  vouch(proof: ProviderProof): Promise<void>;
+  erase(): Promise<void>;
 }
 
 export function useAccountWrites(): AccountWrites {
@@ -23,6 +25,7 @@ export function useAccountWrites(): AccountWrites {
     link: (proof) => change('POST', '/auth/link', proof),
     unlink: (provider) => change('DELETE', `/auth/link/${provider}`),
     setAlerts: (prefs) => change('PATCH', '/me', { prefs }),
-    erase: (proof) => deleteAccount(account, proof),
+    vouch: (proof) => account.request('POST', '/auth/confirm', proof),
+    erase: () => deleteAccount(account),
   };
 }

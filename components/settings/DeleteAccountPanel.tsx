@@ -41,11 +41,12 @@ function LastStep(): ReactNode {
   const { t } = useTranslation();
   const [confirm, notify, offline] = [useConfirm(), useNotice(), useOffline()];
   const { identities } = useHousehold();
-  const { erase } = useAccountWrites();
+  const { vouch, erase } = useAccountWrites();
   const gate = useOwnerGate('deleteAccount');
 
   /** A fresh sign-in with a linked account stands for the owner check on a device that has none. */
   async function askAndErase(proof?: ProviderProof): Promise<void> {
+    if (proof) await vouch(proof);
     const sure = await confirm({
       title: t('account.deletion.question'),
       message: t('account.deletion.final'),
@@ -53,7 +54,7 @@ function LastStep(): ReactNode {
       destructive: true,
     });
     if (!sure || !(proof || (await gate.pass()))) return;
-    await erase(proof);
+    await erase();
     notify(t('account.deletion.done'));
   }
   const { run, busy } = useAction(() => askAndErase());

@@ -62,7 +62,7 @@ function IdentityRow({ identity, last }: { identity: LinkedIdentity; last: boole
   return (
     <Row
       label={provider}
-      detail={t('account.identities.since', { day: dayText(localDayOf(identity.linkedAt), 'date') })}
+      detail={t('account.identities.since', { day: dayText(localDayOf(Date.parse(identity.linkedAt)), 'date') })}
       trailing={
         !last && (
           <Button

@@ -8,6 +8,19 @@ import { endMembership } from '../members/ending';
 import { spacesOf } from '../spaces/access';
 import { guardedSpaceIds, identitiesOf, readUser } from './users';
 
+/** One that was moved out of a space leaves an empty row, so that a member's device that is behind still drops it. */
+async function erasePersonalSchedules({ db }: Write, userId: string): Promise<void> {
+  await db.deleteFrom('schedule_exits').where('feedId', '=', userId).execute();
+  await db
+    .updateTable('schedules')
+    .set({ title: '', memo: '', start: '', end: '', externalEventId: null, externalCalendarId: null })
+    .set({ deleted: 1, rev: null, feedId: '' })
+    .where('feedId', '=', userId)
+    .where((eb) => eb.exists(eb.selectFrom('schedule_exits').select('rev').whereRef('scheduleId', '=', 'schedules.id')))
+    .execute();
+  await db.deleteFrom('schedules').where('feedId', '=', userId).execute();
+}
+
 /** Gives the identities that went with it. */
 export async function eraseAccount(write: Write, userId: string): Promise<EndedIdentity[]> {
   const { db } = write;
@@ -34,8 +47,7 @@ export async function eraseAccount(write: Write, userId: string): Promise<EndedI
   write.stamp('news', readerIds);
 
   const identities = await identitiesOf(db, userId);
-  await db.deleteFrom('schedules').where('feedId', '=', userId).execute();
-  await db.deleteFrom('schedule_exits').where('feedId', '=', userId).execute();
+  await erasePersonalSchedules(write, userId);
   await db.deleteFrom('users').where('id', '=', userId).execute();
   write.revoked(userId);
   return identities;

@@ -1,8 +1,6 @@
 // The signed-in person: their household, name and preferences, and the end of their account.
-import { accountPatch, proofInput, userSchema, type AccountPatch, type User } from '@core/account';
-import { Refusal } from '@core/refusal';
+import { accountPatch, userSchema, type AccountPatch, type User } from '@core/account';
 import { householdSchema, type Household } from '@core/sync';
-import { verifyProof } from '../auth/providers';
 import type { Api, Context } from '../context';
 import { inSnapshot, type Db } from '../database/store';
 import { flag } from '../database/tables';
@@ -10,7 +8,7 @@ import { transact, type Write } from '../database/write';
 import { noContent } from '../http/input';
 import { membersOf, spacesOf } from '../spaces/access';
 import { eraseAccount } from './deletion';
-import { guardedSpaceIds, identitiesOf, readUser, userIdOf } from './users';
+import { guardedSpaceIds, identitiesOf, readUser } from './users';
 
 async function readHousehold(db: Db, userId: string): Promise<Household> {
   const user = await readUser(db, userId);
@@ -69,14 +67,10 @@ export function accountRoutes(app: Api, context: Context): void {
     ({ caller, body }) => transact(context, (write) => patchAccount(write, caller.id, body)),
   );
 
-  // A device that cannot check its owner sends a fresh sign-in instead, which must be this account's.
   app.delete(
     '/account',
-    { config: { access: 'account' }, schema: { body: proofInput.nullish(), response: noContent } },
-    async ({ caller, body }, reply) => {
-      if (body && (await userIdOf(context.store.db, await verifyProof(context, body))) !== caller.id) {
-        throw new Refusal('bad_provider_token', { message: 'That social account is not linked to this account' });
-      }
+    { config: { access: 'account' }, schema: { response: noContent } },
+    async ({ caller }, reply) => {
       context.grants.release(await transact(context, (write) => eraseAccount(write, caller.id)));
       return reply.code(204).send();
     },

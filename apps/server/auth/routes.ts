@@ -1,6 +1,8 @@
 // Signing in and out, and linking social accounts.
 import { z } from 'zod';
 import { loginInput, proofInput, providerField, PROVIDERS, signedInSchema, signInOptionsSchema } from '@core/account';
+import { Refusal } from '@core/refusal';
+import { userIdOf } from '../account/users';
 import type { Api, Context } from '../context';
 import { transact } from '../database/write';
 import { noContent } from '../http/input';
@@ -35,6 +37,18 @@ export function authRoutes(app: Api, context: Context, local: boolean): void {
     context.grants.keep(identity, body);
     return reply.code(204).send();
   });
+
+  // A device that has no screen lock checks its owner by a fresh sign-in, which must be this account's.
+  app.post(
+    '/auth/confirm',
+    { config: { access: 'account' }, schema: { body: proofInput, response: noContent } },
+    async ({ caller, body }, reply) => {
+      if ((await userIdOf(context.store.db, await verifyProof(context, body))) !== caller.id) {
+        throw new Refusal('bad_provider_token', { message: 'That social account is not linked to this account' });
+      }
+      return reply.code(204).send();
+    },
+  );
 
   app.delete(
     '/auth/link/:provider',

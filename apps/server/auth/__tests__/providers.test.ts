@@ -133,8 +133,14 @@ test("behind a proxy, guesses are counted by the client's network", async () => 
 });
 
 test('settings come from the environment, and a bad one is named', async () => {
+  const appleKey = { APPLE_TEAM_ID: 'T', APPLE_KEY_ID: 'K', APPLE_PRIVATE_KEY: 'a\\nb' };
+  const { grants } = settingsFrom({ ...appleKey, KAKAO_ADMIN_KEY: 'admin' });
+  expect(grants).toEqual({ kakao: { adminKey: 'admin' }, apple: { teamId: 'T', keyId: 'K', privateKey: 'a\nb' } });
+  expect(() => settingsFrom({ APPLE_KEY_ID: 'K' })).toThrow(/Set all of APPLE_TEAM_ID/);
+  await expect(startServer({ local: true, databaseUrl: ':memory:', grants })).rejects.toThrow(/APPLE_PRIVATE_KEY/);
   expect(settingsFrom({ GOOGLE_CLIENT_IDS: 'a, b', APPLE_BUNDLE_ID: ' ' })).toEqual({
     port: 8787,
+    grants: {},
     providers: { google: { audiences: ['a', 'b'] } },
   });
   expect(() => settingsFrom({ PORT: '80a' })).toThrow('PORT');
