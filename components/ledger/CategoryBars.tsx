@@ -30,7 +30,7 @@ export function CategoryBars({ totals, nameOf }: { totals: MonthTotals; nameOf: 
         const percent = Math.round((100 * amount) / totals.spend);
         const length = Math.max((100 * amount) / largest, SHORTEST_BAR_PERCENT);
         const bar = (
-          <View style={!stacked && styles.fill}>
+          <View aria-hidden style={!stacked && styles.fill}>
             <Svg width="100%" height={GAP.md}>
               <Rect width={`${length}%`} height={GAP.md} rx={GAP.xs} fill={accent} />
             </Svg>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { shiftMonth } from '@core/days';
 import { monthField } from '@core/fields';
 import { Card, ChipGroup, Field, PeriodStepper, RowGroup, ToggleRow } from '@/components/ui';
-import { monthNameText, monthText } from '@/lib/format';
+import { monthText } from '@/lib/format';
 
 const MONTHS_IN_YEAR = 12;
 
@@ -39,9 +39,9 @@ export function EndMonthField({ value, earliest, onChange, error }: EndMonthFiel
           />
           <ChipGroup
             label={t('ledger.recurring.lastMonth')}
-            options={Array.from({ length: MONTHS_IN_YEAR }, (_, index) => shiftMonth(`${year}-01`, index)).map(
-              (month) => ({ value: month, label: monthNameText(month) }),
-            )}
+            options={t('common.dates.monthsShort')
+              .split(' ')
+              .map((label, index) => ({ value: shiftMonth(`${year}-01`, index), label }))}
             value={value}
             onChange={onChange}
           />

@@ -2,9 +2,11 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { entryContent, MONEY_FLOWS, type MoneyFlow } from '@core/ledger';
 import { typedNumber } from '@core/ledger-rules';
 import { ChipGroup, EmptyNote, Field, SegmentedSwitch, TextField } from '@/components/ui';
+import { TYPE_SCALE } from '@/constants';
 import { useCategories } from '@/hooks/useLedger';
 import type { MoneyValues } from '@/hooks/useLedgerForm';
 import { wonText } from '@/lib/format';
@@ -76,8 +78,13 @@ export function MoneyFields(props: MoneyFieldsProps): ReactNode {
         value={values.amount}
         onChangeText={(typed) => onChange({ amount: typed })}
         error={errors.amount}
+        style={styles.amount}
       />
       <CategoryChoice {...props} />
     </>
   );
 }
+
+const { fontSize, fontWeight } = TYPE_SCALE.name;
+
+const styles = StyleSheet.create({ amount: { fontSize, fontWeight } });

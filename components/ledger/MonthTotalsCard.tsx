@@ -1,15 +1,19 @@
 // The month switcher, with that month's income, spend and net, and what is only planned.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { shiftMonth } from '@core/days';
 import { monthField } from '@core/fields';
 import { Card, PeriodStepper, Txt } from '@/components/ui';
-import { GAP, type Tone } from '@/constants';
+import { GAP, TYPE_SCALE, type Tone } from '@/constants';
 import type { LedgerMonth } from '@/hooks/useLedger';
 import type { Remote } from '@/hooks/useRemote';
 import { monthText, wonText } from '@/lib/format';
 import { LedgerStandIn } from './LedgerStandIn';
+
+const FIGURES = ['income', 'spend', 'net'] as const;
+const CHARACTER_WIDTH = 0.58 * TYPE_SCALE.strong.fontSize;
+const MARGINS = 5 * GAP.lg;
 
 export function netTone(net: number): Tone {
   return net > 0 ? 'good' : net < 0 ? 'danger' : 'text';
@@ -17,13 +21,23 @@ export function netTone(net: number): Tone {
 
 function Totals({ totals, whole }: LedgerMonth): ReactNode {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  // A sum is never cut or broken: when three do not fit side by side, each takes a line.
+  const characters = FIGURES.map((name) => wonText(totals[name])).join('').length;
+  const abreast = characters * CHARACTER_WIDTH * fontScale + MARGINS <= width;
   return (
     <>
-      <View style={styles.figures}>
-        {(['income', 'spend', 'net'] as const).map((name) => {
+      <View style={abreast && styles.spread}>
+        {FIGURES.map((name) => {
           const [label, figure] = [t(`ledger.totals.${name}`), wonText(totals[name])];
           return (
-            <View key={name} accessible role="group" aria-label={`${label}, ${figure}`} style={styles.figure}>
+            <View
+              key={name}
+              accessible
+              role="group"
+              aria-label={`${label}, ${figure}`}
+              style={!abreast && styles.spread}
+            >
               <Txt variant="quiet">{label}</Txt>
               <Txt variant="strong" tone={name === 'net' ? netTone(totals.net) : 'text'}>
                 {figure}
@@ -73,13 +87,12 @@ export function MonthTotalsCard({ month, onChoose, source }: MonthTotalsCardProp
 }
 
 const styles = StyleSheet.create({
-  // A sum is never cut or broken: one that does not fit takes the next line.
-  figures: {
+  spread: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: GAP.sm,
-    rowGap: GAP.xs,
+    paddingVertical: GAP.hair,
   },
-  figure: { maxWidth: '100%' },
 });

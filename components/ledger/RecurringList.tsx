@@ -3,11 +3,13 @@ import { router } from 'expo-router';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyNote, Row, RowGroup } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { EmptyNote, RowGroup } from '@/components/ui';
+import { GAP } from '@/constants';
 import { useCategoryNames, useRecurringItems } from '@/hooks/useLedger';
 import { dayText, monthText } from '@/lib/format';
-import { flowText } from '@/lib/ledger/wording';
 import { LedgerStandIn } from './LedgerStandIn';
+import { MoneyRow } from './MoneyRow';
 
 export function addRecurring(): void {
   router.push('/ledger/recurring/new');
@@ -31,15 +33,18 @@ export function RecurringList(): ReactNode {
           nextDue && endMonth && t('ledger.recurring.until', { month: monthText(endMonth) }),
         ];
         return (
-          <Row
-            key={id}
-            label={`${nameOf(categoryId)} · ${flowText(item)}`}
-            detail={facts.filter(Boolean).join('\n')}
-            tone={nextDue ? 'text' : 'quiet'}
-            onPress={() => router.push(`/ledger/recurring/${id}/edit`)}
-          />
+          <View key={id} style={styles.item}>
+            <MoneyRow
+              title={nameOf(categoryId)}
+              lines={facts.flatMap((fact) => fact || [])}
+              sum={item}
+              path={`/ledger/recurring/${id}/edit`}
+            />
+          </View>
         );
       })}
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({ item: { paddingVertical: GAP.md } });

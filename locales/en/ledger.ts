@@ -33,6 +33,7 @@ export default {
     edit: 'Edit entry',
     when: 'When',
     memoHint: 'What it was for',
+    planned: { expense: 'Planned · {{amount}}', income: 'Planned income · {{amount}}' },
     confirm: 'Confirm',
     confirmNamed: 'Confirm {{title}}',
     offline: 'You’re offline. This counts now, and is sent when you’re back.',
@@ -45,8 +46,8 @@ export default {
   recurring: {
     title: 'Recurring items',
     add: 'Add recurring item',
-    new: 'New recurring item',
-    edit: 'Edit recurring item',
+    new: 'New item',
+    edit: 'Edit item',
     empty: 'Write down rent, insurance and other fixed costs once, and they are planned every month.',
     emptyAction: 'Add the first one',
     hint: 'Each makes one planned entry a month. Confirm it in the ledger once it is paid.',

@@ -28,8 +28,9 @@ export default {
   entry: {
     new: '새 내역',
     edit: '내역 수정',
-    when: '언제',
+    when: '거래일',
     memoHint: '어떤 내역인가요?',
+    planned: { expense: '예정 · {{amount}}', income: '수입 예정 · {{amount}}' },
     confirm: '확정',
     confirmNamed: '{{title}} 확정',
     offline: '오프라인이에요. 가계부에는 바로 반영하고, 다시 연결되면 보낼게요.',

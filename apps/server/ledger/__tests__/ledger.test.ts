@@ -104,7 +104,8 @@ describe('entries', () => {
     const [id, first] = [randomUUID(), draft({ updatedAt: server.instant(-9000) })];
     const path = `/ledger/entries/${id}`;
     await owner.ok('PUT', path, first);
-    for (const _twice of [1, 2]) await owner.ok('DELETE', path);
+    await owner.ok('DELETE', path);
+    await owner.ok('DELETE', path);
     expect(await owner.ok('PUT', path, first)).toEqual({ id, deleted: true });
     expect(await owner.ok('PUT', path, draft({ updatedAt: server.instant(-1000) }))).toEqual({ id, deleted: true });
     expect(await owner.newsOf(id)).toMatchObject([{ event: 'entry_edit_lost', title: 'Food' }]);
