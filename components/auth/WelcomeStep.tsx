@@ -1,13 +1,15 @@
 // The first screen: the ways of signing in that this server and this device share.
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
 import type { Provider, SignInOptions } from '@core/account';
 import { Banner, Button, ErrorNote, LoadingNote } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import type { SignInFlow } from '@/hooks/useSignIn';
 import { useSignInOptions } from '@/hooks/useSignInOptions';
+import { justDeleted } from '@/lib/auth/deletion';
 import { AuthPage } from './AuthPage';
 import { HomeDrawing } from './HomeDrawing';
 import { LocalNameField } from './LocalNameField';
@@ -20,6 +22,8 @@ export function WelcomeStep({ flow }: { flow: SignInFlow }): ReactNode {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const { data: options, error, retry } = useSignInOptions();
+  const deleted = useStore(justDeleted);
+  useEffect(() => () => justDeleted.setState(false), []);
   const waiting = error ? <ErrorNote compact error={error} onRetry={retry} /> : <LoadingNote />;
   return (
     <AuthPage
@@ -27,6 +31,7 @@ export function WelcomeStep({ flow }: { flow: SignInFlow }): ReactNode {
       title={t('common.appName')}
       line={t('auth.line')}
     >
+      {deleted && <Banner message={t('account.deletion.done')} />}
       {options ? <WaysIn flow={flow} {...options} /> : waiting}
     </AuthPage>
   );

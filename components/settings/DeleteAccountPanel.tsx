@@ -6,7 +6,6 @@ import type { ProviderProof } from '@core/account';
 import { NoScreenLockNote } from '@/components/lock/NoScreenLockNote';
 import { Banner, Button, Card, Row, RowGroup, Txt } from '@/components/ui';
 import { useConfirm } from '@/contexts/ConfirmContext';
-import { useNotice } from '@/contexts/ToastContext';
 import { useAccountWrites } from '@/hooks/useAccountWrites';
 import { useAction } from '@/hooks/useAction';
 import { useHousehold, useOffline } from '@/hooks/useHousehold';
@@ -39,7 +38,7 @@ export function DeleteAccountPanel(): ReactNode {
 
 function LastStep(): ReactNode {
   const { t } = useTranslation();
-  const [confirm, notify, offline] = [useConfirm(), useNotice(), useOffline()];
+  const [confirm, offline] = [useConfirm(), useOffline()];
   const { identities } = useHousehold();
   const { vouch, erase } = useAccountWrites();
   const gate = useOwnerGate('deleteAccount');
@@ -53,9 +52,7 @@ function LastStep(): ReactNode {
       confirmLabel: t('common.delete'),
       destructive: true,
     });
-    if (!sure || !(proof || (await gate.pass()))) return;
-    await erase();
-    notify(t('account.deletion.done'));
+    if (sure && (proof || (await gate.pass()))) await erase();
   }
   const { run, busy } = useAction(() => askAndErase());
 
