@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PROVIDERS, type LinkedIdentity } from '@core/account';
 import { localDayOf } from '@core/days';
 import { AwaitingSpaces } from '@/components/space/AwaitingSpaces';
-import { Button, Row, RowGroup } from '@/components/ui';
+import { Button, Emblem, Row, RowGroup } from '@/components/ui';
 import { useConfirm } from '@/contexts/ConfirmContext';
 import { useNotice } from '@/contexts/ToastContext';
 import { useAccountWrites } from '@/hooks/useAccountWrites';
@@ -61,6 +61,7 @@ function IdentityRow({ identity, last }: { identity: LinkedIdentity; last: boole
   });
   return (
     <Row
+      leading={<Emblem of={provider} />}
       label={provider}
       detail={t('account.identities.since', { day: dayText(localDayOf(Date.parse(identity.linkedAt)), 'date') })}
       trailing={
