@@ -27,12 +27,12 @@ async function wantedNotices(account: Account, pending: Notice[], revealing: boo
   return wanted.map(({ schedule, at }) => reminderNotice(schedule, at, household, revealing));
 }
 
-/** With no account, no permission or reminders switched off, none is wanted. */
+/** With no account, no permission or reminders switched off, none is wanted. Switched off, they still reach the Inbox. */
 export async function levelReminders(account: Account | null, notifier: Notifier, revealing: boolean): Promise<void> {
   const [pending, permission] = await Promise.all([notifier.pending(), notifier.permission()]);
   const now = Date.now() + EARLIEST_MS;
-  const ringing = permission === 'granted' && account?.state.getState().household.prefs.reminders;
-  const wanted = ringing ? await wantedNotices(account, pending, revealing, now) : [];
+  const coming = account && permission === 'granted' ? await wantedNotices(account, pending, revealing, now) : [];
+  const wanted = account?.state.getState().household.prefs.reminders ? coming : [];
 
   // A force stop on Android drops every alarm but leaves the list. An entry long overdue is the only sign of it.
   const trusted = pending.every(({ at }) => at > now - LONGEST_DELAY_MS) ? pending : [];
@@ -44,7 +44,7 @@ export async function levelReminders(account: Account | null, notifier: Notifier
     ...(await Promise.allSettled(unwanted.map(({ id }) => notifier.cancel(id)))),
     ...(await Promise.allSettled(wanted.filter((notice) => !isSet(notice)).map((notice) => notifier.post(notice)))),
   ];
-  if (account) await recordArmed(account.cache, wanted, now);
+  if (account) await recordArmed(account.cache, coming, now);
   const failed = outcomes.find((outcome) => outcome.status === 'rejected');
   if (failed) throw failed.reason;
 }

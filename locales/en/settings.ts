@@ -6,7 +6,7 @@ export default {
   calendar: 'Calendar sync',
   alerts: {
     title: 'Notifications',
-    hint: 'These silence alerts on all your devices. Your Inbox still keeps every invitation and change.',
+    hint: 'These silence alerts on all your devices. Your Inbox still keeps everything.',
     notAllowed: 'This device doesn’t allow notifications from the app, so none of these will show here.',
     notInBrowser: 'This browser isn’t showing notifications, so none of these will show here. Check its site settings.',
     reminders: { label: 'Reminders', detail: 'Before a schedule starts' },

@@ -250,6 +250,16 @@ describe('a reminder that has rung', () => {
     expect(alerts()).toHaveLength(1);
   });
 
+  test('one that the toggle silences is still kept', async () => {
+    const { mina } = await withSwimming();
+    await mina.call('PATCH', '/me', { prefs: { reminders: false } });
+    await settle();
+    await clock.advanceTo(today('15:00'));
+    await app.launch();
+    expect(reminders(notifications.shown)).toEqual([]);
+    expect(await rungIn(mina)).toMatchObject([{ title: 'Swimming' }]);
+  });
+
   test('one that was cancelled in time is not reported', async () => {
     const { mina, jun, swimming } = await withSwimming();
     await jun.call('PUT', `/schedules/${swimming.id}/done`, { done: true });
