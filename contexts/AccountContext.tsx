@@ -8,6 +8,7 @@ import { watchAccount, watchDevice } from '@/lib/alerts/upkeep';
 import { freshId } from '@/lib/device/ids';
 import { followSystemZone } from '@/lib/device/zone';
 import { levelLedger } from '@/lib/ledger/lists';
+import { watchPhoneCalendars } from '@/lib/phone-calendar/upkeep';
 import { socketGateway } from '@/lib/push/socket-gateway';
 import { currentAccount } from '@/lib/sync/current';
 import type { Account } from '@/lib/sync/types';
@@ -43,6 +44,7 @@ export function AccountProvider({ children }: { children: ReactNode }): ReactNod
         stops = [
           watchAccount(account),
           account.afterFetch(levelLedger),
+          watchPhoneCalendars(account),
           keepLevel(account, gateway),
           followSystemZone(() => !router.canDismiss()),
         ];

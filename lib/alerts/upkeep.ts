@@ -6,6 +6,7 @@ import { notifier } from '../device/notifications';
 import { onWake } from '../device/wake';
 import { openWhenUnlocked } from '../lock/links';
 import { mayShowNotificationText, onNotificationTextChange } from '../lock/notification-text';
+import { syncPhoneCalendars } from '../phone-calendar/upkeep';
 import { levelReminders } from '../reminders/pending';
 import { reportRung } from '../reminders/rung';
 import { sessionStore } from '../session/session';
@@ -100,9 +101,9 @@ export async function catchUpUnseen(): Promise<boolean> {
   await followDeviceLanguage();
   await refreshNotices();
   const account = await currentAccount();
-  const stop = account?.afterFetch(exchangeWithInbox);
+  const stops = [exchangeWithInbox, syncPhoneCalendars].map((step) => account?.afterFetch(step));
   await account?.sync();
-  stop?.();
+  stops.forEach((stop) => stop?.());
   await refreshNotices();
   return !account?.state.getState().failure && !notifyStore.getState().failure;
 }

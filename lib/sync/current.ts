@@ -2,6 +2,7 @@
 import { callApi } from '../api/client';
 import { prepareCacheFile, type CacheFile } from '../cache/cache';
 import { connectToCache } from '../device/database';
+import { forgetChoices } from '../phone-calendar/choices';
 import { forgetSession, restoreSession, sessionStore, type SessionRecord } from '../session/session';
 import { oneAtATime } from '../turns';
 import { buildAccount } from './account';
@@ -39,6 +40,7 @@ function leave(token: string, keepUnsent: boolean): Promise<void> {
     if (record?.token !== token) return;
     try {
       await (await accountFor(record)).cache.wipe({ keepUnsent });
+      if (!keepUnsent) await forgetChoices(record.user.id);
     } finally {
       opened = undefined;
       await forgetSession();

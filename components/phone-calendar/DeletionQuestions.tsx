@@ -1,0 +1,56 @@
+// The deletions that the sync will not pass on without being told to, one card for each kind.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Card, Txt } from '@/components/ui';
+import { useAccount } from '@/contexts/AccountContext';
+import { useAction } from '@/hooks/useAction';
+import { useOffline } from '@/hooks/useHousehold';
+import { useCalendarSync } from '@/hooks/usePhoneCalendars';
+import { spanText } from '@/lib/format';
+import { timesIn } from '@/lib/phone-calendar/fields';
+import type { Doubt, Verdict } from '@/lib/phone-calendar/types';
+import { settleDoubts } from '@/lib/phone-calendar/upkeep';
+
+const KINDS = ['shared', 'personal', 'leftover'] as const;
+const MOST_SHOWN = 5;
+
+function DoubtCard({ kind, doubts }: { kind: Doubt['kind']; doubts: Doubt[] }): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const answer = useAction((verdict: Verdict) => settleDoubts(account, doubts, verdict));
+  const disabled = useOffline() || answer.busy;
+  const unshown = doubts.length - MOST_SHOWN;
+  return (
+    <Card title={t(`phoneCalendar.doubts.${kind}.title`)}>
+      <Txt tone="quiet">{t(`phoneCalendar.doubts.${kind}.message`)}</Txt>
+      {doubts.slice(0, MOST_SHOWN).map(({ scheduleId, fields }) => (
+        <View key={scheduleId}>
+          <Txt numberOfLines={2}>{fields.title || t('phoneCalendar.untitled')}</Txt>
+          <Txt variant="quiet">{spanText(timesIn(fields.when))}</Txt>
+        </View>
+      ))}
+      {unshown > 0 && <Txt variant="quiet">{t('phoneCalendar.doubts.more', { total: unshown })}</Txt>}
+      <Button
+        kind="secondary"
+        label={t('phoneCalendar.doubts.keep')}
+        disabled={disabled}
+        onPress={() => answer.run('keep')}
+      />
+      <Button
+        kind="danger"
+        label={t(`phoneCalendar.doubts.${kind}.delete`)}
+        disabled={disabled}
+        onPress={() => answer.run('delete')}
+      />
+    </Card>
+  );
+}
+
+export function DeletionQuestions(): ReactNode {
+  const all = useCalendarSync(({ doubts }) => doubts);
+  return KINDS.map((kind) => {
+    const doubts = all.filter((doubt) => doubt.kind === kind).sort((a, b) => (a.fields.when < b.fields.when ? -1 : 1));
+    return doubts.length > 0 && <DoubtCard key={kind} kind={kind} doubts={doubts} />;
+  });
+}

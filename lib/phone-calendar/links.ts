@@ -1,0 +1,43 @@
+// The links between schedules and phone events. They live and die with the cached schedules, in the same transactions.
+import type { Sql } from '../cache/cache';
+import { timesIn } from './fields';
+import type { Link } from './types';
+
+export interface Reach {
+  fromMs: number;
+  chosenIds: string[];
+  eventIds: string[];
+  scheduleIds: string[];
+}
+
+const IN_LIST = 'IN (SELECT value FROM json_each(?))';
+
+/** Every link but those of the past whose two sides are both still there, out of the window. */
+export async function readLinks(sql: Sql, { fromMs, chosenIds, eventIds, scheduleIds }: Reach): Promise<Link[]> {
+  const rows = await sql.all<{ json: string }>(
+    `SELECT links.json FROM phone_links AS links LEFT JOIN schedules ON id = scheduleId
+     WHERE links.endMs >= ? OR schedules.endMs >= ? OR id IS NULL
+       OR via NOT ${IN_LIST} OR eventId ${IN_LIST} OR scheduleId ${IN_LIST}`,
+    fromMs,
+    fromMs,
+    ...[chosenIds, eventIds, scheduleIds].map((ids) => JSON.stringify(ids)),
+  );
+  return rows.map(({ json }) => JSON.parse(json) as Link);
+}
+
+export async function writeLinks(sql: Sql, links: readonly Link[]): Promise<void> {
+  if (links.length === 0) return;
+  const rows = links.map((link) => {
+    const endMs = Date.parse(timesIn(link.phone.when).end) || 0;
+    return [link.scheduleId, link.eventId, link.via, endMs, JSON.stringify(link)];
+  });
+  await sql.run(
+    `REPLACE INTO phone_links SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?)`,
+    JSON.stringify(rows),
+  );
+}
+
+export async function dropLinks(sql: Sql, scheduleIds: readonly string[]): Promise<void> {
+  if (scheduleIds.length === 0) return;
+  await sql.run(`DELETE FROM phone_links WHERE scheduleId ${IN_LIST}`, JSON.stringify(scheduleIds));
+}

@@ -1,0 +1,90 @@
+// Finds each link's event: by marker, then by id and content together, since an id may change or pass to another event.
+import { DAY_MS } from '@core/days';
+import { fieldsOf, likenessOf, timesIn } from './fields';
+import { inWindow, type Scene } from './scene';
+import type { Link, SeenEvent } from './types';
+
+export interface Matches {
+  /** By schedule id. */
+  linked: Map<string, SeenEvent>;
+  /** Every marked event, by schedule id. */
+  marked: Map<string, SeenEvent[]>;
+  /** Unmarked events that no link claims. */
+  free: Set<SeenEvent>;
+}
+
+const FURTHEST_OCCURRENCE_MOVE_MS = 7 * DAY_MS;
+
+export function groupedBy<Item>(items: Iterable<Item>, keyOf: (item: Item) => string): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Of this person's copies, the one that counts. Two phones that see the same copies choose the same maker's. */
+export function foremostCopy(scene: Scene, copies: readonly SeenEvent[] = [], link?: Link): SeenEvent | undefined {
+  const rank = ({ calendarId, marker, id, fields }: SeenEvent): string =>
+    [
+      calendarId !== link?.calendarId,
+      calendarId !== scene.exportId,
+      marker!.maker,
+      link && likenessOf(fields) !== likenessOf(link.phone),
+      id !== link?.eventId,
+    ].join();
+  const own = copies.filter(({ marker }) => marker!.person === scene.person);
+  return own.sort((a, b) => (rank(a) < rank(b) ? -1 : 1))[0];
+}
+
+function mayBeSame(scene: Scene, link: Link, { fields, repeats }: SeenEvent): boolean {
+  const { title, when } = link.phone;
+  if (link.repeats && repeats) {
+    const moved = Date.parse(timesIn(fields.when).start) - Date.parse(timesIn(when).start);
+    return when === fields.when || (inWindow(scene, link.phone) && Math.abs(moved) < FURTHEST_OCCURRENCE_MOVE_MS);
+  }
+  return (!link.maker && inWindow(scene, link.phone)) || title === fields.title || when === fields.when;
+}
+
+export function matchEvents(scene: Scene): Matches {
+  const free = new Set(scene.events.filter(({ marker }) => !marker));
+  const marked = groupedBy(
+    scene.events.filter(({ marker }) => marker),
+    ({ marker }) => marker!.scheduleId,
+  );
+  const linked = new Map<string, SeenEvent>();
+  for (const link of scene.links) {
+    const copy = link.maker && foremostCopy(scene, marked.get(link.scheduleId), link);
+    if (copy) linked.set(link.scheduleId, copy);
+  }
+
+  function pair(ofLink: (link: Link) => string | undefined, ofEvent: (event: SeenEvent) => string): void {
+    const waiting = scene.links.filter(({ scheduleId }) => !linked.has(scheduleId));
+    const groups = groupedBy(waiting.length > 0 ? free : [], ofEvent);
+    for (const link of waiting.sort((a, b) => (a.phone.when < b.phone.when ? -1 : 1))) {
+      const event = groups.get(ofLink(link) ?? '')?.find((each) => free.has(each) && mayBeSame(scene, link, each));
+      if (!event) continue;
+      free.delete(event);
+      linked.set(link.scheduleId, event);
+    }
+  }
+
+  const likeness = ({ fields }: SeenEvent): string => likenessOf(fields);
+  const scheduleLikeness = ({ maker, scheduleId }: Link): string | undefined => {
+    const schedule = scene.schedules.get(scheduleId);
+    return schedule && !maker ? likenessOf(fieldsOf(schedule)) : undefined;
+  };
+  pair(
+    (link) => link.eventId + likenessOf(link.phone),
+    (event) => event.id + likeness(event),
+  );
+  // An export never claims an unmarked event by likeness alone: that one is the person's own.
+  pair((link) => (link.maker ? undefined : likenessOf(link.phone)), likeness);
+  pair(scheduleLikeness, likeness);
+  pair(
+    (link) => link.eventId,
+    (event) => event.id,
+  );
+  return { linked, marked, free };
+}

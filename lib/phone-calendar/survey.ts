@@ -1,0 +1,106 @@
+// Reads both sides for one pass, and looks further for any linked event that the window does not hold.
+import { DAY_MS, localDayOf } from '@core/days';
+import { IMPORTS_PER_BATCH } from '@core/imports';
+import { schedulesNear, selectSchedules } from '../cache/schedules';
+import type { Account } from '../sync/types';
+import { seeEvent, tagOf } from './fields';
+import { readLinks } from './links';
+import { matchEvents } from './match';
+import { AHEAD_MS, BACK_MS, isLeaving, isResting, type Scene } from './scene';
+import type { Choices, Link, PhoneCalendars, Verdict } from './types';
+
+export interface SyncParts extends Choices {
+  account: Account;
+  device: PhoneCalendars;
+  /** This phone's tag. */
+  maker: string;
+  verdicts: ReadonlyMap<string, Verdict>;
+}
+
+// All-day events begin up to a day from where UTC puts them.
+const MARGIN_MS = 2 * DAY_MS;
+// iOS cuts a query at four years.
+const [SEARCH_BACK_MS, SEARCH_AHEAD_MS] = [365 * DAY_MS, 3 * 365 * DAY_MS];
+
+function unfoundIn(scene: Scene): Link[] {
+  const { linked } = matchEvents(scene);
+  return scene.links.filter((link) => {
+    if (linked.has(link.scheduleId) || isResting(scene, link) || (!link.maker && isLeaving(scene, link))) return false;
+    const asked = link.doubted && !scene.verdicts.has(link.scheduleId);
+    return !asked && scene.calendars.get(link.calendarId)?.visible;
+  });
+}
+
+/** An event may have been moved out of the window or to another calendar, and may have a new id there. */
+async function lookFurther(scene: Scene, device: PhoneCalendars): Promise<void> {
+  const unfound = unfoundIn(scene);
+  if (unfound.length === 0) return;
+  const listed = new Set(scene.events.map(({ id }) => id));
+  for (const { scheduleId, eventId, repeats } of unfound) {
+    if (repeats || !eventId || listed.has(eventId)) continue;
+    const event = await device.find(eventId).catch(() => void scene.unsearched.add(scheduleId));
+    if (event) scene.events.push(seeEvent(event));
+    listed.add(eventId);
+  }
+
+  const exported = new Set(unfoundIn(scene).flatMap(({ maker, scheduleId }) => (maker ? scheduleId : [])));
+  if (exported.size === 0) return;
+  for (const { id, visible } of scene.calendars.values()) {
+    if (!visible) continue;
+    const events = await device
+      .events(id, scene.now - SEARCH_BACK_MS, scene.now + SEARCH_AHEAD_MS)
+      .catch(() => exported.forEach((scheduleId) => scene.unsearched.add(scheduleId)));
+    for (const event of (events ?? []).map(seeEvent)) {
+      if (event.marker?.person === scene.person && exported.has(event.marker.scheduleId)) scene.events.push(event);
+    }
+  }
+}
+
+async function askWhoDeleted(scene: Scene, account: Account): Promise<void> {
+  const ids = scene.links.flatMap(({ maker, scheduleId }) =>
+    maker || scene.schedules.has(scheduleId) ? [] : scheduleId,
+  );
+  while (ids.length > 0) {
+    const items = ids.splice(0, IMPORTS_PER_BATCH);
+    const deleted = await account.request<{ items: string[] }>('POST', '/imports/deleted', { items });
+    for (const id of deleted.items) scene.deletedByHand.add(id);
+  }
+}
+
+export async function survey({ account, device, ...settings }: SyncParts): Promise<Scene> {
+  const now = Date.now();
+  const [fromMs, toMs] = [now - BACK_MS - MARGIN_MS, now + AHEAD_MS + MARGIN_MS];
+  const calendars = new Map((await device.list()).map((calendar) => [calendar.id, calendar]));
+  const chosenIds = [...new Set([...settings.importIds, settings.exportId ?? []].flat())];
+  const lists = [];
+  for (const id of chosenIds) {
+    const calendar = calendars.get(id);
+    if (!calendar?.visible) continue;
+    const unreadable = (): [] => (calendars.set(id, { ...calendar, visible: false }), []);
+    lists.push(await device.events(id, fromMs, toMs).catch(unreadable));
+  }
+  const events = lists.flat().map(seeEvent);
+
+  const markedIds = events.flatMap(({ marker }) => marker?.scheduleId ?? []);
+  const eventIds = events.flatMap(({ id, repeats }) => (repeats ? [] : id));
+  const links = await readLinks(account.cache, { fromMs, chosenIds, eventIds, scheduleIds: markedIds });
+  const near = await schedulesNear(account.cache, localDayOf(fromMs), localDayOf(toMs));
+  const schedules = new Map(near.map((schedule) => [schedule.id, schedule]));
+  const farIds = [...markedIds, ...links.map(({ scheduleId }) => scheduleId)].filter((id) => !schedules.has(id));
+  const byId = 'SELECT json FROM schedules WHERE id IN (SELECT value FROM json_each(?))';
+  for (const far of await selectSchedules(account.cache, byId, JSON.stringify(farIds))) schedules.set(far.id, far);
+
+  const { household } = account.state.getState();
+  const sides = {
+    calendars,
+    events,
+    links,
+    schedules,
+    unsearched: new Set<string>(),
+    deletedByHand: new Set<string>(),
+  };
+  const scene: Scene = { ...settings, ...sides, now, household, person: tagOf(account.userId) };
+  await lookFurther(scene, device);
+  await askWhoDeleted(scene, account);
+  return scene;
+}

@@ -1,0 +1,106 @@
+// Decides when the phone's calendars are synced, and keeps what the screens say about it.
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { Unreachable } from '../api/client';
+import { phoneCalendars } from '../device/phone-calendar';
+import { onWake } from '../device/wake';
+import type { Account } from '../sync/types';
+import { oneAtATime } from '../turns';
+import { anyChosen, makerTag, readChoices, writeChoices, type StoredChoices } from './choices';
+import { syncCalendars, type Report } from './sync';
+import type { Choices, Doubt, Verdict } from './types';
+
+export interface CalendarState extends Omit<Report, 'untidy'> {
+  /** Null until they have been read. */
+  choices: StoredChoices | null;
+  /** Calendars are chosen, but the permission has been taken away. */
+  paused: boolean;
+  /** Why the last sync stopped, or null. */
+  failure: unknown;
+  /** Answers that the next sync acts on. */
+  verdicts: ReadonlyMap<string, Verdict>;
+}
+
+const stores = new WeakMap<Account, StoreApi<CalendarState>>();
+const inTurn = oneAtATime();
+
+export function calendarStore(account: Account): StoreApi<CalendarState> {
+  if (!stores.has(account)) {
+    const quiet = { paused: false, failure: null, doubts: [], skipped: 0, unreadableIds: [] };
+    stores.set(
+      account,
+      createStore<CalendarState>(() => ({ ...quiet, choices: null, verdicts: new Map() })),
+    );
+  }
+  return stores.get(account)!;
+}
+
+/** The choices, once `change` has been made to them and stored. */
+export function loadChoices(
+  account: Account,
+  change?: (choices: StoredChoices) => Partial<StoredChoices>,
+): Promise<StoredChoices> {
+  const store = calendarStore(account);
+  return inTurn(async () => {
+    const before = store.getState().choices ?? (await readChoices(account.userId));
+    const choices = change ? { ...before, ...change(before) } : before;
+    if (change) await writeChoices(account.userId, choices);
+    if (choices !== store.getState().choices) store.setState({ choices });
+    return choices;
+  });
+}
+
+/** The choices, if a sync should run. With none made, the phone's calendars are not touched. */
+async function choicesToSync(account: Account): Promise<StoredChoices | null> {
+  if (!phoneCalendars) return null;
+  const choices = await loadChoices(account);
+  if (!anyChosen(choices) && !choices.untidy) return null;
+  const granted = (await phoneCalendars.permission()) === 'granted';
+  calendarStore(account).setState({ paused: !granted && anyChosen(choices) });
+  return granted ? choices : null;
+}
+
+/** What follows each fetch of changes. Only a lost connection fails the account's sync, which is then tried again. */
+export async function syncPhoneCalendars(account: Account): Promise<void> {
+  const store = calendarStore(account);
+  try {
+    const choices = await choicesToSync(account);
+    if (!choices || !phoneCalendars?.zoneIsCurrent()) return;
+    const { verdicts } = store.getState();
+    const parts = { ...choices, account, device: phoneCalendars, maker: await makerTag(), verdicts };
+    const { untidy, ...report } = await syncCalendars(parts);
+    const later = [...store.getState().verdicts].filter(([id]) => !verdicts.has(id));
+    store.setState({ ...report, failure: null, verdicts: new Map(later) });
+    await loadChoices(account, (now) => ({ syncedAt: Date.now(), ...(now === choices && { untidy }) }));
+  } catch (failure) {
+    if (failure instanceof Unreachable) throw failure;
+    store.setState({ failure });
+  }
+}
+
+export async function choose(account: Account, change: (choices: Choices) => Partial<Choices>): Promise<void> {
+  await loadChoices(account, (choices) => ({ ...change(choices), untidy: true }));
+  void account.sync();
+}
+
+export function settleDoubts(account: Account, doubts: readonly Doubt[], verdict: Verdict): Promise<void> {
+  const given = doubts.map(({ scheduleId }) => [scheduleId, verdict] as const);
+  calendarStore(account).setState(({ verdicts }) => ({ verdicts: new Map([...verdicts, ...given]) }));
+  return account.sync();
+}
+
+export function watchPhoneCalendars(account: Account): () => void {
+  const store = calendarStore(account);
+  // The pause must show even when no fetch succeeds.
+  const check = (): void => void choicesToSync(account).catch((failure: unknown) => store.setState({ failure }));
+  const stops = [
+    account.afterFetch(syncPhoneCalendars),
+    onWake(check),
+    // A save or a deletion made here.
+    account.onChange((subject) => {
+      const { choices } = store.getState();
+      if (subject === 'outbox' && choices && anyChosen(choices)) void account.sync();
+    }),
+  ];
+  check();
+  return () => stops.forEach((stop) => stop());
+}
