@@ -28,6 +28,8 @@ export interface Plan {
 interface Draft {
   scene: Scene;
   matches: Matches;
+  /** The likeness of each event that the app did not write. */
+  unmarked: Set<string>;
   plan: Plan;
   /** Links whose event is gone from a calendar that could be read. */
   vanished: Link[];
@@ -85,7 +87,7 @@ function planExported(draft: Draft, link: Link, schedule: Schedule | undefined, 
   else plan.unlink.push(schedule.id);
 }
 
-function planUnfound({ scene, plan, matches, vanished }: Draft, link: Link, schedule?: Schedule): void {
+function planUnfound({ scene, plan, matches, unmarked, vanished }: Draft, link: Link, schedule?: Schedule): void {
   const calendar = scene.calendars.get(link.calendarId);
   const leaving = isLeaving(scene, link);
   if (calendar ? !calendar.visible || scene.unsearched.has(link.scheduleId) : !leaving) return;
@@ -93,12 +95,8 @@ function planUnfound({ scene, plan, matches, vanished }: Draft, link: Link, sche
   const unmade = link.maker && link.pending;
   const mayDelete = schedule && rightsOver({ ...schedule, readOnly: false }, scene.household).edit;
   // Deleting one of two copies of an event deletes no schedule.
-  const hasTwin = (): boolean =>
-    matches.marked.has(link.scheduleId) ||
-    scene.events.some(
-      ({ fields, marker }) => !marker && fields.when === link.phone.when && fields.title === link.phone.title,
-    );
-  if (leaving || unmade || !mayDelete || !inWindow(scene, link.phone) || (link.maker && hasTwin())) {
+  const hasTwin = matches.marked.has(link.scheduleId) || unmarked.has(likenessOf(link.phone));
+  if (leaving || unmade || !mayDelete || !inWindow(scene, link.phone) || (link.maker && hasTwin)) {
     plan.unlink.push(link.scheduleId);
   } else vanished.push(link);
 }
@@ -158,13 +156,13 @@ function planExports(draft: Draft, unlinked: readonly Schedule[], exportId: stri
   const { scene, plan, matches } = draft;
   const target = scene.calendars.get(exportId);
   if (!target?.visible || !target.writable) return;
-  const onPhone = new Set(scene.events.filter(({ marker }) => !marker).map(({ fields }) => likenessOf(fields)));
   for (const schedule of unlinked.filter((each) => !isOwnImport(scene, each))) {
     const copies = matches.marked.get(schedule.id);
     const own = foremostCopy(scene, copies);
     const fields = fieldsOf(schedule);
     if (own) planMerge(draft, schedule, own, exportId);
-    else if (copies?.some(({ calendarId }) => calendarId === exportId) || onPhone.has(likenessOf(fields))) continue;
+    else if (copies?.some(({ calendarId }) => calendarId === exportId) || draft.unmarked.has(likenessOf(fields)))
+      continue;
     else if (inWindow(scene, fields)) plan.exports.push(schedule);
   }
 
@@ -183,7 +181,8 @@ function planExports(draft: Draft, unlinked: readonly Schedule[], exportId: stri
 export function planSync(scene: Scene): Plan {
   const additions = { links: [], imports: [], exports: [], merges: [], releaseEvents: [], releaseSchedules: [] };
   const plan: Plan = { ...additions, unlink: [], removeEvents: [], removeSchedules: [], doubts: [] };
-  const draft: Draft = { scene, plan, matches: matchEvents(scene), vanished: [] };
+  const unmarked = new Set(scene.events.flatMap(({ marker, fields }) => (marker ? [] : likenessOf(fields))));
+  const draft: Draft = { scene, plan, unmarked, matches: matchEvents(scene), vanished: [] };
   const unlinked = new Map([...scene.schedules].filter(([, { unsent }]) => !unsent));
 
   for (const link of scene.links) {

@@ -1,6 +1,6 @@
 // Sends imports to the server in batches, and keeps its answers.
 import { v5 } from 'uuid';
-import { IMPORTS_PER_BATCH, importItem, type ImportItem, type ImportResult } from '@core/imports';
+import { IMPORTS_PER_BATCH, importItem, type ImportItem, type ImportAnswer } from '@core/imports';
 import { LIMITS } from '@core/limits';
 import type { Schedule, ScheduleContent } from '@core/schedule';
 import { storeSchedules } from '../cache/schedules';
@@ -103,7 +103,7 @@ export async function upload(
     await writeLinks(account.cache, intents);
     await account.write(async () => {
       const body = { items: batch.map(({ item }) => item) };
-      const { items } = await account.request<{ items: ImportResult[] }>('POST', '/imports', body);
+      const { items } = await account.request<{ items: ImportAnswer[] }>('POST', '/imports', body);
       refused.push(...batch.flatMap(({ item }, index) => (items[index]!.refusal ? item.id : [])));
       const schedules = items.flatMap(({ schedule }) => schedule ?? []);
       const links = batch.flatMap(({ link }, index) => (link && items[index]!.schedule ? link : []));

@@ -24,8 +24,8 @@ export const importItem = z.discriminatedUnion('action', [
 export type ImportItem = z.infer<typeof importItem>;
 
 /** The answer to the item in the same place: what now stands, or why the item was refused. */
-export const importResult = z.object({
+export const importAnswer = z.object({
   schedule: z.discriminatedUnion('deleted', [scheduleSchema, goneSchema]).optional(),
   refusal: z.object({ code: z.string(), message: z.string(), field: z.string().optional() }).optional(),
 });
-export type ImportResult = z.infer<typeof importResult>;
+export type ImportAnswer = z.infer<typeof importAnswer>;

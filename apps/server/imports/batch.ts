@@ -1,5 +1,5 @@
 // Carries out a batch of imports, item by item. An item is refused before it writes anything, so the rest go on.
-import { importItem, type ImportItem, type ImportResult } from '@core/imports';
+import { importItem, type ImportItem, type ImportAnswer } from '@core/imports';
 import { isRefusal, Refusal } from '@core/refusal';
 import type { Gone, Schedule } from '@core/schedule';
 import { flag } from '../database/tables';
@@ -32,8 +32,8 @@ async function carryOut(write: Write, userId: string, item: ImportItem): Promise
   return storeEdit(write, { id, userId, input, columns }, row);
 }
 
-export async function importBatch(write: Write, userId: string, items: readonly unknown[]): Promise<ImportResult[]> {
-  const results: ImportResult[] = [];
+export async function importBatch(write: Write, userId: string, items: readonly unknown[]): Promise<ImportAnswer[]> {
+  const results: ImportAnswer[] = [];
   for (const item of items) {
     try {
       const parsed = importItem.safeParse(item, { reportInput: true });

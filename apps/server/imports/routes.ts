@@ -1,7 +1,7 @@
 // Schedules imported from a phone's calendars.
 import { z } from 'zod';
 import { listOf, uuidField } from '@core/fields';
-import { importResult, IMPORTS_PER_BATCH } from '@core/imports';
+import { importAnswer, IMPORTS_PER_BATCH } from '@core/imports';
 import type { Api, Context } from '../context';
 import { transact } from '../database/write';
 import { importBatch } from './batch';
@@ -13,7 +13,7 @@ export function importRoutes(app: Api, context: Context): void {
   const item = z.unknown().describe('A `save` or a `withdraw`. Each is checked, and answered, by itself.');
   app.post(
     '/imports',
-    { schema: { body: batchOf(item), response: { 200: listOf(importResult) } } },
+    { schema: { body: batchOf(item), response: { 200: listOf(importAnswer) } } },
     async ({ caller, body }) => ({
       items: await transact(context, (write) => importBatch(write, caller.id, body.items)),
     }),
