@@ -1,0 +1,203 @@
+// A phone's calendars and the real server, edited at random with interruptions, changing ids and a changing target.
+import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
+import { DAY_MS, HOUR_MS } from '@core/days';
+import { contentOf, type Schedule } from '@core/schedule';
+import { startServer, type RunningServer } from '../../../apps/server/start';
+import { Unreachable } from '../../api/client';
+import { FAULTS, signIn, simulatedDevice } from '../../sync/__tests__/simulated-device';
+import { fieldsOf, seeEvent } from '../fields';
+import { syncCalendars } from '../sync';
+import type { Choices, PhoneCalendars, Verdict } from '../types';
+import { pretendCalendars } from './pretend-calendars';
+
+let mockServer: RunningServer;
+jest.mock('../../device/server-address', () => ({ serverAddress: () => `http://localhost:${mockServer.port}` }));
+jest.mock('../../device/language', () => ({ deviceLanguage: () => 'en' }));
+
+beforeAll(async () => {
+  mockServer = await startServer({ local: true, databaseUrl: ':memory:' });
+});
+afterAll(() => mockServer.close());
+
+const TODAY = Math.floor(Date.now() / DAY_MS) * DAY_MS;
+const hourOn = (day: number) => ({
+  start: new Date(TODAY + day * DAY_MS).toISOString(),
+  end: new Date(TODAY + day * DAY_MS + HOUR_MS).toISOString(),
+  allDay: false,
+});
+const eventOf = (title: string, day = 1, notes = '') => ({
+  calendarId: 'a',
+  title,
+  notes,
+  ...hourOn(day),
+  repeats: false,
+});
+
+async function phoneWith(calendars = pretendCalendars('a', 'b'), subject: string = randomUUID()) {
+  const phone = await simulatedDevice(await signIn(subject));
+  const maker = randomUUID().slice(0, 8);
+  const choices: Choices = { importIds: ['a'], exportId: 'a' };
+  const write = (id: string, body: object) =>
+    phone.ask('PUT', `/schedules/${id}`, { ...body, updatedAt: new Date().toISOString() });
+  return Object.assign(phone, {
+    calendars,
+    choices,
+    subject,
+    async sync(device = calendars.device, verdicts = new Map<string, Verdict>()) {
+      await phone.account.sync();
+      const { failure } = phone.account.state.getState();
+      if (failure) throw failure;
+      return syncCalendars({ ...choices, account: phone.account, device, maker, verdicts });
+    },
+    schedules: async (): Promise<Schedule[]> => (await phone.ask('GET', '/schedules')).items,
+    add: (title: string, day = 1) => write(randomUUID(), { title, ...hourOn(day) }),
+    edit: (schedule: Schedule, change: object) =>
+      write(schedule.id, { ...contentOf(schedule), ...change, baseUpdatedAt: schedule.updatedAt }),
+  });
+}
+
+/** The same calendars, for an app that is killed just after its nth write has reached them. */
+function dyingAfter(writes: number, device: PhoneCalendars, die: () => void): PhoneCalendars {
+  const counted =
+    (work: (...args: any[]) => Promise<any>) =>
+    async (...args: any[]) => {
+      const result = await work(...args);
+      return writes-- > 0 ? result : new Promise(() => die());
+    };
+  return { ...device, create: counted(device.create), update: counted(device.update), remove: counted(device.remove) };
+}
+
+const ACTIONS = [
+  ...(['addHere', 'addThere', 'editHere', 'editThere', 'sync'] as const).flatMap((action) => [action, action]),
+  ...(['deleteHere', 'deleteThere', 'renumber', 'retarget', 'killedSync', 'killedSync', 'cutSync'] as const),
+];
+
+test('random edits on both sides converge, with no duplicate and no deletion that nobody made', async () => {
+  const moves = fc.array(fc.tuple(fc.constantFrom(...ACTIONS), fc.nat(59)), { minLength: 15, maxLength: 40 });
+  const property = fc.asyncProperty(moves, async (steps) => {
+    const phone = await phoneWith();
+    const { calendars } = phone;
+    // Each thing keeps its name, the first word of its title, through every edit.
+    const nameOf = ({ title }: { title: string }) => title.split(' ')[0]!;
+    const [made, deleted] = [new Set<string>(), new Set<string>()];
+
+    for (const [turn, [action, pick]] of steps.entries()) {
+      const [schedules, events] = [await phone.schedules(), [...calendars.events.values()]];
+      const [schedule, event] = [schedules[pick % schedules.length], events[pick % events.length]];
+      const change = (thing: { title: string }, memo: object) =>
+        [{ title: `${nameOf(thing)} ${turn}` }, hourOn(turn + 2), memo][turn % 3]!;
+      if (action.startsWith('add')) made.add(`n${turn}`);
+      if (action === 'addHere') await phone.add(`n${turn}`, pick);
+      if (action === 'addThere') calendars.add(eventOf(`n${turn}`, pick));
+      if (action === 'editHere' && schedule) await phone.edit(schedule, change(schedule, { memo: `m${turn}` }));
+      if (action === 'editThere' && event) Object.assign(event, change(event, { notes: `m${turn} ${event.notes}` }));
+      if (action === 'deleteHere' && schedule) {
+        deleted.add(nameOf(schedule));
+        await phone.ask('DELETE', `/schedules/${schedule.id}`);
+      }
+      if (action === 'deleteThere' && event) {
+        deleted.add(nameOf(event));
+        calendars.events.delete(event.id);
+      }
+      if (action === 'renumber') calendars.renumber();
+      if (action === 'retarget') phone.choices.exportId = ['a', 'b', null][pick % 3]!;
+      if (action === 'sync') await phone.sync();
+      if (action === 'killedSync') {
+        await new Promise<unknown>((end, fail) =>
+          phone.sync(dyingAfter(pick % 3, calendars.device, () => end(null))).then(end, fail),
+        );
+        await phone.restart();
+      }
+      if (action === 'cutSync') {
+        phone.faults = [...Array(1 + (pick % 2)).fill('none'), FAULTS[pick % 3]];
+        await phone.sync().catch((error) => expect(error).toBeInstanceOf(Unreachable));
+        phone.faults = [];
+      }
+    }
+
+    phone.choices.exportId ??= 'a';
+    const { doubts } = await phone.sync();
+    const agreed = new Map(doubts.map(({ scheduleId }) => [scheduleId, 'delete' as const]));
+    expect(await phone.sync(undefined, agreed)).toEqual({ doubts: [], skipped: 0, unreadableIds: [], untidy: false });
+
+    const schedules = await phone.schedules();
+    const inOrder = (list: object[]) => list.map((fields) => JSON.stringify(fields)).sort();
+    const onPhone = [...calendars.events.values()].map((event) => seeEvent(event).fields);
+    expect(inOrder(onPhone)).toEqual(inOrder(schedules.map(fieldsOf)));
+    const names = schedules.map(nameOf);
+    expect(names).toEqual([...new Set(names)]);
+    expect([...made].filter((name) => !deleted.has(name) && !names.includes(name))).toEqual([]);
+  });
+  await fc.assert(property, { seed: 20270302, numRuns: 40, endOnFailure: true });
+});
+
+test('2,000 long events go up in batches, and once unchanged they write nothing', async () => {
+  const phone = await phoneWith();
+  for (let n = 0; n < 2000; n += 1)
+    phone.calendars.add(eventOf(`Event ${n}`, n % 300, n < 250 ? '가'.repeat(2000) : ''));
+  await phone.sync();
+  expect(await phone.schedules()).toHaveLength(2000);
+  await phone.account.sync();
+
+  await phone.pending();
+  const spies = (['run', 'transaction'] as const).map((method) => jest.spyOn(phone.account.cache, method));
+  const request = jest.spyOn(phone.account, 'request');
+  await phone.sync();
+  expect(spies.flatMap((spy) => spy.mock.calls as unknown[])).toEqual([]);
+  expect(request.mock.calls.map(([method]) => method)).toEqual(['GET']);
+  expect(phone.calendars.writes).toBe(0);
+});
+
+test('two phones on one calendar make no duplicates, and one switching off deletes nothing for the other', async () => {
+  const first = await phoneWith();
+  const second = await phoneWith(first.calendars, first.subject);
+  const titles = async () =>
+    [await first.schedules(), [...first.calendars.events.values()]].map((side) =>
+      side.map(({ title }) => title).sort(),
+    );
+  first.calendars.add(eventOf('Theirs'));
+  await first.add('Ours');
+  await Promise.all([first.sync(), second.sync()]);
+  for (const phone of [first, second, first]) await phone.sync();
+  const both = ['Ours', 'Theirs'];
+  expect(await titles()).toEqual([both, both]);
+
+  for (const [leaver, other] of [[first, second] as const, [second, first] as const]) {
+    Object.assign(leaver.choices, { importIds: [], exportId: null });
+    await leaver.sync();
+    const { doubts } = await other.sync();
+    await other.sync(undefined, new Map(doubts.map(({ scheduleId }) => [scheduleId, 'keep'])));
+    expect(await titles()).toEqual([both, both]);
+    Object.assign(leaver.choices, { importIds: ['a'], exportId: 'a' });
+    await leaver.sync();
+  }
+});
+
+test('a server that was put back to an older backup deletes no event', async () => {
+  const phone = await phoneWith();
+  phone.calendars.add(eventOf('Theirs'));
+  await phone.add('Ours');
+  await phone.sync();
+  await phone.account.sync();
+  await mockServer.db.deleteFrom('schedules').where('ownerId', '=', phone.account.userId).execute();
+  await mockServer.db.updateTable('users').set({ rev: 0 }).where('id', '=', phone.account.userId).execute();
+
+  const { doubts } = await phone.sync();
+  expect(doubts).toMatchObject([{ kind: 'leftover', fields: { title: 'Ours' } }]);
+  await phone.sync(undefined, new Map([[doubts[0]!.scheduleId, 'keep']]));
+  expect(phone.calendars.events.size).toBe(2);
+  expect((await phone.schedules()).map(({ title }) => title).sort()).toEqual(['Ours', 'Theirs']);
+});
+
+test('edits to different fields both hold; in one field the app wins and the other edit goes to the Inbox', async () => {
+  const phone = await phoneWith();
+  const { id } = phone.calendars.add(eventOf('Swim'));
+  await phone.sync();
+  Object.assign(phone.calendars.events.get(id)!, { title: 'Swim there', notes: 'Goggles' });
+  await phone.edit((await phone.schedules())[0]!, { title: 'Swim here', ...hourOn(3) });
+  await phone.sync();
+  expect(await phone.schedules()).toMatchObject([{ title: 'Swim here', memo: 'Goggles', ...hourOn(3) }]);
+  expect(phone.calendars.events.get(id)).toMatchObject({ title: 'Swim here', notes: 'Goggles', ...hourOn(3) });
+  expect((await phone.ask('GET', '/inbox')).items).toMatchObject([{ event: 'edit_lost', title: 'Swim there' }]);
+});
