@@ -2,6 +2,7 @@
 import Stack from 'expo-router/js-stack';
 import type { ReactNode } from 'react';
 import { GuardianGate } from '@/components/child/GuardianGate';
+import { CalendarSyncBanner } from '@/components/phone-calendar/CalendarSyncBanner';
 import { AccountReady } from '@/components/shell/AccountReady';
 import { SyncBanner } from '@/components/shell/SyncBanner';
 import { useCardOptions } from '@/components/shell/useCardOptions';
@@ -11,7 +12,12 @@ import { BannerSlot } from '@/components/ui';
 export const unstable_settings = { anchor: '(tabs)' };
 
 const SHEET_ROUTE = /(new|edit|join)$/;
-const banner = <SyncBanner />;
+const banner = (
+  <>
+    <SyncBanner />
+    <CalendarSyncBanner />
+  </>
+);
 
 export default function SignedInLayout(): ReactNode {
   const { page, sheet } = useCardOptions();

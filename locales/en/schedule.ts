@@ -75,7 +75,7 @@ export default {
     done: 'Done',
     doneBy: 'Ticked by {{name}}',
     doneByYou: 'Ticked by you',
-    fromPhone: 'This repeats in your phone’s calendar. Change it there.',
+    fromPhone: 'Only the phone calendar that this came from can change it.',
     goneTitle: 'This schedule was deleted',
     goneMessage: 'It was deleted, or is no longer shared with you.',
     cannotEdit: 'You can read this schedule but not change it.',

@@ -76,7 +76,7 @@ export default {
     done: '완료',
     doneBy: '{{name}} 님이 완료했어요',
     doneByYou: '내가 완료했어요',
-    fromPhone: '휴대폰 캘린더의 반복 일정이에요. 그곳에서 바꿔 주세요.',
+    fromPhone: '이 일정은 가져온 휴대폰 캘린더에서만 바꿀 수 있어요.',
     goneTitle: '삭제된 일정이에요',
     goneMessage: '삭제되었거나 더 이상 나와 공유되지 않아요.',
     cannotEdit: '이 일정은 볼 수만 있고 바꿀 수 없어요.',
