@@ -4,7 +4,7 @@ import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyNote, ErrorNote, LoadingNote } from '@/components/ui';
+import { Button, EmptyNote, ErrorNote, LoadingNote } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useAction } from '@/hooks/useAction';
 import { useCalendarSync, usePhoneCalendars } from '@/hooks/usePhoneCalendars';
@@ -12,20 +12,22 @@ import { phoneCalendars } from '@/lib/device/phone-calendar';
 import { openSystemSettings } from '@/lib/device/system-settings';
 import { anyChosen } from '@/lib/phone-calendar/choices';
 import type { PhoneCalendars } from '@/lib/phone-calendar/types';
+import { endPausedSync } from '@/lib/phone-calendar/upkeep';
 import { CalendarChoices } from './CalendarChoices';
 import { CalendarSyncStatus } from './CalendarSyncStatus';
 import { DeletionQuestions } from './DeletionQuestions';
 
 function PhoneSettings({ device }: { device: PhoneCalendars }): ReactNode {
   const { t } = useTranslation();
-  const { sync } = useAccount();
+  const account = useAccount();
   const { data, error, refetch } = usePhoneCalendars(device);
   const choices = useCalendarSync((state) => state.choices);
   const asking = useAction(async () => {
     await device.ask();
     await refetch();
-    void sync();
+    void account.sync();
   });
+  const ending = useAction(() => endPausedSync(account));
 
   if (error) return <ErrorNote error={error} onRetry={() => void refetch()} />;
   if (!data || !choices) return <LoadingNote />;
@@ -34,12 +36,19 @@ function PhoneSettings({ device }: { device: PhoneCalendars }): ReactNode {
     const unasked = permission === 'unasked';
     const toSettings = openSystemSettings && { label: t('common.openSettings'), onPress: openSystemSettings };
     return (
-      <EmptyNote
-        icon={unasked ? CalendarSync : CalendarOff}
-        title={t(`phoneCalendar.${permission}.title`)}
-        message={t(`phoneCalendar.${permission}.message`)}
-        action={unasked ? { label: t('phoneCalendar.unasked.allow'), onPress: asking.run } : (toSettings ?? undefined)}
-      />
+      <>
+        <EmptyNote
+          icon={unasked ? CalendarSync : CalendarOff}
+          title={t(`phoneCalendar.${permission}.title`)}
+          message={t(`phoneCalendar.${permission}.message`)}
+          action={
+            unasked ? { label: t('phoneCalendar.unasked.allow'), onPress: asking.run } : (toSettings ?? undefined)
+          }
+        />
+        {anyChosen(choices) && (
+          <Button kind="quiet" label={t('phoneCalendar.endPaused')} onPress={() => ending.run()} />
+        )}
+      </>
     );
   }
   if (calendars.length === 0 && !anyChosen(choices)) {

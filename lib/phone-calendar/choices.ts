@@ -10,7 +10,7 @@ export interface StoredChoices extends Choices {
   syncedAt: number | null;
 }
 
-const NOTHING_CHOSEN: StoredChoices = { importIds: [], exportId: null, untidy: false, syncedAt: null };
+export const NOTHING_CHOSEN: StoredChoices = { importIds: [], exportId: null, untidy: false, syncedAt: null };
 const MAKER_KEY = 'phone-calendar-maker';
 
 const keyOf = (userId: string): string => `phone-calendar:${userId}`;

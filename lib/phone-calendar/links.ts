@@ -37,6 +37,10 @@ export async function writeLinks(sql: Sql, links: readonly Link[]): Promise<void
   );
 }
 
+export async function dropAllLinks(sql: Sql): Promise<void> {
+  await sql.run('DELETE FROM phone_links');
+}
+
 export async function dropLinks(sql: Sql, scheduleIds: readonly string[]): Promise<void> {
   if (scheduleIds.length === 0) return;
   await sql.run(`DELETE FROM phone_links WHERE scheduleId ${IN_LIST}`, JSON.stringify(scheduleIds));

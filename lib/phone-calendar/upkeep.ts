@@ -5,7 +5,8 @@ import { phoneCalendars } from '../device/phone-calendar';
 import { onWake } from '../device/wake';
 import type { Account } from '../sync/types';
 import { oneAtATime } from '../turns';
-import { anyChosen, makerTag, readChoices, writeChoices, type StoredChoices } from './choices';
+import { anyChosen, makerTag, NOTHING_CHOSEN, readChoices, writeChoices, type StoredChoices } from './choices';
+import { dropAllLinks } from './links';
 import { syncCalendars, type Report } from './sync';
 import type { Choices, Doubt, Verdict } from './types';
 
@@ -80,6 +81,13 @@ export async function syncPhoneCalendars(account: Account): Promise<void> {
 export async function choose(account: Account, change: (choices: Choices) => Partial<Choices>): Promise<void> {
   await loadChoices(account, (choices) => ({ ...change(choices), untidy: true }));
   void account.sync();
+}
+
+/** For someone who took the permission away on purpose. Both sides stay as they are. */
+export async function endPausedSync(account: Account): Promise<void> {
+  await dropAllLinks(account.cache);
+  await loadChoices(account, () => NOTHING_CHOSEN);
+  calendarStore(account).setState({ paused: false, doubts: [] });
 }
 
 export function settleDoubts(account: Account, doubts: readonly Doubt[], verdict: Verdict): Promise<void> {

@@ -3,6 +3,7 @@ import { TOPICS, type Changes, type Household } from '@core/sync';
 import type { Sql } from '../cache/cache';
 import { readDocument, writeDocument } from '../cache/documents';
 import { storeSchedules } from '../cache/schedules';
+import { dropAllLinks } from '../phone-calendar/links';
 import type { Fence } from './fence';
 import type { Account, Subject } from './types';
 
@@ -22,7 +23,7 @@ async function dropSpace(sql: Sql, spaceId: string): Promise<void> {
 /** The links go too: a link with no schedule means that somebody deleted it, and its phone event would follow. */
 async function dropSchedules(sql: Sql): Promise<void> {
   await sql.run('DELETE FROM schedules');
-  await sql.run('DELETE FROM phone_links');
+  await dropAllLinks(sql);
 }
 
 async function storePage(

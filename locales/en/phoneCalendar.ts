@@ -14,6 +14,7 @@ export default {
     title: 'Calendar access is off',
     message: 'Nothing is imported or exported. Allow full access to calendars in Settings.',
   },
+  endPaused: 'Turn calendar sync off',
   none: 'This phone has no calendars yet. Add one in its calendar app.',
   imports: {
     label: 'Import from',
