@@ -1,0 +1,48 @@
+// The children of a family space: codes that wait, accounts that are linked, and Register child for its owner.
+import { router } from 'expo-router';
+import Baby from 'lucide-react-native/icons/baby';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { may } from '@core/roles';
+import type { HouseholdSpace } from '@core/sync';
+import { Button, Card, ErrorNote, Hairline, LoadingNote, Txt } from '@/components/ui';
+import { useChildLinks } from '@/hooks/useChildLinks';
+import { useOffline } from '@/hooks/useHousehold';
+import { ChildLinkRow } from './ChildLinkRow';
+
+export function ChildLinks({ space }: { space: HouseholdSpace }): ReactNode {
+  return space.type === 'family' && space.role !== 'child' && <FamilyLinks space={space} />;
+}
+
+function FamilyLinks({ space }: { space: HouseholdSpace }): ReactNode {
+  const { t } = useTranslation();
+  const offline = useOffline();
+  const { data, error, retry } = useChildLinks(space.id);
+  const owner = may(space.role, 'manage');
+  const failed = !data && Boolean(error);
+  // Another adult is a guardian here only if they once owned the space.
+  if (!owner && !data?.items.length && !(failed && !offline)) return null;
+
+  return (
+    <Card title={t('account.children.title')}>
+      {failed && <ErrorNote compact error={error} onRetry={retry} />}
+      {!data && !failed && <LoadingNote />}
+      {data?.items.length === 0 && <Txt variant="quiet">{t('account.children.empty')}</Txt>}
+      {data?.items.map((link, index) => (
+        <Fragment key={link.id}>
+          {index > 0 && <Hairline />}
+          <ChildLinkRow link={link} space={space} />
+        </Fragment>
+      ))}
+      {owner && (
+        <Button
+          kind="secondary"
+          icon={Baby}
+          label={t('account.children.register')}
+          disabled={offline}
+          onPress={() => router.navigate(`/space/${space.id}/child/new`)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,89 @@
+// Child registration: a name, a birth year, consent and the owner check; then the link code.
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type TextInput } from 'react-native';
+import { childLinkInput, CONSENT_STATEMENTS, CONSENT_VERSION, firstChildYear } from '@core/child';
+import type { ChildLink, ConsentStatement } from '@core/child';
+import { NoScreenLockNote } from '@/components/lock/NoScreenLockNote';
+import { Button, Card, goBackOrHome, SheetPage, TextField, Txt } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+import { useChildLinkWrites } from '@/hooks/useChildLinks';
+import { useOwnerGate } from '@/hooks/useOwnerGate';
+import { readBirthYear } from '@/lib/auth/birth-year';
+import { freshId } from '@/lib/device/ids';
+import { ConsentList } from './ConsentList';
+import { LinkCode } from './LinkCode';
+
+export function RegisterChildSheet({ spaceId }: { spaceId: string }): ReactNode {
+  const [link, setLink] = useState<ChildLink>();
+  return link ? <Registered link={link} /> : <Registration spaceId={spaceId} onRegistered={setLink} />;
+}
+
+function Registered({ link }: { link: ChildLink }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SheetPage title={t('account.code.label')}>
+      <Card>
+        <Txt>{t('account.register.next', { name: link.childName })}</Txt>
+        <LinkCode link={link} />
+      </Card>
+      <Button kind="secondary" label={t('account.register.done')} onPress={goBackOrHome} />
+    </SheetPage>
+  );
+}
+
+function Registration({ spaceId, onRegistered }: { spaceId: string; onRegistered(link: ChildLink): void }): ReactNode {
+  const { t } = useTranslation();
+  const { register } = useChildLinkWrites();
+  const gate = useOwnerGate('guardianConsent');
+  const yearField = useRef<TextInput>(null);
+  // One id for the life of the form, so that a retry after a lost answer makes no second code.
+  const [id] = useState(freshId);
+  const [childName, setChildName] = useState('');
+  const [year, setYear] = useState('');
+  const [agreed, setAgreed] = useState<ConsentStatement[]>([]);
+  const [tried, setTried] = useState(false);
+  const last = new Date().getFullYear();
+  const first = firstChildYear(last);
+  const consented = agreed.length === CONSENT_STATEMENTS.length;
+
+  const { run, busy, errors } = useAction(async () => {
+    setTried(true);
+    const read = readBirthYear(year, last);
+    const birthYear = read !== null && read >= first ? read : null;
+    const input = childLinkInput.parse({ id, spaceId, childName, birthYear, consentVersion: CONSENT_VERSION });
+    Keyboard.dismiss();
+    if (consented && (await gate.pass())) onRegistered(await register(input));
+  }, ['childName', 'birthYear']);
+
+  return (
+    <SheetPage title={t('account.children.register')} dirty={(childName + year).trim() !== ''}>
+      <TextField
+        label={t('account.register.name')}
+        error={errors.childName}
+        value={childName}
+        onChangeText={setChildName}
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => yearField.current?.focus()}
+      />
+      <TextField
+        ref={yearField}
+        label={t('auth.profile.birthYear')}
+        placeholder={t('auth.profile.birthYearExample')}
+        error={errors.birthYear && t('account.register.yearError', { first, last })}
+        value={year}
+        onChangeText={setYear}
+        inputMode="numeric"
+      />
+      <ConsentList
+        agreed={agreed}
+        onChange={setAgreed}
+        error={tried && !consented ? t('account.register.tickAll') : undefined}
+      />
+      {gate.noScreenLock && <NoScreenLockNote />}
+      <Button label={t('account.register.action')} busy={busy} onPress={run} />
+    </SheetPage>
+  );
+}
