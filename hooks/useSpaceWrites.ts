@@ -7,20 +7,22 @@ export interface SpaceWrites {
   create(input: SpaceInput): Promise<Space>;
   join(code: string): Promise<Space>;
   invite(input: InviteInput): Promise<Invite>;
+  revoke(inviteId: string): Promise<void>;
 }
 
 export function useSpaceWrites(): SpaceWrites {
   const account = useAccount();
 
-  async function enter(path: string, body: object): Promise<Space> {
-    const space = await account.request<Space>('POST', path, body);
+  async function post<Answer>(path: string, body?: object): Promise<Answer> {
+    const answer = await account.request<Answer>('POST', path, body);
     await account.sync();
-    return space;
+    return answer;
   }
 
   return {
-    create: async (input) => enter('/spaces', spaceInput.parse(input)),
-    join: async (code) => enter('/invites/redeem', codeInput.parse({ code })),
-    invite: async (input) => account.request('POST', '/invites', inviteInput.parse(input)),
+    create: async (input) => post('/spaces', spaceInput.parse(input)),
+    join: async (code) => post('/invites/redeem', codeInput.parse({ code })),
+    invite: async (input) => post('/invites', inviteInput.parse(input)),
+    revoke: (inviteId) => post(`/invites/${inviteId}/revoke`),
   };
 }

@@ -13,14 +13,17 @@ export interface InboxWording {
 }
 
 export function describeInboxItem({ event, title, actorName, detail }: InboxItem): InboxWording {
-  const { times, written, entry, role } = detail;
+  const { times, written, entry, role, formerName } = detail;
   const actor = actorName === null ? words.t('inbox.someone') : words.t('inbox.actor', { name: actorName });
   const subject = [
     title,
     times && spanText(times),
     entry && wonText(entry.type === 'income' ? entry.amount : -entry.amount, { signed: true }),
     entry && dayText(entry.date, 'short'),
-    event === 'role_changed' && role && words.t('inbox.role', { role: words.t(`space.role.${role}`) }),
+    formerName && words.t('inbox.formerName', { name: formerName }),
+    (event === 'role_changed' || event === 'you_joined') &&
+      role &&
+      words.t('inbox.role', { role: words.t(`space.role.${role}`) }),
   ].filter(Boolean);
   const worded = (between: string): string => {
     const text = subject.join(between);
@@ -36,5 +39,7 @@ export function describeInboxItem({ event, title, actorName, detail }: InboxItem
 }
 
 export function inboxTarget({ targetType, targetId }: Pick<InboxItem, 'targetType' | 'targetId'>): string {
+  // Whatever is said of a space concerns who is in it, or what it is called.
+  if (targetType === 'space') return `/space/${targetId}?tab=members`;
   return targetType === 'entry' ? '/ledger' : `/${targetType}/${targetId}`;
 }

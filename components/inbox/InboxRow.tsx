@@ -41,7 +41,7 @@ export const InboxRow = memo(function InboxRow({ item, today, onOpen }: InboxRow
           <Txt variant={item.read ? 'body' : 'strong'}>{headline}</Txt>
           <Txt variant="quiet">{stacked}</Txt>
           <View style={styles.foot}>
-            {colour && item.targetType !== 'space' && <ColourTag colour={colour} label={space.name} />}
+            {colour && item.title !== space.name && <ColourTag colour={colour} label={space.name} />}
             <Txt variant="caption">{when}</Txt>
           </View>
         </View>

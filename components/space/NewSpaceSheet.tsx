@@ -17,7 +17,7 @@ export function NewSpaceSheet(): ReactNode {
   const [name, setName] = useState('');
   const { run, busy, errors } = useAction(async () => {
     const space = await create({ id, type, name });
-    sheet.current?.leave(`/space/${space.id}`);
+    sheet.current?.leave(`/space/${space.id}?tab=members`);
   }, ['name']);
 
   return (

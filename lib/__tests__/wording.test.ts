@@ -95,6 +95,6 @@ describe('inbox words', () => {
 
   test('each target has its path', () => {
     const paths = (['schedule', 'space', 'post', 'entry'] as const).map((targetType) => inboxTarget({ targetType, targetId: 'x' }));
-    expect(paths).toEqual(['/schedule/x', '/space/x', '/post/x', '/ledger']);
+    expect(paths).toEqual(['/schedule/x', '/space/x?tab=members', '/post/x', '/ledger']);
   });
 });

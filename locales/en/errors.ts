@@ -15,6 +15,7 @@ export default {
     space_full: 'This space is full: it holds {{members}} members.',
     too_many_spaces: 'You can be in up to {{spaces}} spaces. Leave one first.',
     already_member: 'You’re already a member of this space.',
+    invite_used: 'Someone has already joined with this invite. You can remove them from the members.',
     transfer_first: 'Hand your space to another member, or delete it, first.',
     unlink_children_first: 'Unlink your children first.',
     adult_account: 'Link codes are for children. This account belongs to an adult.',

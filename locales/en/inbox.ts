@@ -26,6 +26,9 @@ export default {
     edit_lost: 'A newer change replaced your edit',
     entry_edit_lost: 'A newer change replaced your ledger edit',
     role_changed: '{{actor}} changed your role',
+    owner_changed: '{{actor}} is the new owner of a space',
+    space_renamed: '{{actor}} renamed a space',
+    post_deleted: '{{actor}} deleted your post',
     you_were_removed: 'You were removed from a space',
     space_deleted: '{{actor}} deleted a space',
     child_linked: 'A child’s account was linked',
@@ -33,6 +36,7 @@ export default {
   },
   youWrote: 'You wrote: {{text}}',
   role: 'Your role: {{role}}',
+  formerName: 'It was: {{name}}',
   memo: 'Memo: {{memo}}',
   reminder: {
     none: 'No reminder',

@@ -17,6 +17,7 @@ export default {
     space_full: '공간이 가득 찼어요. {{members}}명까지 함께할 수 있어요.',
     too_many_spaces: '공간은 {{spaces}}개까지 참여할 수 있어요. 먼저 다른 공간에서 나와 주세요.',
     already_member: '이미 참여 중인 공간이에요.',
+    invite_used: '이미 이 초대로 참여한 사람이 있어요. 멤버 목록에서 내보낼 수 있어요.',
     transfer_first: '먼저 공간을 다른 멤버에게 넘기거나 삭제해 주세요.',
     unlink_children_first: '먼저 자녀 연결을 해제해 주세요.',
     adult_account: '연결 코드는 자녀용이에요. 성인 계정에서는 쓸 수 없어요.',

@@ -25,6 +25,9 @@ export default {
     edit_lost: '더 최근 변경이 있어 내 수정은 반영되지 않았어요',
     entry_edit_lost: '더 최근 변경이 있어 내 가계부 수정은 반영되지 않았어요',
     role_changed: '{{actor}} 내 역할을 바꿨어요',
+    owner_changed: '{{actor}} 공간의 새 소유자가 되었어요',
+    space_renamed: '{{actor}} 공간 이름을 바꿨어요',
+    post_deleted: '{{actor}} 내 소식을 삭제했어요',
     you_were_removed: '공간에서 제외되었어요',
     space_deleted: '{{actor}} 공간을 삭제했어요',
     child_linked: '자녀 계정이 연결되었어요',
@@ -32,6 +35,7 @@ export default {
   },
   youWrote: '내가 쓴 내용: {{text}}',
   role: '내 역할: {{role}}',
+  formerName: '이전 이름: {{name}}',
   memo: '메모: {{memo}}',
   reminder: {
     none: '알림 없음',

@@ -14,11 +14,14 @@ export const INBOX_KINDS = {
   post_added: 'activity',
   comment_added: 'activity',
   member_left: 'activity',
+  space_renamed: 'activity',
   schedule_moved: 'change',
   schedule_deleted: 'change',
   edit_lost: 'change',
   entry_edit_lost: 'change',
   role_changed: 'change',
+  owner_changed: 'change',
+  post_deleted: 'change',
   you_were_removed: 'change',
   space_deleted: 'change',
   child_linked: 'change',
@@ -34,6 +37,8 @@ export const inboxDetailSchema = z.object({
   /** What a losing edit of a ledger entry wrote; only ever in its owner's Inbox. */
   entry: z.object({ type: z.enum(['income', 'expense']), amount: z.number(), date: z.string() }).optional(),
   role: roleField.optional(),
+  /** What a renamed space was called. */
+  formerName: z.string().optional(),
 });
 export type InboxDetail = z.infer<typeof inboxDetailSchema>;
 

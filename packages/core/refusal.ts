@@ -15,6 +15,7 @@ export const REFUSALS = {
   space_full: [409, 'This space has reached its member limit'],
   too_many_spaces: [409, 'This account has reached its limit of spaces'],
   already_member: [409, 'You are already a member of this space'],
+  invite_used: [409, 'Someone has already joined with this invite'],
   transfer_first: [409, 'Transfer ownership or delete the space first'],
   unlink_children_first: [409, 'Unlink your children first'],
   adult_account: [409, 'An adult account cannot use a link code'],

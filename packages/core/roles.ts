@@ -7,6 +7,7 @@ const ALLOWED = {
   tickSchedules: ['owner', 'editor', 'child'],
   post: ['owner', 'editor'],
   comment: ['owner', 'editor', 'viewer'],
+  leave: ['owner', 'editor', 'viewer'],
   manage: ['owner'],
 } as const satisfies Record<string, readonly Role[]>;
 

@@ -43,6 +43,12 @@ export const spaceInput = z.object({
 });
 export type SpaceInput = z.infer<typeof spaceInput>;
 
+export const renameInput = spaceInput.pick({ name: true });
+
+/** The role `owner` transfers ownership. Only a link code makes someone a child. */
+export const roleInput = z.object({ role: roleField.exclude(['child']) });
+export type RoleInput = z.infer<typeof roleInput>;
+
 export const inviteInput = z.object({ spaceId: uuidField, role: roleField.extract(['editor', 'viewer']) });
 export type InviteInput = z.infer<typeof inviteInput>;
 

@@ -10,6 +10,11 @@ export const idParams = z.object({ id: uuidField });
 /** The response schema of a route that answers 204. */
 export const noContent = { 204: z.undefined().describe('Done') };
 
+/** An id that the client made already names something else. */
+export function idInUse(): Refusal {
+  return new Refusal('invalid_input', { field: 'id', problem: 'invalid', message: 'id is already in use' });
+}
+
 const utf8 = new TextDecoder('utf-8', { fatal: true });
 
 export function refusalFor(issue: z.core.$ZodIssue, part: string): Refusal {

@@ -69,7 +69,7 @@ export function inboxRoutes(app: Api, context: Context): void {
 
   app.post(
     '/inbox/reminders',
-    { schema: { body: rungInput, response: noContent } },
+    { config: { access: 'account' }, schema: { body: rungInput, response: noContent } },
     async ({ caller, body }, reply) => {
       await transact(context, (write) => recordRung(write, caller.id, body));
       return reply.code(204).send();

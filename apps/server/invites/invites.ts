@@ -1,11 +1,13 @@
-// Making an invite and joining with one.
+// Making, listing and revoking invites, and joining with one.
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@core/limits';
+import { Refusal } from '@core/refusal';
 import type { Invite, InviteInput, Space } from '@core/space';
 import { issueCode } from '../codes/issue';
+import type { Db } from '../database/store';
 import type { Write } from '../database/write';
-import { announce } from '../inbox/announce';
-import { requireRole, spaceSeenBy } from '../spaces/access';
+import { aboutSpace, announce } from '../inbox/announce';
+import { requireRole } from '../spaces/access';
 import { takeSeat } from '../spaces/joining';
 
 export async function createInvite(write: Write, userId: string, { spaceId, role }: InviteInput): Promise<Invite> {
@@ -13,7 +15,31 @@ export async function createInvite(write: Write, userId: string, { spaceId, role
   const issued = await issueCode(write, 'invites', LIMITS.inviteHours);
   const invite: Invite = { ...issued, id: randomUUID(), spaceId, role, createdBy: userId, state: 'open' };
   await write.db.insertInto('invites').values(invite).execute();
+  write.stamp('household', [userId]);
   return invite;
+}
+
+/** The invites that would still work at the instant `at`, newest first. */
+export async function openInvites(db: Db, userId: string, spaceId: string, at: string): Promise<Invite[]> {
+  await requireRole(db, userId, spaceId, 'manage');
+  return db
+    .selectFrom('invites')
+    .selectAll()
+    .where('spaceId', '=', spaceId)
+    .where('expiresAt', '>', at)
+    .where('state', '=', 'open')
+    .orderBy('expiresAt', 'desc')
+    .execute();
+}
+
+/** Revoking again changes nothing. A used invite is refused, since the owner must not think that nobody got in. */
+export async function revokeInvite(write: Write, userId: string, id: string): Promise<void> {
+  const invite = await write.db.selectFrom('invites').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!invite) throw new Refusal('not_found');
+  await requireRole(write.db, userId, invite.spaceId, 'manage');
+  if (invite.state === 'used') throw new Refusal('invite_used');
+  await write.db.updateTable('invites').set({ state: 'revoked' }).where('id', '=', id).execute();
+  write.stamp('household', [userId]);
 }
 
 /** Finds nothing for a code that is unknown, used, revoked or expired. A refusal leaves the code unused. */
@@ -33,10 +59,8 @@ export async function redeemInvite(write: Write, userId: string, code: string): 
   const space = await takeSeat(write, userId, { id: spaceId, type }, role);
   await write.db.updateTable('invites').set({ state: 'used' }).where('id', '=', invite.id).execute();
 
-  const news = { title: space.name, spaceId, targetType: 'space', targetId: spaceId, detail: { role } } as const;
-  await announce(write, [userId], { ...news, event: 'you_joined', actorId: createdBy });
-  const inviterIsHere = await spaceSeenBy(write.db, createdBy, spaceId);
-  const host = inviterIsHere && createdBy !== userId ? createdBy : space.ownerId;
-  await announce(write, [host], { ...news, event: 'member_joined', actorId: userId });
+  await announce(write, [userId], aboutSpace('you_joined', space, createdBy, { role }));
+  // An invite outlives a transfer of ownership, but not its maker's membership.
+  await announce(write, [createdBy, space.ownerId], aboutSpace('member_joined', space, userId, { role }));
   return space;
 }

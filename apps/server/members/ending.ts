@@ -36,7 +36,7 @@ export async function endMembership(
 
   const otherIds = await memberIdsOf(db, spaceId);
   write.stamp('household', [userId, ...otherIds]);
-  write.stamp('news', [userId, ...otherIds]);
+  write.stamp('news', [userId]);
   if (actorId === userId) await announce(write, otherIds, aboutSpace('member_left', space, userId));
   else if (actorId) await announce(write, [userId], aboutSpace('you_were_removed', space, actorId));
 }

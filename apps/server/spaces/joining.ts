@@ -4,6 +4,7 @@ import { LIMITS } from '@core/limits';
 import { Refusal } from '@core/refusal';
 import { seatsIn, SPACE_COLOUR_COUNT, type Role, type Space, type SpaceInput } from '@core/space';
 import type { Write } from '../database/write';
+import { idInUse } from '../http/input';
 import { memberIdsOf, requireRole, spaceSeenBy, spacesOf } from './access';
 
 function leastUsedColour(spaces: readonly Space[]): number {
@@ -41,6 +42,7 @@ export async function takeSeat(
     .onConflict((conflict) => conflict.columns(['spaceId', 'userId']).doUpdateSet(seat))
     .execute();
   write.stamp('household', [...memberIds, userId]);
+  write.stamp('news', [userId]);
   return requireRole(db, userId, space.id, 'read');
 }
 
@@ -59,7 +61,7 @@ export async function createSpace(
     .where('id', '=', id)
     .unionAll(db.selectFrom('users').select('id').where('id', '=', id))
     .executeTakeFirst();
-  if (taken) throw new Refusal('invalid_input', { field: 'id', problem: 'invalid', message: 'id is already in use' });
+  if (taken) throw idInUse();
 
   await db.insertInto('spaces').values({ id, type, name, ownerId, createdAt: write.at }).execute();
   return takeSeat(write, ownerId, { id, type }, 'owner');

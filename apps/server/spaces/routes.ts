@@ -1,11 +1,12 @@
-// Creating and listing spaces and their members.
+// Creating, listing, renaming and deleting spaces.
 import { listOf } from '@core/fields';
-import { memberSchema, spaceInput, spaceSchema } from '@core/space';
+import { renameInput, spaceInput, spaceSchema } from '@core/space';
 import type { Api, Context } from '../context';
 import { transact } from '../database/write';
-import { idParams } from '../http/input';
-import { membersOf, requireRole, spacesOf } from './access';
+import { idParams, noContent } from '../http/input';
+import { spacesOf } from './access';
 import { createSpace } from './joining';
+import { deleteSpace, renameSpace } from './owning';
 
 export function spaceRoutes(app: Api, context: Context): void {
   const { db } = context.store;
@@ -20,12 +21,18 @@ export function spaceRoutes(app: Api, context: Context): void {
     items: await spacesOf(db, caller.id),
   }));
 
-  app.get(
-    '/spaces/:id/members',
-    { schema: { params: idParams, response: { 200: listOf(memberSchema) } } },
-    async ({ caller, params }) => {
-      await requireRole(db, caller.id, params.id, 'read');
-      return { items: await membersOf(db, [params.id]) };
+  app.patch(
+    '/spaces/:id',
+    { schema: { params: idParams, body: renameInput, response: { 200: spaceSchema } } },
+    ({ caller, params, body }) => transact(context, (write) => renameSpace(write, caller.id, params.id, body.name)),
+  );
+
+  app.delete(
+    '/spaces/:id',
+    { schema: { params: idParams, response: noContent } },
+    async ({ caller, params }, reply) => {
+      await transact(context, (write) => deleteSpace(write, caller.id, params.id));
+      return reply.code(204).send();
     },
   );
 }

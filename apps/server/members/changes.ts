@@ -1,0 +1,57 @@
+// Changing a member's role, transferring ownership, removing a member and leaving.
+import { Refusal } from '@core/refusal';
+import type { Member, Role, RoleInput } from '@core/space';
+import { revokeChildLinks } from '../children/revoke';
+import type { Write } from '../database/write';
+import { aboutSpace, announce } from '../inbox/announce';
+import { membersOf, requireRole, spaceSeenBy } from '../spaces/access';
+import { endMembership } from './ending';
+
+async function setRole({ db }: Write, spaceId: string, userId: string, role: Role): Promise<void> {
+  await db
+    .updateTable('memberships')
+    .set({ role })
+    .where('spaceId', '=', spaceId)
+    .where('userId', '=', userId)
+    .execute();
+}
+
+/** Giving the role `owner` makes the former owner an editor. */
+export async function changeRole(
+  write: Write,
+  ownerId: string,
+  spaceId: string,
+  userId: string,
+  role: RoleInput['role'],
+): Promise<Member> {
+  const space = await requireRole(write.db, ownerId, spaceId, 'manage');
+  const members = await membersOf(write.db, [spaceId]);
+  const member = members.find((one) => one.userId === userId);
+  if (!member) throw new Refusal('not_found');
+  if (member.role === role) return member;
+  if (member.role === 'owner') throw new Refusal('transfer_first');
+  if (member.role === 'child') throw new Refusal('not_allowed', { message: "A child's role cannot be changed" });
+
+  const memberIds = members.map((one) => one.userId);
+  if (role === 'owner') {
+    await setRole(write, spaceId, ownerId, 'editor');
+    await write.db.updateTable('spaces').set({ ownerId: userId }).where('id', '=', spaceId).execute();
+    const otherIds = memberIds.filter((id) => id !== ownerId && id !== userId);
+    await announce(write, otherIds, aboutSpace('owner_changed', space, userId));
+  }
+  await setRole(write, spaceId, userId, role);
+  await announce(write, [userId], aboutSpace('role_changed', space, ownerId, { role }));
+  write.stamp('household', memberIds);
+  return { ...member, role };
+}
+
+/** The links that they hold as a guardian, or that hold them as a child, end with their membership. */
+export async function removeMember(write: Write, actorId: string, spaceId: string, userId: string): Promise<void> {
+  const leaving = actorId === userId;
+  await requireRole(write.db, actorId, spaceId, leaving ? 'leave' : 'manage');
+  const seat = await spaceSeenBy(write.db, userId, spaceId);
+  if (!seat) throw new Refusal('not_found');
+  const whose = seat.role === 'child' ? { childId: userId } : { guardianId: userId };
+  await revokeChildLinks(write, { spaceId, ...whose }, actorId);
+  await endMembership(write, spaceId, userId, actorId);
+}

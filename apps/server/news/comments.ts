@@ -1,0 +1,54 @@
+// Writing and deleting a comment.
+import { randomUUID } from 'node:crypto';
+import { mayDeleteComment, type Comment, type CommentInput } from '@core/news';
+import { Refusal } from '@core/refusal';
+import type { Db } from '../database/store';
+import { isReplay, type Write } from '../database/write';
+import { idInUse } from '../http/input';
+import { requirePost } from './rows';
+import { spreadNews } from './telling';
+
+function findComment(db: Db, id: string): Promise<Comment | undefined> {
+  return db.selectFrom('comments').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+/** The post's author and those who have commented on it are told. */
+export async function addComment(
+  write: Write,
+  authorId: string,
+  { id = randomUUID(), postId, body }: CommentInput,
+): Promise<Comment> {
+  const { db } = write;
+  const { post } = await requirePost(db, authorId, postId, 'comment');
+  const sent = await findComment(db, id);
+  if (sent) {
+    if (sent.authorId !== authorId || sent.postId !== postId) throw idInUse();
+    await db.updateTable('comments').set({ body }).where('id', '=', id).execute();
+    await spreadNews(write, post);
+    return { ...sent, body };
+  }
+  // A late retry must not bring back a comment that has since been deleted.
+  if (await isReplay(write, authorId, ['comment', id])) throw new Refusal('not_found');
+
+  const voices = await db
+    .selectFrom('comments')
+    .select((eb) => ['authorId', eb.fn.max('seq').as('last')])
+    .where('postId', '=', postId)
+    .groupBy('authorId')
+    .execute();
+  const seq = Math.max(0, ...voices.map(({ last }) => last)) + 1;
+  const comment = { id, postId, seq, authorId, body, createdAt: write.at };
+  await db.insertInto('comments').values(comment).execute();
+  const to = [post, ...voices].map((voice) => voice.authorId);
+  await spreadNews(write, post, { event: 'comment_added', actorId: authorId, text: body, to });
+  return comment;
+}
+
+export async function deleteComment(write: Write, userId: string, id: string): Promise<void> {
+  const comment = await findComment(write.db, id);
+  if (!comment) throw new Refusal('not_found');
+  const { post, reader } = await requirePost(write.db, userId, comment.postId);
+  if (!mayDeleteComment(reader, comment)) throw new Refusal('not_allowed');
+  await write.db.deleteFrom('comments').where('id', '=', id).execute();
+  await spreadNews(write, post);
+}

@@ -1,0 +1,50 @@
+// Writing, editing and deleting a post.
+import { randomUUID } from 'node:crypto';
+import { mayDeletePost, mayEditPost, type Post, type PostInput } from '@core/news';
+import { Refusal } from '@core/refusal';
+import type { Write } from '../database/write';
+import { idInUse } from '../http/input';
+import { requireRole } from '../spaces/access';
+import { requirePost } from './rows';
+import { spreadNews } from './telling';
+
+export async function editPost(write: Write, userId: string, id: string, body: string): Promise<Post> {
+  const { post, reader } = await requirePost(write.db, userId, id);
+  if (!mayEditPost(reader, post)) throw new Refusal('not_allowed');
+  if (body === post.body) return post;
+  const edit = { body, editedAt: write.at };
+  await write.db.updateTable('posts').set(edit).where('id', '=', id).execute();
+  await spreadNews(write, post);
+  return { ...post, ...edit };
+}
+
+export async function addPost(
+  write: Write,
+  authorId: string,
+  { id = randomUUID(), spaceId, body }: PostInput,
+): Promise<Post> {
+  const { db } = write;
+  await requireRole(db, authorId, spaceId, 'post');
+  const sent = await db.selectFrom('posts').select(['authorId', 'spaceId']).where('id', '=', id).executeTakeFirst();
+  if (sent && (sent.authorId !== authorId || sent.spaceId !== spaceId)) throw idInUse();
+  if (sent) return editPost(write, authorId, id, body);
+
+  const { last } = await db
+    .selectFrom('posts')
+    .select((eb) => eb.fn.max<number | null>('seq').as('last'))
+    .where('spaceId', '=', spaceId)
+    .executeTakeFirstOrThrow();
+  const row = { id, spaceId, seq: (last ?? 0) + 1, authorId, body, createdAt: write.at, editedAt: null };
+  await db.insertInto('posts').values(row).execute();
+  await spreadNews(write, row, { event: 'post_added', actorId: authorId, text: body });
+  return { ...row, deleted: false, commentCount: 0 };
+}
+
+/** The text and the comments go. The row stays, so that a late retry cannot bring the post back. */
+export async function deletePost(write: Write, userId: string, id: string): Promise<void> {
+  const { post, reader } = await requirePost(write.db, userId, id);
+  if (!mayDeletePost(reader, post)) throw new Refusal('not_allowed');
+  await write.db.deleteFrom('comments').where('postId', '=', id).execute();
+  await write.db.updateTable('posts').set({ body: '', deleted: 1 }).where('id', '=', id).execute();
+  await spreadNews(write, post, { event: 'post_deleted', actorId: userId, text: post.body, to: [post.authorId] });
+}

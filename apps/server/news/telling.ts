@@ -1,0 +1,31 @@
+// What a change to the news does to devices and Inboxes.
+import type { InboxEvent } from '@core/inbox';
+import { LIMITS } from '@core/limits';
+import type { Post } from '@core/news';
+import { shortenTo, tidyLine } from '@core/text';
+import type { Write } from '../database/write';
+import { announce } from '../inbox/announce';
+import { memberIdsOf } from '../spaces/access';
+
+interface Telling {
+  event: InboxEvent;
+  actorId: string;
+  /** Its start becomes the item's title. */
+  text: string;
+  /** Every member unless given. The actor, and anyone who has left, is never told. */
+  to?: readonly (string | null)[];
+}
+
+/** Makes every member's devices read the news again and, given a `telling`, writes to Inboxes. */
+export async function spreadNews(write: Write, post: Pick<Post, 'id' | 'spaceId'>, telling?: Telling): Promise<void> {
+  const memberIds = await memberIdsOf(write.db, post.spaceId);
+  write.stamp('news', memberIds);
+  if (!telling) return;
+  const { event, actorId, text, to = memberIds } = telling;
+  const title = shortenTo(tidyLine(text), LIMITS.title);
+  await announce(
+    write,
+    memberIds.filter((id) => id !== actorId && to.includes(id)),
+    { event, title, actorId, spaceId: post.spaceId, targetType: 'post', targetId: post.id, detail: {} },
+  );
+}
