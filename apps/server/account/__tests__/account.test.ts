@@ -136,3 +136,15 @@ test('a write that was let in just before the deletion is told to sign in, and s
   }
   expect(server.logs).toEqual([]);
 });
+
+test('a guardian who has handed the space over unlinks first, and their post stays with no author', async () => {
+  const { mum, dad, spaceId } = await server.family();
+  const { link: consent } = await linkChild(mum, spaceId);
+  const post = await mum.ok('POST', '/posts', { id: randomUUID(), spaceId, body: 'Picnic on Sunday' });
+  await mum.ok('PATCH', `/spaces/${spaceId}/members/${dad.id}`, { role: 'owner' });
+  expect(await mum.send('DELETE', '/account')).toEqual(refused(409, 'unlink_children_first'));
+  await mum.ok('POST', `/child-links/${consent.id}/revoke`);
+  await mum.ok('DELETE', '/account');
+  expect(await tablesHolding(mum.id)).toEqual([]);
+  expect(await dad.ok('GET', `/posts/${post.id}`)).toMatchObject({ body: 'Picnic on Sunday', authorId: null });
+});
