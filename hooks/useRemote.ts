@@ -27,7 +27,8 @@ function isWithdrawn(error: unknown): boolean {
 async function fetchAndKeep<Data>(account: Account, path: string, spaceId?: string): Promise<Data> {
   try {
     const answer = await account.request<Data>('GET', path);
-    await writeDocument(account.cache, path, answer, spaceId);
+    // One record, such as a post opened by a link, names its own space.
+    await writeDocument(account.cache, path, answer, spaceId ?? (answer as { spaceId?: string }).spaceId);
     return answer;
   } catch (error) {
     if (isWithdrawn(error)) await dropDocument(account.cache, path);

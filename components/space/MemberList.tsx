@@ -1,4 +1,5 @@
 // A space's members and their roles.
+import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Member } from '@core/space';
@@ -8,11 +9,27 @@ import { colourOf } from '@/constants';
 import { useAccount } from '@/contexts/AccountContext';
 import { usePalette } from '@/contexts/ThemeContext';
 
-const MemberRow = memo(function MemberRow({ member, colour }: { member: Member; colour: string }): ReactNode {
+const MemberRow = memo(function MemberRow({
+  member,
+  colour,
+  managed,
+}: {
+  member: Member;
+  colour: string;
+  managed: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const { displayName: name, userId, role } = member;
   const label = userId === useAccount().userId ? t('space.you', { name }) : name;
-  return <Row leading={<Emblem of={name} colour={colour} />} label={label} value={t(`space.role.${role}`)} />;
+  const open = (): void => router.navigate(`/space/${member.spaceId}/member/${userId}/edit`);
+  return (
+    <Row
+      onPress={managed ? open : undefined}
+      leading={<Emblem of={name} colour={colour} />}
+      label={label}
+      value={t(`space.role.${role}`)}
+    />
+  );
 });
 
 export function MemberList({ space }: { space: HouseholdSpace }): ReactNode {
@@ -21,7 +38,12 @@ export function MemberList({ space }: { space: HouseholdSpace }): ReactNode {
   return (
     <RowGroup label={`${t(`space.type.${space.type}`)} · ${t('space.memberCount', { count: space.members.length })}`}>
       {space.members.map((member) => (
-        <MemberRow key={member.userId} member={member} colour={colour} />
+        <MemberRow
+          key={member.userId}
+          member={member}
+          colour={colour}
+          managed={space.role === 'owner' && member.role !== 'owner'}
+        />
       ))}
     </RowGroup>
   );

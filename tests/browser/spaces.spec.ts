@@ -39,7 +39,7 @@ test('check 2: two people sign in and share a space, and one’s schedule reache
 
   await enterCode(jun.page, ` ${code.slice(0, 3)}-${code.slice(3)} `.toLowerCase());
   await expect(heading(jun.page, 'Our family')).toBeVisible();
-  await expect(mina.page.getByText('Jun', { exact: true })).toBeVisible();
+  await expect(button(mina.page, 'Jun, Editor')).toBeVisible();
   for (const { page } of [mina, jun]) {
     await button(page, 'Back').click();
     await openTab(page, 'Home');

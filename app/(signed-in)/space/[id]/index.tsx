@@ -3,17 +3,15 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { may } from '@core/roles';
-import { seatsIn } from '@core/space';
 import { AwaitingSpaces } from '@/components/space/AwaitingSpaces';
-import { InviteCard } from '@/components/space/InviteCard';
-import { MemberList } from '@/components/space/MemberList';
+import { SpaceHome } from '@/components/space/SpaceHome';
 import { EmptyNote, PushedPage } from '@/components/ui';
 import { useSpace } from '@/hooks/useHousehold';
 
 export default function SpaceHomeRoute(): ReactNode {
   const { t } = useTranslation();
-  const space = useSpace(useLocalSearchParams<{ id: string }>().id);
+  const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
+  const space = useSpace(id);
   if (!space) {
     const action = { label: t('space.gone.action'), onPress: () => router.dismissTo('/spaces') };
     return (
@@ -24,12 +22,5 @@ export default function SpaceHomeRoute(): ReactNode {
       </PushedPage>
     );
   }
-  return (
-    <PushedPage typedTitle title={space.name}>
-      <MemberList space={space} />
-      {may(space.role, 'manage') && space.members.length < seatsIn(space.type) && (
-        <InviteCard key={space.id} space={space} />
-      )}
-    </PushedPage>
-  );
+  return <SpaceHome key={space.id} space={space} asked={tab} />;
 }

@@ -1,0 +1,32 @@
+// Renames a space.
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { renameInput, type Space } from '@core/space';
+import { TextSheet } from '@/components/space/TextSheet';
+import { EmptyNote, SheetPage } from '@/components/ui';
+import { useSpace } from '@/hooks/useHousehold';
+import { useSend } from '@/hooks/useSpaceChange';
+
+export default function RenameSpaceRoute(): ReactNode {
+  const { t } = useTranslation();
+  const send = useSend();
+  const space = useSpace(useLocalSearchParams<{ id: string }>().id);
+  const [opened, setOpened] = useState<Space>();
+  if (!opened && space?.role === 'owner') setOpened(space);
+  if (!opened)
+    return (
+      <SheetPage title={t('space.rename.title')}>
+        <EmptyNote message={t('space.rename.refused')} />
+      </SheetPage>
+    );
+  return (
+    <TextSheet
+      title={t('space.rename.title')}
+      label={t('space.form.name')}
+      field="name"
+      initial={opened.name}
+      onSave={(name) => send('PATCH', `/spaces/${opened.id}`, renameInput.parse({ name }))}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+// A post's or a comment's author, time and text.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Comment, Post } from '@core/news';
+import type { HouseholdSpace } from '@core/sync';
+import { Emblem, Txt } from '@/components/ui';
+import { colourOf, GAP } from '@/constants';
+import { usePalette } from '@/contexts/ThemeContext';
+import { useLocalDay } from '@/hooks/useNow';
+import { momentText } from '@/lib/format';
+
+export function Writing({
+  of,
+  space,
+  action,
+}: {
+  of: Post | Comment;
+  space: HouseholdSpace;
+  action?: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  const name = space.members.find(({ userId }) => userId === of.authorId)?.displayName ?? t('common.formerMember');
+  const when = momentText(of.createdAt, useLocalDay());
+  return (
+    <>
+      <View style={styles.head}>
+        <Emblem of={name} colour={colourOf(usePalette(), space)} />
+        <View style={styles.words}>
+          <Txt variant="strong">{name}</Txt>
+          <Txt variant="caption">{'editedAt' in of && of.editedAt ? t('news.edited', { when }) : when}</Txt>
+        </View>
+        {action}
+      </View>
+      <Txt>{of.body}</Txt>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'center', gap: GAP.md },
+  words: { flex: 1 },
+});

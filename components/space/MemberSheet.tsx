@@ -1,0 +1,61 @@
+// The owner changes a member's role, makes them the owner, or removes them.
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { inviteInput, type Member, type Space } from '@core/space';
+import { Button, ChipGroup, Field, SheetPage, Txt, type SheetHandle } from '@/components/ui';
+import { useNotice } from '@/contexts/ToastContext';
+import { useAction } from '@/hooks/useAction';
+import { useConfirmed, useSend } from '@/hooks/useSpaceChange';
+
+export function MemberSheet({ space, member }: { space: Space; member: Member }): ReactNode {
+  const { t } = useTranslation();
+  const send = useSend();
+  const notify = useNotice();
+  const sheet = useRef<SheetHandle>(null);
+  const [role, setRole] = useState(member.role);
+  const path = `/spaces/${space.id}/members/${member.userId}`;
+  const names = { name: member.displayName, space: space.name };
+  const adult = member.role !== 'child';
+
+  async function finish(sending: Promise<void>, notice?: string): Promise<void> {
+    await sending;
+    if (notice) notify(notice);
+    sheet.current?.leave();
+  }
+  const save = useAction(() => finish(send('PATCH', path, { role })));
+  const transfer = useConfirmed(
+    {
+      title: t('space.transfer.title', names),
+      message: t('space.transfer.message', names),
+      confirmLabel: t('space.transfer.action'),
+    },
+    () => finish(send('PATCH', path, { role: 'owner' }), t('space.transfer.done', names)),
+  );
+  const links = space.type === 'family' ? t(adult ? 'space.remove.guardian' : 'space.remove.child') : '';
+  const removal = useConfirmed(
+    {
+      title: t('space.remove.title', names),
+      message: `${t('space.remove.message', names)} ${links}`.trim(),
+      confirmLabel: t('space.remove.confirm'),
+    },
+    () => finish(send('DELETE', path), t('space.remove.done', names)),
+  );
+
+  return (
+    <SheetPage ref={sheet} title={t('space.member.title')} onSave={adult ? save.run : undefined} saving={save.busy}>
+      <Txt variant="name">{member.displayName}</Txt>
+      <Field label={t('space.member.role')} hint={role === 'owner' ? undefined : t(`space.about.${role}`)}>
+        {adult && (
+          <ChipGroup
+            label={t('space.member.role')}
+            options={inviteInput.shape.role.options.map((value) => ({ value, label: t(`space.role.${value}`) }))}
+            value={role}
+            onChange={setRole}
+          />
+        )}
+      </Field>
+      {adult && <Button kind="secondary" label={t('space.transfer.action')} {...transfer} />}
+      <Button kind="danger" label={t('space.remove.action')} {...removal} />
+    </SheetPage>
+  );
+}

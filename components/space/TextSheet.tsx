@@ -1,0 +1,34 @@
+// A sheet with one text field: a space's name, or a post.
+import { useRef, useState, type ReactNode } from 'react';
+import { SheetPage, TextField, type SheetHandle } from '@/components/ui';
+import { useAction } from '@/hooks/useAction';
+
+interface TextSheetProps {
+  title: string;
+  label: string;
+  /** The field's name in the request. A `body` takes several lines. */
+  field: 'name' | 'body';
+  initial?: string;
+  onSave: (text: string) => Promise<void>;
+}
+
+export function TextSheet({ title, label, field, initial = '', onSave }: TextSheetProps): ReactNode {
+  const sheet = useRef<SheetHandle>(null);
+  const [text, setText] = useState(initial);
+  const { run, busy, errors } = useAction(async () => {
+    await onSave(text);
+    sheet.current?.leave();
+  }, [field]);
+  return (
+    <SheetPage ref={sheet} title={title} dirty={text.trim() !== initial} onSave={run} saving={busy}>
+      <TextField
+        autoFocus
+        multiline={field === 'body'}
+        label={label}
+        error={errors[field]}
+        value={text}
+        onChangeText={setText}
+      />
+    </SheetPage>
+  );
+}
