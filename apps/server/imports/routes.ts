@@ -10,7 +10,7 @@ const batchOf = <Item extends z.ZodType>(item: Item): z.ZodObject<{ items: z.Zod
   z.object({ items: z.array(item).min(1).max(IMPORTS_PER_BATCH) });
 
 export function importRoutes(app: Api, context: Context): void {
-  const item = z.unknown().describe('A `save` or a `withdraw`. Each is checked, and answered, by itself.');
+  const item = z.looseObject({}).describe('A `save` or a `withdraw`. Each is checked, and answered, by itself.');
   app.post(
     '/imports',
     { schema: { body: batchOf(item), response: { 200: listOf(importAnswer) } } },

@@ -19,12 +19,12 @@ const send = async (by: Client, ...items: unknown[]): Promise<any[]> =>
 
 test('odd items are refused by name and the rest are stored, once however often they arrive', async () => {
   const mum = await server.visitor.signIn();
-  const items = [save(mum), save(mum, { start: '1700-01-01T00:00:00Z' }), null, save(mum, { title: 'a\0' }), save(mum)];
+  const items = [save(mum), save(mum, { start: '1700-01-01T00:00:00Z' }), {}, save(mum, { title: 'a\0' }), save(mum)];
   const answers = await send(mum, ...items);
   expect(answers).toMatchObject([
     { schedule: { ...origin, title: 'Dentist', spaceId: null } },
     { refusal: { code: 'invalid_input', field: 'schedule.start' } },
-    { refusal: { code: 'invalid_input', field: 'item' } },
+    { refusal: { code: 'invalid_input', field: 'action' } },
     { refusal: { code: 'invalid_input', field: 'schedule.title' } },
     { schedule: origin },
   ]);
@@ -32,7 +32,7 @@ test('odd items are refused by name and the rest are stored, once however often 
   expect(before.items).toHaveLength(2);
   expect(await send(mum, ...items)).toEqual(answers);
   expect((await mum.sync(before.cursor)).items).toEqual([]);
-  const tooMany = { items: Array(IMPORTS_PER_BATCH + 1).fill(null) };
+  const tooMany = { items: Array(IMPORTS_PER_BATCH + 1).fill({}) };
   expect(await mum.send('POST', '/imports', tooMany)).toEqual(refused(400, 'invalid_input', { field: 'items' }));
 });
 
