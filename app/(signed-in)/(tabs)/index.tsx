@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { shiftDay } from '@core/days';
+import { LedgerNetCard } from '@/components/ledger/LedgerNetCard';
 import { LockOffer } from '@/components/lock/LockOffer';
 import { NotifyBanner } from '@/components/reminders/NotifyBanner';
 import { DayCard } from '@/components/schedule/DayCard';
@@ -48,6 +49,7 @@ export default function HomeRoute(): ReactNode {
       {source.data && (
         <DayCard title={t('common.tomorrow')} day={tomorrow} source={source} empty={t('schedule.home.emptyTomorrow')} />
       )}
+      <LedgerNetCard />
       <LockOffer />
     </TabPage>
   );
