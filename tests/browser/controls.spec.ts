@@ -43,11 +43,11 @@ test('a sheet can be worked by keyboard, and a refused field is brought into vie
 
 test('with no share sheet, an invite goes to the clipboard', async ({ world }) => {
   const { mina, space } = await world.family();
-  const { page, context } = await world.open(mina, { path: `/space/${space.id}` });
+  const { page, context } = await world.open(mina, { path: `/space/${space.id}?tab=members` });
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await button(page, 'Create invite').click();
   await button(page, 'Share code').click();
-  await expect(page.getByRole('alert')).toContainText('Invite copied');
+  await expect(page.getByRole('alert')).toContainText('Copied');
   const code = await heading(page, /^Invite code/).innerText();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(`type ${code}.`);
 });

@@ -143,6 +143,7 @@ describe('spaces', () => {
     await app.launch({ as: await makePerson('Jun'), link: '/space/join' });
     await fill('Invite code', ` ${code.slice(0, 3)}-${code.slice(3)} `.toLowerCase());
     await tap('Join');
+    await tap('Members');
     await see('Jun (you)');
     await seeNo('Invite someone');
   });

@@ -272,7 +272,7 @@ describe('behind the lock', () => {
 
   test('L31: 20 s in another app is open; 3 min is locked, and what was begun is there after the unlock', async () => {
     const { mina } = await unlockedPhone();
-    await app.open(`/space/${(await makeSpace(mina)).id}`);
+    await app.open(`/space/${(await makeSpace(mina)).id}?tab=members`);
     await tap('Create invite');
     await tap('Share code');
     expect(shareSheet.messages).toHaveLength(1);
