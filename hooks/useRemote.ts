@@ -28,7 +28,10 @@ async function fetchAndKeep<Data>(account: Account, path: string, spaceId?: stri
   try {
     const answer = await account.request<Data>('GET', path);
     // One record, such as a post opened by a link, names its own space.
-    await writeDocument(account.cache, path, answer, spaceId ?? (answer as { spaceId?: string }).spaceId);
+    const home = spaceId ?? (answer as { spaceId?: string }).spaceId;
+    // An answer that arrives after its space was lost must not bring the space's data back.
+    const held = !home || account.state.getState().household.spaces.some(({ id }) => id === home);
+    if (held) await writeDocument(account.cache, path, answer, home);
     return answer;
   } catch (error) {
     if (isWithdrawn(error)) await dropDocument(account.cache, path);

@@ -5,7 +5,7 @@ import { Refusal } from '@core/refusal';
 import { writeDocument } from '../cache/documents';
 import { deleteOnServer } from '../sync/record-writes';
 import type { Account } from '../sync/types';
-import { CATEGORIES, readList, RECURRING, type LedgerList } from './lists';
+import { CATEGORIES, levelList, readList, RECURRING, type LedgerList } from './lists';
 
 /** A null `body` deletes. */
 async function writeItem<Item extends { id: string }>(
@@ -30,6 +30,9 @@ async function writeItem<Item extends { id: string }>(
 
 /** A name that the person could not tell from another of the same kind, archived or not, is refused. */
 export async function saveCategory(account: Account, id: string, input: CategoryInput): Promise<void> {
+  // Just after signing in, the names to compare with may not have arrived yet.
+  if (!(await readList(account.cache, CATEGORIES))) await account.sync();
+  await levelList(account, CATEGORIES);
   const known = (await readList(account.cache, CATEGORIES))?.items ?? [];
   const alike = ({ kind, name }: Category): boolean =>
     kind === input.kind && name.toLowerCase() === input.name.toLowerCase();
