@@ -1,7 +1,7 @@
 // A space's child links, and making, ending and accepting one. Each write checks its input as the server will.
 import { childLinkInput, type ChildLink, type ChildLinkInput } from '@core/child';
 import { codeInput } from '@core/space';
-import { useAccount } from '@/contexts/AccountContext';
+import { usePostAndSync } from './usePostAndSync';
 import { useRemote, type Remote } from './useRemote';
 
 export interface ChildLinkWrites {
@@ -16,14 +16,7 @@ export function useChildLinks(spaceId: string): Remote<{ items: ChildLink[] }> {
 }
 
 export function useChildLinkWrites(): ChildLinkWrites {
-  const account = useAccount();
-
-  async function post<Answer>(path: string, body?: object): Promise<Answer> {
-    const answer = await account.request<Answer>('POST', path, body);
-    await account.sync();
-    return answer;
-  }
-
+  const post = usePostAndSync();
   return {
     register: async (input) => post('/child-links', childLinkInput.parse(input)),
     revoke: (id) => post(`/child-links/${id}/revoke`),

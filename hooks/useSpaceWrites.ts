@@ -1,7 +1,7 @@
 // Creating and joining spaces, and inviting to them. Each checks its input as the server will.
 import { codeInput, inviteInput, spaceInput } from '@core/space';
 import type { Invite, InviteInput, Space, SpaceInput } from '@core/space';
-import { useAccount } from '@/contexts/AccountContext';
+import { usePostAndSync } from './usePostAndSync';
 
 export interface SpaceWrites {
   create(input: SpaceInput): Promise<Space>;
@@ -11,14 +11,7 @@ export interface SpaceWrites {
 }
 
 export function useSpaceWrites(): SpaceWrites {
-  const account = useAccount();
-
-  async function post<Answer>(path: string, body?: object): Promise<Answer> {
-    const answer = await account.request<Answer>('POST', path, body);
-    await account.sync();
-    return answer;
-  }
-
+  const post = usePostAndSync();
   return {
     create: async (input) => post('/spaces', spaceInput.parse(input)),
     join: async (code) => post('/invites/redeem', codeInput.parse({ code })),
