@@ -24,6 +24,8 @@ export const SIZE = {
   /** The coloured bar beside a schedule. */
   bar: 3,
   tabPill: 58,
+  /** Below this width, counted at the usual text size, rows stack. */
+  cramped: 270,
   dialog: 400,
   content: 700,
 } as const;

@@ -12,6 +12,9 @@ export interface TypeStep {
   maxScale?: number;
 }
 
+/** Twice the usual size is what WCAG asks for, and the most that a small phone's line holds whole words of. */
+export const MAX_TEXT_SCALE = 2;
+
 export const TYPE_SCALE = {
   hero: { fontSize: 36, lineHeight: 44, face: 'serif', maxScale: 1.3 },
   title: { fontSize: 28, lineHeight: 35, face: 'serif', maxScale: 1.3 },
@@ -22,7 +25,7 @@ export const TYPE_SCALE = {
   /** A title that a person typed. */
   name: { fontSize: 22, lineHeight: 29, fontWeight: '700', maxScale: 1.6 },
   code: { fontSize: 32, lineHeight: 42, fontWeight: '700', letterSpacing: 6, maxScale: 1.2 },
-  figure: { fontSize: 19, lineHeight: 25, fontWeight: '700' },
+  figure: { fontSize: 19, lineHeight: 25, fontWeight: '700', maxScale: 1.6 },
   body: { fontSize: 16, lineHeight: 22 },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
   control: { fontSize: 15, lineHeight: 20 },

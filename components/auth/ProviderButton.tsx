@@ -16,7 +16,7 @@ function ProviderMark({ provider, ink }: { provider: Provider; ink: string }): R
   if (provider === 'apple') {
     if (Platform.OS !== 'ios') return <AppleIcon size={SIZE.icon} color={ink} fill={ink} />;
     return (
-      <Txt variant="figure" colour={ink} allowFontScaling={false}>
+      <Txt variant="figure" colour={ink} maxFontSizeMultiplier={1}>
         {APPLE_LOGO}
       </Txt>
     );

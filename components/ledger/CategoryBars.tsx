@@ -1,10 +1,10 @@
 // The month's spending by category, as bars. A screen reader hears each bar's name, sum and share.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import type { MonthTotals } from '@core/ledger';
-import { Card, Txt } from '@/components/ui';
+import { Card, Txt, useTextRoom } from '@/components/ui';
 import { GAP, SIZE, TYPE_SCALE } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
 import { groupedDigits, wonText } from '@/lib/format';
@@ -17,11 +17,11 @@ const SHORTEST_BAR_PERCENT = 2;
 export function CategoryBars({ totals, nameOf }: { totals: MonthTotals; nameOf: (id: string) => string }): ReactNode {
   const { t } = useTranslation();
   const { accent } = usePalette();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, scale } = useTextRoom();
   const largest = totals.byCategory[0]?.amount;
   if (!largest) return null;
   const sumWidth = groupedDigits(largest).length * DIGIT_WIDTH;
-  const stacked = width / fontScale < sumWidth + ROOM_BESIDE_SUM;
+  const stacked = width / scale < sumWidth + ROOM_BESIDE_SUM;
 
   return (
     <Card title={t('ledger.chart.title')} role="region" aria-label={t('ledger.chart.title')}>
@@ -44,7 +44,7 @@ export function CategoryBars({ totals, nameOf }: { totals: MonthTotals; nameOf: 
                 {name}
               </Txt>
               {!stacked && bar}
-              <Txt variant="control" style={[styles.sum, !stacked && { minWidth: sumWidth * fontScale }]}>
+              <Txt variant="control" style={[styles.sum, !stacked && { minWidth: sumWidth * scale }]}>
                 {groupedDigits(amount)}
               </Txt>
             </View>

@@ -2,11 +2,9 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { entryContent, MONEY_FLOWS, type MoneyFlow } from '@core/ledger';
 import { typedNumber } from '@core/ledger-rules';
 import { ChipGroup, EmptyNote, Field, SegmentedSwitch, TextField } from '@/components/ui';
-import { TYPE_SCALE } from '@/constants';
 import { useCategories } from '@/hooks/useLedger';
 import type { MoneyValues } from '@/hooks/useLedgerForm';
 import { wonText } from '@/lib/format';
@@ -70,6 +68,7 @@ export function MoneyFields(props: MoneyFieldsProps): ReactNode {
         onChange={(type) => type !== values.type && onChange({ type, categoryId: undefined })}
       />
       <TextField
+        prominent
         label={t('ledger.form.amount')}
         hint={amount ? wonText(amount) : t('ledger.form.amountHint')}
         keyboardType="number-pad"
@@ -78,13 +77,8 @@ export function MoneyFields(props: MoneyFieldsProps): ReactNode {
         value={values.amount}
         onChangeText={(typed) => onChange({ amount: typed })}
         error={errors.amount}
-        style={styles.amount}
       />
       <CategoryChoice {...props} />
     </>
   );
 }
-
-const { fontSize, fontWeight } = TYPE_SCALE.name;
-
-const styles = StyleSheet.create({ amount: { fontSize, fontWeight } });

@@ -1,10 +1,10 @@
 // The month switcher, with that month's income, spend and net, and what is only planned.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shiftMonth } from '@core/days';
 import { monthField } from '@core/fields';
-import { Card, PeriodStepper, Txt } from '@/components/ui';
+import { Card, PeriodStepper, Txt, useTextRoom } from '@/components/ui';
 import { GAP, TYPE_SCALE, type Tone } from '@/constants';
 import type { LedgerMonth } from '@/hooks/useLedger';
 import type { Remote } from '@/hooks/useRemote';
@@ -21,10 +21,10 @@ export function netTone(net: number): Tone {
 
 function Totals({ totals, whole }: LedgerMonth): ReactNode {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, scale } = useTextRoom();
   // A sum is never cut or broken: when three do not fit side by side, each takes a line.
   const characters = FIGURES.map((name) => wonText(totals[name])).join('').length;
-  const abreast = characters * CHARACTER_WIDTH * fontScale + MARGINS <= width;
+  const abreast = characters * CHARACTER_WIDTH * scale + MARGINS <= width;
   return (
     <>
       <View style={abreast && styles.spread}>

@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ColourTag, Glyph, Tappable, TickBox, Txt } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { ColourTag, Glyph, Tappable, TickBox, Txt, useTextRoom } from '@/components/ui';
 import { CORNER, GAP, SIZE } from '@/constants';
 import { useSpaceLook } from '@/hooks/useSpaceLook';
 import { useTick } from '@/hooks/useTick';
@@ -17,7 +17,7 @@ const MAX_TIME_SCALE = 1.5;
 
 /** The column of times, which the line for the present time shares. */
 export function TimeCell({ children, tone }: { children: string; tone?: 'accent' }): ReactNode {
-  const width = GAP.hero * Math.min(useWindowDimensions().fontScale, MAX_TIME_SCALE);
+  const width = GAP.hero * Math.min(useTextRoom().scale, MAX_TIME_SCALE);
   return (
     <Txt variant="label" tone={tone} maxFontSizeMultiplier={MAX_TIME_SCALE} style={{ width }}>
       {children}

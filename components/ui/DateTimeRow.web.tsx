@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { dayField } from '@core/fields';
 import { LIMITS } from '@core/limits';
-import { CORNER, GAP, SIZE, TYPE_SCALE } from '@/constants';
+import { CORNER, GAP, SIZE } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
 import { dayText } from '@/lib/format';
 import { DateTimeLayout, ValuePill, type DateTimeRowProps } from './DateTimeLayout';
+import { sizedText } from './text-size';
 
 interface InputPillProps {
   type: 'date' | 'time';
@@ -83,7 +84,7 @@ const input: CSSProperties = {
   borderRadius: CORNER.sm,
   outline: 'none',
   fontFamily: 'system-ui, sans-serif',
-  fontSize: TYPE_SCALE.body.fontSize,
+  fontSize: sizedText('body').metrics.fontSize,
 };
 
 const unseen: CSSProperties = { width: '100%', opacity: 0, cursor: 'pointer' };

@@ -10,9 +10,10 @@ import {
   type RefObject,
 } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { CORNER, GAP, SIZE, TYPE_SCALE } from '@/constants';
+import { CORNER, GAP, SIZE } from '@/constants';
 import { useConcealed } from '@/contexts/ConcealedContext';
 import { usePalette } from '@/contexts/ThemeContext';
+import { sizedText } from './text-size';
 import { Txt } from './Txt';
 
 /** iOS has no live regions, so text that appears is read out by hand there: once, and never through the app lock. */
@@ -61,6 +62,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'maxLength'>, Omit<FieldPr
   labelHidden?: boolean;
   /** Large, spaced and centred, for an invite or link code. */
   code?: boolean;
+  /** Large, for an amount. */
+  prominent?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -94,6 +97,7 @@ export function TextField({
   hint,
   error,
   code,
+  prominent,
   style,
   onFocus,
   onBlur,
@@ -105,6 +109,8 @@ export function TextField({
   useImperativeHandle(ref, () => field.current!, []);
   useFocusOnError(field, error);
   const [focused, setFocused] = useState(false);
+  const { metrics, maxFontSizeMultiplier } = sizedText(code ? 'code' : prominent ? 'name' : 'body');
+  const { fontSize, fontWeight, letterSpacing } = metrics;
   const resting = focused ? palette.hand : palette.line;
   const themed = { color: palette.text, backgroundColor: palette.card, borderColor: error ? palette.danger : resting };
   return (
@@ -115,6 +121,7 @@ export function TextField({
         aria-invalid={Boolean(error)}
         placeholderTextColor={palette.quiet}
         cursorColor={palette.accent}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         keyboardAppearance={palette.scheme}
         onFocus={(event) => {
           setFocused(true);
@@ -124,15 +131,20 @@ export function TextField({
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, input.multiline && styles.multiline, code && styles.code, themed, style]}
+        style={[
+          styles.input,
+          { fontSize, fontWeight, letterSpacing },
+          input.multiline && styles.multiline,
+          code && styles.code,
+          themed,
+          style,
+        ]}
         {...(code && CODE_KEYBOARD)}
         {...input}
       />
     </Field>
   );
 }
-
-const { fontSize, fontWeight, letterSpacing } = TYPE_SCALE.code;
 
 const styles = StyleSheet.create({
   field: { gap: GAP.xs + GAP.hair },
@@ -142,11 +154,10 @@ const styles = StyleSheet.create({
     paddingVertical: GAP.md,
     borderRadius: CORNER.md,
     borderWidth: SIZE.border,
-    fontSize: TYPE_SCALE.body.fontSize,
     // The border shows focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
   multiline: { minHeight: SIZE.memo, textAlignVertical: 'top' },
-  code: { fontSize, fontWeight, letterSpacing, textAlign: 'center' },
+  code: { textAlign: 'center' },
 });

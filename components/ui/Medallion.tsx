@@ -23,7 +23,7 @@ export function Emblem({ of, colour }: { of: IconShape | string; colour?: string
   return (
     <View aria-hidden style={[styles.disc, styles.small, { backgroundColor: tintOf(ink) }]}>
       {typeof of === 'string' ? (
-        <Txt variant="strong" colour={ink} allowFontScaling={false}>
+        <Txt variant="strong" colour={ink} maxFontSizeMultiplier={1}>
           {firstCharacter(of)}
         </Txt>
       ) : (

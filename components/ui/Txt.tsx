@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { TYPE_SCALE, type TextVariant, type Tone, type TypeStep } from '@/constants';
 import { usePalette, useTypefaces } from '@/contexts/ThemeContext';
+import { sizedText } from './text-size';
 
 export interface TxtProps extends TextProps {
   variant?: TextVariant;
@@ -12,14 +13,16 @@ export interface TxtProps extends TextProps {
   centred?: boolean;
 }
 
-export function Txt({ variant = 'body', tone, colour, centred, style, ...rest }: TxtProps): ReactNode {
+export function Txt(props: TxtProps): ReactNode {
+  const { variant = 'body', tone, colour, centred, style, maxFontSizeMultiplier: most, ...rest } = props;
   const palette = usePalette();
   const faces = useTypefaces();
-  const { face, tone: usualTone = 'text', maxScale, ...metrics }: TypeStep = TYPE_SCALE[variant];
+  const { face, tone: usualTone = 'text' }: TypeStep = TYPE_SCALE[variant];
+  const { metrics, maxFontSizeMultiplier } = sizedText(variant, most);
   const themed = { color: colour ?? palette[tone ?? usualTone], ...(face && faces?.[face]) };
   return (
     <Text
-      maxFontSizeMultiplier={maxScale}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       lineBreakStrategyIOS="hangul-word"
       style={[styles.wrapping, metrics, themed, centred && styles.centred, style]}
       {...rest}

@@ -18,6 +18,7 @@ export { Hairline, Row, RowGroup, ToggleRow } from './Rows';
 export { SheetPage, type SheetHandle } from './SheetPage';
 export { EmptyNote, ErrorNote, LoadingNote, SectionBoundary } from './States';
 export { Tappable } from './Tappable';
+export { useTextRoom } from './text-size';
 export { TickBox } from './TickBox';
 export { Txt } from './Txt';
 export { useDiscardGuard, useDiscardQuestion } from './useDiscardGuard';

@@ -3,13 +3,12 @@ import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { shiftDay } from '@core/days';
 import { LedgerNetCard } from '@/components/ledger/LedgerNetCard';
 import { LockOffer } from '@/components/lock/LockOffer';
 import { NotifyBanner } from '@/components/reminders/NotifyBanner';
 import { DayCard } from '@/components/schedule/DayCard';
-import { IconButton, TabPage } from '@/components/ui';
+import { IconButton, TabPage, useTextRoom } from '@/components/ui';
 import { useLocalDay, useMinute } from '@/hooks/useNow';
 import { useSchedulesOn } from '@/hooks/useSchedules';
 import { dayText } from '@/lib/format';
@@ -23,8 +22,8 @@ export default function HomeRoute(): ReactNode {
   const today = useLocalDay();
   const tomorrow = shiftDay(today, 1);
   const source = useSchedulesOn([today, tomorrow]);
-  const { width, fontScale } = useWindowDimensions();
-  const narrow = width / fontScale < LONG_DATE_WIDTH;
+  const { width, scale } = useTextRoom();
+  const narrow = width / scale < LONG_DATE_WIDTH;
   return (
     <TabPage
       title={dayText(today, narrow ? 'short' : 'long')}

@@ -10,6 +10,8 @@ export interface ProfileOptions {
   scheme?: 'light' | 'dark';
   zone?: string;
   viewport?: { width: number; height: number };
+  /** The browser's font size setting, as a multiple of the usual one. */
+  textScale?: number;
   notifications?: 'granted' | 'denied';
   /** How far this device's clock is ahead of the server's. */
   clockAheadMs?: number;
@@ -103,6 +105,12 @@ export class Profile {
     await context.addInitScript(recordNotifications);
     await context.addInitScript(countOpenWork);
     return new Profile(context, await context.newPage());
+  }
+
+  async setTextScale(scale: number): Promise<void> {
+    const devtools = await this.context.newCDPSession(this.page);
+    await devtools.send('Page.enable');
+    await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
   }
 
   /** Waits until the app has done what it does unseen after a change, such as setting reminders. */

@@ -72,6 +72,7 @@ export class World implements Backend {
     context.on('weberror', (failure) => this.pageErrors.push(failure.error().stack ?? failure.error().message));
     await context.clock.install({ time: this.now() + (options.clockAheadMs ?? 0) });
     const profile = await Profile.in(context);
+    if (options.textScale) await profile.setTextScale(options.textScale);
     this.profiles.push(profile);
     return profile;
   }
