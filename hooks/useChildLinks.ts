@@ -1,8 +1,8 @@
 // A space's child links, and making, ending and accepting one. Each write checks its input as the server will.
 import { childLinkInput, type ChildLink, type ChildLinkInput } from '@core/child';
 import { codeInput } from '@core/space';
-import { usePostAndSync } from './usePostAndSync';
 import { useRemote, type Remote } from './useRemote';
+import { useSend } from './useSend';
 
 export interface ChildLinkWrites {
   register(input: ChildLinkInput): Promise<ChildLink>;
@@ -16,10 +16,10 @@ export function useChildLinks(spaceId: string): Remote<{ items: ChildLink[] }> {
 }
 
 export function useChildLinkWrites(): ChildLinkWrites {
-  const post = usePostAndSync();
+  const send = useSend();
   return {
-    register: async (input) => post('/child-links', childLinkInput.parse(input)),
-    revoke: (id) => post(`/child-links/${id}/revoke`),
-    accept: async (code) => post('/child-links/accept', codeInput.parse({ code })),
+    register: async (input) => send('POST', '/child-links', childLinkInput.parse(input)),
+    revoke: (id) => send('POST', `/child-links/${id}/revoke`),
+    accept: async (code) => send('POST', '/child-links/accept', codeInput.parse({ code })),
   };
 }

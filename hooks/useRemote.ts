@@ -24,14 +24,19 @@ function isWithdrawn(error: unknown): boolean {
   return isRefusal(error, 'not_found', 'not_allowed');
 }
 
+/** Keeps `answer` as the last answer to `GET path`. */
+export async function keepAnswer(account: Account, path: string, answer: unknown, spaceId?: string): Promise<void> {
+  // One record, such as a post opened by a link, names its own space.
+  const home = spaceId ?? (answer as { spaceId?: string }).spaceId;
+  // An answer that arrives after its space was lost must not bring the space's data back.
+  const held = !home || account.state.getState().household.spaces.some(({ id }) => id === home);
+  if (held) await writeDocument(account.cache, path, answer, home);
+}
+
 async function fetchAndKeep<Data>(account: Account, path: string, spaceId?: string): Promise<Data> {
   try {
     const answer = await account.request<Data>('GET', path);
-    // One record, such as a post opened by a link, names its own space.
-    const home = spaceId ?? (answer as { spaceId?: string }).spaceId;
-    // An answer that arrives after its space was lost must not bring the space's data back.
-    const held = !home || account.state.getState().household.spaces.some(({ id }) => id === home);
-    if (held) await writeDocument(account.cache, path, answer, home);
+    await keepAnswer(account, path, answer, spaceId);
     return answer;
   } catch (error) {
     if (isWithdrawn(error)) await dropDocument(account.cache, path);

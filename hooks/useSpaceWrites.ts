@@ -1,7 +1,7 @@
 // Creating and joining spaces, and inviting to them. Each checks its input as the server will.
 import { codeInput, inviteInput, spaceInput } from '@core/space';
 import type { Invite, InviteInput, Space, SpaceInput } from '@core/space';
-import { usePostAndSync } from './usePostAndSync';
+import { useSend } from './useSend';
 
 export interface SpaceWrites {
   create(input: SpaceInput): Promise<Space>;
@@ -11,11 +11,11 @@ export interface SpaceWrites {
 }
 
 export function useSpaceWrites(): SpaceWrites {
-  const post = usePostAndSync();
+  const send = useSend();
   return {
-    create: async (input) => post('/spaces', spaceInput.parse(input)),
-    join: async (code) => post('/invites/redeem', codeInput.parse({ code })),
-    invite: async (input) => post('/invites', inviteInput.parse(input)),
-    revoke: (inviteId) => post(`/invites/${inviteId}/revoke`),
+    create: async (input) => send('POST', '/spaces', spaceInput.parse(input)),
+    join: async (code) => send('POST', '/invites/redeem', codeInput.parse({ code })),
+    invite: async (input) => send('POST', '/invites', inviteInput.parse(input)),
+    revoke: (inviteId) => send('POST', `/invites/${inviteId}/revoke`),
   };
 }

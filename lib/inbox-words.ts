@@ -12,11 +12,11 @@ export interface InboxWording {
   stacked: string;
 }
 
-export function describeInboxItem({ event, title, actorName, detail }: InboxItem): InboxWording {
+export function describeInboxItem({ event, title, actorName, detail, targetType }: InboxItem): InboxWording {
   const { times, written, entry, role, formerName } = detail;
   const actor = actorName === null ? words.t('inbox.someone') : words.t('inbox.actor', { name: actorName });
   const subject = [
-    title,
+    title || (targetType === 'post' && words.t('inbox.withdrawn')),
     times && spanText(times),
     entry && wonText(entry.type === 'income' ? entry.amount : -entry.amount, { signed: true }),
     entry && dayText(entry.date, 'short'),

@@ -2,7 +2,7 @@
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LinkCodeField } from '@/components/child/LinkCodeField';
+import { CodeField } from '@/components/space/CodeField';
 import { Button, Card, Medallion, Txt } from '@/components/ui';
 import { useCodeEntry } from '@/hooks/useCodeEntry';
 import type { Applicant, SignInFlow } from '@/hooks/useSignIn';
@@ -23,7 +23,7 @@ export function GuardianStep({ flow, applicant }: { flow: SignInFlow; applicant:
           {t('auth.guardian.message')}
         </Txt>
       </Card>
-      <LinkCodeField entry={entry} hint={t('auth.guardian.where')} />
+      <CodeField label={t('account.code.label')} entry={entry} hint={t('auth.guardian.where')} />
       <Button label={t('account.code.action')} busy={entry.busy} onPress={entry.submit} />
       <Button small kind="quiet" label={t('auth.guardian.back')} onPress={flow.startOver} />
     </AuthPage>

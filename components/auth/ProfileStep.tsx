@@ -1,14 +1,14 @@
 // Profile setup for a newcomer: a display name and a birth year.
 import Sprout from 'lucide-react-native/icons/sprout';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 import { profileInput } from '@core/account';
-import { Button, Medallion, TextField, useDiscardQuestion } from '@/components/ui';
+import { Button, Medallion, useDiscardQuestion } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import type { Applicant, SignInFlow } from '@/hooks/useSignIn';
 import { readBirthYear } from '@/lib/auth/birth-year';
 import { AuthPage } from './AuthPage';
+import { PersonFields } from './PersonFields';
 
 export function ProfileStep({ flow, applicant }: { flow: SignInFlow; applicant: Applicant }): ReactNode {
   const { t } = useTranslation();
@@ -16,7 +16,6 @@ export function ProfileStep({ flow, applicant }: { flow: SignInFlow; applicant: 
   const suggested = applicant.localName?.trim() ?? '';
   const [displayName, setDisplayName] = useState(suggested);
   const [year, setYear] = useState('');
-  const yearField = useRef<TextInput>(null);
   const { run, busy, errors } = useAction(() => {
     const birthYear = readBirthYear(year, new Date().getFullYear());
     return flow.register(applicant, profileInput.parse({ displayName, birthYear }));
@@ -33,28 +32,22 @@ export function ProfileStep({ flow, applicant }: { flow: SignInFlow; applicant: 
       line={t('auth.profile.line')}
       onBack={() => void back()}
     >
-      <TextField
-        label={t('auth.profile.name')}
-        hint={t('auth.profile.nameHint')}
-        error={errors.displayName}
-        value={displayName}
-        onChangeText={setDisplayName}
-        autoComplete="name"
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => yearField.current?.focus()}
-      />
-      <TextField
-        ref={yearField}
-        label={t('auth.profile.birthYear')}
-        placeholder={t('auth.profile.birthYearExample')}
-        hint={t('auth.profile.birthYearHint')}
-        error={(errors.birthYear ?? errors['profile.birthYear']) && t('auth.profile.birthYearError')}
-        value={year}
-        onChangeText={setYear}
-        inputMode="numeric"
-        onSubmitEditing={() => run()}
+      <PersonFields
+        name={{
+          label: t('auth.profile.name'),
+          hint: t('auth.profile.nameHint'),
+          error: errors.displayName,
+          value: displayName,
+          onChangeText: setDisplayName,
+          autoComplete: 'name',
+        }}
+        year={{
+          hint: t('auth.profile.birthYearHint'),
+          error: (errors.birthYear ?? errors['profile.birthYear']) && t('auth.profile.birthYearError'),
+          value: year,
+          onChangeText: setYear,
+          onSubmitEditing: () => run(),
+        }}
       />
       <Button label={t('auth.profile.action')} busy={busy} onPress={run} />
     </AuthPage>

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { AuthPage } from '@/components/auth/AuthPage';
 import { DeleteAccountPanel } from '@/components/settings/DeleteAccountPanel';
 import { SignOutRow } from '@/components/settings/SignOutRow';
+import { CodeField } from '@/components/space/CodeField';
 import { Button, Medallion, Row, RowGroup } from '@/components/ui';
 import { useChildLinkWrites } from '@/hooks/useChildLinks';
 import { useCodeEntry } from '@/hooks/useCodeEntry';
 import { useAccountState } from '@/hooks/useHousehold';
-import { LinkCodeField } from './LinkCodeField';
 
 export function GuardianGate({ children }: { children: ReactNode }): ReactNode {
   const alone = useAccountState(({ household: { user } }) => user.kind === 'child' && user.guardianIds.length === 0);
@@ -39,7 +39,7 @@ function WithoutGuardian(): ReactNode {
       title={t('auth.guardian.title')}
       line={t('account.alone.line')}
     >
-      <LinkCodeField entry={entry} hint={t('account.alone.message')} />
+      <CodeField label={t('account.code.label')} entry={entry} hint={t('account.alone.message')} />
       <Button label={t('account.code.action')} busy={entry.busy} onPress={entry.submit} />
       <RowGroup>
         <SignOutRow />

@@ -1,11 +1,12 @@
 // Child registration: a name, a birth year, consent and the owner check; then the link code.
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type TextInput } from 'react-native';
+import { Keyboard } from 'react-native';
 import { childLinkInput, CONSENT_STATEMENTS, CONSENT_VERSION, firstChildYear } from '@core/child';
 import type { ChildLink, ConsentStatement } from '@core/child';
+import { PersonFields } from '@/components/auth/PersonFields';
 import { NoScreenLockNote } from '@/components/lock/NoScreenLockNote';
-import { Button, Card, goBackOrHome, SheetPage, TextField, Txt } from '@/components/ui';
+import { Button, Card, goBackOrHome, SheetPage, Txt } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useChildLinkWrites } from '@/hooks/useChildLinks';
 import { useOwnerGate } from '@/hooks/useOwnerGate';
@@ -25,7 +26,7 @@ function Registered({ link }: { link: ChildLink }): ReactNode {
     <SheetPage title={t('account.code.label')}>
       <Card>
         <Txt>{t('account.register.next', { name: link.childName })}</Txt>
-        <LinkCode link={link} />
+        <LinkCode fresh link={link} />
       </Card>
       <Button kind="secondary" label={t('account.register.done')} onPress={goBackOrHome} />
     </SheetPage>
@@ -36,7 +37,6 @@ function Registration({ spaceId, onRegistered }: { spaceId: string; onRegistered
   const { t } = useTranslation();
   const { register } = useChildLinkWrites();
   const gate = useOwnerGate('guardianConsent');
-  const yearField = useRef<TextInput>(null);
   // One id for the life of the form, so that a retry after a lost answer makes no second code.
   const [id] = useState(freshId);
   const [childName, setChildName] = useState('');
@@ -58,24 +58,18 @@ function Registration({ spaceId, onRegistered }: { spaceId: string; onRegistered
 
   return (
     <SheetPage title={t('account.children.register')} dirty={(childName + year).trim() !== ''}>
-      <TextField
-        label={t('account.register.name')}
-        error={errors.childName}
-        value={childName}
-        onChangeText={setChildName}
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => yearField.current?.focus()}
-      />
-      <TextField
-        ref={yearField}
-        label={t('auth.profile.birthYear')}
-        placeholder={t('auth.profile.birthYearExample')}
-        error={errors.birthYear && t('account.register.yearError', { first, last })}
-        value={year}
-        onChangeText={setYear}
-        inputMode="numeric"
+      <PersonFields
+        name={{
+          label: t('account.register.name'),
+          error: errors.childName,
+          value: childName,
+          onChangeText: setChildName,
+        }}
+        year={{
+          error: errors.birthYear && t('account.register.yearError', { first, last }),
+          value: year,
+          onChangeText: setYear,
+        }}
       />
       <ConsentList
         agreed={agreed}

@@ -4,7 +4,8 @@ import InboxIcon from 'lucide-react-native/icons/inbox';
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { InboxItem } from '@core/inbox';
-import { EmptyNote, ErrorNote, LoadingNote, PageList } from '@/components/ui';
+import { PagedList } from '@/components/shell/PagedList';
+import { EmptyNote } from '@/components/ui';
 import { useOffline } from '@/hooks/useHousehold';
 import { useMarkRead } from '@/hooks/useInbox';
 import { useLocalDay } from '@/hooks/useNow';
@@ -12,7 +13,7 @@ import type { RemotePages } from '@/hooks/useRemote';
 import { inboxTarget } from '@/lib/inbox-words';
 import { InboxRow } from './InboxRow';
 
-export function InboxList({ data, error, retry, loadingMore, loadMore }: RemotePages<InboxItem>): ReactNode {
+export function InboxList(pages: RemotePages<InboxItem>): ReactNode {
   const { t } = useTranslation();
   const today = useLocalDay();
   const offline = useOffline();
@@ -34,19 +35,7 @@ export function InboxList({ data, error, retry, loadingMore, loadMore }: RemoteP
   const empty = (
     <EmptyNote icon={InboxIcon} title={t('inbox.empty.title')} message={t('inbox.empty.message')} action={action} />
   );
-  // Offline, the banner already says why what is shown may be old.
-  const failed = Boolean(error) && !(offline && data);
-  const loading = loadingMore || !data;
   return (
-    <PageList
-      data={data}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <InboxRow item={item} today={today} onOpen={open} />}
-      onEndReached={loadMore}
-      ListEmptyComponent={data && !failed ? empty : null}
-      ListFooterComponent={
-        failed ? <ErrorNote compact={Boolean(data)} error={error} onRetry={retry} /> : loading ? <LoadingNote /> : null
-      }
-    />
+    <PagedList pages={pages} draw={(item) => <InboxRow item={item} today={today} onOpen={open} />} empty={empty} />
   );
 }

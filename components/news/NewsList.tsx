@@ -6,15 +6,23 @@ import { useTranslation } from 'react-i18next';
 import type { Post } from '@core/news';
 import { may } from '@core/roles';
 import type { HouseholdSpace } from '@core/sync';
-import { Card, EmptyNote, PageList, Tappable, Txt } from '@/components/ui';
-import { useRemotePages } from '@/hooks/useRemote';
-import { PagesFoot } from './PagesFoot';
+import { PagedList } from '@/components/shell/PagedList';
+import { Card, EmptyNote, Tappable, Txt } from '@/components/ui';
+import { useAccount } from '@/contexts/AccountContext';
+import { useAction } from '@/hooks/useAction';
+import { keepAnswer, useRemotePages } from '@/hooks/useRemote';
 import { Writing } from './Writing';
 
 const PostCard = memo(function PostCard({ post, space }: { post: Post; space: HouseholdSpace }): ReactNode {
   const { t } = useTranslation();
+  const account = useAccount();
+  // Handed on through the cache, so that its page shows at once, and offline too.
+  const open = useAction(async () => {
+    await keepAnswer(account, `/posts/${post.id}`, post);
+    router.navigate(`/post/${post.id}`);
+  });
   return (
-    <Tappable onPress={() => router.navigate(`/post/${post.id}`)}>
+    <Tappable onPress={() => open.run()}>
       <Card>
         <Writing of={post} space={space} />
         <Txt variant="label" tone="wood">
@@ -30,21 +38,16 @@ export function NewsList({ space }: { space: HouseholdSpace }): ReactNode {
   const posts = useRemotePages<Post>('news', `/posts?spaceId=${space.id}`, space.id);
   const write = { label: t('news.write'), onPress: () => router.navigate(`/post/new?space=${space.id}`) };
   return (
-    <PageList
-      data={posts.data}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <PostCard post={item} space={space} />}
-      onEndReached={posts.loadMore}
-      ListEmptyComponent={
-        posts.data && (
-          <EmptyNote
-            icon={MessageCircle}
-            message={t('news.empty')}
-            action={may(space.role, 'post') ? write : undefined}
-          />
-        )
+    <PagedList
+      pages={posts}
+      draw={(post) => <PostCard post={post} space={space} />}
+      empty={
+        <EmptyNote
+          icon={MessageCircle}
+          message={t('news.empty')}
+          action={may(space.role, 'post') ? write : undefined}
+        />
       }
-      ListFooterComponent={<PagesFoot {...posts} />}
     />
   );
 }

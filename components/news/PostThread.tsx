@@ -1,30 +1,21 @@
 // A post, the field for a comment, and its comments, newest first.
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { commentInput, mayDeleteComment, mayDeletePost, mayEditPost, type Comment, type Post } from '@core/news';
+import { mayDeleteComment, mayDeletePost, mayEditPost, type Comment, type Post } from '@core/news';
 import { may } from '@core/roles';
 import type { HouseholdSpace } from '@core/sync';
-import {
-  Button,
-  Card,
-  goBackOrHome,
-  IconButton,
-  PageList,
-  PushedPage,
-  TextField,
-  useDiscardGuard,
-} from '@/components/ui';
+import { PagedList } from '@/components/shell/PagedList';
+import { Button, Card, goBackOrHome, IconButton, PushedPage } from '@/components/ui';
 import { GAP } from '@/constants';
 import { useAccount } from '@/contexts/AccountContext';
-import { useAction } from '@/hooks/useAction';
 import { useOffline } from '@/hooks/useHousehold';
 import { useRemotePages } from '@/hooks/useRemote';
-import { useConfirmed, useSend } from '@/hooks/useSpaceChange';
-import { freshId } from '@/lib/device/ids';
-import { PagesFoot } from './PagesFoot';
+import { useConfirmed } from '@/hooks/useConfirmed';
+import { useSend } from '@/hooks/useSend';
+import { CommentField, type CommentDraft } from './CommentField';
 import { Writing } from './Writing';
 
 function Eraser({ kind, id, onDone }: { kind: 'post' | 'comment'; id: string; onDone?: () => void }): ReactNode {
@@ -37,32 +28,6 @@ function Eraser({ kind, id, onDone }: { kind: 'post' | 'comment'; id: string; on
   };
   const erase = useConfirmed(question, () => send('DELETE', `/${kind}s/${id}`).then(onDone));
   return <IconButton icon={Trash} tone="quiet" label={t(`news.${kind}.delete`)} {...erase} />;
-}
-
-function CommentField({ postId }: { postId: string }): ReactNode {
-  const { t } = useTranslation();
-  const send = useSend();
-  const [id, setId] = useState(freshId);
-  const [body, setBody] = useState('');
-  useDiscardGuard(body.trim() !== '');
-  const { run, busy, errors } = useAction(async () => {
-    await send('POST', '/comments', commentInput.parse({ id, postId, body }));
-    setId(freshId());
-    setBody((typed) => (typed === body ? '' : typed));
-  }, ['body']);
-  return (
-    <>
-      <TextField multiline label={t('news.comment.label')} error={errors.body} value={body} onChangeText={setBody} />
-      <Button
-        small
-        label={t('news.comment.send')}
-        busy={busy}
-        disabled={useOffline()}
-        onPress={run}
-        style={styles.send}
-      />
-    </>
-  );
 }
 
 const CommentCard = memo(function CommentCard({
@@ -80,7 +45,13 @@ const CommentCard = memo(function CommentCard({
   );
 });
 
-export function PostThread({ post, space }: { post: Post; space: HouseholdSpace }): ReactNode {
+interface PostThreadProps {
+  post: Post;
+  space: HouseholdSpace;
+  draft: CommentDraft;
+}
+
+export function PostThread({ post, space, draft }: PostThreadProps): ReactNode {
   const { t } = useTranslation();
   const reader = { userId: useAccount().userId, role: space.role };
   const offline = useOffline();
@@ -96,12 +67,10 @@ export function PostThread({ post, space }: { post: Post; space: HouseholdSpace 
   );
   return (
     <PushedPage typedTitle title={space.name} actions={edit} scroll={false}>
-      <PageList
-        data={comments.data}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <CommentCard comment={item} space={space} />}
-        onEndReached={comments.loadMore}
-        ListHeaderComponent={
+      <PagedList
+        pages={comments}
+        draw={(comment) => <CommentCard comment={comment} space={space} />}
+        head={
           <View style={styles.head}>
             <Card>
               <Writing
@@ -110,13 +79,12 @@ export function PostThread({ post, space }: { post: Post; space: HouseholdSpace 
                 action={mayDeletePost(reader, post) && <Eraser kind="post" id={post.id} onDone={goBackOrHome} />}
               />
             </Card>
-            {may(space.role, 'comment') && <CommentField postId={post.id} />}
+            {may(space.role, 'comment') && <CommentField postId={post.id} {...draft} />}
           </View>
         }
-        ListFooterComponent={<PagesFoot {...comments} />}
       />
     </PushedPage>
   );
 }
 
-const styles = StyleSheet.create({ head: { gap: GAP.sm }, send: { alignSelf: 'flex-end' } });
+const styles = StyleSheet.create({ head: { gap: GAP.sm } });

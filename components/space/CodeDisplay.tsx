@@ -11,21 +11,21 @@ import { shareText as openShareSheet } from '@/lib/device/share';
 
 interface CodeDisplayProps {
   code: string;
-  /** What a screen reader calls it, before spelling it. "Invite code" unless given. */
-  label?: string;
+  /** What a screen reader calls it, before spelling it. */
+  label: string;
   /** Its terms, under the code. */
   note: string;
   shareText: string;
   /** It was made just now, so a screen reader says it. */
   fresh?: boolean;
   /** A second button, which ends the code. */
-  withdraw?: OfferedAction & { busy?: boolean; disabled?: boolean };
+  withdraw?: OfferedAction & { disabled: boolean };
 }
 
 export function CodeDisplay({ code, label, note, shareText, fresh, withdraw }: CodeDisplayProps): ReactNode {
   const { t } = useTranslation();
   const notify = useNotice();
-  const spelt = `${label ?? t('space.join.code')} ${[...code].join(' ')}`;
+  const spelt = `${label} ${[...code].join(' ')}`;
   useSpokenOnIos(fresh ? spelt : undefined);
   const share = (): Promise<unknown> =>
     openShareSheet(shareText).then(

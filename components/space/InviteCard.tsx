@@ -2,19 +2,21 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { inviteInput, type Invite, type Space } from '@core/space';
-import { Button, Card, ChipGroup, ErrorNote, Field } from '@/components/ui';
+import { seatsIn, type Invite } from '@core/space';
+import type { HouseholdSpace } from '@core/sync';
+import { Button, Card, ErrorNote, Field, Txt } from '@/components/ui';
 import { GAP } from '@/constants';
-import { useConfirm } from '@/contexts/ConfirmContext';
 import { useAction } from '@/hooks/useAction';
+import { useConfirmed } from '@/hooks/useConfirmed';
 import { useOffline } from '@/hooks/useHousehold';
 import { useMinute } from '@/hooks/useNow';
 import { useRemote } from '@/hooks/useRemote';
 import { useSpaceWrites } from '@/hooks/useSpaceWrites';
 import { momentText } from '@/lib/format';
 import { CodeDisplay } from './CodeDisplay';
+import { RoleField } from './RoleField';
 
-export function InviteCard({ space }: { space: Space }): ReactNode {
+export function InviteCard({ space }: { space: HouseholdSpace }): ReactNode {
   const { t } = useTranslation();
   const writes = useSpaceWrites();
   const offline = useOffline();
@@ -24,18 +26,20 @@ export function InviteCard({ space }: { space: Space }): ReactNode {
   const create = useAction(async () => setMadeId((await writes.invite({ spaceId: space.id, role })).id));
   const { data, error, retry } = useRemote<{ items: Invite[] }>('household', `/invites?spaceId=${space.id}`, space.id);
   const open = data?.items.filter(({ expiresAt }) => Date.parse(expiresAt) > now);
+  // An invite that is left over would work again once a seat is free, so it stays in sight to be revoked.
+  const full = space.members.length >= seatsIn(space.type);
+  if (full && !open?.length) return null;
 
   return (
     <Card title={t('space.invite.title')} style={styles.card}>
-      <Field label={t('space.invite.role')} hint={t(`space.about.${role}`)}>
-        <ChipGroup
-          label={t('space.invite.role')}
-          options={inviteInput.shape.role.options.map((value) => ({ value, label: t(`space.role.${value}`) }))}
-          value={role}
-          onChange={setRole}
-        />
-      </Field>
-      <Button label={t('space.invite.create')} busy={create.busy} disabled={offline} onPress={create.run} />
+      {full ? (
+        <Txt variant="quiet">{t('space.invite.full')}</Txt>
+      ) : (
+        <>
+          <RoleField label={t('space.invite.role')} value={role} onChange={setRole} />
+          <Button label={t('space.invite.create')} busy={create.busy} disabled={offline} onPress={create.run} />
+        </>
+      )}
       {open && open.length > 0 && (
         <Field label={t('space.invite.open')}>
           {open.map((invite) => (
@@ -51,25 +55,21 @@ export function InviteCard({ space }: { space: Space }): ReactNode {
 function OpenInvite({ invite, name, fresh }: { invite: Invite; name: string; fresh: boolean }): ReactNode {
   const { t } = useTranslation();
   const { id, code, role, expiresAt } = invite;
-  const confirm = useConfirm();
   const writes = useSpaceWrites();
-  const disabled = useOffline();
-  const { run, busy } = useAction(() => writes.revoke(id));
   const until = momentText(expiresAt);
   const label = t('space.invite.revoke');
-
-  async function ask(): Promise<void> {
-    const question = { title: t('space.invite.revokeTitle'), message: t('space.invite.revokeMessage', { code }) };
-    if (await confirm({ ...question, confirmLabel: label, destructive: true })) run();
-  }
-
+  const revoke = useConfirmed(
+    { title: t('space.invite.revokeTitle'), message: t('space.invite.revokeMessage', { code }), confirmLabel: label },
+    () => writes.revoke(id),
+  );
   return (
     <CodeDisplay
       code={code}
       fresh={fresh}
+      label={t('space.join.code')}
       note={t('space.invite.terms', { role: t(`space.role.${role}`), until })}
       shareText={t('space.invite.message', { name, code, until })}
-      withdraw={{ label, busy, disabled, onPress: ask }}
+      withdraw={{ label, ...revoke }}
     />
   );
 }

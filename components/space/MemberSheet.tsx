@@ -1,18 +1,20 @@
 // The owner changes a member's role, makes them the owner, or removes them.
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { inviteInput, type Member, type Space } from '@core/space';
-import { Button, ChipGroup, Field, SheetPage, Txt, type SheetHandle } from '@/components/ui';
+import type { Invite, Member, Space } from '@core/space';
+import { Button, SheetPage, Txt, type SheetHandle } from '@/components/ui';
 import { useNotice } from '@/contexts/ToastContext';
 import { useAction } from '@/hooks/useAction';
-import { useConfirmed, useSend } from '@/hooks/useSpaceChange';
+import { useConfirmed } from '@/hooks/useConfirmed';
+import { useSend } from '@/hooks/useSend';
+import { RoleField } from './RoleField';
 
 export function MemberSheet({ space, member }: { space: Space; member: Member }): ReactNode {
   const { t } = useTranslation();
   const send = useSend();
   const notify = useNotice();
   const sheet = useRef<SheetHandle>(null);
-  const [role, setRole] = useState(member.role);
+  const [role, setRole] = useState<Invite['role']>(member.role === 'viewer' ? 'viewer' : 'editor');
   const path = `/spaces/${space.id}/members/${member.userId}`;
   const names = { name: member.displayName, space: space.name };
   const adult = member.role !== 'child';
@@ -44,16 +46,11 @@ export function MemberSheet({ space, member }: { space: Space; member: Member })
   return (
     <SheetPage ref={sheet} title={t('space.member.title')} onSave={adult ? save.run : undefined} saving={save.busy}>
       <Txt variant="name">{member.displayName}</Txt>
-      <Field label={t('space.member.role')} hint={role === 'owner' ? undefined : t(`space.about.${role}`)}>
-        {adult && (
-          <ChipGroup
-            label={t('space.member.role')}
-            options={inviteInput.shape.role.options.map((value) => ({ value, label: t(`space.role.${value}`) }))}
-            value={role}
-            onChange={setRole}
-          />
-        )}
-      </Field>
+      {adult ? (
+        <RoleField label={t('space.member.role')} value={role} onChange={setRole} />
+      ) : (
+        <Txt variant="quiet">{t('space.about.child')}</Txt>
+      )}
       {adult && <Button kind="secondary" label={t('space.transfer.action')} {...transfer} />}
       <Button kind="danger" label={t('space.remove.action')} {...removal} />
     </SheetPage>

@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { may } from '@core/roles';
-import { seatsIn } from '@core/space';
 import type { HouseholdSpace } from '@core/sync';
 import { CalendarCards } from '@/components/calendar/CalendarCards';
 import { ChildLinks } from '@/components/child/ChildLinks';
@@ -65,7 +64,7 @@ export function SpaceHome({ space, asked }: { space: HouseholdSpace; asked?: str
         <>
           <MemberList space={space} />
           <ChildLinks space={space} />
-          {may(role, 'manage') && space.members.length < seatsIn(space.type) && <InviteCard space={space} />}
+          {may(role, 'manage') && <InviteCard space={space} />}
           {may(role, 'leave') && <SpaceUpkeep space={space} />}
         </>
       )}

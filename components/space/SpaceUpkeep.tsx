@@ -10,7 +10,8 @@ import type { HouseholdSpace } from '@core/sync';
 import { Row, RowGroup } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useNotice } from '@/contexts/ToastContext';
-import { useConfirmed, useSend } from '@/hooks/useSpaceChange';
+import { useConfirmed } from '@/hooks/useConfirmed';
+import { useSend } from '@/hooks/useSend';
 
 export function SpaceUpkeep({ space: { id, name, role, members } }: { space: HouseholdSpace }): ReactNode {
   const { t } = useTranslation();

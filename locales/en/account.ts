@@ -36,8 +36,6 @@ export default {
   code: {
     label: 'Link code',
     action: 'Link my account',
-    share: 'Send code',
-    copied: 'Code copied. Paste it into a message.',
     terms: 'Works once\nUntil {{until}}',
     message: 'Open Family Calendar, sign in and enter the link code {{code}}. It works once, until {{until}}.',
   },

@@ -34,6 +34,7 @@ export default {
     child_linked: 'A child’s account was linked',
     child_unlinked: 'A child’s account was unlinked',
   },
+  withdrawn: 'No longer available',
   youWrote: 'You wrote: {{text}}',
   role: 'Your role: {{role}}',
   formerName: 'It was: {{name}}',

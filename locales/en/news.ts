@@ -16,6 +16,7 @@ export default {
   comment: {
     label: 'Your comment',
     send: 'Send',
+    unsent: 'Your comment, not sent',
     delete: 'Delete comment',
     ask: 'Delete this comment?',
     warning: 'It is deleted for everyone.',

@@ -52,6 +52,7 @@ export default {
     title: 'Invite someone',
     role: 'Their role',
     create: 'Create invite',
+    full: 'This space is full. An open invite would work again if someone left.',
     open: 'Open invites',
     terms: '{{role}} · works once\nUntil {{until}}',
     message:

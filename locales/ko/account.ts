@@ -42,8 +42,6 @@ export default {
   code: {
     label: '연결 코드',
     action: '계정 연결하기',
-    share: '코드 보내기',
-    copied: '코드를 복사했어요. 메시지에 붙여 넣어 주세요.',
     terms: '한 번만 쓸 수 있어요\n{{until}}까지',
     message: '가족 달력에 로그인하고 연결 코드를 입력해 주세요: {{code}} ({{until}}까지 한 번만 쓸 수 있어요)',
   },

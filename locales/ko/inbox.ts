@@ -33,6 +33,7 @@ export default {
     child_linked: '자녀 계정이 연결되었어요',
     child_unlinked: '자녀 계정 연결이 해제되었어요',
   },
+  withdrawn: '더 이상 볼 수 없는 내용이에요',
   youWrote: '내가 쓴 내용: {{text}}',
   role: '내 역할: {{role}}',
   formerName: '이전 이름: {{name}}',

@@ -18,6 +18,7 @@ export default {
   comment: {
     label: '댓글 쓰기',
     send: '보내기',
+    unsent: '보내지 못한 댓글',
     delete: '댓글 삭제',
     ask: '이 댓글을 삭제할까요?',
     warning: '모든 멤버에게서 삭제돼요.',

@@ -50,6 +50,7 @@ export default {
     title: '초대하기',
     role: '초대할 역할',
     create: '초대 코드 만들기',
+    full: '공간에 빈자리가 없어요. 누군가 나가면 대기 중인 초대를 다시 쓸 수 있게 돼요.',
     open: '대기 중인 초대',
     terms: '{{role}} · 한 번만 쓸 수 있어요\n{{until}}까지',
     message:

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { postInput } from '@core/news';
 import { TextSheet } from '@/components/space/TextSheet';
-import { useSend } from '@/hooks/useSpaceChange';
+import { useSend } from '@/hooks/useSend';
 import { freshId } from '@/lib/device/ids';
 
 export default function NewPostRoute(): ReactNode {

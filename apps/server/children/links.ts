@@ -10,6 +10,7 @@ import { issueCode } from '../codes/issue';
 import type { Db } from '../database/store';
 import type { Tables } from '../database/tables';
 import type { Write } from '../database/write';
+import { idInUse } from '../http/input';
 import { requireRole } from '../spaces/access';
 
 export type LinkRow = Selectable<Tables['child_links']>;
@@ -53,9 +54,7 @@ export async function registerChild(write: Write, guardianId: string, input: Chi
 
   const earlier = await findLink(db, id);
   if (earlier) {
-    if (earlier.guardianId !== guardianId || earlier.spaceId !== spaceId) {
-      throw new Refusal('invalid_input', { field: 'id', problem: 'invalid', message: 'id is already in use' });
-    }
+    if (earlier.guardianId !== guardianId || earlier.spaceId !== spaceId) throw idInUse();
     // The form may have been corrected since the try whose answer was lost.
     await db.updateTable('child_links').set(consent).where('id', '=', id).where('state', '=', 'pending').execute();
   } else {

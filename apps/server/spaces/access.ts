@@ -38,6 +38,7 @@ export async function requireRole(db: Db, userId: string, spaceId: string, actio
   return space;
 }
 
+/** The owner first, then in order of joining. */
 export async function membersOf(db: Db, spaceIds: readonly string[]): Promise<Member[]> {
   if (spaceIds.length === 0) return [];
   return db
@@ -46,6 +47,7 @@ export async function membersOf(db: Db, spaceIds: readonly string[]): Promise<Me
     .select(['spaceId', 'userId', 'displayName', 'role', 'joinedAt', 'status'])
     .where('spaceId', 'in', spaceIds)
     .where('status', '=', 'active')
+    .orderBy((eb) => eb('role', '<>', 'owner'))
     .orderBy('joinedAt')
     .orderBy('userId')
     .execute();

@@ -1,21 +1,21 @@
 // Edits a post. Once open, the form keeps its text even if the post is deleted meanwhile.
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { postEdit, type Post } from '@core/news';
 import { PostStandIn } from '@/components/news/PostStandIn';
 import { TextSheet } from '@/components/space/TextSheet';
 import { SheetPage } from '@/components/ui';
+import { useFirstSeen } from '@/hooks/useFirstSeen';
 import { useRemote } from '@/hooks/useRemote';
-import { useSend } from '@/hooks/useSpaceChange';
+import { useSend } from '@/hooks/useSend';
 
 export default function EditPostRoute(): ReactNode {
   const { t } = useTranslation();
   const send = useSend();
   const path = `/posts/${encodeURIComponent(useLocalSearchParams<{ id: string }>().id)}`;
   const source = useRemote<Post>('news', path);
-  const [opened, setOpened] = useState<Post>();
-  if (!opened && source.data) setOpened(source.data);
+  const opened = useFirstSeen(source.data);
   if (!opened)
     return (
       <SheetPage title={t('news.edit')}>

@@ -1,19 +1,19 @@
 // Renames a space.
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { renameInput, type Space } from '@core/space';
+import { renameInput } from '@core/space';
 import { TextSheet } from '@/components/space/TextSheet';
 import { EmptyNote, SheetPage } from '@/components/ui';
+import { useFirstSeen } from '@/hooks/useFirstSeen';
 import { useSpace } from '@/hooks/useHousehold';
-import { useSend } from '@/hooks/useSpaceChange';
+import { useSend } from '@/hooks/useSend';
 
 export default function RenameSpaceRoute(): ReactNode {
   const { t } = useTranslation();
   const send = useSend();
   const space = useSpace(useLocalSearchParams<{ id: string }>().id);
-  const [opened, setOpened] = useState<Space>();
-  if (!opened && space?.role === 'owner') setOpened(space);
+  const opened = useFirstSeen(space?.role === 'owner' && space);
   if (!opened)
     return (
       <SheetPage title={t('space.rename.title')}>

@@ -1,16 +1,20 @@
-// Where a child types the code that a guardian gave them.
+// Where an invite or link code is typed.
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/ui';
 import type { CodeEntry } from '@/hooks/useCodeEntry';
 
-export function LinkCodeField({ entry, hint }: { entry: CodeEntry; hint: string }): ReactNode {
-  const { t } = useTranslation();
+interface CodeFieldProps {
+  entry: CodeEntry;
+  label: string;
+  hint: string;
+  autoFocus?: boolean;
+}
+
+export function CodeField({ entry, ...field }: CodeFieldProps): ReactNode {
   return (
     <TextField
       code
-      label={t('account.code.label')}
-      hint={hint}
+      {...field}
       error={entry.error}
       value={entry.code}
       onChangeText={entry.setCode}
