@@ -49,7 +49,10 @@ export const inboxItemSchema = z.object({
   userId: z.string(),
   kind: z.enum(['reminder', 'invite', 'activity', 'change']),
   event: z.enum(Object.keys(INBOX_KINDS) as InboxEvent[]),
-  /** The subject in its author's words: a schedule's title, a space's or child's name, the start of a post. */
+  /**
+   * The subject in its author's words: a schedule's title, a space's or child's name, or the start of a post or comment,
+   * which is empty once that is deleted.
+   */
   title: z.string(),
   /** Who did it; null when nobody did, or that account is deleted. */
   actorName: z.string().nullable(),

@@ -119,6 +119,8 @@ interface LedgerEntriesTable {
 
 interface InboxItemsTable extends Omit<InboxItem, 'actorName' | 'detail' | 'read'> {
   actorId: string | null;
+  /** The post or comment whose start is the title. */
+  quotedId: string | null;
   /** An InboxDetail as JSON. */
   detail: string;
   read: Generated<Flag>;

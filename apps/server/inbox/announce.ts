@@ -10,6 +10,7 @@ export interface Announcement extends Pick<
 > {
   actorId: string | null;
   createdAt?: string;
+  quotedId?: string;
 }
 
 export function aboutSpace(

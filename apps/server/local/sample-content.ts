@@ -1,4 +1,4 @@
-// The people, spaces and schedules of the sample household, in both languages.
+// The people, spaces, schedules and news of the sample household, in both languages.
 import type { ReminderMinutes } from '@core/schedule';
 import type { SpaceType } from '@core/space';
 
@@ -74,4 +74,25 @@ export const SAMPLE_SCHEDULES: SampleSchedule[] = [
   { day: 21, time: '09:00', en: 'Health check', ko: '건강검진', reminderMin: 1440 },
   { day: 21, time: '19:30', space: 'couple', en: 'Concert', ko: '콘서트' },
   { day: 24, space: 'friends', en: 'Hill walk', ko: '등산' },
+];
+
+type Said = Words & { by: SamplePerson };
+
+/** The family's posts, oldest first. */
+export const SAMPLE_NEWS: (Said & { comments: Said[] })[] = [
+  {
+    by: 'mum',
+    en: 'The school photos have come. They are on the fridge.',
+    ko: '유치원 사진이 나왔어요. 냉장고에 붙여 뒀어요.',
+    comments: [],
+  },
+  {
+    by: 'dad',
+    en: 'I’ve booked the science museum. Shall we take a picnic?',
+    ko: '과학관 예약했어요. 도시락 싸 갈까요?',
+    comments: [
+      { by: 'grandma', en: 'I’ll make the kimbap.', ko: '김밥은 내가 싸마.' },
+      { by: 'mum', en: 'Lovely. I’ll bring fruit.', ko: '좋아요. 과일은 제가 챙길게요.' },
+    ],
+  },
 ];

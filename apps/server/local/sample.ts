@@ -10,11 +10,13 @@ import { createUser } from '../account/users';
 import { openSession } from '../auth/sessions';
 import type { Write } from '../database/write';
 import { createInvite, redeemInvite } from '../invites/invites';
+import { addComment } from '../news/comments';
+import { addPost } from '../news/posts';
 import { tickSchedule } from '../schedules/actions';
 import { saveSchedule } from '../schedules/save';
 import { createSpace } from '../spaces/joining';
 import { LOCAL_SUBJECT } from './issuer';
-import { SAMPLE_PEOPLE, SAMPLE_SCHEDULES, SAMPLE_SPACES, type SampleSchedule } from './sample-content';
+import { SAMPLE_NEWS, SAMPLE_PEOPLE, SAMPLE_SCHEDULES, SAMPLE_SPACES, type SampleSchedule } from './sample-content';
 import { fillSampleLedger } from './sample-ledger';
 
 export const sampleInput = z.object({
@@ -66,6 +68,14 @@ export async function createSampleHousehold(write: Write, input: SampleInput): P
       updatedAt: write.at,
     });
     if (schedule.done) await tickSchedule(write, author, id, true);
+  }
+  for (const post of SAMPLE_NEWS) {
+    const { id: postId } = await addPost(write, people[post.by]!, {
+      spaceId: spaceIds.get('family')!,
+      body: post[language],
+    });
+    for (const comment of post.comments)
+      await addComment(write, people[comment.by]!, { postId, body: comment[language] });
   }
   await fillSampleLedger(write, mum, input);
   return openSession(write, mum);

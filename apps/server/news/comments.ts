@@ -5,6 +5,7 @@ import { Refusal } from '@core/refusal';
 import type { Db } from '../database/store';
 import { isReplay, type Write } from '../database/write';
 import { idInUse } from '../http/input';
+import { requote, unquote } from './quotes';
 import { requirePost } from './rows';
 import { spreadNews } from './telling';
 
@@ -24,6 +25,7 @@ export async function addComment(
   if (sent) {
     if (sent.authorId !== authorId || sent.postId !== postId) throw idInUse();
     await db.updateTable('comments').set({ body }).where('id', '=', id).execute();
+    await requote(write, post.spaceId, id, body);
     await spreadNews(write, post);
     return { ...sent, body };
   }
@@ -40,7 +42,7 @@ export async function addComment(
   const comment = { id, postId, seq, authorId, body, createdAt: write.at };
   await db.insertInto('comments').values(comment).execute();
   const to = [post, ...voices].map((voice) => voice.authorId);
-  await spreadNews(write, post, { event: 'comment_added', actorId: authorId, text: body, to });
+  await spreadNews(write, post, { event: 'comment_added', actorId: authorId, text: body, quotedId: id, to });
   return comment;
 }
 
@@ -49,6 +51,7 @@ export async function deleteComment(write: Write, userId: string, id: string): P
   if (!comment) throw new Refusal('not_found');
   const { post, reader } = await requirePost(write.db, userId, comment.postId);
   if (!mayDeleteComment(reader, comment)) throw new Refusal('not_allowed');
+  await unquote(write, [id]);
   await write.db.deleteFrom('comments').where('id', '=', id).execute();
   await spreadNews(write, post);
 }

@@ -5,6 +5,7 @@ import { Refusal } from '@core/refusal';
 import type { Write } from '../database/write';
 import { idInUse } from '../http/input';
 import { requireRole } from '../spaces/access';
+import { requote, unquoteThreads } from './quotes';
 import { requirePost } from './rows';
 import { spreadNews } from './telling';
 
@@ -14,6 +15,7 @@ export async function editPost(write: Write, userId: string, id: string, body: s
   if (body === post.body) return post;
   const edit = { body, editedAt: write.at };
   await write.db.updateTable('posts').set(edit).where('id', '=', id).execute();
+  await requote(write, post.spaceId, id, body);
   await spreadNews(write, post);
   return { ...post, ...edit };
 }
@@ -36,7 +38,7 @@ export async function addPost(
     .executeTakeFirstOrThrow();
   const row = { id, spaceId, seq: (last ?? 0) + 1, authorId, body, createdAt: write.at, editedAt: null };
   await db.insertInto('posts').values(row).execute();
-  await spreadNews(write, row, { event: 'post_added', actorId: authorId, text: body });
+  await spreadNews(write, row, { event: 'post_added', actorId: authorId, text: body, quotedId: id });
   return { ...row, deleted: false, commentCount: 0 };
 }
 
@@ -44,6 +46,7 @@ export async function addPost(
 export async function deletePost(write: Write, userId: string, id: string): Promise<void> {
   const { post, reader } = await requirePost(write.db, userId, id);
   if (!mayDeletePost(reader, post)) throw new Refusal('not_allowed');
+  await unquoteThreads(write, 'id', id);
   await write.db.deleteFrom('comments').where('postId', '=', id).execute();
   await write.db.updateTable('posts').set({ body: '', deleted: 1 }).where('id', '=', id).execute();
   await spreadNews(write, post, { event: 'post_deleted', actorId: userId, text: post.body, to: [post.authorId] });

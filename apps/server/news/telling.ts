@@ -1,17 +1,18 @@
 // What a change to the news does to devices and Inboxes.
 import type { InboxEvent } from '@core/inbox';
-import { LIMITS } from '@core/limits';
 import type { Post } from '@core/news';
-import { shortenTo, tidyLine } from '@core/text';
 import type { Write } from '../database/write';
 import { announce } from '../inbox/announce';
 import { memberIdsOf } from '../spaces/access';
+import { quoteOf } from './quotes';
 
 interface Telling {
   event: InboxEvent;
   actorId: string;
   /** Its start becomes the item's title. */
   text: string;
+  /** The post or comment that holds the text, if the title is to follow it. */
+  quotedId?: string;
   /** Every member unless given. The actor, and anyone who has left, is never told. */
   to?: readonly (string | null)[];
 }
@@ -21,11 +22,10 @@ export async function spreadNews(write: Write, post: Pick<Post, 'id' | 'spaceId'
   const memberIds = await memberIdsOf(write.db, post.spaceId);
   write.stamp('news', memberIds);
   if (!telling) return;
-  const { event, actorId, text, to = memberIds } = telling;
-  const title = shortenTo(tidyLine(text), LIMITS.title);
+  const { text, to = memberIds, ...item } = telling;
   await announce(
     write,
-    memberIds.filter((id) => id !== actorId && to.includes(id)),
-    { event, title, actorId, spaceId: post.spaceId, targetType: 'post', targetId: post.id, detail: {} },
+    memberIds.filter((id) => id !== item.actorId && to.includes(id)),
+    { ...item, title: quoteOf(text), spaceId: post.spaceId, targetType: 'post', targetId: post.id, detail: {} },
   );
 }

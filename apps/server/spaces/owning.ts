@@ -3,6 +3,7 @@ import type { Space } from '@core/space';
 import { revokeChildLinks } from '../children/revoke';
 import type { Write } from '../database/write';
 import { aboutSpace, announce } from '../inbox/announce';
+import { unquoteThreads } from '../news/quotes';
 import { memberIdsOf, requireRole } from './access';
 
 export async function renameSpace(write: Write, ownerId: string, id: string, name: string): Promise<Space> {
@@ -23,6 +24,7 @@ export async function deleteSpace(write: Write, ownerId: string, id: string): Pr
   const memberIds = await memberIdsOf(db, id);
   await revokeChildLinks(write, { spaceId: id }, ownerId);
   await db.deleteFrom('invites').where('spaceId', '=', id).execute();
+  await unquoteThreads(write, 'spaceId', id);
   await db.deleteFrom('posts').where('spaceId', '=', id).execute();
   await db
     .updateTable('schedules')

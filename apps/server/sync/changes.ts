@@ -1,4 +1,5 @@
 // Answers "what changed since?" from the feeds that a person reads.
+import { sql } from 'kysely';
 import type { Changes } from '@core/sync';
 import { inSnapshot, type Db } from '../database/store';
 import { scheduleOf, type ScheduleRow } from '../schedules/rows';
@@ -12,6 +13,20 @@ export type Since = Cursor | number | undefined;
 
 /** A schedule as it is now, at the revision where it changed in a feed or left it. */
 type FeedRow = ScheduleRow & { position: number };
+
+/** The revision before the feed's first change after `instant`, so that the history up to there is never read. */
+async function lastRevBefore(db: Db, { feedId, rev }: FeedHead, instant: string): Promise<number> {
+  // A bare min(rev) would be answered by walking the feed from its start.
+  const first = sql<number | null>`min(rev + 0) - 1`.as('rev');
+  const found = await db
+    .selectFrom('schedules')
+    .select(first)
+    .where('feedId', '=', feedId)
+    .where('updatedAt', '>', instant)
+    .unionAll(db.selectFrom('schedule_exits').select(first).where('feedId', '=', feedId).where('at', '>', instant))
+    .execute();
+  return Math.min(...found.map((row) => row.rev ?? rev));
+}
 
 async function readFeed(
   db: Db,
@@ -71,6 +86,8 @@ async function readPage(db: Db, heads: Heads, since: Since, pageSize: number): P
 
   for (const feed of feeds) {
     const place = places.get(feed.slot)!;
+    if (typeof since === 'number' && feed.rev > 0)
+      place.rev = await lastRevBefore(db, feed, new Date(since).toISOString());
     const rows = place.rev < feed.rev ? await readFeed(db, feed, place, room + 1) : [];
     const taken = rows.slice(0, room);
     // An exit is answered with the schedule itself if the reader still sees it, so the order of feeds does not matter.

@@ -40,6 +40,15 @@ test('no query scans a table, and none that reads a history sorts it', async () 
     for (const path of ['/me', `/schedules?since=${cursor}`, '/inbox?before=9']) await dad.ok('GET', path);
     await dad.ok('POST', '/inbox/read', { upTo: 9 });
     await dad.ok('POST', '/inbox/read', { id: added.id });
+    await dad.sync(server.instant());
+    const post = await mum.ok('POST', '/posts', { spaceId, body: 'Picnic' });
+    const comment = await dad.ok('POST', '/comments', { postId: post.id, body: 'Yes' });
+    for (const path of [`/posts?spaceId=${spaceId}&before=9`, `/comments?postId=${post.id}`]) await dad.ok('GET', path);
+    await mum.ok('PATCH', `/posts/${post.id}`, { body: 'Lunch' });
+    for (const path of [`/comments/${comment.id}`, `/posts/${post.id}`]) await mum.ok('DELETE', path);
+    await mum.ok('PATCH', `/spaces/${spaceId}/members/${dad.id}`, { role: 'viewer' });
+    await mum.ok('DELETE', `/spaces/${spaceId}`);
+    await dad.ok('DELETE', '/account');
     await mum.ok('PATCH', '/me', { displayName: 'Mother', prefs: { invites: false } });
     await mum.ok('POST', '/auth/logout');
   });
@@ -52,7 +61,8 @@ test('no query scans a table, and none that reads a history sorts it', async () 
     const scans = /(^SCAN|Seq Scan on) (?!history|seen)/m.test(plan);
     const sorts = !ON_POSTGRES && /^select.* limit \?$/.test(query.sql) && plan.includes('TEMP B-TREE');
     const wadesThroughRead = /"read" = 0 (order|and "seq")/.test(query.sql) && !plan.includes('inbox_unread');
-    if (scans || sorts || wadesThroughRead) faults.push(`${query.sql}\n${plan}`);
+    const wadesThroughOld = query.sql.includes('min(rev') && !ON_POSTGRES && !/_by_change[^]*_by_time/.test(plan);
+    if (scans || sorts || wadesThroughRead || wadesThroughOld) faults.push(`${query.sql}\n${plan}`);
   }
   expect(faults).toEqual([]);
 });

@@ -36,3 +36,29 @@ test('news is paged, and closed to a removed member', async () => {
     expect((await dad.send('GET', path)).status).toBe(404);
   }
 });
+
+test('Inboxes follow an edit, and keep nothing of what is deleted', async () => {
+  const { mum, dad, spaceId } = await server.family();
+  const aunt = await server.visitor.signIn('Aunt');
+  await mum.bringIn(aunt, spaceId);
+  const post = await mum.ok('POST', '/posts', { spaceId, body: 'The door code is 1234' });
+  const comment = (body: string) => dad.ok('POST', '/comments', { postId: post.id, body });
+  const [rude] = [await comment('Rude'), await comment('Kind')];
+  const titles = async (reader: typeof mum, id = post.id) => (await reader.newsOf(id)).map(({ title }) => title);
+  const stampOf = async (reader: typeof mum) => (await reader.sync()).stamps.inbox;
+  await mum.ok('DELETE', `/spaces/${spaceId}/members/${aunt.id}`);
+
+  const before = await stampOf(dad);
+  await mum.ok('PATCH', `/posts/${post.id}`, { body: 'The new code is 5678' });
+  expect(await titles(dad)).toEqual(['The new code is 5678']);
+  expect(await stampOf(dad)).not.toBe(before);
+  expect(await titles(aunt)).toEqual(['']);
+
+  await dad.ok('DELETE', `/comments/${rude.id}`);
+  expect(await titles(mum)).toEqual(['', 'Kind']);
+  const other = await mum.ok('POST', '/posts', { spaceId, body: 'Picnic' });
+  await mum.ok('DELETE', `/posts/${post.id}`);
+  expect([await titles(mum), await titles(dad), await titles(dad, other.id)]).toEqual([['', ''], [''], ['Picnic']]);
+  await mum.ok('DELETE', `/spaces/${spaceId}`);
+  expect(await titles(dad, other.id)).toEqual(['']);
+});
