@@ -1,9 +1,8 @@
 // Children, notification toggles, linked accounts and deleting an account, through the screens.
 import type { Page } from '@playwright/test';
 import { banner, button, expect, field, heading, openTab, row, sheet, signUp, test } from './harness';
+import { agree } from './harness/steps';
 import { LockDevice } from './lock-device';
-
-const question = (page: Page) => page.getByRole('alertdialog');
 
 async function enterLinkCode(page: Page, code: string) {
   await field(page, 'Link code').fill(code);
@@ -63,7 +62,7 @@ test('check 6, L29: a guardian consents, the child links, is unlinked, and comes
   await expect(page.getByText('Child', { exact: true })).toBeVisible();
 
   await button(page, 'Unlink, Hana').click();
-  await button(question(page), 'Unlink').click();
+  await agree(page, 'Unlink');
   await expect(heading(child, 'Ask a guardian')).toBeVisible();
   await child.goto('/calendar');
   await expect(button(child, 'Delete account')).toBeVisible();
@@ -105,7 +104,7 @@ test('toggles silence alerts by kind, accounts link and unlink, and deletion wip
   await field(page, 'Name for local sign-in').fill('Mina');
   await button(page, 'Continue with Google').click();
   await button(page, 'Unlink, Kakao').click();
-  await button(question(page), 'Unlink').click();
+  await agree(page, 'Unlink');
   await expect(page.getByText('At least one social account must stay linked.')).toBeVisible();
   await expect(button(page, /^Unlink/)).toHaveCount(0);
   await button(page, 'Back').click();
@@ -119,7 +118,7 @@ test('toggles silence alerts by kind, accounts link and unlink, and deletion wip
   await mina.call('PATCH', '/me', {});
   await device.heldBy('stranger');
   await button(page, 'Delete my account').click();
-  await button(question(page), 'Delete').click();
+  await agree(page, 'Delete');
   await expect(page.getByText(/did not confirm/)).toBeVisible();
   await mina.call('GET', '/me');
 
@@ -128,7 +127,7 @@ test('toggles silence alerts by kind, accounts link and unlink, and deletion wip
   await device.heldBy('owner');
   await world.advance(6000);
   await button(page, 'Delete my account').click();
-  await button(question(page), 'Delete').click();
+  await agree(page, 'Delete');
   await expect(button(page, 'Look around a sample household')).toBeVisible();
   await expect.poll(stored).not.toContain(mina.user.id);
   await expect(mina.call('GET', '/me')).rejects.toThrow('401');
@@ -147,7 +146,7 @@ test('a device with no screen lock gives no consent, and deletes after a fresh s
   await expect(page.getByText(/^That sign-in couldn’t be confirmed/)).toBeVisible();
   await field(page, 'Name for local sign-in').fill('Jun');
   await button(page, 'Continue with Kakao').click();
-  await button(question(page), 'Delete').click();
+  await agree(page, 'Delete');
   await expect(button(page, 'Look around a sample household')).toBeVisible();
   await expect(jun.call('GET', '/me')).rejects.toThrow('401');
 });
