@@ -28,7 +28,7 @@ function onPhone(platform) {
     displayName: platform,
     testEnvironmentOptions: { platform, customExportConditions: ['require', 'react-native'] },
     testMatch: ['<rootDir>/tests/phone/**/*.test.ts?(x)', '**/*.phone.test.ts?(x)'],
-    testPathIgnorePatterns: outsideProject,
+    testPathIgnorePatterns: [...outsideProject, `\\.(?!${platform})(ios|android)\\.test`],
     resolver: '<rootDir>/tests/jest/resolver.js',
     runtime: '<rootDir>/tests/jest/runtime.js',
     moduleNameMapper: {

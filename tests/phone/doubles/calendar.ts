@@ -39,7 +39,8 @@ const fresh = () => ({
   writes: 0,
 });
 
-let lastId = 0;
+// Above the ids of the events in tests/fixtures.
+let lastId = 100;
 
 export const phoneCalendar = {
   ...fresh(),
