@@ -1,7 +1,7 @@
 // Scales for spacing, corners and sizes, in points.
 export const GAP = { hair: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, hero: 48 } as const;
 
-export const CORNER = { sm: 8, md: 12, lg: 16, sheet: 24, round: 999 } as const;
+export const CORNER = { sm: 8, md: 12, lg: 16, sheet: 24, button: 32, round: 999 } as const;
 
 export const SIZE = {
   /** The smallest touch target. */
@@ -24,7 +24,8 @@ export const SIZE = {
   /** The coloured bar beside a schedule. */
   bar: 3,
   tabPill: 58,
-  /** Below this width, counted at the usual text size, rows stack. */
+  /** Widths, counted at the usual text size, below which a header tightens and rows stack. */
+  narrow: 360,
   cramped: 270,
   dialog: 400,
   content: 700,

@@ -8,16 +8,19 @@ export interface TypeStep {
   letterSpacing?: number;
   face?: 'serif' | 'hand';
   tone?: Tone;
-  /** Text that is large already, or sits in a bar, stops growing with the system size here. */
+  /** Text that is large already, or has a fixed place, stops growing with the system size here. */
   maxScale?: number;
 }
 
 /** Twice the usual size is what WCAG asks for, and the most that a small phone's line holds whole words of. */
 export const MAX_TEXT_SCALE = 2;
 
+/** In a bar, which stays on screen and must leave room for what scrolls. */
+export const BAR_TEXT_SCALE = 1.3;
+
 export const TYPE_SCALE = {
   hero: { fontSize: 36, lineHeight: 44, face: 'serif', maxScale: 1.3 },
-  title: { fontSize: 28, lineHeight: 35, face: 'serif', maxScale: 1.3 },
+  title: { fontSize: 28, lineHeight: 35, face: 'serif', maxScale: 1.15 },
   subtitle: { fontSize: 23, lineHeight: 30, face: 'serif', maxScale: 1.4 },
   heading: { fontSize: 19, lineHeight: 26, face: 'serif', maxScale: 1.6 },
   hand: { fontSize: 19, lineHeight: 24, face: 'hand', tone: 'hand', maxScale: 1.4 },

@@ -57,14 +57,19 @@ export function monthText(month: string): string {
   return fill(spoken().dates.withYear, { text: monthNameText(month), year: month.slice(0, 4) });
 }
 
-/** The heads of a calendar's columns, Sunday first. */
-export function weekdayInitials(): readonly string[] {
-  return spoken().names.weekdaysNarrow;
+/** S M T, or Sun Mon Tue. */
+export function weekdayNames(length: 'weekdaysNarrow' | 'weekdaysShort'): readonly string[] {
+  return spoken().names[length];
 }
 
 /** 3 Jan – 9 Jan. */
 export function dayRangeText(first: string, last: string): string {
   return `${dayText(first, 'date')} – ${dayText(last, 'date')}`;
+}
+
+/** A range that is too long for one line, broken at its dash and not inside a date. */
+export function onTwoLines(range: string): string {
+  return range.replace(' – ', ' –\n');
 }
 
 /** The local time on a 24-hour clock: 08:30. */

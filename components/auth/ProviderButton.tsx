@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: GAP.lg + GAP.hair,
     paddingVertical: GAP.sm,
-    borderRadius: CORNER.round,
+    borderRadius: CORNER.button,
     borderWidth: SIZE.border,
   },
   label: { flex: 1, marginRight: SIZE.icon },

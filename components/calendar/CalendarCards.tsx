@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 import { dayInMonth, monthOfDay, shiftDay, shiftMonth, weekAround, weeksCovering } from '@core/days';
 import { dayField } from '@core/fields';
 import { DayCard } from '@/components/schedule/DayCard';
-import { Button, Card, PeriodStepper } from '@/components/ui';
+import { Button, Card, PeriodStepper, useTextRoom } from '@/components/ui';
 import { GAP } from '@/constants';
 import { useLocalDay } from '@/hooks/useNow';
 import { useSchedulesOn } from '@/hooks/useSchedules';
-import { dayRangeText, dayText, monthText } from '@/lib/format';
+import { dayRangeText, dayText, monthText, onTwoLines } from '@/lib/format';
 import { MonthDays } from './MonthDays';
 import { WeekDays } from './WeekDays';
 
@@ -28,6 +28,7 @@ interface CalendarCardsProps {
 export function CalendarCards({ span, chosen, onChoose, only, mayAdd = true }: CalendarCardsProps): ReactNode {
   const { t } = useTranslation();
   const today = useLocalDay();
+  const { cramped } = useTextRoom();
   const byMonth = span === 'month';
   const days = byMonth ? weeksCovering(monthOfDay(chosen)) : weekAround(chosen);
   const { data: all, ...status } = useSchedulesOn(days);
@@ -45,12 +46,13 @@ export function CalendarCards({ span, chosen, onChoose, only, mayAdd = true }: C
     if (dayField.validate(day)) onChoose(day);
   }
 
+  const range = dayRangeText(days[0]!, days[6]!);
   const Days = byMonth ? MonthDays : WeekDays;
   return (
     <>
       <Card>
         <PeriodStepper
-          title={byMonth ? monthText(chosen) : dayRangeText(days[0]!, days[6]!)}
+          title={byMonth ? monthText(chosen) : cramped ? onTwoLines(range) : range}
           previousLabel={t(byMonth ? 'common.previousMonth' : 'schedule.calendar.previousWeek')}
           nextLabel={t(byMonth ? 'common.nextMonth' : 'schedule.calendar.nextWeek')}
           onStep={step}

@@ -5,10 +5,12 @@ import { monthOfDay } from '@core/days';
 import { ColourDot, Txt } from '@/components/ui';
 import { GAP, SIZE } from '@/constants';
 import { useSpaceLook } from '@/hooks/useSpaceLook';
-import { monthText, weekdayInitials } from '@/lib/format';
+import { monthText, weekdayNames } from '@/lib/format';
 import { DayTarget, type DaysProps } from './DayTarget';
 
 const MOST_DOTS = 4;
+// Seven columns always share the width.
+const MAX_GRID_SCALE = 1.4;
 const DOT = SIZE.dot - 1;
 
 interface CellProps extends Pick<DaysProps, 'onChoose'> {
@@ -28,7 +30,7 @@ const Cell = memo(function Cell({ colours, inMonth, ...target }: CellProps): Rea
       <Txt
         variant={inMonth ? 'control' : 'quiet'}
         tone={tone}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_GRID_SCALE}
         style={target.isToday && styles.bold}
       >
         {Number(target.day.slice(8))}
@@ -66,8 +68,8 @@ export function MonthDays({ days, schedules, today, chosen, onChoose }: DaysProp
   return (
     <View role="radiogroup" aria-label={monthText(month)} style={styles.grid}>
       <View aria-hidden style={styles.week}>
-        {weekdayInitials().map((initial, column) => (
-          <Txt key={column} variant="caption" centred style={styles.head}>
+        {weekdayNames('weekdaysNarrow').map((initial, column) => (
+          <Txt key={column} variant="caption" maxFontSizeMultiplier={MAX_GRID_SCALE} centred style={styles.head}>
             {initial}
           </Txt>
         ))}

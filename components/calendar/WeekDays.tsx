@@ -2,10 +2,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ColourTag, Txt } from '@/components/ui';
+import { ColourTag, Txt, useTextRoom } from '@/components/ui';
 import { GAP, SIZE } from '@/constants';
 import { useSpaceLook } from '@/hooks/useSpaceLook';
-import { dayRangeText, weekdayInitials } from '@/lib/format';
+import { dayRangeText, weekdayNames } from '@/lib/format';
 import { DayTarget, type DaysProps } from './DayTarget';
 
 const MOST_TITLES = 4;
@@ -13,6 +13,7 @@ const MOST_TITLES = 4;
 export function WeekDays({ days, schedules, today, chosen, onChoose }: DaysProps): ReactNode {
   const { t } = useTranslation();
   const lookOf = useSpaceLook();
+  const { scale, cramped } = useTextRoom();
   return (
     <View role="radiogroup" aria-label={dayRangeText(days[0]!, days[6]!)} style={styles.week}>
       {days.map((day, column) => {
@@ -26,15 +27,15 @@ export function WeekDays({ days, schedules, today, chosen, onChoose }: DaysProps
             isToday={isToday}
             chosen={day === chosen}
             onChoose={onChoose}
-            style={styles.day}
+            style={[styles.day, cramped ? styles.stacked : styles.abreast]}
           >
-            <View style={styles.date}>
-              <Txt variant="caption">{weekdayInitials()[column]}</Txt>
+            <View style={[styles.date, { minWidth: SIZE.touch * scale }]}>
+              <Txt variant="caption">{weekdayNames('weekdaysShort')[column]}</Txt>
               <Txt variant="strong" tone={isToday ? 'accent' : 'text'}>
                 {Number(day.slice(8))}
               </Txt>
             </View>
-            <View style={styles.titles}>
+            <View style={[styles.titles, cramped ? styles.below : styles.beside]}>
               {onDay.slice(0, MOST_TITLES).map(({ id, title, spaceId }) => (
                 <ColourTag key={id} colour={lookOf(spaceId).colour} label={title} />
               ))}
@@ -51,7 +52,11 @@ export function WeekDays({ days, schedules, today, chosen, onChoose }: DaysProps
 
 const styles = StyleSheet.create({
   week: { marginHorizontal: -GAP.sm, marginBottom: -GAP.sm },
-  day: { flexDirection: 'row', alignItems: 'center', gap: GAP.md, paddingHorizontal: GAP.sm, paddingVertical: GAP.xs },
-  date: { minWidth: SIZE.avatar, flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
-  titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: GAP.xs },
+  day: { paddingHorizontal: GAP.sm, paddingVertical: GAP.xs },
+  abreast: { flexDirection: 'row', alignItems: 'center', gap: GAP.md },
+  stacked: { alignItems: 'flex-start' },
+  date: { flexDirection: 'row', gap: GAP.hair, alignItems: 'baseline', justifyContent: 'space-between' },
+  titles: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.xs },
+  beside: { flex: 1 },
+  below: { alignSelf: 'stretch' },
 });

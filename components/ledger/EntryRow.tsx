@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { writtenIn } from '@core/ledger';
-import { Button } from '@/components/ui';
+import { Button, useTextRoom } from '@/components/ui';
 import { GAP } from '@/constants';
 import { useAction } from '@/hooks/useAction';
 import { useEntrySave } from '@/hooks/useEntrySave';
@@ -38,6 +38,7 @@ export const EntryRow = memo(function EntryRow({
 }): ReactNode {
   const { t } = useTranslation();
   const { id, type, amount, memo: note, unsent } = entry;
+  const { cramped } = useTextRoom();
   const planned = entry.status === 'planned';
   const title = note.split('\n')[0] || category;
   const lines = [
@@ -46,8 +47,8 @@ export const EntryRow = memo(function EntryRow({
     unsent && !unsent.refusal && t('schedule.unsent'),
   ];
   return (
-    <View style={styles.row}>
-      <View style={styles.fill}>
+    <View style={cramped ? styles.stacked : styles.row}>
+      <View style={cramped ? styles.whole : styles.fill}>
         <MoneyRow
           title={title}
           lines={lines.flatMap((line) => line || [])}
@@ -63,5 +64,7 @@ export const EntryRow = memo(function EntryRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP.sm },
+  stacked: { alignItems: 'flex-end' },
+  whole: { alignSelf: 'stretch' },
   fill: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EntryContent } from '@core/ledger';
-import { Tappable, Txt } from '@/components/ui';
+import { Tappable, Txt, useTextRoom } from '@/components/ui';
 import { GAP, SIZE } from '@/constants';
 import { flowText } from '@/lib/ledger/wording';
 
@@ -18,14 +18,15 @@ interface MoneyRowProps {
 }
 
 export function MoneyRow({ title, lines, warning, sum, path }: MoneyRowProps): ReactNode {
+  const { cramped } = useTextRoom();
   return (
     <Tappable
       aria-label={[title, ...lines, warning, sum && flowText(sum)].filter(Boolean).join(', ')}
       onPress={() => router.navigate(path)}
-      style={styles.row}
+      style={[styles.row, cramped && styles.apart]}
     >
-      <View style={styles.words}>
-        <Txt numberOfLines={2}>{title}</Txt>
+      <View style={[styles.words, cramped && styles.ownLine]}>
+        <Txt numberOfLines={cramped ? 4 : 2}>{title}</Txt>
         {lines.map((line, index) => (
           <Txt key={index} variant="quiet">
             {line}
@@ -56,5 +57,7 @@ const styles = StyleSheet.create({
     columnGap: GAP.sm,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  apart: { paddingVertical: GAP.sm },
+  ownLine: { flexBasis: '100%' },
   sum: { marginLeft: 'auto' },
 });

@@ -39,7 +39,11 @@ function Totals({ totals, whole }: LedgerMonth): ReactNode {
               style={!abreast && styles.spread}
             >
               <Txt variant="quiet">{label}</Txt>
-              <Txt variant="strong" tone={name === 'net' ? netTone(totals.net) : 'text'}>
+              <Txt
+                variant="strong"
+                tone={name === 'net' ? netTone(totals.net) : 'text'}
+                style={!abreast && styles.last}
+              >
                 {figure}
               </Txt>
             </View>
@@ -87,6 +91,7 @@ export function MonthTotalsCard({ month, onChoose, source }: MonthTotalsCardProp
 }
 
 const styles = StyleSheet.create({
+  last: { marginLeft: 'auto' },
   spread: {
     flexDirection: 'row',
     flexWrap: 'wrap',

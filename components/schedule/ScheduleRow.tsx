@@ -30,6 +30,7 @@ function Line({ schedule, day }: { schedule: LocalSchedule; day: string }): Reac
   const { id, title, reminderMin, unsent } = schedule;
   const look = useSpaceLook()(schedule.spaceId);
   const { done, disabled, setDone } = useTick(schedule);
+  const { cramped } = useTextRoom();
 
   let time = t('common.allDay');
   if (!schedule.allDay && dayAt(schedule, 'start') === day) time = clockText(schedule.start);
@@ -45,10 +46,11 @@ function Line({ schedule, day }: { schedule: LocalSchedule; day: string }): Reac
         onPress={() => router.push(`/schedule/${id}`)}
         style={styles.open}
       >
-        <TimeCell>{time}</TimeCell>
+        {!cramped && <TimeCell>{time}</TimeCell>}
         <View style={[styles.bar, { backgroundColor: look.colour }]} />
         <View style={styles.words}>
-          <Txt tone={done ? 'quiet' : 'text'} numberOfLines={2} style={done && styles.struck}>
+          {cramped && <Txt variant="label">{time}</Txt>}
+          <Txt tone={done ? 'quiet' : 'text'} numberOfLines={cramped ? 4 : 2} style={done && styles.struck}>
             {title}
           </Txt>
           <View style={styles.facts}>

@@ -6,6 +6,7 @@ import { usePalette } from '@/contexts/ThemeContext';
 import { Button } from './Button';
 import { useSpokenOnIos } from './Field';
 import { Glyph, type IconShape } from './Glyph';
+import { useTextRoom } from './text-size';
 import { Txt } from './Txt';
 
 export interface OfferedAction {
@@ -23,10 +24,11 @@ interface BannerProps {
 
 export function Banner({ icon, title, message, tone = 'wood', action }: BannerProps): ReactNode {
   const { well, outline } = usePalette();
+  const { cramped } = useTextRoom();
   useSpokenOnIos(title ?? message);
   return (
     <View role="status" aria-live="polite" style={[styles.banner, { backgroundColor: well, borderColor: outline }]}>
-      {icon && <Glyph icon={icon} tone={tone} />}
+      {icon && !cramped && <Glyph icon={icon} tone={tone} />}
       <View style={styles.words}>
         {title && (
           <Txt variant="label" tone={tone}>

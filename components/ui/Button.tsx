@@ -85,9 +85,14 @@ export function IconButton({ icon, label, raised, tone, style, ...rest }: IconBu
 
 const styles = StyleSheet.create({
   target: { minHeight: SIZE.touch, minWidth: SIZE.touch, justifyContent: 'center', borderRadius: CORNER.round },
-  face: { justifyContent: 'center', borderRadius: CORNER.round, borderWidth: SIZE.border },
+  face: { justifyContent: 'center', borderRadius: CORNER.button, borderWidth: SIZE.border },
   large: { minHeight: SIZE.button, paddingHorizontal: GAP.lg + GAP.hair, paddingVertical: GAP.sm },
-  small: { minHeight: SIZE.chip, paddingHorizontal: GAP.md + GAP.hair, paddingVertical: GAP.xs },
+  small: {
+    minHeight: SIZE.chip,
+    marginVertical: GAP.xs,
+    paddingHorizontal: GAP.md + GAP.hair,
+    paddingVertical: GAP.xs,
+  },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: GAP.sm },
   label: { flexShrink: 1, fontWeight: '600' },
   unseen: { opacity: 0 },

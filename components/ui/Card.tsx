@@ -7,7 +7,7 @@ import { Txt } from './Txt';
 
 interface CardProps extends ViewProps {
   title?: string;
-  /** Sits at the right of the heading. */
+  /** Sits at the right of the heading, or under it when both do not fit. */
   action?: ReactNode;
 }
 
@@ -30,6 +30,6 @@ export function Card({ title, action, children, style, ...rest }: CardProps): Re
 
 const styles = StyleSheet.create({
   card: { borderRadius: CORNER.lg, padding: GAP.lg, gap: GAP.sm },
-  head: { flexDirection: 'row', alignItems: 'center', gap: GAP.sm },
-  title: { flex: 1 },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: GAP.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,10 +1,11 @@
 // Choosing one of a few: a row of chips, or a segmented switch.
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { CORNER, GAP, SIZE } from '@/constants';
+import { BAR_TEXT_SCALE, CORNER, GAP, SIZE } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
 import { ColourDot } from './ColourTag';
 import { Tappable, type TappableProps } from './Tappable';
+import { useTextRoom } from './text-size';
 import { Txt } from './Txt';
 
 export interface Choice<Value> {
@@ -36,7 +37,7 @@ export function Chip({ label, colour, chosen, ...rest }: ChipProps): ReactNode {
     <Tappable role="radio" aria-checked={chosen} aria-label={label} style={styles.target} {...rest}>
       <View style={[styles.chip, themed]}>
         {colour && <ColourDot colour={chosen ? chip : colour} />}
-        <Txt variant="control" tone={chosen ? 'onFill' : 'quiet'} numberOfLines={1} style={styles.label}>
+        <Txt variant="control" tone={chosen ? 'onFill' : 'quiet'} numberOfLines={2} style={styles.label}>
           {label}
         </Txt>
       </View>
@@ -76,6 +77,7 @@ export function ChipGroup<Value>(props: ChoiceProps<Value> & { scroll?: boolean 
 
 export function SegmentedSwitch<Value>({ label, options, value, onChange, disabled }: ChoiceProps<Value>): ReactNode {
   const { chip, card, well, outline, scheme } = usePalette();
+  const { cramped } = useTextRoom();
   return (
     <View role="radiogroup" aria-label={label} style={styles.segments}>
       <View style={[styles.track, { backgroundColor: chip, borderColor: outline }]} />
@@ -91,11 +93,17 @@ export function SegmentedSwitch<Value>({ label, options, value, onChange, disabl
             onPress={() => onChange(option.value)}
             style={[styles.target, styles.segment]}
           >
-            <View style={[styles.thumb, chosen && { backgroundColor: scheme === 'dark' ? well : card }]}>
+            <View
+              style={[
+                styles.thumb,
+                cramped && styles.tight,
+                chosen && { backgroundColor: scheme === 'dark' ? well : card },
+              ]}
+            >
               <Txt
                 variant="control"
                 tone={chosen ? 'text' : 'quiet'}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={BAR_TEXT_SCALE}
                 centred
                 style={chosen && styles.bold}
               >
@@ -127,9 +135,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: GAP.xs + GAP.hair,
-    marginVertical: GAP.hair,
+    marginVertical: GAP.xs,
     paddingHorizontal: GAP.md + GAP.hair,
-    borderRadius: CORNER.round,
+    paddingVertical: GAP.hair,
+    borderRadius: CORNER.sheet,
     borderWidth: SIZE.border,
   },
   label: { flexShrink: 1 },
@@ -150,5 +159,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: GAP.md,
     borderRadius: CORNER.round,
   },
+  tight: { paddingHorizontal: GAP.sm },
   bold: { fontWeight: '600' },
 });

@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, GAP, SIZE, tintOf } from '@/constants';
+import { useTextRoom } from './text-size';
 import { Txt } from './Txt';
 
 export function ColourDot({ colour, size = SIZE.dot }: { colour: string; size?: number }): ReactNode {
@@ -9,10 +10,11 @@ export function ColourDot({ colour, size = SIZE.dot }: { colour: string; size?: 
 }
 
 export function ColourTag({ colour, label }: { colour: string; label: string }): ReactNode {
+  const { cramped } = useTextRoom();
   return (
     <View style={[styles.tag, { backgroundColor: tintOf(colour) }]}>
       <ColourDot colour={colour} />
-      <Txt variant="tag" colour={colour} numberOfLines={1} style={styles.label}>
+      <Txt variant="tag" colour={colour} numberOfLines={cramped ? 2 : 1} style={styles.label}>
         {label}
       </Txt>
     </View>
@@ -29,7 +31,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     gap: GAP.xs,
     paddingHorizontal: GAP.sm,
-    borderRadius: CORNER.round,
+    borderRadius: CORNER.lg,
   },
   label: { flexShrink: 1 },
 });

@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
   pill: {
     minHeight: SIZE.chip,
     justifyContent: 'center',
+    marginVertical: GAP.xs,
     paddingHorizontal: GAP.sm + GAP.hair,
     borderRadius: CORNER.sm,
   },

@@ -9,7 +9,7 @@ import { CORNER, GAP, SIZE } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
 import { dayText } from '@/lib/format';
 import { DateTimeLayout, ValuePill, type DateTimeRowProps } from './DateTimeLayout';
-import { sizedText } from './text-size';
+import { useSizedText } from './text-size';
 
 interface InputPillProps {
   type: 'date' | 'time';
@@ -20,6 +20,7 @@ interface InputPillProps {
 
 function InputPill({ type, label, value, onChange }: InputPillProps): ReactNode {
   const { well, text, hand, danger, floatShadow, scheme } = usePalette();
+  const { fontSize } = useSizedText('body').metrics;
   // A half-typed value stays here, so that the form only ever holds a whole one.
   const [typed, setTyped] = useState<string | null>(null);
   const [pointed, setPointed] = useState(false);
@@ -48,6 +49,7 @@ function InputPill({ type, label, value, onChange }: InputPillProps): ReactNode 
         style={{
           ...input,
           ...((typed === null || pointed) && unseen),
+          fontSize,
           background: well,
           color: text,
           borderColor,
@@ -84,7 +86,6 @@ const input: CSSProperties = {
   borderRadius: CORNER.sm,
   outline: 'none',
   fontFamily: 'system-ui, sans-serif',
-  fontSize: sizedText('body').metrics.fontSize,
 };
 
 const unseen: CSSProperties = { width: '100%', opacity: 0, cursor: 'pointer' };

@@ -13,7 +13,7 @@ import { AccessibilityInfo, Platform, StyleSheet, TextInput, View, type TextInpu
 import { CORNER, GAP, SIZE } from '@/constants';
 import { useConcealed } from '@/contexts/ConcealedContext';
 import { usePalette } from '@/contexts/ThemeContext';
-import { sizedText } from './text-size';
+import { useSizedText } from './text-size';
 import { Txt } from './Txt';
 
 /** iOS has no live regions, so text that appears is read out by hand there: once, and never through the app lock. */
@@ -109,7 +109,7 @@ export function TextField({
   useImperativeHandle(ref, () => field.current!, []);
   useFocusOnError(field, error);
   const [focused, setFocused] = useState(false);
-  const { metrics, maxFontSizeMultiplier } = sizedText(code ? 'code' : prominent ? 'name' : 'body');
+  const { metrics, maxFontSizeMultiplier } = useSizedText(code ? 'code' : prominent ? 'name' : 'body');
   const { fontSize, fontWeight, letterSpacing } = metrics;
   const resting = focused ? palette.hand : palette.line;
   const themed = { color: palette.text, backgroundColor: palette.card, borderColor: error ? palette.danger : resting };

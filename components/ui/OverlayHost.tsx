@@ -4,7 +4,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CORNER, GAP, SIZE } from '@/constants';
+import { BAR_TEXT_SCALE, CORNER, GAP, SIZE } from '@/constants';
 import { useConcealed } from '@/contexts/ConcealedContext';
 import { useOpenQuestion, type OpenQuestion } from '@/contexts/ConfirmContext';
 import { usePalette } from '@/contexts/ThemeContext';
@@ -16,6 +16,7 @@ import { Inert } from './Inert';
 import { KeyboardSafe } from './KeyboardSafe';
 import { usePillClearance } from './Pages';
 import { Tappable } from './Tappable';
+import { TextCeiling, useTextRoom } from './text-size';
 import { Txt } from './Txt';
 import { useDismissKey } from './useDismissKey';
 
@@ -30,7 +31,9 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
         {children}
         <KeyboardSafe style={[StyleSheet.absoluteFill, styles.passThrough]}>
           <View aria-live="polite" style={[styles.toastArea, styles.passThrough]}>
-            {notice && <NoticeStrip key={notice.id} notice={notice} dismiss={dismiss} />}
+            <TextCeiling value={BAR_TEXT_SCALE}>
+              {notice && <NoticeStrip key={notice.id} notice={notice} dismiss={dismiss} />}
+            </TextCeiling>
           </View>
         </KeyboardSafe>
       </Inert>
@@ -43,6 +46,7 @@ function NoticeStrip({ notice: { message, retry }, dismiss }: { notice: ShownNot
   const { t } = useTranslation();
   const { text, floatShadow } = usePalette();
   const marginBottom = usePillClearance() + GAP.md;
+  const stacked = useTextRoom().narrow && retry !== undefined;
   useSpokenOnIos(message);
   const concealed = useConcealed();
   useEffect(() => {
@@ -55,8 +59,11 @@ function NoticeStrip({ notice: { message, retry }, dismiss }: { notice: ShownNot
     retry?.();
   };
   return (
-    <View role="alert" style={[styles.toast, { marginBottom, backgroundColor: text, boxShadow: floatShadow }]}>
-      <Txt variant="control" tone="onFill" style={styles.message}>
+    <View
+      role="alert"
+      style={[styles.toast, stacked && styles.stacked, { marginBottom, backgroundColor: text, boxShadow: floatShadow }]}
+    >
+      <Txt variant="control" tone="onFill" style={stacked ? styles.ownLine : styles.message}>
         {message}
       </Txt>
       {retry && (
@@ -76,6 +83,8 @@ function QuestionCard({ title, message, confirmLabel, cancelLabel, destructive, 
   const { backdrop, floatShadow } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const cancel = useRef<View>(null);
+  const { cramped } = useTextRoom();
+  const margin = cramped ? GAP.md : GAP.xl;
   const [asker] = useState(() => (Platform.OS === 'web' ? (document.activeElement as HTMLElement | null) : null));
   const refuse = (): void => answer(false);
   useDismissKey(true, refuse);
@@ -87,7 +96,13 @@ function QuestionCard({ title, message, confirmLabel, cancelLabel, destructive, 
     return () => asker?.focus();
   }, [asker]);
   return (
-    <View style={[StyleSheet.absoluteFill, styles.centre, { paddingTop: top, paddingBottom: bottom }]}>
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        styles.centre,
+        { paddingTop: top, paddingBottom: bottom, paddingHorizontal: margin },
+      ]}
+    >
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -99,9 +114,10 @@ function QuestionCard({ title, message, confirmLabel, cancelLabel, destructive, 
         aria-modal
         aria-label={title}
         onAccessibilityEscape={refuse}
-        style={[styles.dialog, { boxShadow: floatShadow }]}
+        style={[styles.dialog, { padding: margin, boxShadow: floatShadow }]}
       >
-        <ScrollView contentContainerStyle={styles.question}>
+        {/* Large text can make the words scroll, above answers that stay in sight. */}
+        <ScrollView tabIndex={cramped ? 0 : undefined} contentContainerStyle={styles.question}>
           <Txt variant="figure" role="heading" aria-level={2} aria-live="assertive" centred>
             {title}
           </Txt>
@@ -110,14 +126,14 @@ function QuestionCard({ title, message, confirmLabel, cancelLabel, destructive, 
               {message}
             </Txt>
           )}
-          <Button
-            kind={destructive ? 'destructive' : 'primary'}
-            label={confirmLabel}
-            onPress={() => answer(true)}
-            style={styles.first}
-          />
-          <Button ref={cancel} kind="secondary" label={cancelLabel ?? t('common.cancel')} onPress={refuse} />
         </ScrollView>
+        <Button
+          kind={destructive ? 'destructive' : 'primary'}
+          label={confirmLabel}
+          onPress={() => answer(true)}
+          style={styles.first}
+        />
+        <Button ref={cancel} kind="secondary" label={cancelLabel ?? t('common.cancel')} onPress={refuse} />
       </Card>
     </View>
   );
@@ -136,9 +152,11 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.lg,
   },
   message: { flex: 1, paddingVertical: GAP.md },
+  stacked: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  ownLine: { width: '100%', paddingTop: GAP.md, paddingRight: GAP.lg },
   retry: { minHeight: SIZE.touch, justifyContent: 'center', paddingLeft: GAP.md, paddingRight: GAP.xs },
-  centre: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: GAP.xl },
-  dialog: { width: '100%', maxWidth: SIZE.dialog, maxHeight: '90%', padding: 0, borderRadius: CORNER.sheet },
-  question: { gap: GAP.sm, padding: GAP.xl },
+  centre: { alignItems: 'center', justifyContent: 'center' },
+  dialog: { width: '100%', maxWidth: SIZE.dialog, maxHeight: '90%', borderRadius: CORNER.sheet },
+  question: { gap: GAP.sm },
   first: { marginTop: GAP.md },
 });

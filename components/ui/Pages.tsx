@@ -5,12 +5,13 @@ import { createContext, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN, GAP, SIZE } from '@/constants';
+import { BAR_TEXT_SCALE, COLUMN, GAP, SIZE } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
 import { IconButton } from './Button';
 import { Inert } from './Inert';
 import { KeyboardSafe } from './KeyboardSafe';
 import { PageBody, type BodyProps } from './PageBody';
+import { TextCeiling, useTextRoom } from './text-size';
 import { Txt } from './Txt';
 import { Wash } from './Wash';
 
@@ -51,9 +52,11 @@ function PageFrame({
         <View style={{ paddingTop: top }}>
           <Wash hold={0.7} />
           <View style={styles.header}>
-            {head}
-            {toolbar}
-            {banner}
+            <TextCeiling value={BAR_TEXT_SCALE}>
+              {head}
+              {toolbar}
+              {banner}
+            </TextCeiling>
           </View>
         </View>
         <PageBody clearance={clearance} {...body} />
@@ -62,17 +65,22 @@ function PageFrame({
   );
 }
 
-/** `line` is the handwritten line under the title. */
+/** `line` is the handwritten line under the title. On a narrow screen it runs on under the buttons. */
 export function TabPage({ title, line, actions, ...rest }: PageProps & { line: string }): ReactNode {
+  const { narrow } = useTextRoom();
+  const handwritten = <Txt variant="hand">{line}</Txt>;
   const head = (
-    <View style={[styles.bar, styles.tabBar]}>
-      <View style={styles.titles}>
-        <Txt variant="title" role="heading" aria-level={1}>
-          {title}
-        </Txt>
-        <Txt variant="hand">{line}</Txt>
+    <View style={!narrow && styles.tabBar}>
+      <View style={[styles.bar, narrow && styles.wrapping]}>
+        <View style={narrow ? styles.whole : styles.titles}>
+          <Txt variant="title" role="heading" aria-level={1}>
+            {title}
+          </Txt>
+          {!narrow && handwritten}
+        </View>
+        {actions}
       </View>
-      {actions}
+      {narrow && handwritten}
     </View>
   );
   return <PageFrame head={head} clearance={usePillClearance()} {...rest} />;
@@ -103,6 +111,8 @@ const styles = StyleSheet.create({
   header: { ...COLUMN, gap: GAP.xs, paddingHorizontal: GAP.lg, paddingTop: GAP.md, paddingBottom: GAP.sm },
   bar: { flexDirection: 'row', alignItems: 'center', gap: GAP.sm },
   tabBar: { paddingTop: GAP.xs },
+  wrapping: { flexWrap: 'wrap', minHeight: SIZE.touch, alignContent: 'center', marginTop: -GAP.xs },
   titles: { flex: 1 },
+  whole: { flexGrow: 1, flexShrink: 1 },
   pushedTitle: { marginLeft: GAP.xs },
 });

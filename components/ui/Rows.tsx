@@ -8,6 +8,7 @@ import { Card } from './Card';
 import { Field } from './Field';
 import { Glyph, type IconShape } from './Glyph';
 import { Tappable } from './Tappable';
+import { useTextRoom } from './text-size';
 import { Txt } from './Txt';
 
 export function Hairline(): ReactNode {
@@ -39,14 +40,18 @@ interface RowContent {
   tone?: Tone;
 }
 
-function RowBody({ label, detail, icon, leading, tone }: RowContent): ReactNode {
+/** `children` sit at the right. With large text they go under the label, and the icon gives up its place. */
+function RowBody({ label, detail, icon, leading, tone, children }: RowContent & { children?: ReactNode }): ReactNode {
+  const { cramped } = useTextRoom();
   return (
     <>
-      {icon ? <Glyph icon={icon} tone={tone} /> : leading}
+      {icon ? !cramped && <Glyph icon={icon} tone={tone} /> : leading}
       <View style={styles.words}>
         <Txt tone={tone}>{label}</Txt>
         {detail && <Txt variant="quiet">{detail}</Txt>}
+        {cramped && children}
       </View>
+      {!cramped && children}
     </>
   );
 }
@@ -70,15 +75,17 @@ export function Row({
   disabled,
   ...content
 }: RowProps): ReactNode {
+  const { cramped } = useTextRoom();
   const body = (
     <>
-      <RowBody {...content} />
-      {value && (
-        <Txt variant="quiet" style={styles.value}>
-          {value}
-        </Txt>
-      )}
-      {trailing}
+      <RowBody {...content}>
+        {value && (
+          <Txt variant="quiet" style={!cramped && styles.value}>
+            {value}
+          </Txt>
+        )}
+        {trailing}
+      </RowBody>
       {chevron && <Glyph icon={ChevronRight} tone="quiet" />}
     </>
   );
@@ -128,7 +135,7 @@ const styles = StyleSheet.create({
     gap: GAP.md,
     paddingVertical: GAP.sm + GAP.hair,
   },
-  words: { flex: 1 },
+  words: { flex: 1, alignItems: 'flex-start' },
   value: { maxWidth: '45%', textAlign: 'right' },
   track: { width: SIZE.button, padding: SIZE.bar, borderRadius: CORNER.round },
   on: { alignItems: 'flex-end' },

@@ -5,13 +5,14 @@ import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN, CORNER, GAP, SIZE } from '@/constants';
+import { BAR_TEXT_SCALE, COLUMN, CORNER, GAP, SIZE } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
 import { Button, IconButton } from './Button';
 import { Inert } from './Inert';
 import { KeyboardSafe } from './KeyboardSafe';
 import { PageBody, type BodyProps } from './PageBody';
 import { goBackOrHome } from './Pages';
+import { TextCeiling, useTextRoom } from './text-size';
 import { Txt } from './Txt';
 import { useDiscardGuard } from './useDiscardGuard';
 
@@ -45,6 +46,7 @@ export function SheetPage({
   const { backdrop, ground, outline, line } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const navigation = useNavigation();
+  const side = [styles.side, !useTextRoom().cramped && styles.balanced];
   const liftGuard = useDiscardGuard(dirty);
 
   // A sheet stays on screen while it slides away, and a second tap then must not close the screen beneath.
@@ -77,25 +79,27 @@ export function SheetPage({
           style={[styles.panel, { backgroundColor: ground, boxShadow: `0 0 0 ${SIZE.border}px ${line}` }]}
         >
           <View style={[styles.grabber, { backgroundColor: outline }]} />
-          <View style={styles.bar}>
-            <View style={styles.side}>
-              <IconButton icon={X} label={t('common.close')} onPress={() => close()} style={styles.close} />
+          <TextCeiling value={BAR_TEXT_SCALE}>
+            <View style={styles.bar}>
+              <View style={side}>
+                <IconButton icon={X} label={t('common.close')} onPress={() => close()} style={styles.close} />
+              </View>
+              <Txt variant="heading" role="heading" aria-level={1} centred numberOfLines={2} style={styles.title}>
+                {title}
+              </Txt>
+              <View style={[side, styles.end]}>
+                {onSave && (
+                  <Button
+                    small
+                    label={saveLabel ?? t('common.save')}
+                    busy={saving}
+                    disabled={saveDisabled}
+                    onPress={onSave}
+                  />
+                )}
+              </View>
             </View>
-            <Txt variant="heading" role="heading" aria-level={1} centred numberOfLines={2} style={styles.title}>
-              {title}
-            </Txt>
-            <View style={[styles.side, styles.end]}>
-              {onSave && (
-                <Button
-                  small
-                  label={saveLabel ?? t('common.save')}
-                  busy={saving}
-                  disabled={saveDisabled}
-                  onPress={onSave}
-                />
-              )}
-            </View>
-          </View>
+          </TextCeiling>
           <PageBody clearance={bottom} gap={GAP.lg} {...body} />
         </View>
       </KeyboardSafe>
@@ -108,7 +112,9 @@ const styles = StyleSheet.create({
   panel: { ...COLUMN, flex: 1, borderTopLeftRadius: CORNER.sheet, borderTopRightRadius: CORNER.sheet },
   grabber: { alignSelf: 'center', width: SIZE.chip, height: GAP.xs, marginTop: GAP.sm, borderRadius: CORNER.round },
   bar: { flexDirection: 'row', alignItems: 'center', gap: GAP.xs, paddingHorizontal: GAP.lg, paddingVertical: GAP.xs },
-  side: { flexGrow: 1, minWidth: SIZE.touch + GAP.xl, alignItems: 'flex-start' },
+  side: { flexGrow: 1, alignItems: 'flex-start' },
+  // As wide as Save, so that the title is centred.
+  balanced: { minWidth: SIZE.touch + GAP.xl },
   end: { alignItems: 'flex-end' },
   close: { marginLeft: -GAP.md },
   title: { flexShrink: 1 },

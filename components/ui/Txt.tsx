@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { TYPE_SCALE, type TextVariant, type Tone, type TypeStep } from '@/constants';
 import { usePalette, useTypefaces } from '@/contexts/ThemeContext';
-import { sizedText } from './text-size';
+import { useSizedText } from './text-size';
 
 export interface TxtProps extends TextProps {
   variant?: TextVariant;
@@ -18,7 +18,7 @@ export function Txt(props: TxtProps): ReactNode {
   const palette = usePalette();
   const faces = useTypefaces();
   const { face, tone: usualTone = 'text' }: TypeStep = TYPE_SCALE[variant];
-  const { metrics, maxFontSizeMultiplier } = sizedText(variant, most);
+  const { metrics, maxFontSizeMultiplier } = useSizedText(variant, most);
   const themed = { color: colour ?? palette[tone ?? usualTone], ...(face && faces?.[face]) };
   return (
     <Text

@@ -1,7 +1,11 @@
 // How text follows the size that the person chose, and how much room that leaves.
+import { createContext, useContext } from 'react';
 import { useWindowDimensions, type TextStyle } from 'react-native';
 import { MAX_TEXT_SCALE, SIZE, TYPE_SCALE, type TextVariant, type TypeStep } from '@/constants';
 import { UNAPPLIED_TEXT_SCALE, useChosenTextScale } from '@/lib/device/text-size';
+
+/** `<TextCeiling value={1.3}>` stops all text inside it from growing further. */
+export const TextCeiling = createContext(MAX_TEXT_SCALE);
 
 interface SizedText {
   maxFontSizeMultiplier: number;
@@ -9,9 +13,9 @@ interface SizedText {
 }
 
 /** `most` stops the growth sooner than the variant would. */
-export function sizedText(variant: TextVariant, most?: number | null): SizedText {
+export function useSizedText(variant: TextVariant, most?: number | null): SizedText {
   const { fontSize, lineHeight, fontWeight, letterSpacing, maxScale }: TypeStep = TYPE_SCALE[variant];
-  const maxFontSizeMultiplier = most ?? maxScale ?? MAX_TEXT_SCALE;
+  const maxFontSizeMultiplier = Math.min(most ?? maxScale ?? Infinity, useContext(TextCeiling));
   const scale = Math.min(UNAPPLIED_TEXT_SCALE, maxFontSizeMultiplier);
   return {
     maxFontSizeMultiplier,
@@ -24,6 +28,8 @@ interface TextRoom {
   scale: number;
   /** The width of a page's content. */
   width: number;
+  /** A small phone, or a usual one with slightly larger text. */
+  narrow: boolean;
   /** A line holds so few words that what usually sits side by side goes one under the other. */
   cramped: boolean;
 }
@@ -31,5 +37,5 @@ interface TextRoom {
 export function useTextRoom(): TextRoom {
   const scale = Math.min(useChosenTextScale(), MAX_TEXT_SCALE);
   const width = Math.min(useWindowDimensions().width, SIZE.content);
-  return { scale, width, cramped: width / scale < SIZE.cramped };
+  return { scale, width, narrow: width / scale < SIZE.narrow, cramped: width / scale < SIZE.cramped };
 }

@@ -14,16 +14,12 @@ import { useSchedulesOn } from '@/hooks/useSchedules';
 import { dayText } from '@/lib/format';
 import { homeLine } from '@/lib/schedule/home-line';
 
-// On a narrower screen the full date would take two lines.
-const LONG_DATE_WIDTH = 360;
-
 export default function HomeRoute(): ReactNode {
   const { t } = useTranslation();
   const today = useLocalDay();
   const tomorrow = shiftDay(today, 1);
   const source = useSchedulesOn([today, tomorrow]);
-  const { width, scale } = useTextRoom();
-  const narrow = width / scale < LONG_DATE_WIDTH;
+  const { narrow } = useTextRoom();
   return (
     <TabPage
       title={dayText(today, narrow ? 'short' : 'long')}
