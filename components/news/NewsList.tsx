@@ -13,6 +13,8 @@ import { useAction } from '@/hooks/useAction';
 import { keepAnswer, useRemotePages } from '@/hooks/useRemote';
 import { Writing } from './Writing';
 
+const PREVIEW_LINES = 6;
+
 const PostCard = memo(function PostCard({ post, space }: { post: Post; space: HouseholdSpace }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
@@ -24,7 +26,7 @@ const PostCard = memo(function PostCard({ post, space }: { post: Post; space: Ho
   return (
     <Tappable onPress={() => open.run()}>
       <Card>
-        <Writing of={post} space={space} />
+        <Writing of={post} space={space} lines={PREVIEW_LINES} />
         <Txt variant="label" tone="wood">
           {t('news.comments', { count: post.commentCount })}
         </Txt>

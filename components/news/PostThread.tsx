@@ -8,7 +8,7 @@ import { mayDeleteComment, mayDeletePost, mayEditPost, type Comment, type Post }
 import { may } from '@core/roles';
 import type { HouseholdSpace } from '@core/sync';
 import { PagedList } from '@/components/shell/PagedList';
-import { Button, Card, goBackOrHome, IconButton, PushedPage } from '@/components/ui';
+import { Button, Card, goBackOrHome, IconButton, PushedPage, Txt } from '@/components/ui';
 import { GAP } from '@/constants';
 import { useAccount } from '@/contexts/AccountContext';
 import { useOffline } from '@/hooks/useHousehold';
@@ -80,6 +80,11 @@ export function PostThread({ post, space, draft }: PostThreadProps): ReactNode {
               />
             </Card>
             {may(space.role, 'comment') && <CommentField postId={post.id} {...draft} />}
+            {post.commentCount > 0 && (
+              <Txt variant="label" role="heading" aria-level={2}>
+                {t('news.thread', { count: post.commentCount })}
+              </Txt>
+            )}
           </View>
         }
       />

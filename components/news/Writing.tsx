@@ -10,15 +10,15 @@ import { usePalette } from '@/contexts/ThemeContext';
 import { useLocalDay } from '@/hooks/useNow';
 import { momentText } from '@/lib/format';
 
-export function Writing({
-  of,
-  space,
-  action,
-}: {
+interface WritingProps {
   of: Post | Comment;
   space: HouseholdSpace;
   action?: ReactNode;
-}): ReactNode {
+  /** Cuts the text short, for a list. */
+  lines?: number;
+}
+
+export function Writing({ of, space, action, lines }: WritingProps): ReactNode {
   const { t } = useTranslation();
   const name = space.members.find(({ userId }) => userId === of.authorId)?.displayName ?? t('common.formerMember');
   const when = momentText(of.createdAt, useLocalDay());
@@ -32,7 +32,9 @@ export function Writing({
         </View>
         {action}
       </View>
-      <Txt>{of.body}</Txt>
+      <Txt numberOfLines={lines} selectable={!lines}>
+        {of.body}
+      </Txt>
     </>
   );
 }

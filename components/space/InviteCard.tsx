@@ -25,13 +25,21 @@ export function InviteCard({ space }: { space: HouseholdSpace }): ReactNode {
   const [madeId, setMadeId] = useState<string>();
   const create = useAction(async () => setMadeId((await writes.invite({ spaceId: space.id, role })).id));
   const { data, error, retry } = useRemote<{ items: Invite[] }>('household', `/invites?spaceId=${space.id}`, space.id);
-  const open = data?.items.filter(({ expiresAt }) => Date.parse(expiresAt) > now);
+  // Oldest first and above the form, so that a new code appears where the person is looking.
+  const open = data?.items.filter(({ expiresAt }) => Date.parse(expiresAt) > now).reverse();
   // An invite that is left over would work again once a seat is free, so it stays in sight to be revoked.
   const full = space.members.length >= seatsIn(space.type);
   if (full && !open?.length) return null;
 
   return (
     <Card title={t('space.invite.title')} style={styles.card}>
+      {open && open.length > 0 && (
+        <Field label={t('space.invite.open')}>
+          {open.map((invite) => (
+            <OpenInvite key={invite.id} invite={invite} name={space.name} fresh={invite.id === madeId} />
+          ))}
+        </Field>
+      )}
       {full ? (
         <Txt variant="quiet">{t('space.invite.full')}</Txt>
       ) : (
@@ -39,13 +47,6 @@ export function InviteCard({ space }: { space: HouseholdSpace }): ReactNode {
           <RoleField label={t('space.invite.role')} value={role} onChange={setRole} />
           <Button label={t('space.invite.create')} busy={create.busy} disabled={offline} onPress={create.run} />
         </>
-      )}
-      {open && open.length > 0 && (
-        <Field label={t('space.invite.open')}>
-          {open.map((invite) => (
-            <OpenInvite key={invite.id} invite={invite} name={space.name} fresh={invite.id === madeId} />
-          ))}
-        </Field>
       )}
       {Boolean(error) && !offline && <ErrorNote compact error={error} onRetry={retry} />}
     </Card>

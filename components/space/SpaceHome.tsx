@@ -63,8 +63,8 @@ export function SpaceHome({ space, asked }: { space: HouseholdSpace; asked?: str
       {tab === 'members' && (
         <>
           <MemberList space={space} />
-          <ChildLinks space={space} />
           {may(role, 'manage') && <InviteCard space={space} />}
+          <ChildLinks space={space} />
           {may(role, 'leave') && <SpaceUpkeep space={space} />}
         </>
       )}

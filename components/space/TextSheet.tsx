@@ -1,6 +1,8 @@
 // A sheet with one text field: a space's name, or a post.
 import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { SheetPage, TextField, type SheetHandle } from '@/components/ui';
+import { SIZE } from '@/constants';
 import { useAction } from '@/hooks/useAction';
 
 interface TextSheetProps {
@@ -24,6 +26,7 @@ export function TextSheet({ title, label, field, initial = '', onSave }: TextShe
       <TextField
         autoFocus
         multiline={field === 'body'}
+        style={field === 'body' && styles.long}
         label={label}
         error={errors[field]}
         value={text}
@@ -32,3 +35,5 @@ export function TextSheet({ title, label, field, initial = '', onSave }: TextShe
     </SheetPage>
   );
 }
+
+const styles = StyleSheet.create({ long: { minHeight: 2 * SIZE.memo } });

@@ -7,6 +7,8 @@ export default {
   gone: 'This post was deleted, or is no longer shared with you.',
   comments_one: '{{count}} comment',
   comments_other: '{{count}} comments',
+  thread_one: '{{count}} comment',
+  thread_other: '{{count}} comments, newest first',
   post: {
     label: 'Your news',
     delete: 'Delete post',

@@ -9,6 +9,8 @@ export default {
   gone: '삭제되었거나 더 이상 볼 수 없는 소식이에요.',
   comments_one: '댓글 {{count}}개',
   comments_other: '댓글 {{count}}개',
+  thread_one: '댓글 {{count}}개',
+  thread_other: '댓글 {{count}}개 · 최신순',
   post: {
     label: '전할 소식',
     delete: '소식 삭제',
