@@ -10,18 +10,24 @@ export interface Action<Args extends unknown[]> {
   errors: Record<string, string>;
 }
 
-/** `fields` names those that the form shows an error beside. Retry runs the latest `work`, so it sends the form as it now is. */
+/**
+ * `fields` holds the present value of each field that the form shows an error beside; its error goes once that changes.
+ * Retry runs the latest `work`, so it sends the form as it now is.
+ */
 export function useAction<Args extends unknown[]>(
   work: (...args: Args) => Promise<unknown>,
-  fields: readonly string[] = [],
+  given: Record<string, unknown> | readonly string[] = {},
 ): Action<Args> {
+  const fields: Record<string, unknown> = Array.isArray(given)
+    ? Object.fromEntries(given.map((name) => [name, 0]))
+    : given;
   const notify = useNotice();
   const [busy, setBusy] = useState(false);
-  const [errors, setErrors] = useState<Record<string, string>>({});
+  const [refusal, setRefusal] = useState<{ messages: Record<string, string>; of: typeof fields }>();
   const running = useRef(false);
-  const latest = useRef(work);
+  const latest = useRef({ work, fields });
   useEffect(() => {
-    latest.current = work;
+    latest.current = { work, fields };
   });
   // A Retry must not outlive the form that it would send, nor a later try.
   const withdrawRetry = useRef<() => void>(undefined);
@@ -32,13 +38,14 @@ export function useAction<Args extends unknown[]>(
     running.current = true;
     withdrawRetry.current?.();
     setBusy(true);
-    setErrors({});
+    setRefusal(undefined);
+    const sent = latest.current;
     try {
-      await latest.current(...args);
+      await sent.work(...args);
     } catch (error) {
       const refused = explainFields(error);
-      setErrors(refused);
-      if (fields.some((field) => field in refused)) return;
+      setRefusal({ messages: refused, of: sent.fields });
+      if (Object.keys(sent.fields).some((field) => field in refused)) return;
       withdrawRetry.current = notify(explainError(error), { retry: () => void run(...args) });
     } finally {
       running.current = false;
@@ -46,5 +53,6 @@ export function useAction<Args extends unknown[]>(
     }
   }
 
-  return { run: (...args) => void run(...args), busy, errors };
+  const standing = Object.entries(refusal?.messages ?? {}).filter(([field]) => refusal?.of[field] === fields[field]);
+  return { run: (...args) => void run(...args), busy, errors: Object.fromEntries(standing) };
 }

@@ -5,9 +5,9 @@ import { contentOf, sameContent, scheduleInput, type ScheduleContent } from '@co
 import { useAccount } from '@/contexts/AccountContext';
 import { useNotice } from '@/contexts/ToastContext';
 import type { LocalSchedule } from '@/lib/cache/schedules';
-import { freshId } from '@/lib/device/ids';
 import { saveSchedule, type ScheduleEdit } from '@/lib/sync/schedule-writes';
 import { useAction, type Action } from './useAction';
+import { useDraft } from './useDraft';
 
 export interface ScheduleDraft {
   content: ScheduleContent;
@@ -15,8 +15,6 @@ export interface ScheduleDraft {
   dirty: boolean;
   save: Action<[]>;
 }
-
-const FIELDS = ['title', 'spaceId', 'start', 'end', 'memo'];
 
 /** `initial` and `original` count only as they were when the form opened; what others change meanwhile is a conflict. */
 export function useScheduleDraft(
@@ -27,27 +25,27 @@ export function useScheduleDraft(
   const { t } = useTranslation();
   const account = useAccount();
   const notify = useNotice();
-  const [opened] = useState(() => ({ id: original?.id ?? freshId(), original, content: contentOf(initial) }));
-  const [content, setContent] = useState(opened.content);
+  const [opened] = useState(() => ({ original, content: contentOf(initial) }));
+  const { id, values: content, change } = useDraft(original?.id, opened.content);
+  const { title, spaceId, start, end, memo } = content;
   const tried = useRef<ScheduleEdit | null>(null);
 
-  const save = useAction(async () => {
-    const savedAt = new Date().toISOString();
-    const clean = contentOf(scheduleInput.parse({ ...content, updatedAt: savedAt }));
-    const untouched =
-      opened.original && !opened.original.unsent && !tried.current && sameContent(clean, opened.content);
-    if (!untouched) {
-      if (!tried.current || !sameContent(tried.current.content, clean))
-        tried.current = { ...opened, content: clean, savedAt };
-      if (!(await saveSchedule(account, tried.current))) notify(t('schedule.form.lost'));
-    }
-    onSaved();
-  }, FIELDS);
+  const save = useAction(
+    async () => {
+      const savedAt = new Date().toISOString();
+      const clean = contentOf(scheduleInput.parse({ ...content, updatedAt: savedAt }));
+      const untouched =
+        opened.original && !opened.original.unsent && !tried.current && sameContent(clean, opened.content);
+      if (!untouched) {
+        if (!tried.current || !sameContent(tried.current.content, clean))
+          tried.current = { ...opened, id, content: clean, savedAt };
+        if (!(await saveSchedule(account, tried.current))) notify(t('schedule.form.lost'));
+      }
+      onSaved();
+    },
+    // Either edge can put the other right.
+    { title, spaceId, start: start + end, end: start + end, memo },
+  );
 
-  return {
-    content,
-    change: (part) => setContent((before) => ({ ...before, ...part })),
-    dirty: !sameContent(content, opened.content),
-    save,
-  };
+  return { content, change, dirty: !sameContent(content, opened.content), save };
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import type { Provider, SignInOptions } from '@core/account';
-import { Banner, Button, ErrorNote, LoadingNote } from '@/components/ui';
+import { Banner, Button, PendingNote } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import type { SignInFlow } from '@/hooks/useSignIn';
 import { useSignInOptions } from '@/hooks/useSignInOptions';
@@ -21,10 +21,10 @@ const PICTURE = { least: 80, most: 200, rest: 520 };
 export function WelcomeStep({ flow }: { flow: SignInFlow }): ReactNode {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  const { data: options, error, retry } = useSignInOptions();
+  const source = useSignInOptions();
+  const options = source.data;
   const deleted = useStore(justDeleted);
   useEffect(() => () => justDeleted.setState(false), []);
-  const waiting = error ? <ErrorNote compact error={error} onRetry={retry} /> : <LoadingNote />;
   return (
     <AuthPage
       picture={<HomeDrawing height={Math.min(Math.max(height - PICTURE.rest, PICTURE.least), PICTURE.most)} />}
@@ -32,7 +32,7 @@ export function WelcomeStep({ flow }: { flow: SignInFlow }): ReactNode {
       line={t('auth.line')}
     >
       {deleted && <Banner message={t('account.deletion.done')} />}
-      {options ? <WaysIn flow={flow} {...options} /> : waiting}
+      {options ? <WaysIn flow={flow} {...options} /> : <PendingNote compact source={source} />}
     </AuthPage>
   );
 }
@@ -46,7 +46,7 @@ function WaysIn({ flow, local, providers }: SignInOptions & { flow: SignInFlow }
       setChosen(way);
       return way === 'sample' ? flow.openSample() : flow.start(way, local ? name : undefined);
     },
-    ['name'],
+    { name },
   );
 
   if (providers.length === 0) {

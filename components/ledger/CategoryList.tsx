@@ -4,9 +4,8 @@ import Tags from 'lucide-react-native/icons/tags';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MONEY_FLOWS } from '@core/ledger';
-import { EmptyNote, Row, RowGroup } from '@/components/ui';
+import { EmptyNote, PendingNote, Row, RowGroup } from '@/components/ui';
 import { useCategories } from '@/hooks/useLedger';
-import { LedgerStandIn } from './LedgerStandIn';
 
 export function addCategory(): void {
   router.push('/ledger/categories/new');
@@ -16,7 +15,7 @@ export function CategoryList(): ReactNode {
   const { t } = useTranslation();
   const source = useCategories();
   const categories = source.data;
-  if (!categories) return <LedgerStandIn source={source} />;
+  if (!categories) return <PendingNote source={source} />;
   if (categories.length === 0) {
     const action = { label: t('ledger.categories.add'), onPress: addCategory };
     return <EmptyNote icon={Tags} message={t('ledger.categories.none')} action={action} />;

@@ -3,22 +3,22 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { categoryInput, type Category, type MoneyFlow } from '@core/ledger';
 import { isRefusal } from '@core/refusal';
+import { OfflineNote } from '@/components/shell/OfflineNote';
 import { Button, Field, SheetPage, TextField, type SheetHandle } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useAction } from '@/hooks/useAction';
+import { useDraft } from '@/hooks/useDraft';
 import { useOffline } from '@/hooks/useHousehold';
-import { useLedgerForm } from '@/hooks/useLedgerForm';
 import { explainError } from '@/lib/explain';
 import { saveCategory } from '@/lib/ledger/list-writes';
 import { FlowSwitch } from './MoneyFields';
-import { OfflineNote } from './OfflineNote';
 
 export function CategorySheet({ original, kind }: { original?: Category; kind: MoneyFlow }): ReactNode {
   const { t } = useTranslation();
   const sheet = useRef<SheetHandle>(null);
   const account = useAccount();
   const offline = useOffline();
-  const { id, values, change, dirty } = useLedgerForm(original?.id, { name: original?.name ?? '', kind });
+  const { id, values, change, dirty } = useDraft(original?.id, { name: original?.name ?? '', kind });
   const [taken, setTaken] = useState<string>();
   const save = useAction(
     async (archived: boolean) => {
@@ -31,7 +31,7 @@ export function CategorySheet({ original, kind }: { original?: Category; kind: M
         setTaken(explainError(error));
       }
     },
-    ['name'],
+    { name: values.name },
   );
   const archived = original?.archived ?? false;
 
@@ -51,7 +51,10 @@ export function CategorySheet({ original, kind }: { original?: Category; kind: M
         returnKeyType="done"
         onSubmitEditing={() => save.run(archived)}
         value={values.name}
-        onChangeText={(name) => change({ name })}
+        onChangeText={(name) => {
+          change({ name });
+          setTaken(undefined);
+        }}
         error={save.errors.name ?? taken}
       />
       {original && (

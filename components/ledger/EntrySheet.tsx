@@ -6,10 +6,12 @@ import { monthOfDay } from '@core/days';
 import { ENTRY_STATUSES, entryContent, writtenIn } from '@core/ledger';
 import { typedNumber } from '@core/ledger-rules';
 import { Refusal } from '@core/refusal';
+import { OfflineNote } from '@/components/shell/OfflineNote';
 import {
   Banner,
   ChipGroup,
   DateTimeRow,
+  DeleteButton,
   Field,
   RowGroup,
   SheetPage,
@@ -19,20 +21,16 @@ import {
 import { useAccount } from '@/contexts/AccountContext';
 import { useNotice } from '@/contexts/ToastContext';
 import { useAction } from '@/hooks/useAction';
+import { useDraft } from '@/hooks/useDraft';
 import { useEntrySave } from '@/hooks/useEntrySave';
 import { useOffline } from '@/hooks/useHousehold';
-import { NO_MONEY, useLedgerForm, type MoneyValues } from '@/hooks/useLedgerForm';
 import { explainError, explainFields } from '@/lib/explain';
 import { monthText } from '@/lib/format';
 import { deleteEntry } from '@/lib/ledger/entry-writes';
 import type { LocalEntry } from '@/lib/ledger/stored-entries';
-import { MoneyFields } from './MoneyFields';
-import { OfflineNote } from './OfflineNote';
-import { RemoveButton } from './RemoveButton';
+import { MoneyFields, NO_MONEY, type MoneyValues } from './MoneyFields';
 
 type EntryValues = MoneyValues & Pick<LocalEntry, 'date' | 'memo' | 'status'>;
-
-const FIELDS = ['amount', 'categoryId', 'date', 'memo'];
 
 /** `original` is null for a new entry, and `date` is the day that the form opens on. */
 export function EntrySheet({ original, date }: { original: LocalEntry | null; date: string }): ReactNode {
@@ -41,19 +39,23 @@ export function EntrySheet({ original, date }: { original: LocalEntry | null; da
   const account = useAccount();
   const notify = useNotice();
   const offline = useOffline();
-  const { id, values, change, dirty } = useLedgerForm<EntryValues>(
+  const { id, values, change, dirty } = useDraft<EntryValues>(
     original?.id,
     original
       ? { ...writtenIn(original), amount: String(original.amount) }
       : { ...NO_MONEY, date, memo: '', status: 'actual' },
   );
+  const { amount, categoryId, memo } = values;
   const saveContent = useEntrySave(id, original);
-  const save = useAction(async () => {
-    await saveContent(entryContent.parse({ ...values, amount: typedNumber(values.amount) }, { reportInput: true }));
-    if (monthOfDay(values.date) !== monthOfDay(date))
-      notify(t('ledger.entry.elsewhere', { month: monthText(values.date) }));
-    sheet.current?.leave();
-  }, FIELDS);
+  const save = useAction(
+    async () => {
+      await saveContent(entryContent.parse({ ...values, amount: typedNumber(amount) }, { reportInput: true }));
+      if (monthOfDay(values.date) !== monthOfDay(date))
+        notify(t('ledger.entry.elsewhere', { month: monthText(values.date) }));
+      sheet.current?.leave();
+    },
+    { amount, categoryId, date: values.date, memo },
+  );
 
   const refused = original?.unsent?.refusal;
   const refusal = refused && new Refusal(refused.code, refused);
@@ -68,7 +70,7 @@ export function EntrySheet({ original, date }: { original: LocalEntry | null; da
       onSave={save.run}
       saving={save.busy}
     >
-      <OfflineNote queueable={queueable} />
+      <OfflineNote queued={queueable ? t('ledger.entry.offline') : undefined} />
       {refusal && (
         <Banner icon={CircleAlert} tone="danger" title={t('schedule.refused')} message={explainError(refusal)} />
       )}
@@ -93,13 +95,15 @@ export function EntrySheet({ original, date }: { original: LocalEntry | null; da
         multiline
         label={t('schedule.form.memo')}
         placeholder={t('ledger.entry.memoHint')}
-        value={values.memo}
-        onChangeText={(memo) => change({ memo })}
+        value={memo}
+        onChangeText={(typed) => change({ memo: typed })}
         error={errors.memo}
       />
       {original && (
-        <RemoveButton
-          record="entry"
+        <DeleteButton
+          label={t('ledger.entry.delete')}
+          title={t('ledger.entry.deleteTitle')}
+          message={t('ledger.entry.deleteMessage')}
           disabled={offline && !queueable}
           remove={() => deleteEntry(account, id).then(() => sheet.current?.leave())}
         />

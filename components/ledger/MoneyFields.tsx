@@ -4,11 +4,18 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { entryContent, MONEY_FLOWS, type MoneyFlow } from '@core/ledger';
 import { typedNumber } from '@core/ledger-rules';
-import { ChipGroup, EmptyNote, Field, SegmentedSwitch, TextField } from '@/components/ui';
+import { ChipGroup, EmptyNote, Field, PendingNote, SegmentedSwitch, TextField } from '@/components/ui';
 import { useCategories } from '@/hooks/useLedger';
-import type { MoneyValues } from '@/hooks/useLedgerForm';
 import { wonText } from '@/lib/format';
-import { LedgerStandIn } from './LedgerStandIn';
+
+/** What an entry and a recurring item share. The amount stays as typed until the save. */
+export interface MoneyValues {
+  type: MoneyFlow;
+  amount: string;
+  categoryId: string | undefined;
+}
+
+export const NO_MONEY: MoneyValues = { type: 'expense', amount: '', categoryId: undefined };
 
 export function FlowSwitch({ value, onChange }: { value: MoneyFlow; onChange: (flow: MoneyFlow) => void }): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +44,7 @@ function CategoryChoice({ values, onChange, errors }: MoneyFieldsProps): ReactNo
   return (
     <Field label={label} error={errors.categoryId && t('ledger.form.chooseCategory')}>
       {!options ? (
-        <LedgerStandIn compact source={source} />
+        <PendingNote compact source={source} />
       ) : options.length === 0 ? (
         <EmptyNote
           compact

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shiftMonth } from '@core/days';
 import { monthField } from '@core/fields';
-import { Card, PeriodStepper, Txt, useTextRoom } from '@/components/ui';
+import { Card, PendingNote, PeriodStepper, Txt, useTextRoom } from '@/components/ui';
 import { GAP, TYPE_SCALE, type Tone } from '@/constants';
 import type { LedgerMonth } from '@/hooks/useLedger';
 import type { Remote } from '@/hooks/useRemote';
 import { monthText, wonText } from '@/lib/format';
-import { LedgerStandIn } from './LedgerStandIn';
 
 const FIGURES = ['income', 'spend', 'net'] as const;
 const CHARACTER_WIDTH = 0.58 * TYPE_SCALE.strong.fontSize;
@@ -85,7 +84,7 @@ export function MonthTotalsCard({ month, onChoose, source }: MonthTotalsCardProp
         nextLabel={t('common.nextMonth')}
         onStep={(by) => onChoose(monthField.safeParse(shiftMonth(month, by)).data ?? month)}
       />
-      {source.data ? <Totals {...source.data} /> : <LedgerStandIn compact source={source} />}
+      {source.data ? <Totals {...source.data} /> : <PendingNote compact source={source} />}
     </Card>
   );
 }

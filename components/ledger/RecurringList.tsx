@@ -4,11 +4,10 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyNote, RowGroup } from '@/components/ui';
+import { EmptyNote, PendingNote, RowGroup } from '@/components/ui';
 import { GAP } from '@/constants';
 import { useCategoryNames, useRecurringItems } from '@/hooks/useLedger';
 import { dayText, monthText } from '@/lib/format';
-import { LedgerStandIn } from './LedgerStandIn';
 import { MoneyRow } from './MoneyRow';
 
 export function addRecurring(): void {
@@ -19,7 +18,7 @@ export function RecurringList(): ReactNode {
   const { t } = useTranslation();
   const source = useRecurringItems();
   const nameOf = useCategoryNames();
-  if (!source.data) return <LedgerStandIn source={source} />;
+  if (!source.data) return <PendingNote source={source} />;
   if (source.data.length === 0) {
     const action = { label: t('ledger.recurring.emptyAction'), onPress: addRecurring };
     return <EmptyNote icon={Repeat} message={t('ledger.recurring.empty')} action={action} />;

@@ -4,21 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { monthOfDay } from '@core/days';
 import { recurringInput, type RecurringItem } from '@core/ledger';
 import { typedNumber } from '@core/ledger-rules';
-import { SheetPage, TextField, Txt, type SheetHandle } from '@/components/ui';
+import { OfflineNote } from '@/components/shell/OfflineNote';
+import { DeleteButton, SheetPage, TextField, Txt, type SheetHandle } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useAction } from '@/hooks/useAction';
+import { useDraft } from '@/hooks/useDraft';
 import { useOffline } from '@/hooks/useHousehold';
-import { NO_MONEY, useLedgerForm, type MoneyValues } from '@/hooks/useLedgerForm';
 import { useLocalDay } from '@/hooks/useNow';
 import { deleteRecurring, saveRecurring } from '@/lib/ledger/list-writes';
 import { EndMonthField } from './EndMonthField';
-import { MoneyFields } from './MoneyFields';
-import { OfflineNote } from './OfflineNote';
-import { RemoveButton } from './RemoveButton';
+import { MoneyFields, NO_MONEY, type MoneyValues } from './MoneyFields';
 
 type RecurringValues = MoneyValues & Pick<RecurringItem, 'startMonth' | 'endMonth'> & { dayOfMonth: string };
-
-const FIELDS = ['amount', 'categoryId', 'dayOfMonth', 'endMonth'];
 
 export function RecurringSheet({ original }: { original?: RecurringItem }): ReactNode {
   const { t } = useTranslation();
@@ -26,17 +23,21 @@ export function RecurringSheet({ original }: { original?: RecurringItem }): Reac
   const account = useAccount();
   const offline = useOffline();
   const current = monthOfDay(useLocalDay());
-  const { id, values, change, dirty } = useLedgerForm<RecurringValues>(
+  const { id, values, change, dirty } = useDraft<RecurringValues>(
     original?.id,
     original
       ? { ...original, amount: String(original.amount), dayOfMonth: String(original.dayOfMonth) }
       : { ...NO_MONEY, dayOfMonth: '', startMonth: current, endMonth: null },
   );
-  const save = useAction(async () => {
-    const numbers = { amount: typedNumber(values.amount), dayOfMonth: typedNumber(values.dayOfMonth) };
-    await saveRecurring(account, id, recurringInput.parse({ ...values, ...numbers }, { reportInput: true }));
-    sheet.current?.leave();
-  }, FIELDS);
+  const { amount, categoryId, dayOfMonth, endMonth } = values;
+  const save = useAction(
+    async () => {
+      const numbers = { amount: typedNumber(amount), dayOfMonth: typedNumber(dayOfMonth) };
+      await saveRecurring(account, id, recurringInput.parse({ ...values, ...numbers }, { reportInput: true }));
+      sheet.current?.leave();
+    },
+    { amount, categoryId, dayOfMonth, endMonth },
+  );
 
   return (
     <SheetPage
@@ -53,21 +54,23 @@ export function RecurringSheet({ original }: { original?: RecurringItem }): Reac
         hint={t('ledger.recurring.dayHint')}
         keyboardType="number-pad"
         returnKeyType="done"
-        value={values.dayOfMonth}
-        onChangeText={(dayOfMonth) => change({ dayOfMonth })}
+        value={dayOfMonth}
+        onChangeText={(typed) => change({ dayOfMonth: typed })}
         error={save.errors.dayOfMonth}
       />
       <EndMonthField
-        value={values.endMonth}
+        value={endMonth}
         earliest={values.startMonth > current ? values.startMonth : current}
-        onChange={(endMonth) => change({ endMonth })}
+        onChange={(month) => change({ endMonth: month })}
         error={save.errors.endMonth}
       />
       {original && (
         <>
           <Txt variant="quiet">{t('ledger.recurring.editHint')}</Txt>
-          <RemoveButton
-            record="recurring"
+          <DeleteButton
+            label={t('ledger.recurring.delete')}
+            title={t('ledger.recurring.deleteTitle')}
+            message={t('ledger.recurring.deleteMessage')}
             disabled={offline}
             remove={() => deleteRecurring(account, id).then(() => sheet.current?.leave())}
           />

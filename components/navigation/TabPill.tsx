@@ -25,6 +25,9 @@ const TABS = [
 
 const EDITORS = { schedule: '/schedule/new', space: '/space/new', entry: '/ledger/entry/new' } as const;
 
+/** What the + hands to its editor: the Calendar's chosen day and space, or the Ledger's month. */
+const CARRIED = ['day', 'space', 'month'];
+
 export function TabPill({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const { card, line, accent, floatShadow } = usePalette();
@@ -34,9 +37,8 @@ export function TabPill({ state, navigation }: BottomTabBarProps): ReactNode {
 
   const open = state.routes[state.index]!;
   const adds = (!child && TABS.find(({ route }) => route === open.name)?.adds) || 'schedule';
-  // The Calendar's chosen day, or the Ledger's month.
-  const { day, month } = (open.params ?? {}) as { day?: string; month?: string };
-  const editor: Href = { pathname: EDITORS[adds], params: day ? { day } : month ? { month } : {} };
+  const chosen = Object.entries(open.params ?? {}).filter(([name, value]) => CARRIED.includes(name) && value);
+  const editor: Href = { pathname: EDITORS[adds], params: Object.fromEntries(chosen) };
 
   return (
     <View style={[styles.dock, { bottom }]}>

@@ -2,7 +2,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, EmptyNote, ErrorNote, LoadingNote, SectionBoundary, Txt } from '@/components/ui';
+import { Card, EmptyNote, PendingNote, SectionBoundary, Txt } from '@/components/ui';
 import type { Remote } from '@/hooks/useRemote';
 import type { SchedulesByDay } from '@/hooks/useSchedules';
 import { DayTimeline } from './DayTimeline';
@@ -20,8 +20,7 @@ interface DayCardProps {
 function Contents({ day, source, empty, addPath }: DayCardProps): ReactNode {
   const { t } = useTranslation();
   const schedules = source.data?.[day];
-  if (!schedules)
-    return source.error ? <ErrorNote compact error={source.error} onRetry={source.retry} /> : <LoadingNote />;
+  if (!schedules) return <PendingNote compact source={source} />;
   if (schedules.length > 0) return <DayTimeline day={day} schedules={schedules} />;
   if (!addPath) return <Txt variant="quiet">{empty}</Txt>;
   return (

@@ -5,16 +5,19 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ringsAt } from '@core/days';
 import { Refusal } from '@core/refusal';
 import { ReminderNote } from '@/components/reminders/ReminderNote';
 import { Banner, Card, ColourTag, Field, Row, RowGroup, ToggleRow, Txt } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useSpace } from '@/hooks/useHousehold';
+import { useMinute } from '@/hooks/useNow';
 import { useSpaceLook } from '@/hooks/useSpaceLook';
 import { useTick } from '@/hooks/useTick';
 import type { LocalSchedule } from '@/lib/cache/schedules';
 import { explainError, explainFields } from '@/lib/explain';
-import { spanText } from '@/lib/format';
+import { onTwoLines, spanText } from '@/lib/format';
+import { dayAt } from '@/lib/schedule/draft-times';
 import { reminderPhrase } from '@/lib/schedule/wording';
 
 export function ScheduleFacts({ schedule }: { schedule: LocalSchedule }): ReactNode {
@@ -23,12 +26,16 @@ export function ScheduleFacts({ schedule }: { schedule: LocalSchedule }): ReactN
   const { spaceId, ownerId, doneBy, reminderMin, unsent } = schedule;
   const members = useSpace(spaceId)?.members;
   const look = useSpaceLook()(spaceId);
+  const now = useMinute();
   const { done, disabled, setDone } = useTick(schedule);
 
   const nameOf = (id: string | null): string =>
     members?.find((member) => member.userId === id)?.displayName ?? t('common.formerMember');
   const tickedBy =
     doneBy === userId ? t('schedule.detail.doneByYou') : t('schedule.detail.doneBy', { name: nameOf(doneBy) });
+  const stillToRing = (ringsAt(schedule) ?? 0) > now;
+  const span = spanText(schedule);
+  const severalDays = dayAt(schedule, 'start') !== dayAt(schedule, 'end');
   const refusal = unsent?.refusal && new Refusal(unsent.refusal.code, unsent.refusal);
 
   return (
@@ -46,7 +53,7 @@ export function ScheduleFacts({ schedule }: { schedule: LocalSchedule }): ReactN
         <Txt variant="name" role="heading" aria-level={2} selectable>
           {schedule.title}
         </Txt>
-        <Txt tone="quiet">{spanText(schedule)}</Txt>
+        <Txt tone="quiet">{severalDays && !schedule.allDay ? onTwoLines(span) : span}</Txt>
         {unsent && !refusal && <Txt variant="caption">{t('schedule.unsent')}</Txt>}
         {schedule.readOnly && <Txt variant="quiet">{t('schedule.detail.fromPhone')}</Txt>}
       </Card>
@@ -59,14 +66,14 @@ export function ScheduleFacts({ schedule }: { schedule: LocalSchedule }): ReactN
           disabled={disabled}
           onChange={setDone}
         />
-        <Row icon={Bell} label={t('schedule.form.reminder')} value={reminderPhrase(reminderMin)} />
         <Row
           icon={UserRound}
           label={t('schedule.detail.createdBy')}
           value={ownerId === userId ? t('schedule.detail.you') : nameOf(ownerId)}
         />
+        <Row icon={Bell} label={t('schedule.form.reminder')} value={reminderPhrase(reminderMin)} />
       </RowGroup>
-      {!done && <ReminderNote times={schedule} reminderMin={reminderMin} />}
+      {!done && stillToRing && <ReminderNote times={schedule} reminderMin={reminderMin} />}
       {schedule.memo !== '' && (
         <Field label={t('schedule.form.memo')}>
           <Card>

@@ -1,12 +1,12 @@
 // The editor for a new or an existing schedule.
 import { useNavigation } from 'expo-router';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { REMINDER_MINUTES, type ReminderMinutes, type ScheduleContent } from '@core/schedule';
 import { ReminderNote } from '@/components/reminders/ReminderNote';
-import { Banner, ChipGroup, Field, goBackOrHome, SheetPage, TextField, type SheetHandle } from '@/components/ui';
-import { useHousehold, useOffline } from '@/hooks/useHousehold';
+import { OfflineNote } from '@/components/shell/OfflineNote';
+import { ChipGroup, Field, goBackOrHome, SheetPage, TextField, type SheetHandle } from '@/components/ui';
+import { useHousehold } from '@/hooks/useHousehold';
 import { askToNotify } from '@/hooks/useReminders';
 import { useScheduleDraft } from '@/hooks/useScheduleDraft';
 import { useSpaceLook } from '@/hooks/useSpaceLook';
@@ -27,7 +27,6 @@ export function ScheduleSheet({ initial, original }: ScheduleSheetProps): ReactN
   const sheet = useRef<SheetHandle>(null);
   const navigation = useNavigation();
   const household = useHousehold();
-  const offline = useOffline();
   const lookOf = useSpaceLook();
   const { content, change, dirty, save } = useScheduleDraft(initial, original, () => sheet.current?.leave());
 
@@ -55,9 +54,7 @@ export function ScheduleSheet({ initial, original }: ScheduleSheetProps): ReactN
       onSave={save.run}
       saving={save.busy}
     >
-      {offline && (
-        <Banner icon={CloudOff} message={t(queueable ? 'schedule.form.offlineNew' : 'schedule.form.offlineEdit')} />
-      )}
+      <OfflineNote queued={queueable ? t('schedule.form.offlineNew') : undefined} />
       <TextField
         labelHidden
         label={t('schedule.form.title')}

@@ -4,7 +4,7 @@ import type { Provider, ProviderProof } from '@core/account';
 import { isRefusal } from '@core/refusal';
 import { LocalNameField } from '@/components/auth/LocalNameField';
 import { ProviderButton } from '@/components/auth/ProviderButton';
-import { ErrorNote, FieldError, LoadingNote, Txt } from '@/components/ui';
+import { FieldError, PendingNote, Txt } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useSignInOptions } from '@/hooks/useSignInOptions';
 import { obtainProof } from '@/lib/auth/proof';
@@ -33,10 +33,10 @@ export function ProviderProofs({ among, heading, onProof }: ProviderProofsProps)
         setVerdict(explainError(failure));
       });
     },
-    ['name'],
+    { name },
   );
 
-  if (!options) return error ? <ErrorNote compact error={error} onRetry={retry} /> : <LoadingNote />;
+  if (!options) return <PendingNote compact source={{ error, retry }} />;
   const providers = options.providers.filter((provider) => among.includes(provider));
   if (providers.length === 0) return null;
   return (

@@ -2,7 +2,7 @@
 import AppWindow from 'lucide-react-native/icons/app-window';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyNote, ErrorNote, LoadingNote } from '@/components/ui';
+import { EmptyNote, PendingNote } from '@/components/ui';
 import { AccountScope, useAccountOpening } from '@/contexts/AccountContext';
 import { OpenElsewhere } from '@/lib/cache/connection';
 import { Threshold } from './Threshold';
@@ -24,5 +24,9 @@ export function AccountReady({ children }: { children: ReactNode }): ReactNode {
       </Threshold>
     );
   }
-  return <Threshold>{error ? <ErrorNote error={error} onRetry={retry} /> : <LoadingNote />}</Threshold>;
+  return (
+    <Threshold>
+      <PendingNote source={{ error, retry }} />
+    </Threshold>
+  );
 }

@@ -1,10 +1,14 @@
 // The whole screen while the session or the cache is opening, or has failed to.
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { usePalette } from '@/contexts/ThemeContext';
 
 export function Threshold({ children }: { children: ReactNode }): ReactNode {
-  return <View style={[styles.screen, { backgroundColor: usePalette().ground }]}>{children}</View>;
+  return (
+    <ScrollView style={{ backgroundColor: usePalette().ground }} contentContainerStyle={styles.screen}>
+      {children}
+    </ScrollView>
+  );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({ screen: { flexGrow: 1, justifyContent: 'center' } });

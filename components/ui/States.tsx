@@ -64,6 +64,16 @@ export function ErrorNote({
   return <EmptyNote icon={CloudAlert} message={explainError(error)} action={action} compact={compact} />;
 }
 
+interface PendingNoteProps {
+  source: { error: unknown; retry: () => void };
+  compact?: boolean;
+}
+
+/** For what has not arrived: why it failed, or else that it is loading. */
+export function PendingNote({ source: { error, retry }, compact }: PendingNoteProps): ReactNode {
+  return error ? <ErrorNote compact={compact} error={error} onRetry={retry} /> : <LoadingNote />;
+}
+
 interface BoundaryState {
   fault: { error: unknown } | null;
 }

@@ -5,6 +5,7 @@ export { Card } from './Card';
 export { Chip, ChipGroup, SegmentedSwitch, type Choice } from './Chips';
 export { ColourDot, ColourTag } from './ColourTag';
 export { DateTimeRow } from './DateTimeRow';
+export { DeleteButton } from './DeleteButton';
 export { Field, FieldError, TextField, useSpokenOnIos } from './Field';
 export { Glyph, type IconShape } from './Glyph';
 export { Inert } from './Inert';
@@ -16,7 +17,7 @@ export { BannerSlot, goBackOrHome, PushedPage, TabPage, usePillClearance } from 
 export { PeriodStepper } from './PeriodStepper';
 export { Hairline, Row, RowGroup, ToggleRow } from './Rows';
 export { SheetPage, type SheetHandle } from './SheetPage';
-export { EmptyNote, ErrorNote, LoadingNote, SectionBoundary } from './States';
+export { EmptyNote, ErrorNote, LoadingNote, PendingNote, SectionBoundary } from './States';
 export { Tappable } from './Tappable';
 export { useTextRoom } from './text-size';
 export { TickBox } from './TickBox';

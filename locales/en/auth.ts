@@ -3,10 +3,10 @@ export default {
   provider: { kakao: 'Kakao', apple: 'Apple', google: 'Google' },
   continueWith: { kakao: 'Continue with Kakao', apple: 'Continue with Apple', google: 'Continue with Google' },
   needsPhone: 'Signing in needs the phone app. Open Family Calendar on your iPhone or Android phone.',
-  noProvider: 'This copy of the app and its server have no way of signing in in common. Ask whoever runs the server.',
+  noProvider: 'This app and its server share no way to sign in. Ask whoever runs the server.',
   local: {
     name: 'Name for local sign-in',
-    example: 'Mina',
+    example: 'Such as Mina',
     hint: 'This is a local sign-in: no real account is used. The same name and button bring you back.',
     sample: 'Look around a sample household',
   },

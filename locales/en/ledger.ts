@@ -36,7 +36,7 @@ export default {
     planned: { expense: 'Planned · {{amount}}', income: 'Planned income · {{amount}}' },
     confirm: 'Confirm',
     confirmNamed: 'Confirm {{title}}',
-    offline: 'You’re offline. This counts now, and is sent when you’re back.',
+    offline: 'You’re offline. This counts now, and will be sent when you reconnect.',
     elsewhere: 'Saved in {{month}}.',
     lost: 'This was changed later on another device. What you wrote is in your Inbox.',
     delete: 'Delete entry',

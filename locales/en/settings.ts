@@ -10,7 +10,7 @@ export default {
     notAllowed: 'This device doesn’t allow notifications from the app, so none of these will show here.',
     notInBrowser: 'This browser isn’t showing notifications, so none of these will show here. Check its site settings.',
     reminders: { label: 'Reminders', detail: 'Before a schedule starts' },
-    invites: { label: 'Invitations', detail: 'When you or a guest join a space' },
+    invites: { label: 'Invitations', detail: 'When you or people you invited join a space' },
     activity: { label: 'Activity', detail: 'Schedules, news and changes in your spaces' },
   },
   theme: 'Appearance',

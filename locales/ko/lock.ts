@@ -37,7 +37,7 @@ export default {
     notSaved: '저장하지 못해 잠금 설정이 그대로예요. 다시 시도해 주세요.',
   },
   prompt: {
-    unlock: '캘린더 잠금 해제',
+    unlock: '가족 달력 잠금 해제',
     turnOn: '앱 잠금 켜기',
     turnOff: '앱 잠금 끄기',
     lengthenDelay: '잠기기까지의 시간 늘리기',
@@ -46,7 +46,7 @@ export default {
     deleteAccount: '계정 삭제하기',
     cancel: '취소',
     usePasscode: '암호 입력',
-    credentialName: '가족 캘린더 앱 잠금',
+    credentialName: '가족 달력 앱 잠금',
   },
   offer: {
     title: '나만 볼 수 있게',

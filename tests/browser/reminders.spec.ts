@@ -43,6 +43,7 @@ test('check 3, C8: a reminder rings at the start and no sooner, and a done sched
 
   await profile.tapNotification('Dentist');
   await expect(heading(page, 'Dentist')).toBeVisible();
+  await expect(page.getByText(/will not ring/)).toHaveCount(0);
 });
 
 test('C5: a reminder follows another member’s move, and goes with their deletion', async ({ world }) => {

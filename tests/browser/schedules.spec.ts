@@ -34,7 +34,7 @@ test('check 1: a new account adds a personal schedule and finds it on Home and u
   await expect(row(dayCard(page, 'Tuesday 2'), 'Dentist')).toBeVisible();
 });
 
-test('the Calendar filters by space, steps through months and weeks, and adds on the chosen day', async ({ world }) => {
+test('the Calendar filters by space, steps through months and weeks, and adds where it stands', async ({ world }) => {
   const { mina, space } = await world.family();
   await mina.addSchedule({ title: 'Dentist' });
   await mina.addSchedule({ title: 'School run', spaceId: space.id });
@@ -44,6 +44,8 @@ test('the Calendar filters by space, steps through months and weeks, and adds on
   await chip(page, 'Our family').click();
   await expect(row(page, 'Dentist')).toHaveCount(0);
   await expect(row(page, 'School run')).toBeVisible();
+  await addSchedule(page, { title: 'Piano' });
+  await expect(button(page, 'Piano, 11:00, Our family')).toBeVisible();
   await chip(page, 'All').click();
 
   await button(page, 'Next month').click();
@@ -86,6 +88,7 @@ test('a bad title is named beside its field, and typed text is not lost without 
   await expect(sheet(page).getByRole('alert')).toHaveText('This can’t be empty.');
 
   await fillSchedule(page, { title: '가'.repeat(101) });
+  await expect(sheet(page).getByRole('alert')).toHaveCount(0);
   await button(page, 'Save').click();
   await expect(sheet(page).getByRole('alert')).toHaveText('Use 100 characters or fewer.');
 

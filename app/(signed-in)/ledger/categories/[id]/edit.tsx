@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CategorySheet } from '@/components/ledger/CategorySheet';
-import { OnceFound, oneOf } from '@/components/ledger/LedgerStandIn';
+import { OnceFound, oneOf } from '@/components/ledger/OnceFound';
 import { AdultsOnly } from '@/components/space/AdultsOnly';
 import { useCategories } from '@/hooks/useLedger';
 

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EntrySheet } from '@/components/ledger/EntrySheet';
-import { OnceFound } from '@/components/ledger/LedgerStandIn';
+import { OnceFound } from '@/components/ledger/OnceFound';
 import { AdultsOnly } from '@/components/space/AdultsOnly';
 import { useEntry } from '@/hooks/useLedger';
 

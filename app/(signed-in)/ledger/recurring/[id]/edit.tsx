@@ -2,7 +2,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OnceFound, oneOf } from '@/components/ledger/LedgerStandIn';
+import { OnceFound, oneOf } from '@/components/ledger/OnceFound';
 import { RecurringSheet } from '@/components/ledger/RecurringSheet';
 import { AdultsOnly } from '@/components/space/AdultsOnly';
 import { useRecurringItems } from '@/hooks/useLedger';

@@ -1,12 +1,8 @@
-// What shows in place of ledger data that is loading, failed to load, or is gone.
+// Opens an editor on a ledger record, or says that it is loading, failed to load, or is gone.
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyNote, ErrorNote, goBackOrHome, LoadingNote, SheetPage } from '@/components/ui';
+import { EmptyNote, goBackOrHome, PendingNote, SheetPage } from '@/components/ui';
 import type { Remote } from '@/hooks/useRemote';
-
-export function LedgerStandIn({ source, compact }: { source: Remote<unknown>; compact?: boolean }): ReactNode {
-  return source.error ? <ErrorNote compact={compact} error={source.error} onRetry={source.retry} /> : <LoadingNote />;
-}
 
 interface OnceFoundProps<Found> {
   title: string;
@@ -15,7 +11,7 @@ interface OnceFoundProps<Found> {
   children: (found: Found) => ReactNode;
 }
 
-/** Opens an editor on a record. The editor then stays with its text, whatever becomes of the record meanwhile. */
+/** The editor stays with its text, whatever becomes of the record meanwhile. */
 export function OnceFound<Found>({ title, source, children }: OnceFoundProps<Found>): ReactNode {
   const { t } = useTranslation();
   const [opened, setOpened] = useState<Found>();
@@ -26,7 +22,7 @@ export function OnceFound<Found>({ title, source, children }: OnceFoundProps<Fou
       {source.data === null ? (
         <EmptyNote message={t('ledger.gone')} action={{ label: t('common.close'), onPress: goBackOrHome }} />
       ) : (
-        <LedgerStandIn source={source} />
+        <PendingNote source={source} />
       )}
     </SheetPage>
   );

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
 import { useOffline } from '@/hooks/useHousehold';
 
-export function OfflineNote({ queueable }: { queueable?: boolean }): ReactNode {
+/** `queued` is what to say when the save waits on the device instead of failing. */
+export function OfflineNote({ queued }: { queued?: string }): ReactNode {
   const { t } = useTranslation();
   if (!useOffline()) return null;
-  return <Banner icon={CloudOff} message={t(queueable ? 'ledger.entry.offline' : 'schedule.form.offlineEdit')} />;
+  return <Banner icon={CloudOff} message={queued ?? t('schedule.form.offlineEdit')} />;
 }
