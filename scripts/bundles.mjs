@@ -10,6 +10,7 @@ const WEB_STAMP = path.join(ROOT, 'dist', 'web.sha256');
 const WEB_INPUTS = [
   ...['app', 'assets', 'components', 'constants', 'contexts', 'hooks', 'lib', 'locales', 'packages', 'public'],
   ...['app.config.ts', 'babel.config.js', 'index.ts', 'metro.config.js', 'package-lock.json', 'tsconfig.json'],
+  'scripts/unused-modules.cjs',
 ];
 
 function filesUnder(entry) {
