@@ -1,11 +1,10 @@
 // Saving categories and recurring items. These ask the server at once, and its answer shows before the next sync.
 import { localDayOf } from '@core/days';
-import type { Category, CategoryInput, RecurringInput } from '@core/ledger';
-import { Refusal } from '@core/refusal';
+import type { CategoryInput, RecurringInput } from '@core/ledger';
 import { writeDocument } from '../cache/documents';
 import { deleteOnServer } from '../sync/record-writes';
 import type { Account } from '../sync/types';
-import { CATEGORIES, levelList, readList, RECURRING, type LedgerList } from './lists';
+import { CATEGORIES, readList, RECURRING, type LedgerList } from './lists';
 
 /** A null `body` deletes. */
 async function writeItem<Item extends { id: string }>(
@@ -28,17 +27,8 @@ async function writeItem<Item extends { id: string }>(
   void account.sync();
 }
 
-/** A name that the person could not tell from another of the same kind, archived or not, is refused. */
-export async function saveCategory(account: Account, id: string, input: CategoryInput): Promise<void> {
-  // Just after signing in, the names to compare with may not have arrived yet.
-  if (!(await readList(account.cache, CATEGORIES))) await account.sync();
-  await levelList(account, CATEGORIES);
-  const known = (await readList(account.cache, CATEGORIES))?.items ?? [];
-  const alike = ({ kind, name }: Category): boolean =>
-    kind === input.kind && name.toLowerCase() === input.name.toLowerCase();
-  const twins = known.filter(alike);
-  if (twins.length > 0 && !twins.some((twin) => twin.id === id)) throw new Refusal('name_taken');
-  await writeItem(account, CATEGORIES, id, input);
+export function saveCategory(account: Account, id: string, input: CategoryInput): Promise<void> {
+  return writeItem(account, CATEGORIES, id, input);
 }
 
 export function saveRecurring(account: Account, id: string, input: RecurringInput): Promise<void> {

@@ -1,6 +1,6 @@
 // A person's categories, and the everyday ones that they start with.
 import { randomUUID } from 'node:crypto';
-import type { Category, CategoryInput, MoneyFlow } from '@core/ledger';
+import type { Category, CategoryInput, EntryContent, MoneyFlow } from '@core/ledger';
 import { Refusal } from '@core/refusal';
 import type { Db } from '../database/store';
 import { flag } from '../database/tables';
@@ -28,13 +28,28 @@ function rowsOf(db: Db, userId: string): Promise<Row<'categories'>[]> {
   return db.selectFrom('categories').selectAll().where('userId', '=', userId).orderBy('position').execute();
 }
 
+/** Those of the same kind, archived or not, that a person could not tell from this one. */
+function namesakes(rows: Row<'categories'>[], { kind, name }: Pick<Category, 'kind' | 'name'>): Row<'categories'>[] {
+  return rows.filter((row) => row.kind === kind && row.name.toLowerCase() === name.toLowerCase());
+}
+
+async function isUsed(db: Db, id: string): Promise<boolean> {
+  const usedIn = (table: 'ledger_entries' | 'recurring_items'): Promise<unknown> =>
+    db.selectFrom(table).select('id').where('categoryId', '=', id).limit(1).executeTakeFirst();
+  return Boolean((await usedIn('ledger_entries')) ?? (await usedIn('recurring_items')));
+}
+
+function invalid(field: string, message: string): Refusal {
+  return new Refusal('invalid_input', { field, problem: 'invalid', message });
+}
+
 /** In the order that they were made. The first listing adds the starters; no device has a list yet, so none is told. */
 export async function listCategories(write: Write, userId: string, language: 'en' | 'ko'): Promise<Category[]> {
   if (!(await isReplay(write, userId, ['starter categories']))) {
-    const taken = (await rowsOf(write.db, userId)).map(({ name }) => name);
+    const own = await rowsOf(write.db, userId);
     const starters = Object.values(STARTERS)
       .map(({ kind, [language]: name }, index, all) => ({ kind, name, position: index - all.length }))
-      .filter(({ name }) => !taken.includes(name))
+      .filter((starter) => namesakes(own, starter).length === 0)
       .map((starter) => ({ ...starter, id: randomUUID(), userId }));
     if (starters.length > 0) await write.db.insertInto('categories').values(starters).execute();
   }
@@ -42,9 +57,16 @@ export async function listCategories(write: Write, userId: string, language: 'en
 }
 
 export async function saveCategory(write: Write, userId: string, id: string, input: CategoryInput): Promise<Category> {
-  await findOwn(write.db, 'categories', userId, id);
+  const before = await findOwn(write.db, 'categories', userId, id);
+  const rows = await rowsOf(write.db, userId);
+  // An earlier release stored namesakes, and each may keep its name.
+  const twins = namesakes(rows, input);
+  if (twins.length > 0 && !twins.some((twin) => twin.id === id)) throw new Refusal('name_taken');
+  if (before && before.kind !== input.kind && (await isUsed(write.db, id))) {
+    throw invalid('kind', 'kind cannot change once the category has been used');
+  }
   const content = { name: input.name, kind: input.kind, archived: flag(input.archived) };
-  const position = ((await rowsOf(write.db, userId)).at(-1)?.position ?? 0) + 1;
+  const position = (rows.at(-1)?.position ?? 0) + 1;
   const row = await write.db
     .insertInto('categories')
     .values({ ...content, id, userId, position: Math.max(position, 0) })
@@ -59,17 +81,25 @@ export async function saveCategory(write: Write, userId: string, id: string, inp
 export async function eraseCategory(write: Write, userId: string, id: string): Promise<void> {
   const { db } = write;
   await requireOwn(db, 'categories', userId, id);
-  const usedIn = (table: 'ledger_entries' | 'recurring_items'): Promise<unknown> =>
-    db.selectFrom(table).select('id').where('categoryId', '=', id).limit(1).executeTakeFirst();
-  const used = (await usedIn('ledger_entries')) ?? (await usedIn('recurring_items'));
-  if (used) await db.updateTable('categories').set({ archived: 1 }).where('id', '=', id).execute();
+  if (await isUsed(db, id)) await db.updateTable('categories').set({ archived: 1 }).where('id', '=', id).execute();
   else await db.deleteFrom('categories').where('id', '=', id).execute();
   write.stamp('ledger', [userId]);
 }
 
-/** An archived category will do, since an entry may have been queued before it was archived. */
-export async function requireCategory(db: Db, userId: string, id: string): Promise<Row<'categories'>> {
-  const row = await findOwn(db, 'categories', userId, id);
-  if (row) return row;
-  throw new Refusal('invalid_input', { field: 'categoryId', problem: 'invalid', message: 'categoryId is not known' });
+type Filing = Pick<EntryContent, 'type' | 'categoryId'>;
+
+/**
+ * An archived category will do, since an entry may have been queued before it was archived. A record that an earlier
+ * release stored under the other kind may stay there.
+ */
+export async function checkFiling(
+  db: Db,
+  userId: string,
+  { type, categoryId }: Filing,
+  stored?: Filing,
+): Promise<void> {
+  const category = await findOwn(db, 'categories', userId, categoryId);
+  if (!category) throw invalid('categoryId', 'categoryId is not known');
+  if (category.kind === type || (stored?.type === type && stored.categoryId === categoryId)) return;
+  throw invalid('categoryId', `categoryId names a category for ${category.kind}, but type is ${type}`);
 }

@@ -8,7 +8,7 @@ import { isReplay, type Write } from '../database/write';
 import { announce } from '../inbox/announce';
 import { judgeWrite, noLaterThan } from '../schedules/conflict';
 import { nextVersion } from '../schedules/rows';
-import { requireCategory } from './categories';
+import { checkFiling } from './categories';
 import { findOwn, requireOwn, type Row } from './owner';
 
 type EntryRow = Row<'ledger_entries'>;
@@ -34,7 +34,7 @@ async function announceLoss(write: Write, { id, userId }: EntryRow, lost: EntryC
   const { type, amount, date, memo, categoryId } = lost;
   await announce(write, [userId], {
     event: 'entry_edit_lost',
-    title: memo || (await requireCategory(write.db, userId, categoryId)).name,
+    title: memo || (await requireOwn(write.db, 'categories', userId, categoryId)).name,
     spaceId: null,
     actorId: null,
     targetType: 'entry',
@@ -62,7 +62,7 @@ export async function saveEntry(
 ): Promise<LedgerEntry | Gone> {
   const { db } = write;
   const row = await findOwn(db, 'ledger_entries', userId, id);
-  await requireCategory(db, userId, input.categoryId);
+  await checkFiling(db, userId, input, row);
   if (input.recurringId) await findOwn(db, 'recurring_items', userId, input.recurringId);
 
   const { updatedAt = write.at, baseUpdatedAt = null } = input;

@@ -6,7 +6,7 @@ import type { Db } from '../database/store';
 import { flag } from '../database/tables';
 import type { Write } from '../database/write';
 import { nextVersion } from '../schedules/rows';
-import { requireCategory } from './categories';
+import { checkFiling } from './categories';
 import { findOwn, requireOwn } from './owner';
 import { claimMonths, planMonths, repeatOf, repeatsOf, type Repeat } from './planning';
 
@@ -80,7 +80,7 @@ export async function saveRecurring(
   today: string,
 ): Promise<RecurringItem> {
   const before = await findOwn(write.db, 'recurring_items', userId, id);
-  await requireCategory(write.db, userId, input.categoryId);
+  await checkFiling(write.db, userId, input, before);
   const item = { ...input, id, userId };
   if (before) await carryChange(write, repeatOf(before), item, today);
 

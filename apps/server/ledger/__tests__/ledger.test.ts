@@ -1,7 +1,7 @@
 // The ledger over HTTP: totals, recurring items, conflicts and privacy.
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { refused, type Client } from '../../__tests__/client';
+import { refused, statusesOf, type Client } from '../../__tests__/client';
 import { serverForTests } from '../../__tests__/harness';
 
 const server = serverForTests();
@@ -205,6 +205,45 @@ describe('recurring items', () => {
 });
 
 describe('categories', () => {
+  const save = (owner: Client, name: string, kind = 'expense', id: string = randomUUID()) =>
+    owner.send('PUT', `/ledger/categories/${id}`, { name, kind });
+
+  test('a name is used once for each kind, however it is typed and even when requests race', async () => {
+    const owner = await server.visitor.signIn();
+    await save(owner, 'HEALTH');
+    const { food, list } = await ledgerOf(owner);
+    expect((await list('categories')).filter(({ name }) => /health/i.test(name))).toHaveLength(1);
+    expect(await save(owner, ' fOOd ')).toEqual(refused(409, 'name_taken'));
+    expect(await save(owner, 'Bills', 'expense', food)).toEqual(refused(409, 'name_taken'));
+    expect(statusesOf([await save(owner, 'FOOD', 'expense', food), await save(owner, 'Food', 'income')])).toEqual([
+      200, 200,
+    ]);
+    const racing = ['간식', '간식'.normalize('NFD'), '간식 '].map((name) => save(owner, name));
+    expect(statusesOf(await Promise.all(racing))).toEqual([200, 409, 409]);
+  });
+
+  test('an entry or item is filed under its own kind, which a used category keeps', async () => {
+    const { owner, food, salary, draft, terms, add } = await ledgerOf();
+    const misfiled = refused(400, 'invalid_input', { field: 'categoryId' });
+    const entry = await add();
+    for (const change of [{ type: 'income' }, { categoryId: salary }]) {
+      expect(await owner.send('PUT', `/ledger/entries/${randomUUID()}`, draft(change))).toEqual(misfiled);
+      expect(await owner.send('PUT', `/ledger/entries/${entry.id}`, draft(change))).toEqual(misfiled);
+      expect(await owner.send('PUT', `/ledger/recurring/${randomUUID()}`, { ...terms, ...change })).toEqual(misfiled);
+    }
+    expect(await save(owner, 'Food', 'income', food)).toEqual(refused(400, 'invalid_input', { field: 'kind' }));
+    expect((await save(owner, 'Salary', 'expense', salary)).body.kind).toBe('expense');
+  });
+
+  test('namesakes and misfiled records that were stored before can still be edited', async () => {
+    const { owner, food, salary, repeat, month, edit } = await ledgerOf();
+    const item = await repeat();
+    await server.db.updateTable('categories').set({ name: 'Salary', kind: 'income' }).where('id', '=', food).execute();
+    for (const id of [food, salary]) expect((await save(owner, 'Salary', 'income', id)).status).toBe(200);
+    expect(await repeat({ id: item.id, amount: 5 })).toMatchObject({ amount: 5 });
+    expect(await edit((await month('2027-03'))[0], { status: 'actual' })).toMatchObject({ status: 'actual' });
+  });
+
   test('the starters come once, in the language of the first device to ask', async () => {
     const person = await server.visitor.signIn();
     const answers = await Promise.all([1, 2, 3].map(() => person.ok('GET', '/ledger/categories?language=ko')));
