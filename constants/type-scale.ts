@@ -27,10 +27,12 @@ export const TYPE_SCALE = {
   tab: { fontSize: 15, lineHeight: 17, face: 'hand', tone: 'quiet', maxScale: 1.15 },
   /** A title that a person typed. */
   name: { fontSize: 22, lineHeight: 29, fontWeight: '700', maxScale: 1.6 },
-  code: { fontSize: 32, lineHeight: 42, fontWeight: '700', letterSpacing: 6, maxScale: 1.2 },
-  figure: { fontSize: 19, lineHeight: 25, fontWeight: '700', maxScale: 1.6 },
+  code: { fontSize: 32, lineHeight: 42, fontWeight: '700', letterSpacing: 6, maxScale: 1 },
+  figure: { fontSize: 19, lineHeight: 25, fontWeight: '700', maxScale: 1.5 },
   body: { fontSize: 16, lineHeight: 22 },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
+  /** Won, which never break across lines. */
+  sum: { fontSize: 16, lineHeight: 22, fontWeight: '600', maxScale: 1.7 },
   control: { fontSize: 15, lineHeight: 20 },
   quiet: { fontSize: 14, lineHeight: 20, tone: 'quiet' },
   label: { fontSize: 13, lineHeight: 18, fontWeight: '600', tone: 'quiet' },

@@ -39,7 +39,7 @@ export function MoneyRow({ title, lines, warning, sum, path }: MoneyRowProps): R
         )}
       </View>
       {sum && (
-        <Txt variant="strong" tone={sum.type === 'income' ? 'good' : 'text'} style={styles.sum}>
+        <Txt variant="sum" tone={sum.type === 'income' ? 'good' : 'text'} style={styles.sum}>
           {flowText(sum)}
         </Txt>
       )}

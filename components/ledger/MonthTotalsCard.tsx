@@ -11,7 +11,7 @@ import type { Remote } from '@/hooks/useRemote';
 import { monthText, wonText } from '@/lib/format';
 
 const FIGURES = ['income', 'spend', 'net'] as const;
-const CHARACTER_WIDTH = 0.58 * TYPE_SCALE.strong.fontSize;
+const CHARACTER_WIDTH = 0.58 * TYPE_SCALE.sum.fontSize;
 const MARGINS = 5 * GAP.lg;
 
 export function netTone(net: number): Tone {
@@ -20,10 +20,10 @@ export function netTone(net: number): Tone {
 
 function Totals({ totals, whole }: LedgerMonth): ReactNode {
   const { t } = useTranslation();
-  const { width, scale } = useTextRoom();
+  const { width, scale, cramped } = useTextRoom();
   // A sum is never cut or broken: when three do not fit side by side, each takes a line.
   const characters = FIGURES.map((name) => wonText(totals[name])).join('').length;
-  const abreast = characters * CHARACTER_WIDTH * scale + MARGINS <= width;
+  const abreast = !cramped && characters * CHARACTER_WIDTH * scale + MARGINS <= width;
   return (
     <>
       <View style={abreast && styles.spread}>
@@ -38,11 +38,7 @@ function Totals({ totals, whole }: LedgerMonth): ReactNode {
               style={!abreast && styles.spread}
             >
               <Txt variant="quiet">{label}</Txt>
-              <Txt
-                variant="strong"
-                tone={name === 'net' ? netTone(totals.net) : 'text'}
-                style={!abreast && styles.last}
-              >
+              <Txt variant="sum" tone={name === 'net' ? netTone(totals.net) : 'text'} style={!abreast && styles.last}>
                 {figure}
               </Txt>
             </View>

@@ -13,7 +13,7 @@ import { AccessibilityInfo, Platform, StyleSheet, TextInput, View, type TextInpu
 import { CORNER, GAP, SIZE } from '@/constants';
 import { useConcealed } from '@/contexts/ConcealedContext';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useSizedText } from './text-size';
+import { useSizedText, useTextRoom } from './text-size';
 import { Txt } from './Txt';
 
 /** iOS has no live regions, so text that appears is read out by hand there: once, and never through the app lock. */
@@ -111,6 +111,7 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   const { metrics, maxFontSizeMultiplier } = useSizedText(code ? 'code' : prominent ? 'name' : 'body');
   const { fontSize, fontWeight, letterSpacing } = metrics;
+  const { scale } = useTextRoom();
   const resting = focused ? palette.hand : palette.line;
   const themed = { color: palette.text, backgroundColor: palette.card, borderColor: error ? palette.danger : resting };
   return (
@@ -134,7 +135,7 @@ export function TextField({
         style={[
           styles.input,
           { fontSize, fontWeight, letterSpacing },
-          input.multiline && styles.multiline,
+          input.multiline && [styles.multiline, { minHeight: SIZE.memo * scale }],
           code && styles.code,
           themed,
           style,
@@ -158,6 +159,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: SIZE.memo, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
   code: { textAlign: 'center' },
 });

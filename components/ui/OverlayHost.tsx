@@ -16,7 +16,7 @@ import { Inert } from './Inert';
 import { KeyboardSafe } from './KeyboardSafe';
 import { usePillClearance } from './Pages';
 import { Tappable } from './Tappable';
-import { TextCeiling, useTextRoom } from './text-size';
+import { TextCeiling, useScrollTabIndex, useTextRoom } from './text-size';
 import { Txt } from './Txt';
 import { useDismissKey } from './useDismissKey';
 
@@ -83,8 +83,7 @@ function QuestionCard({ title, message, confirmLabel, cancelLabel, destructive, 
   const { backdrop, floatShadow } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const cancel = useRef<View>(null);
-  const { cramped } = useTextRoom();
-  const margin = cramped ? GAP.md : GAP.xl;
+  const margin = useTextRoom().cramped ? GAP.md : GAP.xl;
   const [asker] = useState(() => (Platform.OS === 'web' ? (document.activeElement as HTMLElement | null) : null));
   const refuse = (): void => answer(false);
   useDismissKey(true, refuse);
@@ -117,7 +116,7 @@ function QuestionCard({ title, message, confirmLabel, cancelLabel, destructive, 
         style={[styles.dialog, { padding: margin, boxShadow: floatShadow }]}
       >
         {/* Large text can make the words scroll, above answers that stay in sight. */}
-        <ScrollView tabIndex={cramped ? 0 : undefined} contentContainerStyle={styles.question}>
+        <ScrollView tabIndex={useScrollTabIndex()} contentContainerStyle={styles.question}>
           <Txt variant="figure" role="heading" aria-level={2} aria-live="assertive" centred>
             {title}
           </Txt>

@@ -2,6 +2,7 @@
 import { createContext, useContext, type ReactNode } from 'react';
 import { FlatList, ScrollView, StyleSheet, View, type FlatListProps } from 'react-native';
 import { COLUMN, GAP } from '@/constants';
+import { useScrollTabIndex } from './text-size';
 
 export interface BodyProps {
   /** False when the content is a `PageList`, which scrolls by itself. */
@@ -19,6 +20,7 @@ export function PageBody({
   children,
 }: BodyProps & { clearance: number; gap?: number }): ReactNode {
   const paddingBottom = clearance + GAP.xl;
+  const tabIndex = useScrollTabIndex();
   if (!scroll) {
     return (
       <ClearanceContext value={paddingBottom}>
@@ -28,6 +30,7 @@ export function PageBody({
   }
   return (
     <ScrollView
+      tabIndex={tabIndex}
       keyboardShouldPersistTaps="handled"
       style={styles.fill}
       contentContainerStyle={[styles.content, { paddingBottom, gap }]}

@@ -95,8 +95,8 @@ export class SectionBoundary extends Component<{ children: ReactNode }, Boundary
 
 const styles = StyleSheet.create({
   note: { alignItems: 'center', gap: GAP.sm, paddingVertical: GAP.sm },
-  roomy: { gap: GAP.md, paddingVertical: GAP.xl, paddingHorizontal: GAP.lg },
+  roomy: { gap: GAP.md, paddingVertical: GAP.xl },
   action: { marginTop: GAP.sm },
-  message: { maxWidth: SIZE.dialog },
+  message: { maxWidth: SIZE.dialog, paddingHorizontal: GAP.sm },
   loading: { padding: GAP.xxl },
 });

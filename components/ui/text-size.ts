@@ -1,6 +1,6 @@
 // How text follows the size that the person chose, and how much room that leaves.
 import { createContext, useContext } from 'react';
-import { useWindowDimensions, type TextStyle } from 'react-native';
+import { Platform, useWindowDimensions, type TextStyle } from 'react-native';
 import { MAX_TEXT_SCALE, SIZE, TYPE_SCALE, type TextVariant, type TypeStep } from '@/constants';
 import { UNAPPLIED_TEXT_SCALE, useChosenTextScale } from '@/lib/device/text-size';
 
@@ -38,4 +38,9 @@ export function useTextRoom(): TextRoom {
   const scale = Math.min(useChosenTextScale(), MAX_TEXT_SCALE);
   const width = Math.min(useWindowDimensions().width, SIZE.content);
   return { scale, width, narrow: width / scale < SIZE.narrow, cramped: width / scale < SIZE.cramped };
+}
+
+/** Large text can make words alone overflow, and a keyboard scrolls only what it can focus. */
+export function useScrollTabIndex(): 0 | undefined {
+  return useTextRoom().cramped && Platform.OS === 'web' ? 0 : undefined;
 }

@@ -1,5 +1,5 @@
-// Every screen of the sample household is accessible and no wider than the window. Each file in tour/ shows one area,
-// starting on Home. With SCREENSHOT_DIR set, it tries two more looks and saves a picture of each screen.
+// Every screen is accessible and fits a small phone, also with text at twice its size. Each file in tour/ shows one
+// area. With SCREENSHOT_DIR set, it tries three more looks and saves a picture of each screen.
 import { readdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
@@ -11,17 +11,18 @@ import type { Tour } from './harness/tour';
 const PHONE = { width: 390, height: 844 };
 const SMALL = { width: 320, height: 568 };
 const LOOKS = [
-  { language: 'en', scheme: 'dark', viewport: SMALL },
-  { language: 'ko', scheme: 'light', viewport: SMALL },
-  { language: 'en', scheme: 'light', viewport: PHONE },
-  { language: 'ko', scheme: 'dark', viewport: PHONE },
+  { language: 'en', scheme: 'dark', viewport: SMALL, textScale: 2 },
+  { language: 'ko', scheme: 'light', viewport: SMALL, textScale: 1 },
+  { language: 'ko', scheme: 'dark', viewport: SMALL, textScale: 2 },
+  { language: 'en', scheme: 'light', viewport: PHONE, textScale: 1 },
+  { language: 'ko', scheme: 'dark', viewport: PHONE, textScale: 1 },
 ] as const;
 const AREAS = readdirSync(path.join(__dirname, 'tour')).map((file) => path.parse(file).name);
 
 test.use({ startsAt: seoul('13:42') });
 
 for (const look of process.env.SCREENSHOT_DIR ? LOOKS : LOOKS.slice(0, 2)) {
-  const name = `${look.language}-${look.scheme}-${look.viewport.width}`;
+  const name = `${look.language}-${look.scheme}-${look.viewport.width}-x${look.textScale}`;
 
   for (const area of AREAS) {
     test(`${area} screens are accessible and fit: ${name}`, async ({ world }) => {
@@ -42,11 +43,12 @@ for (const look of process.env.SCREENSHOT_DIR ? LOOKS : LOOKS.slice(0, 2)) {
         await button(page, closer).click();
       }
 
-      await expect(button(page, say.auth.local.sample)).toBeVisible();
-      if (area === 'schedules') await inspect('sign-in');
-      await button(page, say.auth.local.sample).click();
-      await expect(page.getByRole('checkbox').first()).toBeVisible();
-      const { show } = createRequire(__filename)(`./tour/${area}`);
+      await expect(page.getByText(say.auth.local.sample)).toHaveCSS('line-height', `${20 * look.textScale}px`);
+      const { show, startsSignedOut } = createRequire(__filename)(`./tour/${area}`);
+      if (!startsSignedOut) {
+        await button(page, say.auth.local.sample).click();
+        await expect(page.getByRole('checkbox').first()).toBeVisible();
+      }
       await show({ world, profile, page, say, inspect, visit } satisfies Tour);
     });
   }

@@ -1,4 +1,5 @@
-// What each file in tour/ is given: the sample household on Home, in one language, theme and size.
+// What each file in tour/ is given: the sample household on Home, in one language, theme and size. A file that
+// exports `startsSignedOut` begins at Sign-in instead.
 import type { Page } from '@playwright/test';
 import type en from '@/locales/en';
 import type { Profile } from './profile';

@@ -1,5 +1,6 @@
 // The Ledger tab, its editors, Recurring items and Categories.
-import { button, openTab, sheet } from '../harness';
+import { randomUUID } from 'node:crypto';
+import { button, expect, openTab, sheet } from '../harness';
 import type { Tour } from '../harness/tour';
 
 export async function show({ page, say: { common, ledger }, inspect, visit }: Tour) {
@@ -19,4 +20,9 @@ export async function show({ page, say: { common, ledger }, inspect, visit }: To
   await button(page, ledger.categories.title).click();
   await inspect('categories');
   await visit('category-edit', /^(Food|식비)$/, common.close);
+  await visit('category-new', ledger.categories.add, common.close);
+
+  await page.goto(`/ledger/entry/${randomUUID()}/edit`);
+  await expect(page.getByText(ledger.gone)).toBeVisible();
+  await inspect('entry-gone');
 }

@@ -1,0 +1,48 @@
+// A new account: getting in, every tab while it is empty, refused fields, and being offline.
+import { banner, button, expect, field, openTab, sheet } from '../harness';
+import { addAuthenticator } from '../harness/authenticator';
+import type { Tour } from '../harness/tour';
+
+export const startsSignedOut = true;
+
+export async function show({ profile, page, say, inspect, visit }: Tour) {
+  const { auth, common, ledger, lock, schedule, settings } = say;
+  await addAuthenticator(await profile.context.newCDPSession(page));
+  await inspect('sign-in');
+  await field(page, auth.local.name).fill('Mina');
+  await button(page, auth.continueWith.kakao).click();
+  await button(page, auth.profile.action).click();
+  await expect(page.getByText(auth.profile.birthYearError)).toBeVisible();
+  await inspect('profile');
+  await field(page, auth.profile.birthYear).fill('1988');
+  await button(page, auth.profile.action).click();
+
+  await expect(button(page, lock.offer.accept)).toBeVisible();
+  for (const tab of ['home', 'calendar', 'spaces', 'inbox', 'ledger'] as const) {
+    await openTab(page, common.tabs[tab]);
+    await inspect(`empty-${tab}`);
+  }
+  await button(page, ledger.recurring.title).click();
+  await inspect('empty-recurring');
+  await button(page, ledger.recurring.emptyAction).click();
+  await button(page, common.save).click();
+  await inspect('recurring-refused');
+  await button(page, common.close).click();
+  await button(page, common.back).click();
+
+  await profile.context.setOffline(true);
+  await expect(banner(page, schedule.sync.readOnly)).toBeVisible();
+  await button(page, common.previousMonth).click();
+  await expect(button(page, common.retry)).toBeVisible();
+  await inspect('offline-ledger');
+  await openTab(page, common.tabs.calendar);
+  await button(page, common.add.schedule).click();
+  await field(page, schedule.form.title).fill('Call Mum');
+  await inspect('offline-schedule-new');
+  await button(page, common.save).click();
+  await expect(sheet(page)).toHaveCount(0);
+  await inspect('offline-calendar');
+  await openTab(page, common.tabs.home);
+  await button(page, schedule.home.settings).click();
+  await visit('sign-out', settings.signOut.action, common.cancel);
+}

@@ -1,0 +1,26 @@
+// Settings, Calendar sync as a browser shows it, and the lock from its switch to a failed check.
+import { button, expect } from '../harness';
+import { addAuthenticator } from '../harness/authenticator';
+import type { Tour } from '../harness/tour';
+
+export async function show({ profile, page, say, inspect, visit }: Tour) {
+  const { common, lock, schedule, settings } = say;
+  await button(page, schedule.home.settings).click();
+  await inspect('settings');
+  await visit('settings-calendar', settings.calendar, common.back);
+  await visit('settings-no-screen-lock', new RegExp(`^${settings.lock}`), common.back);
+
+  const devtools = await profile.context.newCDPSession(page);
+  const authenticatorId = await addAuthenticator(devtools);
+  await page.goto('/settings/lock');
+  await page.getByRole('switch').click();
+  await expect(button(page, lock.settings.lockNow)).toBeVisible();
+  await inspect('settings-lock');
+
+  await devtools.send('WebAuthn.setUserVerified', { authenticatorId, isUserVerified: false });
+  await button(page, lock.settings.lockNow).click();
+  await inspect('locked');
+  await button(page, lock.unlockWith.browser).click();
+  await expect(page.getByText(lock.failure.unconfirmed)).toBeVisible();
+  await inspect('lock-failed');
+}
