@@ -1,41 +1,37 @@
 // One server for a test file: in memory, or on a fresh PostgreSQL database when TEST_DATABASE_URL is set.
-import { randomUUID } from 'node:crypto';
-import pg from 'pg';
 import { HOUR_MS } from '@core/days';
 import { startServer, type RunningServer, type ServerOptions } from '../start';
 import { Client } from './client';
+import { postgresDatabase, type TestDatabase } from './databases';
 
 export const ON_POSTGRES = Boolean(process.env.TEST_DATABASE_URL);
-
-async function freshDatabase() {
-  if (!ON_POSTGRES) return { url: ':memory:', drop: async () => {} };
-  const name = `test_${randomUUID().replaceAll('-', '')}`;
-  const admin = new pg.Client(process.env.TEST_DATABASE_URL);
-  await admin.connect();
-  await admin.query(`create database ${name}`);
-  const url = Object.assign(new URL(process.env.TEST_DATABASE_URL!), { pathname: name }).href;
-  return { url, drop: () => admin.query(`drop database ${name} with (force)`).then(() => admin.end()) };
-}
 
 /** The clock stands still until a test moves it, and each test starts an hour after the last. */
 export function serverForTests(options: () => ServerOptions = () => ({})) {
   let time = Date.parse('2027-03-01T00:00:00Z');
   let running: RunningServer;
-  let database: Awaited<ReturnType<typeof freshDatabase>>;
+  let database: TestDatabase | undefined;
   const now = () => time;
   const logs: string[] = [];
   const visitor = new Client(0, undefined, now);
 
   beforeAll(async () => {
-    database = await freshDatabase();
+    if (ON_POSTGRES) database = await postgresDatabase(process.env.TEST_DATABASE_URL!);
     const logTo = { write: (line: string) => void logs.push(line) };
-    running = await startServer({ local: true, databaseUrl: database.url, now, logTo, ...options() });
+    running = await startServer({
+      local: true,
+      databaseUrl: ':memory:',
+      ...database?.settings,
+      now,
+      logTo,
+      ...options(),
+    });
     visitor.port = running.port;
   });
   beforeEach(() => void (time += HOUR_MS));
   afterAll(async () => {
     await running.close();
-    await database.drop();
+    await database?.drop();
   });
 
   return {

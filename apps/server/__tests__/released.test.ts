@@ -48,6 +48,9 @@ describe.each(RELEASES)(`the ${dialect} database of release %s`, (release) => {
       const now = await as(who).ok('GET', path);
       // The entries of one day come in no set order.
       if (path.startsWith('/ledger/entries')) for (const { items } of [now, body]) items.sort(byId);
+      // Release 0.1.0 went on quoting a deleted post. The quote is emptied, and devices are told.
+      for (const item of body.items ?? []) if (item.title === 'Posted by mistake') item.title = '';
+      if (body.stamps) body.stamps.inbox = expect.any(Number);
       expect({ who, path, body: now }).toMatchObject({ who, path, body });
     }
   });
@@ -71,14 +74,20 @@ describe.each(RELEASES)(`the ${dialect} database of release %s`, (release) => {
     expect((await mina.sync(cursor)).items).toEqual([added]);
     expect(await mina.eventsOf(added.id)).toHaveLength(1);
     const post = await jun.ok('POST', '/posts', { spaceId, body: 'Still here' });
-    expect((await mina.ok('GET', `/posts?spaceId=${spaceId}`)).items).toMatchObject([post, {}]);
+    expect((await mina.ok('GET', `/posts?spaceId=${spaceId}`)).items).toMatchObject([post, { commentCount: 1 }]);
+    const stored = (await mina.ok('GET', `/posts?spaceId=${spaceId}`)).items[1];
+    const quotes = async () =>
+      [...(await mina.newsOf(stored.id)), ...(await jun.newsOf(stored.id))].map(({ title }) => title);
+    expect(await quotes()).toEqual([stored.body, 'See you there']);
+    await jun.ok('DELETE', `/posts/${stored.id}`);
+    expect(await quotes()).toEqual(['', '']);
   });
 
   test('is refused, and not changed, once a later release has migrated it', async () => {
     await database.run(`insert into kysely_migration values ('999-later', '2199-01-01T00:00:00.000Z')`);
     const everything = async () => [await contents(), await database.rows('select * from kysely_migration')];
     const before = await everything();
-    await expect(start()).rejects.toThrow(/999-later/);
+    await expect(start()).rejects.toThrow(/newer release.*999-later/);
     expect(await everything()).toEqual(before);
   });
 });

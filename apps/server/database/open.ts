@@ -37,5 +37,7 @@ export async function openStore(settings: DatabaseSettings, log: FastifyBaseLogg
   const { error } = await migrator.migrateToLatest();
   if (!error) return store;
   await store.close();
-  throw error;
+  // Kysely calls this corruption, though nothing is harmed.
+  const unknown = /previously executed migration (\S+) is missing/.exec(String(error))?.[1];
+  throw unknown ? new Error(`The database is from a newer release (migration ${unknown}). Upgrade the server.`) : error;
 }

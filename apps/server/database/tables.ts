@@ -88,6 +88,7 @@ interface PostsTable {
   body: string;
   createdAt: string;
   editedAt: string | null;
+  commentCount: Generated<number>;
   deleted: Generated<Flag>;
 }
 

@@ -13,6 +13,14 @@ function findComment(db: Db, id: string): Promise<Comment | undefined> {
   return db.selectFrom('comments').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
+async function countComment(db: Db, postId: string, change: 1 | -1): Promise<void> {
+  await db
+    .updateTable('posts')
+    .set((eb) => ({ commentCount: eb('commentCount', '+', change) }))
+    .where('id', '=', postId)
+    .execute();
+}
+
 /** The post's author and those who have commented on it are told. */
 export async function addComment(
   write: Write,
@@ -41,6 +49,7 @@ export async function addComment(
   const seq = Math.max(0, ...voices.map(({ last }) => last)) + 1;
   const comment = { id, postId, seq, authorId, body, createdAt: write.at };
   await db.insertInto('comments').values(comment).execute();
+  await countComment(db, postId, 1);
   const to = [post, ...voices].map((voice) => voice.authorId);
   await spreadNews(write, post, { event: 'comment_added', actorId: authorId, text: body, quotedId: id, to });
   return comment;
@@ -53,5 +62,6 @@ export async function deleteComment(write: Write, userId: string, id: string): P
   if (!mayDeleteComment(reader, comment)) throw new Refusal('not_allowed');
   await unquote(write, [id]);
   await write.db.deleteFrom('comments').where('id', '=', id).execute();
+  await countComment(write.db, post.id, -1);
   await spreadNews(write, post);
 }

@@ -48,6 +48,6 @@ export async function deletePost(write: Write, userId: string, id: string): Prom
   if (!mayDeletePost(reader, post)) throw new Refusal('not_allowed');
   await unquoteThreads(write, 'id', id);
   await write.db.deleteFrom('comments').where('postId', '=', id).execute();
-  await write.db.updateTable('posts').set({ body: '', deleted: 1 }).where('id', '=', id).execute();
+  await write.db.updateTable('posts').set({ body: '', commentCount: 0, deleted: 1 }).where('id', '=', id).execute();
   await spreadNews(write, post, { event: 'post_deleted', actorId: userId, text: post.body, to: [post.authorId] });
 }

@@ -14,16 +14,7 @@ type PostRow = Omit<Post, 'deleted'>;
 function standingPosts(db: Db): SelectQueryBuilder<Tables, 'posts', PostRow> {
   return db
     .selectFrom('posts')
-    .select(['id', 'spaceId', 'seq', 'authorId', 'body', 'createdAt', 'editedAt'])
-    .select((eb) =>
-      eb
-        .selectFrom('comments')
-        .select((inner) => inner.cast<number>(inner.fn.countAll(), 'integer').as('count'))
-        .whereRef('postId', '=', 'posts.id')
-        .$asScalar()
-        .$notNull()
-        .as('commentCount'),
-    )
+    .select(['id', 'spaceId', 'seq', 'authorId', 'body', 'createdAt', 'editedAt', 'commentCount'])
     .where('deleted', '=', 0);
 }
 

@@ -1,4 +1,4 @@
-// Inbox items name the post or comment that they quote, and schedules can be found by when they changed.
+// Inbox items name what they quote, posts count their comments, and schedules can be found by when they changed.
 import { sql } from 'kysely';
 import type { Db } from '../store';
 
@@ -14,6 +14,9 @@ update inbox_items set title = '' where event in ('post_added', 'comment_added')
 update users set "inboxStamp" = "inboxStamp" + 1
   where id in (select "userId" from inbox_items where "targetType" = 'post' and title = '');
 create index inbox_by_quote on inbox_items ("quotedId") where "quotedId" is not null;
+
+alter table posts add column "commentCount" integer not null default 0;
+update posts set "commentCount" = (select count(*) from comments where "postId" = posts.id);
 
 create index schedules_by_change on schedules ("feedId", "updatedAt");
 create index schedule_exits_by_time on schedule_exits ("feedId", at)`;

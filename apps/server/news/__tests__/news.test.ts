@@ -16,6 +16,7 @@ test('a retry makes no second post or comment, and cannot undo a deletion', asyn
   expect((await mum.send('PATCH', `/posts/${post.id}`, { body: 'Reworded' })).status).toBe(403);
   expect((await dad.send('DELETE', `/comments/${comment.id}`)).status).toBe(403);
   await mum.ok('DELETE', `/comments/${comment.id}`);
+  expect(await mum.ok('GET', `/posts/${post.id}`)).toMatchObject({ commentCount: 0 });
   expect((await mum.send('POST', '/comments', comment)).status).toBe(404);
   await mum.ok('DELETE', `/posts/${post.id}`);
   expect((await dad.send('POST', '/posts', post)).status).toBe(404);
