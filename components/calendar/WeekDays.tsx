@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ColourTag, Txt, useTextRoom } from '@/components/ui';
-import { GAP, SIZE } from '@/constants';
+import { GAP } from '@/constants';
 import { useSpaceLook } from '@/hooks/useSpaceLook';
 import { dayRangeText, weekdayNames } from '@/lib/format';
 import { DayTarget, type DaysProps } from './DayTarget';
@@ -29,7 +29,7 @@ export function WeekDays({ days, schedules, today, chosen, onChoose }: DaysProps
             onChoose={onChoose}
             style={[styles.day, cramped ? styles.stacked : styles.abreast]}
           >
-            <View style={[styles.date, { minWidth: SIZE.touch * scale }]}>
+            <View style={[styles.date, { minWidth: GAP.hero * scale }]}>
               <Txt variant="caption">{weekdayNames('weekdaysShort')[column]}</Txt>
               <Txt variant="strong" tone={isToday ? 'accent' : 'text'}>
                 {Number(day.slice(8))}

@@ -9,20 +9,26 @@ import { LockOffer } from '@/components/lock/LockOffer';
 import { NotifyBanner } from '@/components/reminders/NotifyBanner';
 import { DayCard } from '@/components/schedule/DayCard';
 import { IconButton, TabPage, useTextRoom } from '@/components/ui';
+import { GAP, SIZE, TYPE_SCALE } from '@/constants';
 import { useLocalDay, useMinute } from '@/hooks/useNow';
 import { useSchedulesOn } from '@/hooks/useSchedules';
 import { dayText } from '@/lib/format';
 import { homeLine } from '@/lib/schedule/home-line';
+
+// Wednesday 30 September would take two lines on most phones, and is shortened.
+const LETTER_WIDTH = 0.52 * TYPE_SCALE.title.fontSize;
+const BESIDE_TITLE = 2 * GAP.lg + GAP.sm + SIZE.touch;
 
 export default function HomeRoute(): ReactNode {
   const { t } = useTranslation();
   const today = useLocalDay();
   const tomorrow = shiftDay(today, 1);
   const source = useSchedulesOn([today, tomorrow]);
-  const { narrow } = useTextRoom();
+  const { width, scale, narrow } = useTextRoom();
+  const oneLine = !narrow && dayText(today).length * LETTER_WIDTH * scale + BESIDE_TITLE <= width;
   return (
     <TabPage
-      title={dayText(today, narrow ? 'short' : 'long')}
+      title={dayText(today, oneLine ? 'long' : 'short')}
       line={homeLine(useMinute(), source.data?.[today])}
       actions={
         <IconButton

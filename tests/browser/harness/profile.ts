@@ -110,7 +110,7 @@ export class Profile {
   async setTextScale(scale: number): Promise<void> {
     const devtools = await this.context.newCDPSession(this.page);
     await devtools.send('Page.enable');
-    await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
+    await devtools.send('Page.setFontSizes', { fontSizes: { standard: Math.round(16 * scale) } });
   }
 
   /** Waits until the app has done what it does unseen after a change, such as setting reminders. */
