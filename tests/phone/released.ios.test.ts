@@ -5,6 +5,7 @@ import { phoneCalendar } from './doubles/calendar';
 import {
   app,
   asyncStorage,
+  callerWith,
   clock,
   eventually,
   network,
@@ -27,10 +28,7 @@ describe.each(RELEASES)('the phone of release %s', (release) => {
   let database: TestDatabase;
   let cache: import('better-sqlite3').Database;
 
-  async function onServer(path: string) {
-    const answer = await host.fetch(server.url + path, { headers: { authorization: `Bearer ${sessions.mina}` } });
-    return (await answer.json()).items as any[];
-  }
+  const onServer = async (path: string): Promise<any[]> => (await callerWith(sessions.mina)('GET', path)).items;
 
   beforeEach(async () => {
     database = sqliteDatabase();

@@ -2,11 +2,9 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import WebSocket from 'ws';
+import { admit, callerOn, exchange, foundSpace, inviteTo, signInLocally, type Answer } from '@/tests/http';
 
-export interface Answer {
-  status: number;
-  body: any;
-}
+export type { Answer };
 
 export class Client {
   id = '';
@@ -17,45 +15,38 @@ export class Client {
     readonly now = () => Date.now(),
   ) {}
 
-  async send(method: string, path: string, body?: unknown, headers = {}): Promise<Answer> {
-    const response = await fetch(`http://127.0.0.1:${this.port}${path}`, {
-      method,
-      headers: { 'content-type': 'application/json', authorization: `Bearer ${this.token}`, ...headers },
-      body: body === undefined || typeof body === 'string' || Buffer.isBuffer(body) ? body : JSON.stringify(body),
-    });
-    const text = await response.text();
-    return { status: response.status, body: text ? JSON.parse(text) : undefined };
+  private line() {
+    return { url: `http://127.0.0.1:${this.port}`, token: this.token };
+  }
+
+  /** It names a content type even with no body, as some clients do. */
+  send(method: string, path: string, body?: unknown, headers = {}): Promise<Answer> {
+    return exchange(this.line(), method, path, body, { 'content-type': 'application/json', ...headers });
   }
 
   /** The body of an answer that must be a success. */
-  async ok(method: string, path: string, body?: unknown) {
-    const answer = await this.send(method, path, body);
-    if (answer.status >= 300) throw new Error(`${method} ${path}: ${answer.status} ${JSON.stringify(answer.body)}`);
-    return answer.body;
-  }
+  ok = callerOn(() => this.line());
 
   /** Another client, signed in to this server. The same `subject` is the same person. */
   async signIn(displayName = 'Mum', subject: string = randomUUID()) {
-    const { token } = await this.ok('POST', '/local/token', { provider: 'kakao', subject });
-    const profile = { displayName, birthYear: 1988 };
-    const { sessionToken, user } = await this.ok('POST', '/auth/login', { provider: 'kakao', token, profile });
+    const { sessionToken, user } = await signInLocally(this.ok, subject, displayName);
     return Object.assign(new Client(this.port, sessionToken, this.now), { id: user.id });
   }
 
   async makeSpace(type = 'family'): Promise<string> {
-    return (await this.ok('POST', '/spaces', { type, name: 'Ours' })).id;
+    return (await foundSpace(this.ok, type, 'Ours')).id;
   }
 
-  async invite(spaceId: string, role = 'editor'): Promise<string> {
-    return (await this.ok('POST', '/invites', { spaceId, role })).code;
+  async invite(spaceId: string, role?: string): Promise<string> {
+    return (await inviteTo(this.ok, spaceId, role)).code;
   }
 
   redeem(code: string, headers = {}) {
     return this.send('POST', '/invites/redeem', { code }, headers);
   }
 
-  async bringIn(guest: Client, spaceId: string, role = 'editor') {
-    return guest.ok('POST', '/invites/redeem', { code: await this.invite(spaceId, role) });
+  bringIn(guest: Client, spaceId: string, role?: string) {
+    return admit(this.ok, guest.ok, spaceId, role);
   }
 
   draft(fields = {}) {

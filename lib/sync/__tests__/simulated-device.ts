@@ -1,6 +1,7 @@
 // A device in plain Node: the real cache, queue, sync and reminders over SQLite, with a network that fails on cue.
 import Database from 'better-sqlite3';
 import type { SignedIn } from '@core/account';
+import { signInLocally, type Call } from '@/tests/http';
 import type { Notice, Notifier } from '../../alerts/notice';
 import { callApi, Unreachable, type Method } from '../../api/client';
 import { prepareCacheFile } from '../../cache/cache';
@@ -25,11 +26,7 @@ export interface Device {
   pending(): Promise<Notice[]>;
 }
 
-export async function signIn(subject: string) {
-  const { token } = await callApi<{ token: string }>('POST', '/local/token', { provider: 'kakao', subject });
-  const profile = { displayName: 'Someone', birthYear: 1985 };
-  return callApi<SignedIn>('POST', '/auth/login', { provider: 'kakao', token, profile });
-}
+export const signIn = (subject: string) => signInLocally(callApi as Call, subject, 'Someone');
 
 export async function simulatedDevice({ user, sessionToken }: SignedIn, send?: Send): Promise<Device> {
   const ask: Send = (method, path, body) => callApi(method, path, body, sessionToken);

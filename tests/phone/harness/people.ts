@@ -4,48 +4,31 @@ import type { SignedIn } from '@core/account';
 import { HOUR_MS } from '@core/days';
 import { contentOf, type Schedule, type ScheduleContent } from '@core/schedule';
 import type { Space, SpaceType } from '@core/space';
+import { admit, callerOn, foundSpace, heldSchedules, signInLocally, type Call } from '../../http';
 import { server } from './server';
 
 export interface Person extends SignedIn {
   /** Their subject at the local issuer. */
   subject: string;
   /** Calls the server as this person. A refusal is thrown. */
-  call<Answer = any>(method: string, path: string, body?: unknown): Promise<Answer>;
+  call: Call;
 }
 
-async function callServer(method: string, path: string, body?: unknown, token?: string) {
-  const headers = {
-    ...(body !== undefined && { 'content-type': 'application/json' }),
-    ...(token && { authorization: `Bearer ${token}` }),
-  };
-  const answer = await host.fetch(server.url + path, { method, headers, body: JSON.stringify(body) });
-  const text = await answer.text();
-  if (!answer.ok) throw new Error(`${method} ${path} answered ${answer.status} ${text}`);
-  return text ? JSON.parse(text) : undefined;
-}
+export const callerWith = (token?: string) => callerOn(() => ({ url: server.url, token, fetch: host.fetch }));
 
 /** A new adult; or, given the `subject` of an earlier one, another session of theirs. */
 export async function makePerson(displayName = 'Mina', subject: string = randomUUID()): Promise<Person> {
-  const { token } = await callServer('POST', '/local/token', { provider: 'kakao', subject });
-  const profile = { displayName, birthYear: 1985 };
-  const signedIn = await callServer('POST', '/auth/login', { provider: 'kakao', token, profile });
-  return { ...signedIn, subject, call: (method, path, body) => callServer(method, path, body, signedIn.sessionToken) };
+  const signedIn = await signInLocally(callerWith(), subject, displayName, 1985);
+  return { ...signedIn, subject, call: callerWith(signedIn.sessionToken) };
 }
 
-export async function join(owner: Person, space: Space, guest: Person, role: 'editor' | 'viewer' = 'editor') {
-  const { code } = await owner.call('POST', '/invites', { spaceId: space.id, role });
-  await guest.call('POST', '/invites/redeem', { code });
+export function join(owner: Person, space: Space, guest: Person, role?: 'editor' | 'viewer') {
+  return admit(owner.call, guest.call, space.id, role);
 }
 
-export async function makeSpace(
-  owner: Person,
-  editors: Person[] = [],
-  name = 'Our family',
-  type: SpaceType = 'family',
-) {
-  const space = await owner.call<Space>('POST', '/spaces', { type, name });
-  for (const editor of editors) await join(owner, space, editor);
-  return space;
+export function makeSpace(owner: Person, editors: Person[] = [], name = 'Our family', type: SpaceType = 'family') {
+  const guests = editors.map(({ call }) => call);
+  return foundSpace(owner.call, type, name, guests);
 }
 
 /** Mina owns "Our family", and Jun is an editor there. */
@@ -71,7 +54,4 @@ export function editSchedule(author: Person, schedule: Schedule, change: Partial
   return author.call<Schedule>('PUT', `/schedules/${schedule.id}`, { ...contentOf(schedule), ...change, ...times });
 }
 
-/** What the server holds for this person, up to one page. */
-export async function schedulesOf(person: Person): Promise<Schedule[]> {
-  return (await person.call('GET', '/schedules')).items.filter((item: Schedule) => !item.deleted);
-}
+export const schedulesOf = (person: Person) => heldSchedules(person.call);
