@@ -125,6 +125,27 @@ function isOwnImport({ household }: Scene, { externalEventId, ownerId }: Schedul
   return externalEventId !== null && ownerId === household.user.id;
 }
 
+function originKey({ externalCalendarId, externalEventId }: Schedule): string {
+  return `${externalCalendarId} ${externalEventId}`;
+}
+
+/**
+ * Imports whose event went while this phone had no links. They are looked for once, as their calendar is linked again,
+ * and only if another of its imports was found under its old id. One may still be another phone's, so the person is
+ * asked, and the link names no event.
+ */
+function planStranded({ scene, plan }: Draft, unclaimed: Iterable<Schedule>, recognised: Set<string>): void {
+  for (const { via, maker } of scene.links) if (!maker) recognised.delete(via);
+  for (const schedule of unclaimed) {
+    const { id: scheduleId, externalCalendarId: via, spaceId, readOnly: repeats } = schedule;
+    const fields = fieldsOf(schedule);
+    if (!via || !recognised.has(via) || spaceId || !inWindow(scene, fields)) continue;
+    const sides = { app: fields, phone: fields };
+    plan.links.push({ scheduleId, eventId: '', calendarId: via, via, maker: null, repeats, ...sides, doubted: true });
+    plan.doubts.push({ scheduleId, kind: 'personal', fields });
+  }
+}
+
 /** Events of the chosen calendars with no link. One that is in the app already, as after a reinstall, is linked. */
 function planImports(draft: Draft, unlinked: readonly Schedule[]): void {
   const { scene, plan, matches } = draft;
@@ -132,11 +153,14 @@ function planImports(draft: Draft, unlinked: readonly Schedule[]): void {
   if (events.length === 0) return;
   const waiting = new Set(unlinked.filter((schedule) => isOwnImport(scene, schedule)));
   const byLikeness = groupedBy(waiting, (schedule) => likenessOf(fieldsOf(schedule)));
-  const byId = groupedBy(waiting, (schedule) => `${schedule.externalCalendarId} ${schedule.externalEventId}`);
+  const byId = groupedBy(waiting, originKey);
+  const recognised = new Set<string>();
   const adopt = (event: SeenEvent, candidates: readonly Schedule[] = []): boolean => {
     const schedule = candidates.find((each) => waiting.delete(each));
-    if (schedule) planMerge(draft, schedule, event, event.calendarId);
-    return schedule !== undefined;
+    if (!schedule) return false;
+    planMerge(draft, schedule, event, event.calendarId);
+    if (originKey(schedule) === `${event.calendarId} ${event.id}`) recognised.add(event.calendarId);
+    return true;
   };
   const written = [...scene.schedules.values()].filter((schedule) => !isOwnImport(scene, schedule));
   const inApp = new Set(written.map((schedule) => likenessOf(fieldsOf(schedule))));
@@ -150,6 +174,7 @@ function planImports(draft: Draft, unlinked: readonly Schedule[]): void {
     if (adopt(event, akin) || inApp.has(likenessOf(event.fields))) continue;
     if (inWindow(scene, event.fields)) plan.imports.push(event);
   }
+  planStranded(draft, waiting, recognised);
 }
 
 function planExports(draft: Draft, unlinked: readonly Schedule[], exportId: string): void {

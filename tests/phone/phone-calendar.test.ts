@@ -1,6 +1,7 @@
 // Calendar sync in the running app, against each platform's calendars.
 import { DAY_MS } from '@core/days';
 import { phoneCalendar } from './doubles/calendar';
+import { systemZone } from './doubles/localization';
 import {
   app,
   clock,
@@ -120,6 +121,24 @@ test('C15, C17: an all-day export keeps its day, and a calendar that is both end
   await editSchedule(mina, holiday, { allDay: false, start, end });
   await settle();
   expect(exported).toMatchObject({ allDay: false, startDate: start, endDate: end, timeZone: 'America/New_York' });
+});
+
+test('nothing is synced between a change of zone and the restart, so an all-day schedule keeps its day', async () => {
+  const mina = await makePerson();
+  const holiday = await makeSchedule(mina, { title: 'Holiday', allDay: true, start: '2027-03-01', end: '2027-03-01' });
+  await turnOn(mina, { from: 'Household', to: 'Household' });
+  const { reads } = phoneCalendar;
+  systemZone.name = 'America/New_York';
+  const midnights = { startDate: '2027-03-01T05:00:00.000Z', endDate: '2027-03-02T04:59:59.000Z' };
+  if (ios) Object.assign(phoneCalendar.events[0]!, midnights);
+  addEvent('Landing');
+  await comeBack();
+  expect([phoneCalendar.reads, await schedulesOf(mina)]).toEqual([reads, [holiday]]);
+
+  await app.kill();
+  clock.setZone('America/New_York');
+  await app.launch();
+  expect(await schedulesOf(mina)).toMatchObject([holiday, { title: 'Landing' }]);
 });
 
 test('C16: a new phone sees 100 exports under new ids; with 2 more there are 102 on each side', async () => {

@@ -201,3 +201,66 @@ test('edits to different fields both hold; in one field the app wins and the oth
   expect(phone.calendars.events.get(id)).toMatchObject({ title: 'Swim here', notes: 'Goggles', ...hourOn(3) });
   expect((await phone.ask('GET', '/inbox')).items).toMatchObject([{ event: 'edit_lost', title: 'Swim there' }]);
 });
+
+test.each(['before', 'after'])(
+  'killed just %s an export is made, the next sync deletes nothing and exports once',
+  async (when) => {
+    const phone = await phoneWith();
+    const { device, events } = phone.calendars;
+    const swim = await phone.add('Swim');
+    await new Promise<void>((die, fail) => {
+      const killed =
+        when === 'after' ? dyingAfter(0, device, die) : { ...device, create: () => new Promise<never>(() => die()) };
+      phone.sync(killed).catch(fail);
+    });
+    await phone.restart();
+    expect([events.size, await phone.account.cache.all('SELECT eventId FROM phone_links')]).toEqual([
+      when === 'after' ? 1 : 0,
+      [{ eventId: '' }],
+    ]);
+
+    expect((await phone.sync()).doubts).toEqual([]);
+    expect([await phone.schedules(), [...events.values()]]).toMatchObject([[swim], [{ title: 'Swim' }]]);
+    // The link is whole again, so now a deletion does cross.
+    events.clear();
+    await phone.sync();
+    expect(await phone.schedules()).toEqual([]);
+  },
+);
+
+describe('events deleted while the phone had no links', () => {
+  const titlesOf = async (phone: Awaited<ReturnType<typeof phoneWith>>) =>
+    (await phone.schedules()).map(({ title }) => title).sort();
+
+  test('are asked about once, and one that comes back is linked again', async () => {
+    const before = await phoneWith();
+    const { calendars } = before;
+    const [, ...lost] = ['Stays', 'Delete', 'Keep', 'Returns'].map((title, day) => calendars.add(eventOf(title, day)));
+    lost.push(calendars.add({ ...eventOf('Series', 5), repeats: true }));
+    await before.sync();
+    for (const { id } of lost) calendars.events.delete(id);
+
+    const phone = await phoneWith(calendars, before.subject);
+    expect((await phone.sync()).doubts).toHaveLength(4);
+    expect(await titlesOf(phone)).toHaveLength(5);
+    calendars.add(eventOf('Returns', 3));
+    await phone.restart();
+    const { doubts } = await phone.sync();
+    expect(doubts.map(({ fields }) => fields.title).sort()).toEqual(['Delete', 'Keep', 'Series']);
+    const verdicts = doubts.map(
+      ({ scheduleId, fields }) => [scheduleId, fields.title === 'Keep' ? 'keep' : 'delete'] as const,
+    );
+    await phone.sync(undefined, new Map(verdicts));
+    expect((await phone.sync()).doubts).toEqual([]);
+    expect([await titlesOf(phone), calendars.writes]).toEqual([['Keep', 'Returns', 'Stays'], 0]);
+  });
+
+  test('are not confused with the imports of another phone that uses the same ids', async () => {
+    const first = await phoneWith();
+    const second = await phoneWith(undefined, first.subject);
+    first.calendars.add(eventOf('Here', 1));
+    second.calendars.add(eventOf('There', 2));
+    for (const phone of [first, second, first, second]) expect((await phone.sync()).doubts).toEqual([]);
+    expect(await titlesOf(first)).toEqual(['Here', 'There']);
+  });
+});
