@@ -1,5 +1,5 @@
 // Says so when the app is offline, cannot sync, or holds something that the server refused.
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
@@ -14,6 +14,7 @@ export function SyncBanner(): ReactNode {
   const offline = useOffline();
   const failing = useAccountState(({ failure }) => failure !== null);
   const unsent = useUnsent();
+  const shown = usePathname();
   const refused = unsent.find(({ refusal }) => refusal);
 
   if (offline) {
@@ -21,9 +22,10 @@ export function SyncBanner(): ReactNode {
     return <Banner icon={CloudOff} title={t('schedule.sync.offline')} message={message} />;
   }
   if (refused) {
-    const open = (): void =>
-      router.push(refused.kind === 'schedule' ? `/schedule/${refused.id}` : `/ledger/entry/${refused.id}/edit`);
-    const action = { label: t('schedule.sync.review'), onPress: open };
+    const path = refused.kind === 'schedule' ? `/schedule/${refused.id}` : `/ledger/entry/${refused.id}/edit`;
+    // Its own page gives the reason.
+    if (shown === path) return null;
+    const action = { label: t('schedule.sync.review'), onPress: () => router.push(path) };
     return <Banner icon={CircleAlert} tone="danger" message={t('schedule.sync.refused')} action={action} />;
   }
   if (!failing) return null;

@@ -8,7 +8,7 @@ import { Tappable, type TappableProps } from './Tappable';
 import { useTextRoom } from './text-size';
 import { Txt } from './Txt';
 
-export interface Choice<Value> {
+interface Choice<Value> {
   value: Value;
   label: string;
   /** Draws a dot of this colour before the label. */
@@ -30,7 +30,7 @@ interface ChipProps extends Omit<TappableProps, 'children'> {
   chosen: boolean;
 }
 
-export function Chip({ label, colour, chosen, ...rest }: ChipProps): ReactNode {
+function Chip({ label, colour, chosen, ...rest }: ChipProps): ReactNode {
   const { wood, chip, outline } = usePalette();
   const themed = { backgroundColor: chosen ? wood : chip, borderColor: chosen ? wood : outline };
   return (

@@ -1,4 +1,4 @@
-// A new account: getting in, every tab while it is empty, refused fields, and being offline.
+// A new account: getting in, every tab while it is empty, refused fields, being offline, and a refused queue.
 import { banner, button, expect, field, openTab, sheet } from '../harness';
 import { addAuthenticator } from '../harness/authenticator';
 import type { Tour } from '../harness/tour';
@@ -45,4 +45,13 @@ export async function show({ profile, page, say, inspect, visit }: Tour) {
   await openTab(page, common.tabs.home);
   await button(page, schedule.home.settings).click();
   await visit('sign-out', settings.signOut.action, common.cancel);
+  await button(page, common.back).click();
+
+  await page.route('**/schedules/*', (route) => route.fulfill({ status: 403, json: { code: 'not_allowed' } }));
+  await profile.context.setOffline(false);
+  await expect(button(page, schedule.sync.review)).toBeVisible();
+  await inspect('refused-home');
+  await button(page, schedule.sync.review).click();
+  await expect(page.getByRole('status')).toHaveText([new RegExp(`^${schedule.refused}`)]);
+  await inspect('refused-schedule');
 }

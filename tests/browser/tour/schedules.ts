@@ -4,7 +4,7 @@ import type { Tour } from '../harness/tour';
 
 const LONG_TITLE = '봄 소풍 준비물과 단체 사진 상담 🌻 Parent–teacher meeting about the spring trip';
 
-export async function show({ page, say: { common, schedule }, inspect, visit }: Tour) {
+export async function show({ profile, page, say: { common, schedule }, inspect, visit }: Tour) {
   await inspect('home');
   await openTab(page, common.tabs.calendar);
   await inspect('month');
@@ -35,7 +35,11 @@ export async function show({ page, say: { common, schedule }, inspect, visit }: 
   await expect(page.getByText(schedule.detail.goneTitle)).toBeVisible();
   await inspect('schedule-gone');
 
+  await profile.context.clearPermissions();
   await page.goto('/nowhere');
   await expect(page.getByText(common.notFound.message)).toBeVisible();
   await inspect('not-found');
+  await button(page, common.notFound.home).click();
+  await expect(page.getByRole('status')).toBeVisible();
+  await inspect('home-silenced');
 }

@@ -1,5 +1,5 @@
-// Settings, Calendar sync as a browser shows it, and the lock from its switch to a failed check.
-import { button, expect } from '../harness';
+// Settings, Calendar sync as a browser shows it, a second tab, and the lock from its switch to a failed check.
+import { button, expect, expectAccessible, expectToFit } from '../harness';
 import { addAuthenticator } from '../harness/authenticator';
 import type { Tour } from '../harness/tour';
 
@@ -9,6 +9,13 @@ export async function show({ profile, page, say, inspect, visit }: Tour) {
   await inspect('settings');
   await visit('settings-calendar', settings.calendar, common.back);
   await visit('settings-no-screen-lock', new RegExp(`^${settings.lock}`), common.back);
+
+  const second = await profile.context.newPage();
+  await second.goto('/');
+  await expect(second.getByText(schedule.sync.otherTab)).toBeVisible();
+  await expectToFit(second);
+  await expectAccessible(second);
+  await second.close();
 
   const devtools = await profile.context.newCDPSession(page);
   const authenticatorId = await addAuthenticator(devtools);
