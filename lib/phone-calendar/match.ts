@@ -13,6 +13,8 @@ export interface Matches {
   free: Set<SeenEvent>;
 }
 
+export type MatchedScene = Scene & { matches: Matches };
+
 const FURTHEST_OCCURRENCE_MOVE_MS = 7 * DAY_MS;
 
 export function groupedBy<Item>(items: Iterable<Item>, keyOf: (item: Item) => string): Map<string, Item[]> {
@@ -59,15 +61,14 @@ export function matchEvents(scene: Scene): Matches {
     if (copy) linked.set(link.scheduleId, copy);
   }
 
+  let waiting = scene.links.filter(({ scheduleId }) => !linked.has(scheduleId));
   function pair(ofLink: (link: Link) => string | undefined, ofEvent: (event: SeenEvent) => string): void {
-    const waiting = scene.links.filter(({ scheduleId }) => !linked.has(scheduleId));
     const groups = groupedBy(waiting.length > 0 ? free : [], ofEvent);
-    for (const link of waiting.sort((a, b) => (a.phone.when < b.phone.when ? -1 : 1))) {
+    waiting = waiting.filter((link) => {
       const event = groups.get(ofLink(link) ?? '')?.find((each) => free.has(each) && mayBeSame(scene, link, each));
-      if (!event) continue;
-      free.delete(event);
-      linked.set(link.scheduleId, event);
-    }
+      if (event && free.delete(event)) linked.set(link.scheduleId, event);
+      return !event;
+    });
   }
 
   const likeness = ({ fields }: SeenEvent): string => likenessOf(fields);
@@ -79,6 +80,8 @@ export function matchEvents(scene: Scene): Matches {
     (link) => link.eventId + likenessOf(link.phone),
     (event) => event.id + likeness(event),
   );
+  // What is left has changed. The earliest choose first, so that a series that moved keeps its order.
+  waiting.sort((a, b) => (a.phone.when < b.phone.when ? -1 : 1));
   // An export never claims an unmarked event by likeness alone: that one is the person's own.
   pair((link) => (link.maker ? undefined : likenessOf(link.phone)), likeness);
   pair(scheduleLikeness, likeness);

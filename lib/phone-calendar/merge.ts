@@ -1,7 +1,7 @@
 // Decides, field by field, what passes between a schedule and its event.
 import type { Schedule } from '@core/schedule';
 import { rightsOver } from '../schedule/rights';
-import { FIELD_NAMES, fieldsOf } from './fields';
+import { FIELD_NAMES, fieldsOf, sameFields } from './fields';
 import type { Scene } from './scene';
 import type { Fields, Link, SeenEvent } from './types';
 
@@ -28,6 +28,17 @@ export function isWritable(scene: Scene, event: SeenEvent): boolean {
 export function linkOf(scheduleId: string, event: SeenEvent, via: string, app = event.fields): Link {
   const { id: eventId, calendarId, repeats, marker, fields: phone } = event;
   return { scheduleId, eventId, calendarId, via, maker: marker?.maker ?? null, repeats, app, phone };
+}
+
+const PLAIN_PARTS = ['eventId', 'calendarId', 'via', 'maker', 'repeats', 'pending', 'doubted'] as const;
+
+export function sameLink(a: Link, b: Link): boolean {
+  const sameSides = sameFields(a.app, b.app) && sameFields(a.phone, b.phone);
+  return (
+    sameSides &&
+    PLAIN_PARTS.every((part) => a[part] === b[part]) &&
+    JSON.stringify(a.intent) === JSON.stringify(b.intent)
+  );
 }
 
 /** With no earlier link, the side that the thing came from wins. */

@@ -2,10 +2,10 @@
 import type { Schedule } from '@core/schedule';
 import { rightsOver } from '../schedule/rights';
 import { fieldsOf, likenessOf, sameFields } from './fields';
-import { foremostCopy, groupedBy, matchEvents, type Matches } from './match';
-import { isWritable, mergeSides, type Merge } from './merge';
+import { foremostCopy, groupedBy, type MatchedScene, type Matches } from './match';
+import { isWritable, mergeSides, sameLink, type Merge } from './merge';
 import { inWindow, isLeaving, isResting, type Scene } from './scene';
-import type { Doubt, Link, SeenEvent } from './types';
+import type { Doubt, Fields, Link, SeenEvent } from './types';
 
 /** This many events vanishing at once is more likely a fault of the calendar than a person's doing. */
 const MANY = 5;
@@ -28,8 +28,8 @@ export interface Plan {
 interface Draft {
   scene: Scene;
   matches: Matches;
-  /** The likeness of each event that the app did not write. */
-  unmarked: Set<string>;
+  /** Whether the phone has an event like this that the app did not write. */
+  hasUnmarked(fields: Fields): boolean;
   plan: Plan;
   /** Links whose event is gone from a calendar that could be read. */
   vanished: Link[];
@@ -41,7 +41,7 @@ function planMerge({ scene, plan }: Draft, schedule: Schedule, event: SeenEvent,
   const lostMarker = merge.link.maker !== null && !event.marker && isWritable(scene, event);
   const crosses =
     Boolean(merge.link.intent) || lostMarker || (!merge.link.maker && merge.readOnly !== schedule.readOnly);
-  if (JSON.stringify(merge.link) !== JSON.stringify(link)) plan.links.push(merge.link);
+  if (!link || !sameLink(merge.link, link)) plan.links.push(merge.link);
   if (crosses) plan.merges.push(merge);
   return crosses;
 }
@@ -87,7 +87,7 @@ function planExported(draft: Draft, link: Link, schedule: Schedule | undefined, 
   else plan.unlink.push(schedule.id);
 }
 
-function planUnfound({ scene, plan, matches, unmarked, vanished }: Draft, link: Link, schedule?: Schedule): void {
+function planUnfound({ scene, plan, matches, hasUnmarked, vanished }: Draft, link: Link, schedule?: Schedule): void {
   const calendar = scene.calendars.get(link.calendarId);
   const leaving = isLeaving(scene, link);
   if (calendar ? !calendar.visible || scene.unsearched.has(link.scheduleId) : !leaving) return;
@@ -95,7 +95,7 @@ function planUnfound({ scene, plan, matches, unmarked, vanished }: Draft, link: 
   const unmade = link.maker && link.pending;
   const mayDelete = schedule && rightsOver({ ...schedule, readOnly: false }, scene.household).edit;
   // Deleting one of two copies of an event deletes no schedule.
-  const hasTwin = matches.marked.has(link.scheduleId) || unmarked.has(likenessOf(link.phone));
+  const hasTwin = matches.marked.has(link.scheduleId) || hasUnmarked(link.phone);
   if (leaving || unmade || !mayDelete || !inWindow(scene, link.phone) || (link.maker && hasTwin)) {
     plan.unlink.push(link.scheduleId);
   } else vanished.push(link);
@@ -186,8 +186,7 @@ function planExports(draft: Draft, unlinked: readonly Schedule[], exportId: stri
     const own = foremostCopy(scene, copies);
     const fields = fieldsOf(schedule);
     if (own) planMerge(draft, schedule, own, exportId);
-    else if (copies?.some(({ calendarId }) => calendarId === exportId) || draft.unmarked.has(likenessOf(fields)))
-      continue;
+    else if (copies?.some(({ calendarId }) => calendarId === exportId) || draft.hasUnmarked(fields)) continue;
     else if (inWindow(scene, fields)) plan.exports.push(schedule);
   }
 
@@ -203,11 +202,15 @@ function planExports(draft: Draft, unlinked: readonly Schedule[], exportId: stri
   }
 }
 
-export function planSync(scene: Scene): Plan {
+export function planSync(scene: MatchedScene): Plan {
   const additions = { links: [], imports: [], exports: [], merges: [], releaseEvents: [], releaseSchedules: [] };
   const plan: Plan = { ...additions, unlink: [], removeEvents: [], removeSchedules: [], doubts: [] };
-  const unmarked = new Set(scene.events.flatMap(({ marker, fields }) => (marker ? [] : likenessOf(fields))));
-  const draft: Draft = { scene, plan, unmarked, matches: matchEvents(scene), vanished: [] };
+  let unmarked: Set<string> | undefined;
+  const hasUnmarked = (sought: Fields): boolean => {
+    unmarked ??= new Set(scene.events.flatMap(({ marker, fields }) => (marker ? [] : likenessOf(fields))));
+    return unmarked.has(likenessOf(sought));
+  };
+  const draft: Draft = { scene, plan, hasUnmarked, matches: scene.matches, vanished: [] };
   const unlinked = new Map([...scene.schedules].filter(([, { unsent }]) => !unsent));
 
   for (const link of scene.links) {

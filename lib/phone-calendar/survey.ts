@@ -5,7 +5,7 @@ import { schedulesNear, selectSchedules } from '../cache/schedules';
 import type { Account } from '../sync/types';
 import { seeEvent, tagOf } from './fields';
 import { readLinks } from './links';
-import { matchEvents } from './match';
+import { matchEvents, type MatchedScene } from './match';
 import { AHEAD_MS, BACK_MS, isLeaving, isResting, type Scene } from './scene';
 import type { Choices, Link, PhoneCalendars, Verdict } from './types';
 
@@ -22,8 +22,8 @@ const MARGIN_MS = 2 * DAY_MS;
 // iOS cuts a query at four years.
 const [SEARCH_BACK_MS, SEARCH_AHEAD_MS] = [365 * DAY_MS, 3 * 365 * DAY_MS];
 
-function unfoundIn(scene: Scene): Link[] {
-  const { linked } = matchEvents(scene);
+function unfoundIn(scene: MatchedScene): Link[] {
+  const { linked } = scene.matches;
   return scene.links.filter((link) => {
     if (linked.has(link.scheduleId) || isResting(scene, link) || (!link.maker && isLeaving(scene, link))) return false;
     const asked = link.doubted && !scene.verdicts.has(link.scheduleId);
@@ -32,7 +32,7 @@ function unfoundIn(scene: Scene): Link[] {
 }
 
 /** An event may have been moved out of the window or to another calendar, and may have a new id there. */
-async function lookFurther(scene: Scene, device: PhoneCalendars): Promise<void> {
+async function lookFurther(scene: MatchedScene, device: PhoneCalendars): Promise<void> {
   const unfound = unfoundIn(scene);
   if (unfound.length === 0) return;
   const listed = new Set(scene.events.map(({ id }) => id));
@@ -42,6 +42,7 @@ async function lookFurther(scene: Scene, device: PhoneCalendars): Promise<void> 
     if (event) scene.events.push(seeEvent(event));
     listed.add(eventId);
   }
+  scene.matches = matchEvents(scene);
 
   const exported = new Set(unfoundIn(scene).flatMap(({ maker, scheduleId }) => (maker ? scheduleId : [])));
   if (exported.size === 0) return;
@@ -54,6 +55,7 @@ async function lookFurther(scene: Scene, device: PhoneCalendars): Promise<void> 
       if (event.marker?.person === scene.person && exported.has(event.marker.scheduleId)) scene.events.push(event);
     }
   }
+  scene.matches = matchEvents(scene);
 }
 
 async function askWhoDeleted(scene: Scene, account: Account): Promise<void> {
@@ -67,7 +69,7 @@ async function askWhoDeleted(scene: Scene, account: Account): Promise<void> {
   }
 }
 
-export async function survey({ account, device, ...settings }: SyncParts): Promise<Scene> {
+export async function survey({ account, device, ...settings }: SyncParts): Promise<MatchedScene> {
   const now = Date.now();
   const [fromMs, toMs] = [now - BACK_MS - MARGIN_MS, now + AHEAD_MS + MARGIN_MS];
   const calendars = new Map((await device.list()).map((calendar) => [calendar.id, calendar]));
@@ -99,7 +101,8 @@ export async function survey({ account, device, ...settings }: SyncParts): Promi
     unsearched: new Set<string>(),
     deletedByHand: new Set<string>(),
   };
-  const scene: Scene = { ...settings, ...sides, now, household, person: tagOf(account.userId) };
+  const found: Scene = { ...settings, ...sides, now, household, person: tagOf(account.userId) };
+  const scene = { ...found, matches: matchEvents(found) };
   await lookFurther(scene, device);
   await askWhoDeleted(scene, account);
   return scene;
