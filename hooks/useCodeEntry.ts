@@ -14,13 +14,17 @@ export interface CodeEntry {
 
 export function useCodeEntry(send: (code: string) => Promise<unknown>): CodeEntry {
   const [code, setCode] = useState('');
-  const [verdict, setVerdict] = useState<string>();
-  const { run, busy, errors } = useAction(async () => {
-    setVerdict(undefined);
-    await send(code).catch((error: unknown) => {
-      if (!isRefusal(error) || error.status >= 500) throw error;
-      setVerdict(explainFields(error).code ?? explainError(error));
-    });
-  }, ['code']);
-  return { code, setCode, error: errors.code ?? verdict, busy, submit: () => run() };
+  const [verdict, setVerdict] = useState<{ code: string; message: string }>();
+  const { run, busy, errors } = useAction(
+    async () => {
+      setVerdict(undefined);
+      await send(code).catch((error: unknown) => {
+        if (!isRefusal(error) || error.status >= 500) throw error;
+        setVerdict({ code, message: explainFields(error).code ?? explainError(error) });
+      });
+    },
+    { code },
+  );
+  const error = errors.code ?? (verdict?.code === code ? verdict.message : undefined);
+  return { code, setCode, error, busy, submit: () => run() };
 }

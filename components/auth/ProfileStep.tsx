@@ -16,10 +16,13 @@ export function ProfileStep({ flow, applicant }: { flow: SignInFlow; applicant: 
   const suggested = applicant.localName?.trim() ?? '';
   const [displayName, setDisplayName] = useState(suggested);
   const [year, setYear] = useState('');
-  const { run, busy, errors } = useAction(() => {
-    const birthYear = readBirthYear(year, new Date().getFullYear());
-    return flow.register(applicant, profileInput.parse({ displayName, birthYear }));
-  }, ['displayName', 'birthYear', 'profile.birthYear']);
+  const { run, busy, errors } = useAction(
+    () => {
+      const birthYear = readBirthYear(year, new Date().getFullYear());
+      return flow.register(applicant, profileInput.parse({ displayName, birthYear }));
+    },
+    { displayName, birthYear: year, 'profile.birthYear': year },
+  );
 
   const back = async (): Promise<void> => {
     if ((displayName === suggested && year === '') || (await mayDiscard())) flow.startOver();

@@ -5,7 +5,7 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { may } from '@core/roles';
 import type { HouseholdSpace } from '@core/sync';
-import { Button, Card, ErrorNote, Hairline, LoadingNote, Txt } from '@/components/ui';
+import { Button, Card, Hairline, PendingNote, Txt } from '@/components/ui';
 import { useChildLinks } from '@/hooks/useChildLinks';
 import { useOffline } from '@/hooks/useHousehold';
 import { ChildLinkRow } from './ChildLinkRow';
@@ -17,7 +17,8 @@ export function ChildLinks({ space }: { space: HouseholdSpace }): ReactNode {
 function FamilyLinks({ space }: { space: HouseholdSpace }): ReactNode {
   const { t } = useTranslation();
   const offline = useOffline();
-  const { data, error, retry } = useChildLinks(space.id);
+  const links = useChildLinks(space.id);
+  const { data, error } = links;
   const owner = may(space.role, 'manage');
   const failed = !data && Boolean(error);
   // Another adult is a guardian here only if they once owned the space.
@@ -25,8 +26,7 @@ function FamilyLinks({ space }: { space: HouseholdSpace }): ReactNode {
 
   return (
     <Card title={t('account.children.title')}>
-      {failed && <ErrorNote compact error={error} onRetry={retry} />}
-      {!data && !failed && <LoadingNote />}
+      {!data && <PendingNote compact source={links} />}
       {data?.items.length === 0 && <Txt variant="quiet">{t('account.children.empty')}</Txt>}
       {data?.items.map((link, index) => (
         <Fragment key={link.id}>

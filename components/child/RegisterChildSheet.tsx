@@ -47,14 +47,17 @@ function Registration({ spaceId, onRegistered }: { spaceId: string; onRegistered
   const first = firstChildYear(last);
   const consented = agreed.length === CONSENT_STATEMENTS.length;
 
-  const { run, busy, errors } = useAction(async () => {
-    setTried(true);
-    const read = readBirthYear(year, last);
-    const birthYear = read !== null && read >= first ? read : null;
-    const input = childLinkInput.parse({ id, spaceId, childName, birthYear, consentVersion: CONSENT_VERSION });
-    Keyboard.dismiss();
-    if (consented && (await gate.pass())) onRegistered(await register(input));
-  }, ['childName', 'birthYear']);
+  const { run, busy, errors } = useAction(
+    async () => {
+      setTried(true);
+      const read = readBirthYear(year, last);
+      const birthYear = read !== null && read >= first ? read : null;
+      const input = childLinkInput.parse({ id, spaceId, childName, birthYear, consentVersion: CONSENT_VERSION });
+      Keyboard.dismiss();
+      if (consented && (await gate.pass())) onRegistered(await register(input));
+    },
+    { childName, birthYear: year },
+  );
 
   return (
     <SheetPage title={t('account.children.register')} dirty={(childName + year).trim() !== ''}>

@@ -18,11 +18,14 @@ export function CommentField({ postId, body, setBody }: CommentDraft & { postId:
   const { t } = useTranslation();
   const send = useSend();
   const [id, setId] = useState(freshId);
-  const { run, busy, errors } = useAction(async () => {
-    await send('POST', '/comments', commentInput.parse({ id, postId, body }));
-    setId(freshId());
-    setBody((typed) => (typed === body ? '' : typed));
-  }, ['body']);
+  const { run, busy, errors } = useAction(
+    async () => {
+      await send('POST', '/comments', commentInput.parse({ id, postId, body }));
+      setId(freshId());
+      setBody((typed) => (typed === body ? '' : typed));
+    },
+    { body },
+  );
   return (
     <>
       <TextField multiline label={t('news.comment.label')} error={errors.body} value={body} onChangeText={setBody} />

@@ -15,10 +15,13 @@ export function NewSpaceSheet(): ReactNode {
   const [id] = useState(freshId);
   const [type, setType] = useState<SpaceType>('family');
   const [name, setName] = useState('');
-  const { run, busy, errors } = useAction(async () => {
-    const space = await create({ id, type, name });
-    sheet.current?.leave(`/space/${space.id}?tab=members`);
-  }, ['name']);
+  const { run, busy, errors } = useAction(
+    async () => {
+      const space = await create({ id, type, name });
+      sheet.current?.leave(`/space/${space.id}?tab=members`);
+    },
+    { name },
+  );
 
   return (
     <SheetPage ref={sheet} title={t('space.form.title')} dirty={name.trim() !== ''} onSave={run} saving={busy}>

@@ -17,10 +17,13 @@ interface TextSheetProps {
 export function TextSheet({ title, label, field, initial = '', onSave }: TextSheetProps): ReactNode {
   const sheet = useRef<SheetHandle>(null);
   const [text, setText] = useState(initial);
-  const { run, busy, errors } = useAction(async () => {
-    await onSave(text);
-    sheet.current?.leave();
-  }, [field]);
+  const { run, busy, errors } = useAction(
+    async () => {
+      await onSave(text);
+      sheet.current?.leave();
+    },
+    { [field]: text },
+  );
   return (
     <SheetPage ref={sheet} title={title} dirty={text.trim() !== initial} onSave={run} saving={busy}>
       <TextField

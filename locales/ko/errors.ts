@@ -33,7 +33,7 @@ export default {
     unavailable: '지금은 서비스를 이용할 수 없어요. 잠시 후 다시 시도해 주세요.',
   },
   problem: {
-    required: '내용을 입력해 주세요.',
+    required: '비워 둘 수 없어요.',
     too_long: '{{limit}}자 이내로 입력해 주세요.',
     too_small: '{{limit}} 이상으로 입력해 주세요.',
     too_large: '{{limit}} 이하로 입력해 주세요.',

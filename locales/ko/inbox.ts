@@ -6,7 +6,11 @@ export default {
   lineRead: '모두 확인했어요',
   markAllRead: '모두 읽음',
   unread: '읽지 않음',
-  empty: { title: '아직 조용해요', message: '일정 알림과 공간에서 바뀐 내용이 여기에 모여요.', action: '일정 만들기' },
+  empty: {
+    title: '아직 조용해요',
+    message: '일정 알림과 공간에서 바뀐 내용이 여기에 모여요.',
+    action: '일정 추가하기',
+  },
   someone: '탈퇴한 멤버가',
   // 님 gives every name the same last letter, so one particle fits them all.
   actor: '{{name}}님이',

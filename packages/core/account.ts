@@ -41,7 +41,6 @@ export const proofInput = z.object({
 export type ProviderProof = z.infer<typeof proofInput>;
 
 export const loginInput = proofInput.extend({ profile: profileInput.optional() });
-export type LoginInput = z.infer<typeof loginInput>;
 
 export const signedInSchema = z.object({ sessionToken: z.string(), user: userSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;

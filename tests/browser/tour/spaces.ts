@@ -2,7 +2,7 @@
 import { button, chip, expect, field, heading, openTab } from '../harness';
 import type { Tour } from '../harness/tour';
 
-export async function show({ world, page, say: { common, news, space }, inspect, visit }: Tour) {
+export async function show({ world, profile, page, say: { common, news, space }, inspect, visit }: Tour) {
   await openTab(page, common.tabs.spaces);
   await inspect('spaces');
   await button(page, new RegExp(`${space.role.owner}$`))
@@ -42,4 +42,16 @@ export async function show({ world, page, say: { common, news, space }, inspect,
 
   await openTab(page, common.tabs.inbox);
   await inspect('inbox');
+
+  await page.goto('/space/gone');
+  await expect(page.getByText(space.gone.message)).toBeVisible();
+  await inspect('space-gone');
+  await button(page, space.gone.action).click();
+  await profile.context.setOffline(true);
+  await button(page, new RegExp(`${space.role.owner}$`))
+    .last()
+    .click();
+  await chip(page, space.tabs.news).click();
+  await expect(button(page, common.retry)).toBeVisible();
+  await inspect('news-offline');
 }
