@@ -1,6 +1,7 @@
 // The one Account of this device, shared by the screens and the background task, and the ways of leaving it.
 import { callApi } from '../api/client';
 import { prepareCacheFile, type CacheFile } from '../cache/cache';
+import type { Connection } from '../cache/connection';
 import { connectToCache } from '../device/database';
 import { forgetChoices } from '../phone-calendar/choices';
 import { forgetSession, restoreSession, sessionStore, type SessionRecord } from '../session/session';
@@ -9,12 +10,15 @@ import { buildAccount } from './account';
 import type { Account } from './types';
 
 const inTurn = oneAtATime();
+// Kept apart from `file`, so that trying again after a failed migration does not open the cache a second time.
+let connection: Connection | undefined;
 let file: CacheFile | undefined;
 let opened: { token: string; account: Account } | undefined;
 
 async function accountFor({ token, user }: SessionRecord): Promise<Account> {
   if (opened?.token === token) return opened.account;
-  file ??= await prepareCacheFile(await connectToCache());
+  connection ??= await connectToCache();
+  file ??= await prepareCacheFile(connection);
   const account = await buildAccount({
     user,
     cache: await file.openFor(user.id),

@@ -15,6 +15,7 @@ import {
   secureStore,
   see,
   sqlite,
+  tap,
 } from './harness';
 import { server } from './harness/server';
 
@@ -90,7 +91,9 @@ describe.each(RELEASES)('the phone of release %s', (release) => {
     await app.launch();
     await ownerPrompt.pass();
     await see(/Something went wrong/);
+    await tap('Retry');
     await app.runBackgroundTask();
+    expect(sqlite.log.filter(({ sql }) => sql.includes('journal_mode'))).toHaveLength(1);
     expect(sqlite.files.get('cache.db')!.db).toBe(cache);
     expect(stored()).toEqual(before);
     expect([notifications.pending.length, secureStore.values.has('session')]).toEqual([3, true]);
