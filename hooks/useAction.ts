@@ -16,11 +16,8 @@ export interface Action<Args extends unknown[]> {
  */
 export function useAction<Args extends unknown[]>(
   work: (...args: Args) => Promise<unknown>,
-  given: Record<string, unknown> | readonly string[] = {},
+  fields: Record<string, unknown> = {},
 ): Action<Args> {
-  const fields: Record<string, unknown> = Array.isArray(given)
-    ? Object.fromEntries(given.map((name) => [name, 0]))
-    : given;
   const notify = useNotice();
   const [busy, setBusy] = useState(false);
   const [refusal, setRefusal] = useState<{ messages: Record<string, string>; of: typeof fields }>();

@@ -8,12 +8,12 @@ export interface Confirmed {
   onPress(): void;
 }
 
-/** With no `question` it acts at once. */
-export function useConfirmed(question: Question | undefined, work: () => Promise<unknown>): Confirmed {
+/** With no `question` it acts at once. `local` work needs no server, and stays on while offline. */
+export function useConfirmed(question: Question | undefined, work: () => Promise<unknown>, local = false): Confirmed {
   const confirm = useConfirm();
   const { run, busy } = useAction(work);
   async function ask(): Promise<void> {
     if (!question || (await confirm({ destructive: true, ...question }))) run();
   }
-  return { disabled: useOffline() || busy, onPress: () => void ask() };
+  return { disabled: (useOffline() && !local) || busy, onPress: () => void ask() };
 }

@@ -23,7 +23,6 @@ import { useNotice } from '@/contexts/ToastContext';
 import { useAction } from '@/hooks/useAction';
 import { useDraft } from '@/hooks/useDraft';
 import { useEntrySave } from '@/hooks/useEntrySave';
-import { useOffline } from '@/hooks/useHousehold';
 import { explainError, explainFields } from '@/lib/explain';
 import { monthText } from '@/lib/format';
 import { deleteEntry } from '@/lib/ledger/entry-writes';
@@ -38,7 +37,6 @@ export function EntrySheet({ original, date }: { original: LocalEntry | null; da
   const sheet = useRef<SheetHandle>(null);
   const account = useAccount();
   const notify = useNotice();
-  const offline = useOffline();
   const { id, values, change, dirty } = useDraft<EntryValues>(
     original?.id,
     original
@@ -104,7 +102,7 @@ export function EntrySheet({ original, date }: { original: LocalEntry | null; da
           label={t('ledger.entry.delete')}
           title={t('ledger.entry.deleteTitle')}
           message={t('ledger.entry.deleteMessage')}
-          disabled={offline && !queueable}
+          unsent={queueable}
           remove={() => deleteEntry(account, id).then(() => sheet.current?.leave())}
         />
       )}

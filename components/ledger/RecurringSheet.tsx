@@ -9,7 +9,6 @@ import { DeleteButton, SheetPage, TextField, Txt, type SheetHandle } from '@/com
 import { useAccount } from '@/contexts/AccountContext';
 import { useAction } from '@/hooks/useAction';
 import { useDraft } from '@/hooks/useDraft';
-import { useOffline } from '@/hooks/useHousehold';
 import { useLocalDay } from '@/hooks/useNow';
 import { deleteRecurring, saveRecurring } from '@/lib/ledger/list-writes';
 import { EndMonthField } from './EndMonthField';
@@ -21,7 +20,6 @@ export function RecurringSheet({ original }: { original?: RecurringItem }): Reac
   const { t } = useTranslation();
   const sheet = useRef<SheetHandle>(null);
   const account = useAccount();
-  const offline = useOffline();
   const current = monthOfDay(useLocalDay());
   const { id, values, change, dirty } = useDraft<RecurringValues>(
     original?.id,
@@ -71,7 +69,6 @@ export function RecurringSheet({ original }: { original?: RecurringItem }): Reac
             label={t('ledger.recurring.delete')}
             title={t('ledger.recurring.deleteTitle')}
             message={t('ledger.recurring.deleteMessage')}
-            disabled={offline}
             remove={() => deleteRecurring(account, id).then(() => sheet.current?.leave())}
           />
         </>

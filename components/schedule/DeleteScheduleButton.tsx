@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeleteButton } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
-import { useOffline, useSpace } from '@/hooks/useHousehold';
+import { useSpace } from '@/hooks/useHousehold';
 import type { LocalSchedule } from '@/lib/cache/schedules';
 import { deleteSchedule } from '@/lib/sync/schedule-writes';
 
@@ -22,7 +22,7 @@ export function DeleteScheduleButton({ schedule, onDeleted }: DeleteScheduleButt
       label={t('schedule.form.delete')}
       title={t('schedule.form.deleteTitle')}
       message={space ? t('schedule.form.deleteShared', { title, space }) : t('schedule.form.deletePersonal', { title })}
-      disabled={useOffline() && !unsent}
+      unsent={Boolean(unsent)}
       remove={() => deleteSchedule(account, id).then(onDeleted)}
     />
   );

@@ -106,6 +106,7 @@ test.describe('in January', () => {
   }) => {
     const mina = await world.account('Mina');
     const { page } = await world.open(mina, { path: '/ledger/categories' });
+    await expect(button(page, 'Food')).toBeVisible();
     await button(page, 'Add category').click();
     await field(page, 'Name').fill(' food ');
     await button(page, 'Save').click();
