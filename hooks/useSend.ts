@@ -1,15 +1,12 @@
 // A write that resolves once this device has synced, so that the screens already show its effect.
-import { isRefusal } from '@core/refusal';
 import { useAccount } from '@/contexts/AccountContext';
 import type { Method } from '@/lib/api/client';
+import { deleteOnServer } from '@/lib/sync/record-writes';
 
-/** Deleting what is already gone succeeds. */
 export function useSend(): <Answer = void>(method: Method, path: string, body?: object) => Promise<Answer> {
   const account = useAccount();
   return async <Answer>(method: Method, path: string, body?: object) => {
-    const answer = await account.request(method, path, body).catch((error: unknown) => {
-      if (method !== 'DELETE' || !isRefusal(error, 'not_found')) throw error;
-    });
+    const answer = await (method === 'DELETE' ? deleteOnServer(account, path) : account.request(method, path, body));
     await account.sync();
     return answer as Answer;
   };
