@@ -59,6 +59,12 @@ test('the Calendar filters by space, steps through months and weeks, and adds wh
   await expect(chip(page, 'Thursday 22 April, no schedules')).toBeChecked();
 });
 
+test('Home shortens a date that would take two lines', async ({ world }) => {
+  await world.advanceTo(seoul('10:00', '2027-09-29'));
+  const { page } = await world.open(await world.account('Mina'));
+  await expect(heading(page, 'Wed 29 Sep')).toBeVisible();
+});
+
 test('a schedule is ticked, edited and, after a question, deleted', async ({ world }) => {
   const { mina, jun, space } = await world.family();
   await jun.addSchedule({ title: 'School run', spaceId: space.id });

@@ -24,11 +24,11 @@ export default function HomeRoute(): ReactNode {
   const today = useLocalDay();
   const tomorrow = shiftDay(today, 1);
   const source = useSchedulesOn([today, tomorrow]);
-  const { width, scale, narrow } = useTextRoom();
-  const oneLine = !narrow && dayText(today).length * LETTER_WIDTH * scale + BESIDE_TITLE <= width;
+  const { width, scale } = useTextRoom();
+  const needed = dayText(today).length * LETTER_WIDTH * Math.min(scale, TYPE_SCALE.title.maxScale) + BESIDE_TITLE;
   return (
     <TabPage
-      title={dayText(today, oneLine ? 'long' : 'short')}
+      title={dayText(today, width >= Math.max(needed, SIZE.narrow) ? 'long' : 'short')}
       line={homeLine(useMinute(), source.data?.[today])}
       actions={
         <IconButton
