@@ -85,6 +85,8 @@ test('toggles silence alerts by kind, accounts link and unlink, and deletion wip
   await button(page, 'Notifications').click();
   const toggle = page.getByRole('switch', { name: 'Activity' });
   const alerts = async () => (await profile.notifications()).map(({ title }) => title);
+  // What the Inbox holds at the first sync raises no alert.
+  await profile.settled();
   await jun.addSchedule({ title: 'Heard', spaceId: space.id });
   await expect.poll(alerts).toEqual(['Jun added a schedule']);
   await toggle.click();
