@@ -24,6 +24,8 @@ export interface Notifier {
   permission(): Promise<NotifyPermission>;
   ask(): Promise<void>;
   pending(): Promise<Notice[]>;
+  /** Whether a pending notice is sure to ring. One that is not must be handed in again. */
+  isArmed(id: string): boolean;
   shown(): Promise<Notice[]>;
   /** Shows the notice at its time, or now if that has come. */
   post(notice: Notice): Promise<void>;

@@ -34,6 +34,9 @@ function noticesIn(requests: Notifications.NotificationRequest[]): Notice[] {
   return requests.flatMap(({ content }) => (content.data?.notice as Notice | undefined) ?? []);
 }
 
+// A force stop on Android drops every alarm but leaves the list, so only those set since the app started are sure.
+const setSinceStart = new Set<string>();
+
 export const notifier: Notifier = {
   // On Android `status` is denied before the first question, and `granted` stays true when the app is muted.
   async permission() {
@@ -46,6 +49,7 @@ export const notifier: Notifier = {
     await Notifications.requestPermissionsAsync();
   },
   pending: async () => noticesIn(await Notifications.getAllScheduledNotificationsAsync()),
+  isArmed: (id) => Platform.OS !== 'android' || setSinceStart.has(id),
   shown: async () => noticesIn((await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request)),
   async post(notice) {
     await nameChannels();
@@ -59,6 +63,7 @@ export const notifier: Notifier = {
       content: { title, body, sound: true, data: { notice } },
       trigger: due ? { channelId } : { type, date: at, channelId },
     });
+    setSinceStart.add(id);
   },
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
   dismiss: (id) => Notifications.dismissNotificationAsync(id),

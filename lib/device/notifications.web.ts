@@ -48,6 +48,7 @@ export const notifier: Notifier = {
   },
   ask: async () => void (await Notification.requestPermission()),
   pending: async () => [...waiting.values()].map(({ notice }) => notice),
+  isArmed: () => true,
   shown: async () => [...onScreen.values()].map(({ notice }) => notice),
   post: async (notice) => post(notice),
   cancel: async (id) => cancel(id),

@@ -34,9 +34,8 @@ export async function levelReminders(account: Account | null, notifier: Notifier
   const coming = account && permission === 'granted' ? await wantedNotices(account, pending, revealing, now) : [];
   const wanted = account?.state.getState().household.prefs.reminders ? coming : [];
 
-  // A force stop on Android drops every alarm but leaves the list. An entry long overdue is the only sign of it.
-  const trusted = pending.every(({ at }) => at > now - LONGEST_DELAY_MS) ? pending : [];
-  const isSet = (notice: Notice): boolean => trusted.some((held) => COMPARED.every((key) => held[key] === notice[key]));
+  const armed = pending.filter(({ id }) => notifier.isArmed(id));
+  const isSet = (notice: Notice): boolean => armed.some((held) => COMPARED.every((key) => held[key] === notice[key]));
   const unwanted = pending.filter(({ id }) => !wanted.some((notice) => notice.id === id));
 
   // Cancelling comes first, to stay within the system's limit. One write that fails does not stop the others.

@@ -90,8 +90,10 @@ describe('pending reminders', () => {
     await see('No reminder');
     await app.leave();
     await app.return();
-    await app.launch();
     expect(notifications.writes).toBe(0);
+    await app.launch();
+    expect(notifications.writes).toBe(host.platform === 'android' ? 60 : 0);
+    notifications.writes = 0;
 
     await clock.advanceTo(times[0]!);
     expect(pendingTimes()).toEqual(times.slice(1, 61));
@@ -142,16 +144,14 @@ describe('pending reminders', () => {
     expect([app.path, notifications.pending, notifications.tray]).toEqual(['/sign-in', [], []]);
   });
 
-  test('one that is an hour overdue shows that the alarms were lost, and all are set again', async () => {
-    const { mina } = await withSwimming();
-    await makeSchedule(mina, { ...hourFrom('20:00'), reminderMin: 0 });
-    await see('Dentist');
+  test('after a force stop, opening the app is enough for the next one to ring', async () => {
+    await withSwimming();
     await app.kill();
-    clock.shiftWall(today('16:00') - Date.now());
-    const [, before] = notifications.pending;
+    notifications.dropAlarms();
     await app.launch();
-    expect(notifications.pending).toEqual([before]);
-    expect(notifications.pending[0]).not.toBe(before);
+    await app.kill();
+    await clock.advanceTo(today('14:50'));
+    expect(reminders(notifications.shown)).toMatchObject([{ title: 'Swimming' }]);
   });
 
   test('the Reminders toggle cancels and restores them', async () => {

@@ -70,6 +70,7 @@ export async function simulatedDevice({ user, sessionToken }: SignedIn, send?: S
     const notifier: Partial<Notifier> = {
       permission: async () => 'granted',
       pending: live(() => [...notices.values()]),
+      isArmed: () => true,
       post: live((notice: Notice) => notices.set(notice.id, notice)),
       cancel: live((id: string) => notices.delete(id)),
     };

@@ -9,6 +9,8 @@ interface Notice {
   data: Record<string, unknown>;
   at: number;
   channelId?: string;
+  /** Still listed, but its alarm is gone. */
+  dropped?: true;
 }
 type Permission = 'granted' | 'denied' | 'undetermined';
 
@@ -37,9 +39,13 @@ export const notifications = {
   ...fresh(),
   /** Delivers what is due by the wall clock. The harness's clock calls this. */
   deliverDue() {
-    const due = this.pending.filter(({ at }) => at <= Date.now());
-    this.pending = this.pending.slice(due.length);
+    const due = this.pending.filter(({ at, dropped }) => at <= Date.now() && !dropped);
+    this.pending = this.pending.filter((notice) => !due.includes(notice));
     due.forEach(deliver);
+  },
+  /** What Android's force stop does, besides ending the process. iOS has none. */
+  dropAlarms() {
+    if (!ios) for (const notice of this.pending) notice.dropped = true;
   },
   /** Taps a notification. With the app killed, the next launch is the one that the tap caused. */
   tap(notice: Notice) {
