@@ -76,7 +76,7 @@ export default withoutRemotePush({
   name: SYSTEM_TEXT.en.name,
   slug: 'shared-family-calendar',
   scheme: 'familycalendar',
-  version: '0.1.0',
+  version: '0.2.0',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales,
