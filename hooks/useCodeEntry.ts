@@ -1,7 +1,6 @@
 // A typed code and its sending. The server's answer about the code belongs beside it; Retry is for when there was none.
 import { useState } from 'react';
-import { isRefusal } from '@core/refusal';
-import { explainError, explainFields } from '@/lib/explain';
+import { explainVerdict } from '@/lib/explain';
 import { useAction } from './useAction';
 
 export interface CodeEntry {
@@ -18,10 +17,7 @@ export function useCodeEntry(send: (code: string) => Promise<unknown>): CodeEntr
   const { run, busy, errors } = useAction(
     async () => {
       setVerdict(undefined);
-      await send(code).catch((error: unknown) => {
-        if (!isRefusal(error) || error.status >= 500) throw error;
-        setVerdict({ code, message: explainFields(error).code ?? explainError(error) });
-      });
+      await send(code).catch((error: unknown) => setVerdict({ code, message: explainVerdict(error) }));
     },
     { code },
   );

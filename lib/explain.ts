@@ -28,3 +28,9 @@ export function explainError(error: unknown): string {
   if (!isRefusal(error)) return words.t('errors.unknown');
   return words.t(`errors.refusal.${error.code}`, { members: LIMITS.membersPerSpace, spaces: LIMITS.spacesPerPerson });
 }
+
+/** The server's answer about what was sent, to show beside it. A failure that was no such answer is thrown on, for Retry. */
+export function explainVerdict(error: unknown): string {
+  if (!isRefusal(error) || error.status >= 500) throw error;
+  return Object.values(explainFields(error))[0] ?? explainError(error);
+}

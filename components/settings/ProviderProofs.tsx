@@ -1,14 +1,13 @@
 // Buttons that sign in with a provider and hand over its proof, for someone who is already signed in.
 import { useState, type ReactNode } from 'react';
 import type { Provider, ProviderProof } from '@core/account';
-import { isRefusal } from '@core/refusal';
 import { LocalNameField } from '@/components/auth/LocalNameField';
 import { ProviderButton } from '@/components/auth/ProviderButton';
 import { FieldError, PendingNote, Txt } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useSignInOptions } from '@/hooks/useSignInOptions';
 import { obtainProof } from '@/lib/auth/proof';
-import { explainError } from '@/lib/explain';
+import { explainVerdict } from '@/lib/explain';
 
 interface ProviderProofsProps {
   /** Offered where the server and the device both have them. */
@@ -28,10 +27,7 @@ export function ProviderProofs({ among, heading, onProof }: ProviderProofsProps)
       setVerdict(undefined);
       const proof = await obtainProof(provider, options?.local ? name : undefined);
       if (!proof) return;
-      await onProof(proof).catch((failure: unknown) => {
-        if (!isRefusal(failure) || failure.status >= 500) throw failure;
-        setVerdict(explainError(failure));
-      });
+      await onProof(proof).catch((failure: unknown) => setVerdict(explainVerdict(failure)));
     },
     { name },
   );
