@@ -1,4 +1,6 @@
 // The test projects: `node` and `faults` run plain Node code; `ios` and `android` run the app under Expo's presets.
+const { availableParallelism } = require('node:os');
+
 const aliases = { '^@core/(.*)$': '<rootDir>/packages/core/$1', '^@/(.*)$': '<rootDir>/$1' };
 const esmOnly = 'jose|uuid|@mj-studio/js-util';
 const outsideProject = ['/node_modules/', '<rootDir>/dist/'];
@@ -44,6 +46,8 @@ function onPhone(platform) {
 module.exports = {
   // The first launch of the app includes compiling it.
   testTimeout: 180_000,
+  // Jest would leave a core free, which on two cores is half of them.
+  maxWorkers: Math.min(availableParallelism(), 6),
   projects: [
     {
       ...inNode,

@@ -4,7 +4,11 @@ import { installPackages, installSqlite } from './install.mjs';
 import { finish, step } from './step.mjs';
 
 await finish(installPackages());
-await finish(installSqlite(), buildServer(), buildWeb());
-await finish(buildPhones(), step('Server tests on PostgreSQL', 'tsx tests/on-postgres.ts'));
-await finish(step('Faults and phone permissions', 'jest --selectProjects faults --maxWorkers=2'));
+await finish(installSqlite(), buildServer());
+await finish(
+  buildWeb().then(buildPhones),
+  step('Server tests on PostgreSQL', 'tsx tests/on-postgres.ts').then(() =>
+    step('Faults and phone permissions', 'jest --selectProjects faults --maxWorkers=2'),
+  ),
+);
 await finish(step('Journeys in Chromium', 'playwright test'));
