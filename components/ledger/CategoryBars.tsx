@@ -39,8 +39,8 @@ export function CategoryBars({ totals, nameOf }: { totals: MonthTotals; nameOf: 
         const spoken = t('ledger.chart.bar', { name, amount: wonText(amount), percent });
         return (
           <View key={categoryId} accessible role="img" aria-label={spoken} style={styles.item}>
-            <View style={styles.line}>
-              <Txt variant="control" numberOfLines={2} style={stacked ? styles.fill : styles.name}>
+            <View style={[styles.line, stacked && styles.wrapping]}>
+              <Txt variant="control" numberOfLines={2} style={stacked ? styles.whole : styles.name}>
                 {name}
               </Txt>
               {!stacked && bar}
@@ -58,8 +58,10 @@ export function CategoryBars({ totals, nameOf }: { totals: MonthTotals; nameOf: 
 
 const styles = StyleSheet.create({
   item: { gap: GAP.xs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: GAP.sm },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: GAP.sm },
+  wrapping: { flexWrap: 'wrap' },
+  whole: { flexShrink: 1 },
   fill: { flex: 1 },
   name: { width: '28%' },
-  sum: { textAlign: 'right', fontWeight: '600' },
+  sum: { marginLeft: 'auto', textAlign: 'right', fontWeight: '600' },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Comment, Post } from '@core/news';
 import type { HouseholdSpace } from '@core/sync';
-import { Emblem, Txt } from '@/components/ui';
+import { Emblem, Txt, useTextRoom } from '@/components/ui';
 import { colourOf, GAP } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useLocalDay } from '@/hooks/useNow';
@@ -20,12 +20,14 @@ interface WritingProps {
 
 export function Writing({ of, space, action, lines }: WritingProps): ReactNode {
   const { t } = useTranslation();
+  const palette = usePalette();
+  const { cramped } = useTextRoom();
   const name = space.members.find(({ userId }) => userId === of.authorId)?.displayName ?? t('common.formerMember');
   const when = momentText(of.createdAt, useLocalDay());
   return (
     <>
       <View style={styles.head}>
-        <Emblem of={name} colour={colourOf(usePalette(), space)} />
+        {!cramped && <Emblem of={name} colour={colourOf(palette, space)} />}
         <View style={styles.words}>
           <Txt variant="strong">{name}</Txt>
           <Txt variant="caption">{'editedAt' in of && of.editedAt ? t('news.edited', { when }) : when}</Txt>

@@ -1,7 +1,7 @@
 // Choosing one of a few: a row of chips, or a segmented switch.
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { BAR_TEXT_SCALE, CORNER, GAP, SIZE } from '@/constants';
+import { BAR_TEXT_SCALE, CORNER, GAP, SIZE, TYPE_SCALE } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
 import { ColourDot } from './ColourTag';
 import { Tappable, type TappableProps } from './Tappable';
@@ -77,7 +77,8 @@ export function ChipGroup<Value>(props: ChoiceProps<Value> & { scroll?: boolean 
 
 export function SegmentedSwitch<Value>({ label, options, value, onChange, disabled }: ChoiceProps<Value>): ReactNode {
   const { chip, card, well, outline, scheme } = usePalette();
-  const { cramped } = useTextRoom();
+  const { narrow, cramped } = useTextRoom();
+  const paddingHorizontal = cramped ? GAP.xs + GAP.hair : narrow ? GAP.sm : GAP.md;
   return (
     <View role="radiogroup" aria-label={label} style={styles.segments}>
       <View style={[styles.track, { backgroundColor: chip, borderColor: outline }]} />
@@ -96,14 +97,14 @@ export function SegmentedSwitch<Value>({ label, options, value, onChange, disabl
             <View
               style={[
                 styles.thumb,
-                cramped && styles.tight,
+                { paddingHorizontal },
                 chosen && { backgroundColor: scheme === 'dark' ? well : card },
               ]}
             >
               <Txt
                 variant="control"
                 tone={chosen ? 'text' : 'quiet'}
-                maxFontSizeMultiplier={BAR_TEXT_SCALE}
+                maxFontSizeMultiplier={cramped ? TYPE_SCALE.title.maxScale : BAR_TEXT_SCALE}
                 centred
                 style={chosen && styles.bold}
               >
@@ -156,9 +157,7 @@ const styles = StyleSheet.create({
   thumb: {
     marginVertical: GAP.xs + GAP.hair,
     paddingVertical: GAP.xs + GAP.hair,
-    paddingHorizontal: GAP.md,
     borderRadius: CORNER.round,
   },
-  tight: { paddingHorizontal: GAP.sm },
   bold: { fontWeight: '600' },
 });
