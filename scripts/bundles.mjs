@@ -64,5 +64,5 @@ export function buildPhones() {
   const command = 'expo export --platform ios --platform android --output-dir dist/phones --max-workers 2';
   // Hermes ships no compiler for Linux on Arm.
   const flags = process.platform === 'linux' && process.arch === 'arm64' ? ' --no-bytecode' : '';
-  return step('Bundling for iOS and Android', command + flags, { quiet: true });
+  return step('Bundling for iOS and Android', command + flags, { quiet: true, yielding: true });
 }

@@ -1,6 +1,7 @@
 // Runs one named command and reports its progress. Uses only Node, since it also runs before anything is installed.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { constants, setPriority } from 'node:os';
 import path from 'node:path';
 
 export const ROOT = path.dirname(import.meta.dirname);
@@ -15,9 +16,10 @@ const STILL_GOING_MS = 20_000;
 
 /**
  * With `quiet`, the output is shown only if the command fails, so that steps can run side by side.
+ * With `yielding`, it takes only the processor time that other steps leave.
  * A failure rejects.
  */
-export async function step(title, command, { env, quiet = false } = {}) {
+export async function step(title, command, { env, quiet = false, yielding = false } = {}) {
   const began = Date.now();
   const elapsed = () => `${Math.round((Date.now() - began) / 1000)} s`;
   console.log(`▸ ${title}`);
@@ -33,6 +35,7 @@ export async function step(title, command, { env, quiet = false } = {}) {
       ...env,
     },
   });
+  if (yielding) setPriority(child.pid, constants.priority.PRIORITY_LOW);
   const output = [];
   for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => output.push(chunk));
   const ticker = quiet ? setInterval(() => console.log(`  ${title}… ${elapsed()}`), STILL_GOING_MS) : undefined;

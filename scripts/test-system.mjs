@@ -6,9 +6,9 @@ import { finish, step } from './step.mjs';
 await finish(installPackages());
 await finish(installSqlite(), buildServer());
 await finish(
-  buildWeb().then(buildPhones),
+  buildWeb(),
   step('Server tests on PostgreSQL', 'tsx tests/on-postgres.ts').then(() =>
     step('Faults and phone permissions', 'jest --selectProjects faults --maxWorkers=2'),
   ),
 );
-await finish(step('Journeys in Chromium', 'playwright test'));
+await finish(buildPhones(), step('Journeys in Chromium', 'playwright test'));
