@@ -1,10 +1,11 @@
 // Draws its children once the account's cache is open.
 import AppWindow from 'lucide-react-native/icons/app-window';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyNote, PendingNote } from '@/components/ui';
 import { AccountScope, useAccountOpening } from '@/contexts/AccountContext';
-import { OpenElsewhere } from '@/lib/cache/connection';
+import { FromNewerRelease, OpenElsewhere } from '@/lib/cache/connection';
 import { Threshold } from './Threshold';
 
 export function AccountReady({ children }: { children: ReactNode }): ReactNode {
@@ -21,6 +22,13 @@ export function AccountReady({ children }: { children: ReactNode }): ReactNode {
           message={t('schedule.sync.closeOtherTab')}
           action={action}
         />
+      </Threshold>
+    );
+  }
+  if (error instanceof FromNewerRelease) {
+    return (
+      <Threshold>
+        <EmptyNote icon={CircleAlert} title={t('schedule.sync.update')} message={t('schedule.sync.newerRelease')} />
       </Threshold>
     );
   }

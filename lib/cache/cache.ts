@@ -1,6 +1,6 @@
 // The device's cache: one connection, used in turns so that no query falls inside another's transaction.
 import { oneAtATime } from '../turns';
-import type { Connection, SqlValue } from './connection';
+import { FromNewerRelease, type Connection, type SqlValue } from './connection';
 import { readDocument, writeDocument } from './documents';
 import { CACHE_MIGRATIONS } from './migrations';
 
@@ -26,7 +26,7 @@ export interface CacheFile {
 async function migrate(connection: Connection): Promise<void> {
   const [stored] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const version = stored!.user_version;
-  if (version > CACHE_MIGRATIONS.length) throw new Error('The cache was written by a newer release');
+  if (version > CACHE_MIGRATIONS.length) throw new FromNewerRelease();
   for (const [index, statements] of CACHE_MIGRATIONS.entries()) {
     if (index < version) continue;
     await connection.withTransactionAsync(() =>

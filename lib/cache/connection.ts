@@ -12,3 +12,6 @@ export interface Connection {
 
 /** Another browser tab holds the cache. */
 export class OpenElsewhere extends Error {}
+
+/** A later release of the app has migrated the cache. */
+export class FromNewerRelease extends Error {}

@@ -90,5 +90,7 @@ export default {
     failing: 'Recent changes may be missing.',
     otherTab: 'Already open in another tab',
     closeOtherTab: 'Use that tab, or close it and try again here.',
+    update: 'Update the app',
+    newerRelease: 'A newer version saved the data on this device. Nothing is lost, and it will open after the update.',
   },
 };

@@ -92,5 +92,7 @@ export default {
     failing: '최근 변경 내용이 빠져 있을 수 있어요.',
     otherTab: '다른 탭에서 열려 있어요',
     closeOtherTab: '그 탭을 사용하거나, 닫은 뒤 여기서 다시 시도해 주세요.',
+    update: '앱을 업데이트해 주세요',
+    newerRelease: '이 기기의 데이터는 더 새로운 버전에서 저장됐어요. 그대로 남아 있으니 업데이트하면 열 수 있어요.',
   },
 } satisfies typeof en;

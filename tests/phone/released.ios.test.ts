@@ -15,7 +15,6 @@ import {
   secureStore,
   see,
   sqlite,
-  tap,
 } from './harness';
 import { server } from './harness/server';
 
@@ -90,8 +89,7 @@ describe.each(RELEASES)('the phone of release %s', (release) => {
     const before = stored();
     await app.launch();
     await ownerPrompt.pass();
-    await see(/Something went wrong/);
-    await tap('Retry');
+    await see('Update the app');
     await app.runBackgroundTask();
     expect(sqlite.log.filter(({ sql }) => sql.includes('journal_mode'))).toHaveLength(1);
     expect(sqlite.files.get('cache.db')!.db).toBe(cache);
