@@ -8,7 +8,7 @@ export const SECRET = 'Divorce lawyer';
 
 /** Runs in the page: counts the browser's own prompts, and notes if the secret is ever drawn while it is watched for. */
 function watchPage(secret: string) {
-  // The blank page that axe opens has no WebAuthn.
+  // A new page starts blank, with no WebAuthn.
   if (!isSecureContext) return;
   const watch = { prompts: 0, mounted: false, hidden: false };
   for (const method of ['create', 'get'] as const) {
