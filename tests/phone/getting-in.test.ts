@@ -19,6 +19,7 @@ import {
   see,
   seeNo,
   settle,
+  sqlite,
   tap,
 } from './harness';
 
@@ -192,4 +193,17 @@ describe('the Inbox', () => {
     await app.launch({ link: '/inbox' });
     await see(/^Newest/);
   });
+});
+
+test('a cache from a newer release asks for an update, and is left as it is', async () => {
+  await app.launch({ as: await makePerson() });
+  await app.kill();
+  const { db } = sqlite.files.get('cache.db')!;
+  db.pragma('user_version = 999');
+  const stored = () => sqlite.files.get('cache.db')!.db.serialize().toString('hex');
+  const before = stored();
+
+  await app.launch();
+  await see('Update the app');
+  expect(stored()).toBe(before);
 });
