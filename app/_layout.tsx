@@ -9,7 +9,7 @@ import { ConfirmProvider } from '@/contexts/ConfirmContext';
 import { LockProvider } from '@/contexts/LockContext';
 import { SessionProvider } from '@/contexts/SessionContext';
 import { AppearanceProvider } from '@/contexts/ThemeContext';
-import { NoticeProvider } from '@/contexts/ToastContext';
+import { ToastSlotProvider } from '@/contexts/ToastContext';
 
 export default function RootLayout(): ReactNode {
   return (
@@ -19,13 +19,13 @@ export default function RootLayout(): ReactNode {
           <AccountProvider>
             <LockProvider>
               <LockGate>
-                <NoticeProvider>
+                <ToastSlotProvider>
                   <ConfirmProvider>
                     <OverlayHost>
                       <RootNavigator />
                     </OverlayHost>
                   </ConfirmProvider>
-                </NoticeProvider>
+                </ToastSlotProvider>
               </LockGate>
             </LockProvider>
           </AccountProvider>

@@ -4,15 +4,15 @@ import { router } from 'expo-router';
 import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import type { LiveHello } from '@core/sync';
-import { watchAccount, watchDevice } from '@/lib/alerts/upkeep';
+import { watchAccount, watchDevice } from '@/lib/notifications/watch';
 import { freshId } from '@/lib/device/ids';
 import { followSystemZone } from '@/lib/device/zone';
-import { levelLedger } from '@/lib/ledger/lists';
-import { watchPhoneCalendars } from '@/lib/phone-calendar/upkeep';
+import { reconcileLedger } from '@/lib/ledger/lists';
+import { watchPhoneCalendars } from '@/lib/phone-calendar/watch';
 import { socketGateway } from '@/lib/push/socket-gateway';
 import { currentAccount } from '@/lib/sync/current';
 import type { Account } from '@/lib/sync/types';
-import { keepLevel } from '@/lib/sync/upkeep';
+import { keepReconciled } from '@/lib/sync/watch';
 import { useSession } from './SessionContext';
 
 interface Opening {
@@ -43,9 +43,9 @@ export function AccountProvider({ children }: { children: ReactNode }): ReactNod
         // With only the tabs open, no form holds anything typed.
         stops = [
           watchAccount(account),
-          account.afterFetch(levelLedger),
+          account.afterFetch(reconcileLedger),
           watchPhoneCalendars(account),
-          keepLevel(account, gateway),
+          keepReconciled(account, gateway),
           followSystemZone(() => !router.canDismiss()),
         ];
         setResult({ token, account });

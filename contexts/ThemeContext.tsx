@@ -5,7 +5,7 @@ import { useColorScheme } from 'react-native';
 import { PALETTES, type Colours } from '@/constants';
 import { loadTypefaces, type Typefaces } from '@/lib/device/fonts';
 import { paintSystemBars } from '@/lib/device/system-bars';
-import '@/lib/words';
+import '@/lib/i18n/instance';
 
 const PaletteContext = createContext<Colours>(PALETTES.light);
 const TypefacesContext = createContext<Typefaces | null>(null);

@@ -1,51 +1,51 @@
 // The one toast on screen. `OverlayHost` draws it.
 import { createContext, useCallback, useContext, useMemo, useRef, useState, type ReactNode } from 'react';
 
-export interface NoticeOptions {
+export interface ShowToastOptions {
   /** Adds a Retry button, and keeps the toast up for longer. */
   retry?: () => void;
 }
 
-export interface ShownNotice extends NoticeOptions {
+export interface ShownToast extends ShowToastOptions {
   id: number;
   message: string;
 }
 
 /** Returns a function that takes this toast down, if it is still up. */
-export type Notify = (message: string, options?: NoticeOptions) => () => void;
+export type ShowToast = (message: string, options?: ShowToastOptions) => () => void;
 
-interface NoticeSlot {
-  notice: ShownNotice | null;
+interface ToastSlot {
+  toast: ShownToast | null;
   dismiss: () => void;
 }
 
-const NotifyContext = createContext<Notify | null>(null);
-const SlotContext = createContext<NoticeSlot>({ notice: null, dismiss: () => undefined });
+const ShowContext = createContext<ShowToast | null>(null);
+const SlotContext = createContext<ToastSlot>({ toast: null, dismiss: () => undefined });
 
-export function NoticeProvider({ children }: { children: ReactNode }): ReactNode {
-  const [notice, setNotice] = useState<ShownNotice | null>(null);
+export function ToastSlotProvider({ children }: { children: ReactNode }): ReactNode {
+  const [toast, setToast] = useState<ShownToast | null>(null);
   const count = useRef(0);
-  const notify = useCallback<Notify>((message, options) => {
+  const show = useCallback<ShowToast>((message, options) => {
     const id = ++count.current;
-    setNotice({ ...options, message, id });
-    return () => setNotice((shown) => (shown?.id === id ? null : shown));
+    setToast({ ...options, message, id });
+    return () => setToast((shown) => (shown?.id === id ? null : shown));
   }, []);
-  const dismiss = useCallback(() => setNotice(null), []);
-  const slot = useMemo(() => ({ notice, dismiss }), [notice, dismiss]);
+  const dismiss = useCallback(() => setToast(null), []);
+  const slot = useMemo(() => ({ toast, dismiss }), [toast, dismiss]);
   return (
-    <NotifyContext value={notify}>
+    <ShowContext value={show}>
       <SlotContext value={slot}>{children}</SlotContext>
-    </NotifyContext>
+    </ShowContext>
   );
 }
 
 /** `notify(message, { retry })` shows a toast in place of the last one. */
-export function useNotice(): Notify {
-  const notify = useContext(NotifyContext);
-  if (!notify) throw new Error('useNotice needs a NoticeProvider');
-  return notify;
+export function useShowToast(): ShowToast {
+  const show = useContext(ShowContext);
+  if (!show) throw new Error('useNotice needs a NoticeProvider');
+  return show;
 }
 
-export function useNoticeSlot(): NoticeSlot {
+export function useToastSlot(): ToastSlot {
   return useContext(SlotContext);
 }

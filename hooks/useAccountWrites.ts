@@ -9,7 +9,7 @@ export interface AccountWrites {
   unlink(provider: Provider): Promise<void>;
   setAlerts(prefs: Partial<AlertPrefs>): Promise<void>;
   /** Refused unless the proof is of one of this account's own social accounts. */
-  vouch(proof: ProviderProof): Promise<void>;
+  confirmIdentity(proof: ProviderProof): Promise<void>;
   erase(): Promise<void>;
 }
 
@@ -25,7 +25,7 @@ export function useAccountWrites(): AccountWrites {
     link: (proof) => change('POST', '/auth/link', proof),
     unlink: (provider) => change('DELETE', `/auth/link/${provider}`),
     setAlerts: (prefs) => change('PATCH', '/me', { prefs }),
-    vouch: (proof) => account.request('POST', '/auth/confirm', proof),
+    confirmIdentity: (proof) => account.request('POST', '/auth/confirm', proof),
     erase: () => deleteAccount(account),
   };
 }

@@ -1,7 +1,7 @@
 // Runs what a button asks for, once at a time. A refused field gets its message; any other failure a toast with Retry.
 import { useEffect, useRef, useState } from 'react';
-import { useNotice } from '@/contexts/ToastContext';
-import { explainError, explainFields } from '@/lib/explain';
+import { useShowToast } from '@/contexts/ToastContext';
+import { explainError, explainFields } from '@/lib/i18n/explain';
 
 export interface Action<Args extends unknown[]> {
   run(...args: Args): void;
@@ -18,7 +18,7 @@ export function useAction<Args extends unknown[]>(
   work: (...args: Args) => Promise<unknown>,
   fields: Record<string, unknown> = {},
 ): Action<Args> {
-  const notify = useNotice();
+  const toast = useShowToast();
   const [busy, setBusy] = useState(false);
   const [refusal, setRefusal] = useState<{ messages: Record<string, string>; of: typeof fields }>();
   const running = useRef(false);
@@ -43,7 +43,7 @@ export function useAction<Args extends unknown[]>(
       const refused = explainFields(error);
       setRefusal({ messages: refused, of: sent.fields });
       if (Object.keys(sent.fields).some((field) => field in refused)) return;
-      withdrawRetry.current = notify(explainError(error), { retry: () => void run(...args) });
+      withdrawRetry.current = toast(explainError(error), { retry: () => void run(...args) });
     } finally {
       running.current = false;
       setBusy(false);

@@ -1,6 +1,6 @@
 // A typed code and its sending. The server's answer about the code belongs beside it; Retry is for when there was none.
 import { useState } from 'react';
-import { explainVerdict } from '@/lib/explain';
+import { explainRejection } from '@/lib/i18n/explain';
 import { useAction } from './useAction';
 
 export interface CodeEntry {
@@ -17,7 +17,7 @@ export function useCodeEntry(send: (code: string) => Promise<unknown>): CodeEntr
   const { run, busy, errors } = useAction(
     async () => {
       setVerdict(undefined);
-      await send(code).catch((error: unknown) => setVerdict({ code, message: explainVerdict(error) }));
+      await send(code).catch((error: unknown) => setVerdict({ code, message: explainRejection(error) }));
     },
     { code },
   );

@@ -3,14 +3,14 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sameEntry, type EntryContent } from '@core/ledger';
 import { useAccount } from '@/contexts/AccountContext';
-import { useNotice } from '@/contexts/ToastContext';
+import { useShowToast } from '@/contexts/ToastContext';
 import { saveEntry, type EntryEdit } from '@/lib/ledger/entry-writes';
 import type { LocalEntry } from '@/lib/ledger/stored-entries';
 
 export function useEntrySave(id: string, original: LocalEntry | null): (content: EntryContent) => Promise<void> {
   const { t } = useTranslation();
   const account = useAccount();
-  const notify = useNotice();
+  const toast = useShowToast();
   const unanswered = useRef<EntryEdit | null>(null);
 
   return async (content) => {
@@ -20,6 +20,6 @@ export function useEntrySave(id: string, original: LocalEntry | null): (content:
     unanswered.current = tried && sameEntry(tried.content, content) ? tried : fresh;
     const stands = await saveEntry(account, unanswered.current);
     unanswered.current = null;
-    if (!stands) notify(t('ledger.entry.lost'));
+    if (!stands) toast(t('ledger.entry.lost'));
   };
 }

@@ -3,23 +3,23 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { Category, LedgerEntry, MonthTotals, RecurringItem } from '@core/ledger';
 import { totalsOf } from '@core/ledger-rules';
-import { isRefusal } from '@core/refusal';
+import { isApiError } from '@core/api-error';
 import { useAccount } from '@/contexts/AccountContext';
-import { CATEGORIES, levelList, monthList, readList, RECURRING, type LedgerList } from '@/lib/ledger/lists';
+import { CATEGORIES, reconcileList, monthList, readList, RECURRING, type LedgerList } from '@/lib/ledger/lists';
 import { entriesOfMonth, findEntry, type LocalEntry } from '@/lib/ledger/stored-entries';
 import type { Account } from '@/lib/sync/types';
 import { useAccountState, useOffline } from './useHousehold';
 import { useLocalDay } from './useNow';
 import type { Remote } from './useRemote';
 
-function useLevelled<Item, Data>(list: LedgerList<Item>, read: (account: Account) => Promise<Data>): Remote<Data> {
+function useReconciled<Item, Data>(list: LedgerList<Item>, read: (account: Account) => Promise<Data>): Remote<Data> {
   const account = useAccount();
   const period = list.period(useLocalDay());
   const firstSyncFailure = useAccountState(({ loaded, failure }) => (loaded ? null : failure));
   const cached = useQuery({ queryKey: ['ledger', list.key], queryFn: () => read(account) });
   const fetched = useQuery({
     queryKey: ['ledger', list.key, period],
-    queryFn: () => levelList(account, list).then(() => null),
+    queryFn: () => reconcileList(account, list).then(() => null),
   });
   return {
     data: cached.data,
@@ -29,7 +29,7 @@ function useLevelled<Item, Data>(list: LedgerList<Item>, read: (account: Account
 }
 
 function useItems<Item>(list: LedgerList<Item>): Remote<Item[]> {
-  const source = useLevelled(list, ({ cache }) => readList(cache, list));
+  const source = useReconciled(list, ({ cache }) => readList(cache, list));
   return { ...source, data: source.data?.items };
 }
 
@@ -59,7 +59,7 @@ export interface LedgerMonth {
 export function useLedgerMonth(month: string): Remote<LedgerMonth> {
   const list = monthList(month);
   const offline = useOffline();
-  const source = useLevelled(list, async ({ cache }): Promise<LedgerMonth> => {
+  const source = useReconciled(list, async ({ cache }): Promise<LedgerMonth> => {
     const whole = (await readList(cache, list)) !== null;
     const entries = await entriesOfMonth(cache, month);
     return { entries, totals: totalsOf(entries), whole };
@@ -74,7 +74,7 @@ async function findOrAsk(account: Account, id: string): Promise<LocalEntry | nul
     const path = `/ledger/entries/${encodeURIComponent(id)}`;
     return (await findEntry(account.cache, id)) ?? (await account.request<LedgerEntry>('GET', path));
   } catch (error) {
-    if (isRefusal(error, 'not_found', 'not_allowed', 'invalid_input')) return null;
+    if (isApiError(error, 'not_found', 'not_allowed', 'invalid_input')) return null;
     throw error;
   }
 }

@@ -1,6 +1,6 @@
 // The lock's settings, and changing them with a word on whatever went wrong.
 import { useStore } from 'zustand';
-import { useNotice } from '@/contexts/ToastContext';
+import { useShowToast } from '@/contexts/ToastContext';
 import type { LockChange } from '@/lib/lock/app-lock';
 import { explainUnlessMeant } from '@/lib/lock/explain';
 import type { LockPreference } from '@/lib/lock/preference';
@@ -15,13 +15,13 @@ interface LockSettings {
 
 export function useLockSettings(): LockSettings {
   const lock = useSessionLock();
-  const notify = useNotice();
+  const toast = useShowToast();
 
   async function change(wanted: LockChange): Promise<boolean> {
     const outcome = await lock.change(wanted);
     if (outcome === 'passed') return true;
     const message = explainUnlessMeant(outcome);
-    if (message) notify(message, outcome === 'noScreenLock' ? undefined : { retry: () => void change(wanted) });
+    if (message) toast(message, outcome === 'noScreenLock' ? undefined : { retry: () => void change(wanted) });
     return false;
   }
 

@@ -1,6 +1,6 @@
 // The owner check before a grave step, with a word on why it did not pass.
 import { useState } from 'react';
-import { useNotice } from '@/contexts/ToastContext';
+import { useShowToast } from '@/contexts/ToastContext';
 import { useCheckMethod } from './useLock';
 import { useOwnerCheck, type GraveStep } from './useOwnerCheck';
 
@@ -12,7 +12,7 @@ export interface OwnerGate {
 
 export function useOwnerGate(step: GraveStep): OwnerGate {
   const check = useOwnerCheck();
-  const notify = useNotice();
+  const toast = useShowToast();
   const method = useCheckMethod();
   const [lacking, setLacking] = useState(false);
   return {
@@ -20,7 +20,7 @@ export function useOwnerGate(step: GraveStep): OwnerGate {
     async pass() {
       const result = await check(step);
       setLacking(!result.passed && result.reason === 'noScreenLock');
-      if (!result.passed && result.message && result.reason !== 'noScreenLock') notify(result.message);
+      if (!result.passed && result.message && result.reason !== 'noScreenLock') toast(result.message);
       return result.passed;
     },
   };

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useAccount } from '@/contexts/AccountContext';
 import { onWake } from '@/lib/device/wake';
 import type { CalendarPermission, PhoneCalendar, PhoneCalendars } from '@/lib/phone-calendar/types';
-import { calendarStore, loadChoices, type CalendarState } from '@/lib/phone-calendar/upkeep';
+import { calendarStore, loadChoices, type CalendarState } from '@/lib/phone-calendar/watch';
 
 export function useCalendarSync<Part>(select: (state: CalendarState) => Part): Part {
   return useStore(calendarStore(useAccount()), select);

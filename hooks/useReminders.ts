@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAccount } from '@/contexts/AccountContext';
-import { askToNotify, notifyStore, refreshNotices } from '@/lib/alerts/upkeep';
+import { askToNotify, notifyStore, reconcileNotifications } from '@/lib/notifications/watch';
 import { openSystemSettings } from '@/lib/device/system-settings';
 import { upcomingReminders } from '@/lib/reminders/upcoming';
 import { useAccountState } from './useHousehold';
@@ -34,7 +34,10 @@ export function useSilence(): Silence | null {
     return { message: t('reminders.silent.denied'), action };
   }
   if (!failure) return null;
-  return { message: t('reminders.silent.failed'), action: { label: t('common.retry'), onPress: refreshNotices } };
+  return {
+    message: t('reminders.silent.failed'),
+    action: { label: t('common.retry'), onPress: reconcileNotifications },
+  };
 }
 
 export function useHasUpcomingReminder(): boolean {

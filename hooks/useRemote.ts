@@ -2,7 +2,7 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { Page } from '@core/fields';
-import { isRefusal } from '@core/refusal';
+import { isApiError } from '@core/api-error';
 import type { Topic } from '@core/sync';
 import { useAccount } from '@/contexts/AccountContext';
 import { dropDocument, readDocument, writeDocument } from '@/lib/cache/documents';
@@ -21,7 +21,7 @@ export interface RemotePages<Item> extends Remote<Item[]> {
 }
 
 function isWithdrawn(error: unknown): boolean {
-  return isRefusal(error, 'not_found', 'not_allowed');
+  return isApiError(error, 'not_found', 'not_allowed');
 }
 
 /** Keeps `answer` as the last answer to `GET path`. */

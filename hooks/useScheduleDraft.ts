@@ -3,9 +3,9 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { contentOf, sameContent, scheduleInput, type ScheduleContent } from '@core/schedule';
 import { useAccount } from '@/contexts/AccountContext';
-import { useNotice } from '@/contexts/ToastContext';
+import { useShowToast } from '@/contexts/ToastContext';
 import type { LocalSchedule } from '@/lib/cache/schedules';
-import { saveSchedule, type ScheduleEdit } from '@/lib/sync/schedule-writes';
+import { saveSchedule, type ScheduleEdit } from '@/lib/schedule/writes';
 import { useAction, type Action } from './useAction';
 import { useDraft } from './useDraft';
 
@@ -24,7 +24,7 @@ export function useScheduleDraft(
 ): ScheduleDraft {
   const { t } = useTranslation();
   const account = useAccount();
-  const notify = useNotice();
+  const toast = useShowToast();
   const [opened] = useState(() => ({ original, content: contentOf(initial) }));
   const { id, values: content, change } = useDraft(original?.id, opened.content);
   const { title, spaceId, start, end, memo } = content;
@@ -39,7 +39,7 @@ export function useScheduleDraft(
       if (!untouched) {
         if (!tried.current || !sameContent(tried.current.content, clean))
           tried.current = { ...opened, id, content: clean, savedAt };
-        if (!(await saveSchedule(account, tried.current))) notify(t('schedule.form.lost'));
+        if (!(await saveSchedule(account, tried.current))) toast(t('schedule.form.lost'));
       }
       onSaved();
     },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ProfileInput, Provider, ProviderProof, SignedIn } from '@core/account';
 import { linkCodeInput } from '@core/child';
 import { localDayOf } from '@core/days';
-import { isRefusal } from '@core/refusal';
+import { isApiError } from '@core/api-error';
 import { callApi } from '@/lib/api/client';
 import { obtainProof } from '@/lib/auth/proof';
 import { beginSession } from '@/lib/session/session';
@@ -34,7 +34,7 @@ export function useSignIn(): SignInFlow {
     try {
       await beginSession(await callApi<SignedIn>('POST', '/auth/login', { ...proof, profile }));
     } catch (error) {
-      if (!isRefusal(error, 'profile_required', 'link_code_required')) throw error;
+      if (!isApiError(error, 'profile_required', 'link_code_required')) throw error;
       setStep({ name: error.code === 'profile_required' ? 'profile' : 'guardian', proof, localName });
     }
   }
@@ -49,7 +49,7 @@ export function useSignIn(): SignInFlow {
     try {
       await send(applicant);
     } catch (error) {
-      if (!isRefusal(error, 'bad_provider_token')) throw error;
+      if (!isApiError(error, 'bad_provider_token')) throw error;
       const proof = await obtainProof(applicant.proof.provider, applicant.localName);
       if (!proof) return;
       setStep((current) => ({ ...current, proof }));

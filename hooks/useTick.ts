@@ -1,11 +1,11 @@
 // A schedule's completion state. It shows the person's choice at once, and goes back if the server does not take it.
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useAccount } from '@/contexts/AccountContext';
-import { useNotice } from '@/contexts/ToastContext';
+import { useShowToast } from '@/contexts/ToastContext';
 import type { LocalSchedule } from '@/lib/cache/schedules';
-import { explainError } from '@/lib/explain';
+import { explainError } from '@/lib/i18n/explain';
 import { rightsOver } from '@/lib/schedule/rights';
-import { tickSchedule } from '@/lib/sync/schedule-writes';
+import { tickSchedule } from '@/lib/schedule/writes';
 import { useAccountState } from './useHousehold';
 
 export interface Tick {
@@ -16,7 +16,7 @@ export interface Tick {
 
 export function useTick(schedule: LocalSchedule): Tick {
   const account = useAccount();
-  const notify = useNotice();
+  const toast = useShowToast();
   const queries = useQueryClient();
   const disabled = useAccountState(
     ({ household, offline }) => !rightsOver(schedule, household).tick || (offline && !schedule.unsent),
@@ -25,7 +25,7 @@ export function useTick(schedule: LocalSchedule): Tick {
     mutationFn: (done: boolean) => tickSchedule(account, schedule.id, done),
     // Stays pending until the lists have been read again, or the old state would show in between.
     onSuccess: () => queries.refetchQueries({ queryKey: ['schedules'], type: 'active' }, { cancelRefetch: false }),
-    onError: (error, done): void => void notify(explainError(error), { retry: () => mutate(done) }),
+    onError: (error, done): void => void toast(explainError(error), { retry: () => mutate(done) }),
   });
   return { done: isPending ? variables : schedule.done, disabled, setDone: mutate };
 }

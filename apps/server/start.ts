@@ -4,14 +4,14 @@ import fastifyCompress from '@fastify/compress';
 import fastify, { type FastifyError } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { LIMITS } from '@core/limits';
-import { isRefusal, Refusal } from '@core/refusal';
+import { isApiError, ApiError } from '@core/api-error';
 import { createGrants, type GrantSettings } from './auth/grants';
 import { guardRoutes, lostItsSession } from './auth/guard';
 import { realIssuers, type ProviderSettings } from './auth/providers';
 import type { Api, Context } from './context';
 import { openStore, type DatabaseSettings } from './database/open';
 import type { Db, Store } from './database/store';
-import { loggedError, refuse } from './http/errors';
+import { loggedError, sendError } from './http/errors';
 import { readJsonInput } from './http/input';
 import { publishOpenApi } from './http/openapi';
 import { serveWebBuild } from './http/web';
@@ -62,13 +62,13 @@ async function assemble(app: Api, store: Store, options: ServerOptions): Promise
   readJsonInput(app);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(async (error: FastifyError, request, reply) => {
-    const fault = !isRefusal(error) && !error.statusCode && !store.isOutage(error);
+    const fault = !isApiError(error) && !error.statusCode && !store.isOutage(error);
     // If the session cannot be read either, the first error is the one to report.
     const overtaken = fault && (await lostItsSession(store.db, request).catch(() => false));
-    refuse(overtaken ? new Refusal('signed_out') : error, request, reply, store);
+    sendError(overtaken ? new ApiError('signed_out') : error, request, reply, store);
     return reply;
   });
-  app.setNotFoundHandler((request, reply) => refuse(new Refusal('not_found'), request, reply));
+  app.setNotFoundHandler((request, reply) => sendError(new ApiError('not_found'), request, reply));
   await acceptSockets(app);
   await app.register(fastifyCompress, { encodings: ['br', 'gzip'], globalDecompression: false });
   app.addHook('onRequest', async (_request, reply) => {
@@ -93,7 +93,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     requestTimeout: 60_000,
     return503OnClosing: false,
     trustProxy: local ? false : trustProxy,
-    frameworkErrors: refuse,
+    frameworkErrors: sendError,
     logger: {
       level: 'warn',
       stream: options.logTo ?? process.stderr,

@@ -9,7 +9,7 @@ import { Button, Card, PeriodStepper, useTextRoom } from '@/components/ui';
 import { GAP } from '@/constants';
 import { useLocalDay } from '@/hooks/useNow';
 import { useSchedulesOn } from '@/hooks/useSchedules';
-import { dayRangeText, dayText, monthText, onTwoLines } from '@/lib/format';
+import { dayRangeText, dayText, monthText, onTwoLines } from '@/lib/i18n/format';
 import { MonthDays } from './MonthDays';
 import { WeekDays } from './WeekDays';
 

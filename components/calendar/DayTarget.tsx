@@ -6,7 +6,7 @@ import { Tappable } from '@/components/ui';
 import { CORNER, SIZE } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
 import type { SchedulesByDay } from '@/hooks/useSchedules';
-import { dayText } from '@/lib/format';
+import { dayText } from '@/lib/i18n/format';
 
 export interface DaysProps {
   days: readonly string[];

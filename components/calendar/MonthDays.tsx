@@ -5,7 +5,7 @@ import { monthOfDay } from '@core/days';
 import { ColourDot, Txt } from '@/components/ui';
 import { GAP, SIZE } from '@/constants';
 import { useSpaceLook } from '@/hooks/useSpaceLook';
-import { monthText, weekdayNames } from '@/lib/format';
+import { monthText, weekdayNames } from '@/lib/i18n/format';
 import { DayTarget, type DaysProps } from './DayTarget';
 
 const MOST_DOTS = 4;

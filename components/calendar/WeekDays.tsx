@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ColourTag, Txt, useTextRoom } from '@/components/ui';
 import { GAP } from '@/constants';
 import { useSpaceLook } from '@/hooks/useSpaceLook';
-import { dayRangeText, weekdayNames } from '@/lib/format';
+import { dayRangeText, weekdayNames } from '@/lib/i18n/format';
 import { DayTarget, type DaysProps } from './DayTarget';
 
 const MOST_TITLES = 4;

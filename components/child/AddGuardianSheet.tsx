@@ -13,7 +13,7 @@ export function AddGuardianSheet(): ReactNode {
       saveLabel={t('account.identities.link')}
       label={t('account.code.label')}
       hint={t('account.guardians.hint')}
-      send={(code) => accept(code).then(() => ({ notice: t('account.guardians.added') }))}
+      send={(code) => accept(code).then(() => ({ confirmation: t('account.guardians.added') }))}
     />
   );
 }

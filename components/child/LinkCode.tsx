@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChildLink } from '@core/child';
 import { CodeDisplay } from '@/components/space/CodeDisplay';
-import { momentText } from '@/lib/format';
+import { momentText } from '@/lib/i18n/format';
 
 export function LinkCode({ link: { code, expiresAt }, fresh }: { link: ChildLink; fresh?: boolean }): ReactNode {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { useOffline } from '@/hooks/useHousehold';
 import { useMarkRead } from '@/hooks/useInbox';
 import { useLocalDay } from '@/hooks/useNow';
 import type { RemotePages } from '@/hooks/useRemote';
-import { inboxTarget } from '@/lib/inbox-words';
+import { inboxTarget } from '@/lib/inbox/wording';
 import { InboxRow } from './InboxRow';
 
 export function InboxList(pages: RemotePages<InboxItem>): ReactNode {

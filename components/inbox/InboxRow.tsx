@@ -13,8 +13,8 @@ import { Card, ColourDot, ColourTag, Emblem, Tappable, Txt } from '@/components/
 import { colourOf, CORNER, GAP, SIZE } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useSpace } from '@/hooks/useHousehold';
-import { momentText } from '@/lib/format';
-import { describeInboxItem } from '@/lib/inbox-words';
+import { momentText } from '@/lib/i18n/format';
+import { describeInboxItem } from '@/lib/inbox/wording';
 
 const ICONS = { reminder: Bell, invite: UserPlus, change: RefreshCw };
 const ACTIVITY_ICONS = { schedule: CalendarDays, post: MessageCircle, space: Users, entry: RefreshCw };

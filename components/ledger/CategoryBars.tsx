@@ -7,7 +7,7 @@ import type { MonthTotals } from '@core/ledger';
 import { Card, Txt, useTextRoom } from '@/components/ui';
 import { GAP, SIZE, TYPE_SCALE } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
-import { groupedDigits, wonText } from '@/lib/format';
+import { groupedDigits, wonText } from '@/lib/i18n/format';
 
 const DIGIT_WIDTH = 0.6 * TYPE_SCALE.control.fontSize;
 // With less than this for the margins, a name and a bar, the bar takes a line of its own.

@@ -2,14 +2,14 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { categoryInput, type Category, type MoneyFlow } from '@core/ledger';
-import { isRefusal } from '@core/refusal';
+import { isApiError } from '@core/api-error';
 import { OfflineNote } from '@/components/shell/OfflineNote';
 import { Button, Field, SheetPage, TextField, type SheetHandle } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useAction } from '@/hooks/useAction';
 import { useDraft } from '@/hooks/useDraft';
 import { useOffline } from '@/hooks/useHousehold';
-import { explainError } from '@/lib/explain';
+import { explainError } from '@/lib/i18n/explain';
 import { saveCategory } from '@/lib/ledger/list-writes';
 import { FlowSwitch } from './MoneyFields';
 
@@ -27,7 +27,7 @@ export function CategorySheet({ original, kind }: { original?: Category; kind: M
         await saveCategory(account, id, categoryInput.parse({ ...values, archived }));
         sheet.current?.leave();
       } catch (error) {
-        if (!isRefusal(error, 'name_taken')) throw error;
+        if (!isApiError(error, 'name_taken')) throw error;
         setTaken(explainError(error));
       }
     },

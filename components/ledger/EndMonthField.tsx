@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { shiftMonth } from '@core/days';
 import { monthField } from '@core/fields';
 import { Card, ChipGroup, Field, PeriodStepper, RowGroup, ToggleRow } from '@/components/ui';
-import { monthText } from '@/lib/format';
+import { monthText } from '@/lib/i18n/format';
 
 const MONTHS_IN_YEAR = 12;
 

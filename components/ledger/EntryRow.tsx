@@ -8,7 +8,7 @@ import { GAP } from '@/constants';
 import { useAction } from '@/hooks/useAction';
 import { useEntrySave } from '@/hooks/useEntrySave';
 import { useOffline } from '@/hooks/useHousehold';
-import { wonText } from '@/lib/format';
+import { wonText } from '@/lib/i18n/format';
 import type { LocalEntry } from '@/lib/ledger/stored-entries';
 import { MoneyRow } from './MoneyRow';
 

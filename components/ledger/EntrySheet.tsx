@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { monthOfDay } from '@core/days';
 import { ENTRY_STATUSES, entryContent, writtenIn } from '@core/ledger';
 import { typedNumber } from '@core/ledger-rules';
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import { OfflineNote } from '@/components/shell/OfflineNote';
 import {
   Banner,
@@ -19,12 +19,12 @@ import {
   type SheetHandle,
 } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
-import { useNotice } from '@/contexts/ToastContext';
+import { useShowToast } from '@/contexts/ToastContext';
 import { useAction } from '@/hooks/useAction';
 import { useDraft } from '@/hooks/useDraft';
 import { useEntrySave } from '@/hooks/useEntrySave';
-import { explainError, explainFields } from '@/lib/explain';
-import { monthText } from '@/lib/format';
+import { explainError, explainFields } from '@/lib/i18n/explain';
+import { monthText } from '@/lib/i18n/format';
 import { deleteEntry } from '@/lib/ledger/entry-writes';
 import type { LocalEntry } from '@/lib/ledger/stored-entries';
 import { MoneyFields, NO_MONEY, type MoneyValues } from './MoneyFields';
@@ -36,7 +36,7 @@ export function EntrySheet({ original, date }: { original: LocalEntry | null; da
   const { t } = useTranslation();
   const sheet = useRef<SheetHandle>(null);
   const account = useAccount();
-  const notify = useNotice();
+  const toast = useShowToast();
   const { id, values, change, dirty } = useDraft<EntryValues>(
     original?.id,
     original
@@ -49,14 +49,14 @@ export function EntrySheet({ original, date }: { original: LocalEntry | null; da
     async () => {
       await saveContent(entryContent.parse({ ...values, amount: typedNumber(amount) }, { reportInput: true }));
       if (monthOfDay(values.date) !== monthOfDay(date))
-        notify(t('ledger.entry.elsewhere', { month: monthText(values.date) }));
+        toast(t('ledger.entry.elsewhere', { month: monthText(values.date) }));
       sheet.current?.leave();
     },
     { amount, categoryId, date: values.date, memo },
   );
 
   const refused = original?.unsent?.refusal;
-  const refusal = refused && new Refusal(refused.code, refused);
+  const refusal = refused && new ApiError(refused.code, refused);
   const errors = dirty ? save.errors : { ...explainFields(refusal), ...save.errors };
   const queueable = !original || Boolean(original.unsent);
 

@@ -10,7 +10,7 @@ import { usePalette } from '@/contexts/ThemeContext';
 import { useIsChild } from '@/hooks/useHousehold';
 import { useLedgerMonth } from '@/hooks/useLedger';
 import { useLocalDay } from '@/hooks/useNow';
-import { monthNameText, wonText } from '@/lib/format';
+import { monthNameText, wonText } from '@/lib/i18n/format';
 import { netTone } from './MonthTotalsCard';
 
 function NetOfThisMonth(): ReactNode {

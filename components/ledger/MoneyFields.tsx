@@ -6,7 +6,7 @@ import { entryContent, MONEY_FLOWS, type MoneyFlow } from '@core/ledger';
 import { typedNumber } from '@core/ledger-rules';
 import { ChipGroup, EmptyNote, Field, PendingNote, SegmentedSwitch, TextField } from '@/components/ui';
 import { useCategories } from '@/hooks/useLedger';
-import { wonText } from '@/lib/format';
+import { wonText } from '@/lib/i18n/format';
 
 /** What an entry and a recurring item share. The amount stays as typed until the save. */
 export interface MoneyValues {

@@ -8,7 +8,7 @@ import { Card, EmptyNote, ErrorNote, PageList } from '@/components/ui';
 import { GAP } from '@/constants';
 import { useOffline } from '@/hooks/useHousehold';
 import { useCategoryNames, useLedgerMonth } from '@/hooks/useLedger';
-import { dayText } from '@/lib/format';
+import { dayText } from '@/lib/i18n/format';
 import type { LocalEntry } from '@/lib/ledger/stored-entries';
 import { CategoryBars } from './CategoryBars';
 import { EntryRow } from './EntryRow';

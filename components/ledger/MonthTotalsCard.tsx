@@ -8,7 +8,7 @@ import { Card, PendingNote, PeriodStepper, Txt, useTextRoom } from '@/components
 import { GAP, TYPE_SCALE, type Tone } from '@/constants';
 import type { LedgerMonth } from '@/hooks/useLedger';
 import type { Remote } from '@/hooks/useRemote';
-import { monthText, wonText } from '@/lib/format';
+import { monthText, wonText } from '@/lib/i18n/format';
 
 const FIGURES = ['income', 'spend', 'net'] as const;
 const CHARACTER_WIDTH = 0.58 * TYPE_SCALE.sum.fontSize;

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyNote, PendingNote, RowGroup } from '@/components/ui';
 import { GAP } from '@/constants';
 import { useCategoryNames, useRecurringItems } from '@/hooks/useLedger';
-import { dayText, monthText } from '@/lib/format';
+import { dayText, monthText } from '@/lib/i18n/format';
 import { MoneyRow } from './MoneyRow';
 
 export function addRecurring(): void {

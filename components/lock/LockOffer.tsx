@@ -4,20 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Glyph, Txt } from '@/components/ui';
 import { GAP, SIZE } from '@/constants';
-import { useNotice } from '@/contexts/ToastContext';
+import { useShowToast } from '@/contexts/ToastContext';
 import { useCheckMethod } from '@/hooks/useLock';
 import { useLockSettings } from '@/hooks/useLockSettings';
 import { iconOfMethod } from './method-icons';
 
 export function LockOffer(): ReactNode {
   const { t } = useTranslation();
-  const notify = useNotice();
+  const toast = useShowToast();
   const method = useCheckMethod();
   const { preference, change } = useLockSettings();
   if (preference.enabled || preference.offered || method === null || method === 'none') return null;
 
   const accept = async (): Promise<void> => {
-    if (await change({ enabled: true })) notify(t('lock.turnedOn'));
+    if (await change({ enabled: true })) toast(t('lock.turnedOn'));
   };
   return (
     <Card title={t('lock.offer.title')} action={<Glyph icon={iconOfMethod(method)} size={SIZE.iconLg} />}>

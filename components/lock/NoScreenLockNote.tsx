@@ -3,17 +3,17 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
-import { useNotice } from '@/contexts/ToastContext';
+import { useShowToast } from '@/contexts/ToastContext';
 import { openScreenLockSettings } from '@/lib/device/screen-lock-settings';
 import { explainCheck } from '@/lib/lock/explain';
 
 export function NoScreenLockNote(): ReactNode {
   const { t } = useTranslation();
-  const notify = useNotice();
+  const toast = useShowToast();
   const open = openScreenLockSettings;
   const action = open && {
     label: t('common.openSettings'),
-    onPress: () => void open().catch(() => notify(t('lock.settingsFailed'))),
+    onPress: () => void open().catch(() => toast(t('lock.settingsFailed'))),
   };
   return <Banner icon={ShieldAlert} message={explainCheck('noScreenLock')} action={action ?? undefined} />;
 }

@@ -8,7 +8,7 @@ import { Emblem, Txt, useTextRoom } from '@/components/ui';
 import { colourOf, GAP } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useLocalDay } from '@/hooks/useNow';
-import { momentText } from '@/lib/format';
+import { momentText } from '@/lib/i18n/format';
 
 interface WritingProps {
   of: Post | Comment;

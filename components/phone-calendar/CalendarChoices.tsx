@@ -7,7 +7,7 @@ import { useConfirm } from '@/contexts/ConfirmContext';
 import { useAction } from '@/hooks/useAction';
 import { useCalendarSync } from '@/hooks/usePhoneCalendars';
 import type { Choices, PhoneCalendar } from '@/lib/phone-calendar/types';
-import { choose } from '@/lib/phone-calendar/upkeep';
+import { choose } from '@/lib/phone-calendar/watch';
 
 export function CalendarChoices({ calendars, choices }: { calendars: PhoneCalendar[]; choices: Choices }): ReactNode {
   const { t } = useTranslation();

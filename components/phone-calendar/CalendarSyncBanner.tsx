@@ -10,7 +10,7 @@ import { useCalendarSync } from '@/hooks/usePhoneCalendars';
 export function CalendarSyncBanner(): ReactNode {
   const { t } = useTranslation();
   const paused = useCalendarSync((state) => state.paused);
-  const waiting = useCalendarSync(({ doubts }) => doubts.length > 0);
+  const waiting = useCalendarSync(({ pendingDeletions }) => pendingDeletions.length > 0);
   const action = { label: t('phoneCalendar.banner.review'), onPress: () => router.push('/settings/calendar') };
   if (paused) {
     const words = { title: t('phoneCalendar.banner.paused'), message: t('phoneCalendar.banner.pausedWhy') };

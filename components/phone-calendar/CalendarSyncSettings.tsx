@@ -12,7 +12,7 @@ import { phoneCalendars } from '@/lib/device/phone-calendar';
 import { openSystemSettings } from '@/lib/device/system-settings';
 import { anyChosen } from '@/lib/phone-calendar/choices';
 import type { PhoneCalendars } from '@/lib/phone-calendar/types';
-import { endPausedSync } from '@/lib/phone-calendar/upkeep';
+import { endPausedSync } from '@/lib/phone-calendar/watch';
 import { CalendarChoices } from './CalendarChoices';
 import { CalendarSyncStatus } from './CalendarSyncStatus';
 import { DeletionQuestions } from './DeletionQuestions';

@@ -8,8 +8,8 @@ import { useAccount } from '@/contexts/AccountContext';
 import { useAction } from '@/hooks/useAction';
 import { useMinute } from '@/hooks/useNow';
 import { useCalendarSync } from '@/hooks/usePhoneCalendars';
-import { explainError } from '@/lib/explain';
-import { momentText } from '@/lib/format';
+import { explainError } from '@/lib/i18n/explain';
+import { momentText } from '@/lib/i18n/format';
 
 export function CalendarSyncStatus({ syncedAt }: { syncedAt: number | null }): ReactNode {
   const { t } = useTranslation();

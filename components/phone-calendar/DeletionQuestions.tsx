@@ -7,24 +7,30 @@ import { useAccount } from '@/contexts/AccountContext';
 import { useAction } from '@/hooks/useAction';
 import { useOffline } from '@/hooks/useHousehold';
 import { useCalendarSync } from '@/hooks/usePhoneCalendars';
-import { spanText } from '@/lib/format';
+import { spanText } from '@/lib/i18n/format';
 import { timesIn } from '@/lib/phone-calendar/fields';
-import type { Doubt, Verdict } from '@/lib/phone-calendar/types';
-import { settleDoubts } from '@/lib/phone-calendar/upkeep';
+import type { PendingDeletion, DeletionDecision } from '@/lib/phone-calendar/types';
+import { decideDeletions } from '@/lib/phone-calendar/watch';
 
 const KINDS = ['shared', 'personal', 'leftover'] as const;
 const MOST_SHOWN = 5;
 
-function DoubtCard({ kind, doubts }: { kind: Doubt['kind']; doubts: Doubt[] }): ReactNode {
+function PendingDeletionCard({
+  kind,
+  pendingDeletions,
+}: {
+  kind: PendingDeletion['kind'];
+  pendingDeletions: PendingDeletion[];
+}): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const answer = useAction((verdict: Verdict) => settleDoubts(account, doubts, verdict));
+  const answer = useAction((decision: DeletionDecision) => decideDeletions(account, pendingDeletions, decision));
   const disabled = useOffline() || answer.busy;
-  const unshown = doubts.length - MOST_SHOWN;
+  const unshown = pendingDeletions.length - MOST_SHOWN;
   return (
     <Card title={t(`phoneCalendar.doubts.${kind}.title`)}>
       <Txt tone="quiet">{t(`phoneCalendar.doubts.${kind}.message`)}</Txt>
-      {doubts.slice(0, MOST_SHOWN).map(({ scheduleId, fields }) => (
+      {pendingDeletions.slice(0, MOST_SHOWN).map(({ scheduleId, fields }) => (
         <View key={scheduleId}>
           <Txt numberOfLines={2}>{fields.title || t('phoneCalendar.untitled')}</Txt>
           <Txt variant="quiet">{spanText(timesIn(fields.when))}</Txt>
@@ -48,9 +54,13 @@ function DoubtCard({ kind, doubts }: { kind: Doubt['kind']; doubts: Doubt[] }): 
 }
 
 export function DeletionQuestions(): ReactNode {
-  const all = useCalendarSync(({ doubts }) => doubts);
+  const all = useCalendarSync(({ pendingDeletions }) => pendingDeletions);
   return KINDS.map((kind) => {
-    const doubts = all.filter((doubt) => doubt.kind === kind).sort((a, b) => (a.fields.when < b.fields.when ? -1 : 1));
-    return doubts.length > 0 && <DoubtCard key={kind} kind={kind} doubts={doubts} />;
+    const pendingDeletions = all
+      .filter((pendingDeletion) => pendingDeletion.kind === kind)
+      .sort((a, b) => (a.fields.when < b.fields.when ? -1 : 1));
+    return (
+      pendingDeletions.length > 0 && <PendingDeletionCard key={kind} kind={kind} pendingDeletions={pendingDeletions} />
+    );
   });
 }

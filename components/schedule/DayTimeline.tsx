@@ -7,7 +7,7 @@ import { GAP, SIZE } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useMinute } from '@/hooks/useNow';
 import type { LocalSchedule } from '@/lib/cache/schedules';
-import { clockText } from '@/lib/format';
+import { clockText } from '@/lib/i18n/format';
 import { ScheduleRow, TimeCell } from './ScheduleRow';
 
 function NowLine({ now }: { now: number }): ReactNode {

@@ -5,7 +5,7 @@ import { DeleteButton } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useSpace } from '@/hooks/useHousehold';
 import type { LocalSchedule } from '@/lib/cache/schedules';
-import { deleteSchedule } from '@/lib/sync/schedule-writes';
+import { deleteSchedule } from '@/lib/schedule/writes';
 
 interface DeleteScheduleButtonProps {
   schedule: LocalSchedule;

@@ -6,7 +6,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ringsAt } from '@core/days';
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import { ReminderNote } from '@/components/reminders/ReminderNote';
 import { Banner, Card, ColourTag, Field, Row, RowGroup, ToggleRow, Txt } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
@@ -15,8 +15,8 @@ import { useMinute } from '@/hooks/useNow';
 import { useSpaceLook } from '@/hooks/useSpaceLook';
 import { useTick } from '@/hooks/useTick';
 import type { LocalSchedule } from '@/lib/cache/schedules';
-import { explainError, explainFields } from '@/lib/explain';
-import { onTwoLines, spanText } from '@/lib/format';
+import { explainError, explainFields } from '@/lib/i18n/explain';
+import { onTwoLines, spanText } from '@/lib/i18n/format';
 import { dayAt } from '@/lib/schedule/draft-times';
 import { reminderPhrase } from '@/lib/schedule/wording';
 
@@ -36,7 +36,7 @@ export function ScheduleFacts({ schedule }: { schedule: LocalSchedule }): ReactN
   const stillToRing = (ringsAt(schedule) ?? 0) > now;
   const span = spanText(schedule);
   const severalDays = dayAt(schedule, 'start') !== dayAt(schedule, 'end');
-  const refusal = unsent?.refusal && new Refusal(unsent.refusal.code, unsent.refusal);
+  const refusal = unsent?.refusal && new ApiError(unsent.refusal.code, unsent.refusal);
 
   return (
     <>

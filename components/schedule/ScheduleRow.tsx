@@ -9,7 +9,7 @@ import { CORNER, GAP, SIZE } from '@/constants';
 import { useSpaceLook } from '@/hooks/useSpaceLook';
 import { useTick } from '@/hooks/useTick';
 import type { LocalSchedule } from '@/lib/cache/schedules';
-import { clockText } from '@/lib/format';
+import { clockText } from '@/lib/i18n/format';
 import { dayAt } from '@/lib/schedule/draft-times';
 import { reminderLabel, reminderPhrase } from '@/lib/schedule/wording';
 

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScheduleTimes } from '@core/schedule';
 import { DateTimeRow, RowGroup, ToggleRow } from '@/components/ui';
-import { clockText } from '@/lib/format';
+import { clockText } from '@/lib/i18n/format';
 import {
   asAllDay,
   asTimed,

@@ -12,7 +12,7 @@ import { useAccountWrites } from '@/hooks/useAccountWrites';
 import { useAction } from '@/hooks/useAction';
 import { useHousehold, useOffline } from '@/hooks/useHousehold';
 import { useSilence } from '@/hooks/useReminders';
-import { notifyStore } from '@/lib/alerts/upkeep';
+import { notifyStore } from '@/lib/notifications/watch';
 
 const ICONS = { reminders: AlarmClock, invites: MailOpen, activity: Users };
 

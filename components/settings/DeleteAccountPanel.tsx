@@ -40,12 +40,12 @@ function LastStep(): ReactNode {
   const { t } = useTranslation();
   const [confirm, offline] = [useConfirm(), useOffline()];
   const { identities } = useHousehold();
-  const { vouch, erase } = useAccountWrites();
+  const { confirmIdentity, erase } = useAccountWrites();
   const gate = useOwnerGate('deleteAccount');
 
   /** A fresh sign-in with a linked account stands for the owner check on a device that has none. */
   async function askAndErase(proof?: ProviderProof): Promise<void> {
-    if (proof) await vouch(proof);
+    if (proof) await confirmIdentity(proof);
     const sure = await confirm({
       title: t('account.deletion.question'),
       message: t('account.deletion.final'),

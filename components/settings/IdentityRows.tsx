@@ -6,16 +6,16 @@ import { localDayOf } from '@core/days';
 import { AwaitingSpaces } from '@/components/space/AwaitingSpaces';
 import { Button, Emblem, Row, RowGroup } from '@/components/ui';
 import { useConfirm } from '@/contexts/ConfirmContext';
-import { useNotice } from '@/contexts/ToastContext';
+import { useShowToast } from '@/contexts/ToastContext';
 import { useAccountWrites } from '@/hooks/useAccountWrites';
 import { useAction } from '@/hooks/useAction';
 import { useHousehold, useOffline } from '@/hooks/useHousehold';
-import { dayText } from '@/lib/format';
+import { dayText } from '@/lib/i18n/format';
 import { ProviderProofs } from './ProviderProofs';
 
 export function IdentityRows(): ReactNode {
   const { t } = useTranslation();
-  const notify = useNotice();
+  const toast = useShowToast();
   const { link } = useAccountWrites();
   const { identities } = useHousehold();
   const offline = useOffline();
@@ -24,7 +24,7 @@ export function IdentityRows(): ReactNode {
   const last = identities.length === 1;
   return (
     <>
-      <RowGroup hint={t(last ? 'errors.refusal.last_identity' : 'account.identities.any')}>
+      <RowGroup hint={t(last ? 'errors.api.last_identity' : 'account.identities.any')}>
         {identities.map((identity) => (
           <IdentityRow key={identity.provider} identity={identity} last={last} />
         ))}
@@ -35,7 +35,7 @@ export function IdentityRows(): ReactNode {
           among={PROVIDERS.filter((provider) => !identities.some((linked) => linked.provider === provider))}
           onProof={async (proof) => {
             await link(proof);
-            notify(t('account.identities.linked', { provider: t(`auth.provider.${proof.provider}`) }));
+            toast(t('account.identities.linked', { provider: t(`auth.provider.${proof.provider}`) }));
           }}
         />
       )}

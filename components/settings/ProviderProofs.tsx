@@ -7,7 +7,7 @@ import { FieldError, PendingNote, Txt } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import { useSignInOptions } from '@/hooks/useSignInOptions';
 import { obtainProof } from '@/lib/auth/proof';
-import { explainVerdict } from '@/lib/explain';
+import { explainRejection } from '@/lib/i18n/explain';
 
 interface ProviderProofsProps {
   /** Offered where the server and the device both have them. */
@@ -27,7 +27,7 @@ export function ProviderProofs({ among, heading, onProof }: ProviderProofsProps)
       setVerdict(undefined);
       const proof = await obtainProof(provider, options?.local ? name : undefined);
       if (!proof) return;
-      await onProof(proof).catch((failure: unknown) => setVerdict(explainVerdict(failure)));
+      await onProof(proof).catch((failure: unknown) => setVerdict(explainRejection(failure)));
     },
     { name },
   );

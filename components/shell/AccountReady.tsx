@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyNote, PendingNote } from '@/components/ui';
 import { AccountScope, useAccountOpening } from '@/contexts/AccountContext';
-import { FromNewerRelease, OpenElsewhere } from '@/lib/cache/connection';
-import { Threshold } from './Threshold';
+import { FromNewerRelease, OpenElsewhere } from '@/lib/device/ports/database';
+import { StartupPage } from './StartupPage';
 
 export function AccountReady({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
@@ -15,26 +15,26 @@ export function AccountReady({ children }: { children: ReactNode }): ReactNode {
   if (error instanceof OpenElsewhere) {
     const action = { label: t('common.retry'), onPress: retry };
     return (
-      <Threshold>
+      <StartupPage>
         <EmptyNote
           icon={AppWindow}
           title={t('schedule.sync.otherTab')}
           message={t('schedule.sync.closeOtherTab')}
           action={action}
         />
-      </Threshold>
+      </StartupPage>
     );
   }
   if (error instanceof FromNewerRelease) {
     return (
-      <Threshold>
+      <StartupPage>
         <EmptyNote icon={CircleAlert} title={t('schedule.sync.update')} message={t('schedule.sync.newerRelease')} />
-      </Threshold>
+      </StartupPage>
     );
   }
   return (
-    <Threshold>
+    <StartupPage>
       <PendingNote source={{ error, retry }} />
-    </Threshold>
+    </StartupPage>
   );
 }

@@ -6,8 +6,8 @@ import { ErrorNote, LoadingNote } from '@/components/ui';
 import { useSession } from '@/contexts/SessionContext';
 import { onWake } from '@/lib/device/wake';
 import { restoreSession } from '@/lib/session/session';
-import { followDeviceLanguage } from '@/lib/words';
-import { Threshold } from './Threshold';
+import { followDeviceLanguage } from '@/lib/i18n/instance';
+import { StartupPage } from './StartupPage';
 import { useCardOptions } from './useCardOptions';
 
 export function RootNavigator(): ReactNode {
@@ -18,13 +18,13 @@ export function RootNavigator(): ReactNode {
 
   if (session.status === 'loading' || session.status === 'unreadable') {
     return (
-      <Threshold>
+      <StartupPage>
         {session.status === 'unreadable' ? (
           <ErrorNote error={session.error} onRetry={restoreSession} />
         ) : (
           <LoadingNote />
         )}
-      </Threshold>
+      </StartupPage>
     );
   }
   return (

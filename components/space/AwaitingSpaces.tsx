@@ -1,4 +1,4 @@
-// Stands where spaces are missing. Only a device that is level with the server may say that there are none.
+// Stands where spaces are missing. Only a device that is in sync with the server may say that there are none.
 import type { ReactNode } from 'react';
 import { ErrorNote, LoadingNote } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';

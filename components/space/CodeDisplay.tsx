@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Txt, useSpokenOnIos, type OfferedAction } from '@/components/ui';
 import { CORNER, GAP } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useNotice } from '@/contexts/ToastContext';
+import { useShowToast } from '@/contexts/ToastContext';
 import { shareText as openShareSheet } from '@/lib/device/share';
 
 interface CodeDisplayProps {
@@ -24,13 +24,13 @@ interface CodeDisplayProps {
 
 export function CodeDisplay({ code, label, note, shareText, fresh, withdraw }: CodeDisplayProps): ReactNode {
   const { t } = useTranslation();
-  const notify = useNotice();
+  const toast = useShowToast();
   const spelt = `${label} ${[...code].join(' ')}`;
   useSpokenOnIos(fresh ? spelt : undefined);
   const share = (): Promise<unknown> =>
     openShareSheet(shareText).then(
-      (outcome) => outcome === 'copied' && notify(t('space.code.copied')),
-      () => notify(t('space.code.shareFailed'), { retry: share }),
+      (outcome) => outcome === 'copied' && toast(t('space.code.copied')),
+      () => toast(t('space.code.shareFailed'), { retry: share }),
     );
   return (
     <View role="group" aria-label={spelt} style={[styles.ticket, { backgroundColor: usePalette().well }]}>

@@ -1,7 +1,7 @@
 // A sheet that takes a code: an invite, or a further guardian's link code.
 import { useRef, type ReactNode } from 'react';
 import { SheetPage, type SheetHandle } from '@/components/ui';
-import { useNotice } from '@/contexts/ToastContext';
+import { useShowToast } from '@/contexts/ToastContext';
 import { useCodeEntry } from '@/hooks/useCodeEntry';
 import { CodeField } from './CodeField';
 
@@ -11,15 +11,15 @@ interface CodeSheetProps {
   label: string;
   hint: string;
   /** Gives what to say once the code is accepted, and where to go if not back. */
-  send(code: string): Promise<{ notice: string; path?: string }>;
+  send(code: string): Promise<{ confirmation: string; path?: string }>;
 }
 
 export function CodeSheet({ title, saveLabel, send, ...field }: CodeSheetProps): ReactNode {
-  const notify = useNotice();
+  const toast = useShowToast();
   const sheet = useRef<SheetHandle>(null);
   const entry = useCodeEntry(async (code) => {
-    const { notice, path } = await send(code);
-    notify(notice);
+    const { confirmation, path } = await send(code);
+    toast(confirmation);
     sheet.current?.leave(path);
   });
   return (

@@ -2,7 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { seatsIn, type Invite } from '@core/space';
+import { memberLimitOf, type Invite } from '@core/space';
 import type { HouseholdSpace } from '@core/sync';
 import { Button, Card, ErrorNote, Field, Txt } from '@/components/ui';
 import { GAP } from '@/constants';
@@ -12,7 +12,7 @@ import { useOffline } from '@/hooks/useHousehold';
 import { useMinute } from '@/hooks/useNow';
 import { useRemote } from '@/hooks/useRemote';
 import { useSpaceWrites } from '@/hooks/useSpaceWrites';
-import { momentText } from '@/lib/format';
+import { momentText } from '@/lib/i18n/format';
 import { CodeDisplay } from './CodeDisplay';
 import { RoleField } from './RoleField';
 
@@ -28,7 +28,7 @@ export function InviteCard({ space }: { space: HouseholdSpace }): ReactNode {
   // Oldest first and above the form, so that a new code appears where the person is looking.
   const open = data?.items.filter(({ expiresAt }) => Date.parse(expiresAt) > now).reverse();
   // An invite that is left over would work again once a seat is free, so it stays in sight to be revoked.
-  const full = space.members.length >= seatsIn(space.type);
+  const full = space.members.length >= memberLimitOf(space.type);
   if (full && !open?.length) return null;
 
   return (

@@ -14,7 +14,7 @@ export function JoinSpaceSheet(): ReactNode {
       label={t('space.join.code')}
       hint={t('space.join.hint')}
       send={(code) =>
-        join(code).then(({ id, name }) => ({ notice: t('space.join.done', { name }), path: `/space/${id}` }))
+        join(code).then(({ id, name }) => ({ confirmation: t('space.join.done', { name }), path: `/space/${id}` }))
       }
     />
   );

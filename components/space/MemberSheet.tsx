@@ -3,7 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Invite, Member, Space } from '@core/space';
 import { Button, SheetPage, Txt, type SheetHandle } from '@/components/ui';
-import { useNotice } from '@/contexts/ToastContext';
+import { useShowToast } from '@/contexts/ToastContext';
 import { useAction } from '@/hooks/useAction';
 import { useConfirmed } from '@/hooks/useConfirmed';
 import { useSend } from '@/hooks/useSend';
@@ -12,16 +12,16 @@ import { RoleField } from './RoleField';
 export function MemberSheet({ space, member }: { space: Space; member: Member }): ReactNode {
   const { t } = useTranslation();
   const send = useSend();
-  const notify = useNotice();
+  const toast = useShowToast();
   const sheet = useRef<SheetHandle>(null);
   const [role, setRole] = useState<Invite['role']>(member.role === 'viewer' ? 'viewer' : 'editor');
   const path = `/spaces/${space.id}/members/${member.userId}`;
   const names = { name: member.displayName, space: space.name };
   const adult = member.role !== 'child';
 
-  async function finish(sending: Promise<void>, notice?: string): Promise<void> {
+  async function finish(sending: Promise<void>, confirmation?: string): Promise<void> {
     await sending;
-    if (notice) notify(notice);
+    if (confirmation) toast(confirmation);
     sheet.current?.leave();
   }
   const save = useAction(() => finish(send('PATCH', path, { role })));

@@ -13,7 +13,7 @@ import { useOffline } from '@/hooks/useHousehold';
 import { useLocalDay } from '@/hooks/useNow';
 import { InviteCard } from './InviteCard';
 import { MemberList } from './MemberList';
-import { SpaceUpkeep } from './SpaceUpkeep';
+import { SpaceActions } from './SpaceActions';
 
 const TABS = ['schedule', 'news', 'members'] as const;
 
@@ -65,7 +65,7 @@ export function SpaceHome({ space, asked }: { space: HouseholdSpace; asked?: str
           <MemberList space={space} />
           {may(role, 'manage') && <InviteCard space={space} />}
           <ChildLinks space={space} />
-          {may(role, 'leave') && <SpaceUpkeep space={space} />}
+          {may(role, 'leave') && <SpaceActions space={space} />}
         </>
       )}
     </PushedPage>

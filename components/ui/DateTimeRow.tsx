@@ -9,7 +9,7 @@ import { GAP } from '@/constants';
 import { useConcealed } from '@/contexts/ConcealedContext';
 import { usePalette } from '@/contexts/ThemeContext';
 import { InlinePicker, openPickerDialog, type PickerMode } from '@/lib/device/date-picker';
-import { clockText, dayText } from '@/lib/format';
+import { clockText, dayText } from '@/lib/i18n/format';
 import { DateTimeLayout, ValuePill, type DateTimeRowProps } from './DateTimeLayout';
 import { Tappable } from './Tappable';
 

@@ -7,7 +7,7 @@ import { dayField } from '@core/fields';
 import { LIMITS } from '@core/limits';
 import { CORNER, GAP, SIZE } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
-import { dayText } from '@/lib/format';
+import { dayText } from '@/lib/i18n/format';
 import { DateTimeLayout, ValuePill, type DateTimeRowProps } from './DateTimeLayout';
 import { useSizedText } from './text-size';
 

@@ -8,7 +8,7 @@ import { BAR_TEXT_SCALE, CORNER, GAP, SIZE } from '@/constants';
 import { useConcealed } from '@/contexts/ConcealedContext';
 import { useOpenQuestion, type OpenQuestion } from '@/contexts/ConfirmContext';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useNoticeSlot, type ShownNotice } from '@/contexts/ToastContext';
+import { useToastSlot, type ShownToast } from '@/contexts/ToastContext';
 import { Button, IconButton } from './Button';
 import { Card } from './Card';
 import { useSpokenOnIos } from './Field';
@@ -24,7 +24,7 @@ const SHOWN_MS = { plain: 5000, withRetry: 12_000 };
 
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const question = useOpenQuestion();
-  const { notice, dismiss } = useNoticeSlot();
+  const { toast, dismiss } = useToastSlot();
   return (
     <View style={styles.fill}>
       <Inert when={question !== null}>
@@ -32,7 +32,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
         <KeyboardSafe style={[StyleSheet.absoluteFill, styles.passThrough]}>
           <View aria-live="polite" style={[styles.toastArea, styles.passThrough]}>
             <TextCeiling value={BAR_TEXT_SCALE}>
-              {notice && <NoticeStrip key={notice.id} notice={notice} dismiss={dismiss} />}
+              {toast && <ToastStrip key={toast.id} toast={toast} dismiss={dismiss} />}
             </TextCeiling>
           </View>
         </KeyboardSafe>
@@ -42,7 +42,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-function NoticeStrip({ notice: { message, retry }, dismiss }: { notice: ShownNotice; dismiss: () => void }): ReactNode {
+function ToastStrip({ toast: { message, retry }, dismiss }: { toast: ShownToast; dismiss: () => void }): ReactNode {
   const { t } = useTranslation();
   const { text, floatShadow } = usePalette();
   const marginBottom = usePillClearance() + GAP.md;

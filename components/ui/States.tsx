@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { GAP, SIZE } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
-import { explainError } from '@/lib/explain';
+import { explainError } from '@/lib/i18n/explain';
 import type { OfferedAction } from './Banner';
 import { Button } from './Button';
 import { Glyph, type IconShape } from './Glyph';

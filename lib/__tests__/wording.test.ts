@@ -1,19 +1,19 @@
 // Dates, money, failures and Inbox items, as each language shows them. The zone is Seoul.
 import { profileInput } from '@core/account';
 import { INBOX_KINDS, type InboxEvent, type InboxItem } from '@core/inbox';
-import { Refusal, REFUSALS, type RefusalCode } from '@core/refusal';
-import { Unreachable } from '../api/client';
-import { explainError, explainFields, explainProblem } from '../explain';
-import { clockText, dayText, monthText, nearDayText, spanText, wonText } from '../format';
-import { describeInboxItem, inboxTarget } from '../inbox-words';
-import { words } from '../words';
+import { ApiError, API_ERRORS, type ApiErrorCode } from '@core/api-error';
+import { NetworkError } from '../api/client';
+import { explainError, explainFields, explainProblem } from '../i18n/explain';
+import { clockText, dayText, monthText, nearDayText, spanText, wonText } from '../i18n/format';
+import { describeInboxItem, inboxTarget } from '../inbox/wording';
+import { i18n } from '../i18n/instance';
 
 jest.mock('../device/language', () => ({ deviceLanguage: () => 'en' }));
 jest.mock('../device/server-address', () => ({}));
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-01-06T07:30:00+09:00') });
-  await words.changeLanguage('en');
+  await i18n.changeLanguage('en');
 });
 afterEach(() => jest.useRealTimers());
 
@@ -36,7 +36,7 @@ describe('format', () => {
     ],
   ])('%s is %s', async (english, korean, text) => {
     expect(text()).toBe(english);
-    await words.changeLanguage('ko');
+    await i18n.changeLanguage('ko');
     expect(text()).toBe(korean);
   });
 
@@ -55,8 +55,12 @@ describe('format', () => {
 
 describe('explain', () => {
   test.each(['en', 'ko'])('every refusal has words of its own in %s', async (language) => {
-    await words.changeLanguage(language);
-    const errors = [...Object.keys(REFUSALS).map((code) => new Refusal(code as RefusalCode)), new Unreachable(), null];
+    await i18n.changeLanguage(language);
+    const errors = [
+      ...Object.keys(API_ERRORS).map((code) => new ApiError(code as ApiErrorCode)),
+      new NetworkError(),
+      null,
+    ];
     const said = errors.map(explainError);
     expect(new Set(said).size).toBe(errors.length);
     expect(said.join()).not.toMatch(/errors\.|{{/);
@@ -65,7 +69,7 @@ describe('explain', () => {
   test('the form and the server name a field in the same words', () => {
     const local = explainFields(profileInput.safeParse({ displayName: '가'.repeat(31), birthYear: 85 }).error);
     expect(local).toEqual({ displayName: 'Use 30 characters or fewer.', birthYear: 'Enter 1900 or more.' });
-    const refused = new Refusal('invalid_input', { field: 'displayName', problem: 'too_long', limit: 30 });
+    const refused = new ApiError('invalid_input', { field: 'displayName', problem: 'too_long', limit: 30 });
     expect(explainFields(refused)).toEqual({ displayName: local.displayName });
     expect(explainProblem({ field: 'amount', problem: 'too_large', limit: 1e9 })).toBe('Enter 1,000,000,000 or less.');
   });
@@ -76,7 +80,7 @@ describe('inbox words', () => {
     ({ event, title: 'Dentist', actorName: 'Jun', detail: {}, ...rest }) as InboxItem;
 
   test.each(['en', 'ko'])('every event has a headline of its own in %s', async (language) => {
-    await words.changeLanguage(language);
+    await i18n.changeLanguage(language);
     const said = Object.keys(INBOX_KINDS).map((event) => describeInboxItem(item(event as InboxEvent)).headline);
     expect(new Set(said).size).toBe(said.length);
     expect(said.join()).not.toMatch(/inbox\.|{{/);
@@ -94,7 +98,9 @@ describe('inbox words', () => {
   });
 
   test('each target has its path', () => {
-    const paths = (['schedule', 'space', 'post', 'entry'] as const).map((targetType) => inboxTarget({ targetType, targetId: 'x' }));
+    const paths = (['schedule', 'space', 'post', 'entry'] as const).map((targetType) =>
+      inboxTarget({ targetType, targetId: 'x' }),
+    );
     expect(paths).toEqual(['/schedule/x', '/space/x?tab=members', '/post/x', '/ledger']);
   });
 });

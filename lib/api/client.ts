@@ -1,13 +1,13 @@
-// One HTTP call to the backend. It gives the answer, or throws a Refusal or Unreachable.
-import { Refusal, REFUSALS, type RefusalBody } from '@core/refusal';
+// One HTTP call to the backend. It gives the answer, or throws an ApiError or a NetworkError.
+import { ApiError, API_ERRORS, type ApiErrorBody } from '@core/api-error';
 import { serverAddress } from '../device/server-address';
 
 export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
-const PATIENCE_MS = 15_000;
+const TIMEOUT_MS = 15_000;
 
 /** No answer came from our server. The request may or may not have been carried out. */
-export class Unreachable extends Error {
+export class NetworkError extends Error {
   constructor(cause?: unknown) {
     super('The server cannot be reached', { cause });
   }
@@ -23,7 +23,7 @@ export async function callApi<Answer = void>(
   if (body !== undefined) headers['content-type'] = 'application/json';
   if (sessionToken) headers.authorization = `Bearer ${sessionToken}`;
   const deadline = new AbortController();
-  const timer = setTimeout(() => deadline.abort(), PATIENCE_MS);
+  const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
   let response: Response;
   let answer: unknown;
   try {
@@ -31,12 +31,12 @@ export async function callApi<Answer = void>(
     response = await fetch(serverAddress() + path, request);
     answer = response.status === 204 ? undefined : await response.json();
   } catch (error) {
-    throw new Unreachable(error);
+    throw new NetworkError(error);
   } finally {
     clearTimeout(timer);
   }
   if (response.ok) return answer as Answer;
-  const refusal = answer as RefusalBody | null;
+  const refusal = answer as ApiErrorBody | null;
   // An error in any other shape is a proxy's or a captive portal's, not ours.
-  throw refusal && refusal.code in REFUSALS ? new Refusal(refusal.code, refusal) : new Unreachable(answer);
+  throw refusal && refusal.code in API_ERRORS ? new ApiError(refusal.code, refusal) : new NetworkError(answer);
 }

@@ -1,6 +1,6 @@
 // The device's cache: one connection, used in turns so that no query falls inside another's transaction.
-import { oneAtATime } from '../turns';
-import { FromNewerRelease, type Connection, type SqlValue } from './connection';
+import { createMutex } from '../util/mutex';
+import { FromNewerRelease, type Connection, type SqlValue } from '../device/ports/database';
 import { readDocument, writeDocument } from './documents';
 import { CACHE_MIGRATIONS } from './migrations';
 
@@ -45,7 +45,7 @@ async function dropAllButUnsent(sql: Sql): Promise<void> {
 export async function prepareCacheFile(connection: Connection): Promise<CacheFile> {
   await connection.execAsync('PRAGMA secure_delete = ON');
   await migrate(connection);
-  const inTurn = oneAtATime();
+  const mutex = createMutex();
 
   async function openFor(userId: string): Promise<Cache> {
     let wiped = false;
@@ -55,7 +55,7 @@ export async function prepareCacheFile(connection: Connection): Promise<CacheFil
       all: (source, ...values) => connection.getAllAsync(source, values),
     };
     const whileOpen = <Result>(work: () => Promise<Result>): Promise<Result> =>
-      wiped ? Promise.reject(new Error('This account has signed out')) : inTurn(work);
+      wiped ? Promise.reject(new Error('This account has signed out')) : mutex(work);
     const cache: Cache = {
       userId,
       run: (source, ...values) => whileOpen(() => direct.run(source, ...values)),

@@ -1,5 +1,5 @@
 // Records made on this device that the server has not yet confirmed. They outlive a restart and a lost session.
-import type { RefusalBody } from '@core/refusal';
+import type { ApiErrorBody } from '@core/api-error';
 import type { Sql } from './cache';
 
 export type OutboxKind = 'schedule' | 'entry';
@@ -11,11 +11,11 @@ export interface Unsent<Body = unknown> {
   /** Deleted before it was confirmed. The server may have it even so, and is told. */
   removed: boolean;
   /** Why the server refused it. It then waits to be edited or deleted. */
-  refusal: RefusalBody | null;
+  refusal: ApiErrorBody | null;
 }
 
 /** A record as this device knows it; `unsent` is set until the server has confirmed it. */
-export type Local<Stored> = Stored & { unsent?: { refusal: RefusalBody | null } };
+export type Local<Stored> = Stored & { unsent?: { refusal: ApiErrorBody | null } };
 
 interface Row {
   id: string;
@@ -32,7 +32,7 @@ async function select<Body>(sql: Sql, condition: string, ...values: string[]): P
     kind,
     body: JSON.parse(json) as Body,
     removed: removed === 1,
-    refusal: JSON.parse(refusal ?? 'null') as RefusalBody | null,
+    refusal: JSON.parse(refusal ?? 'null') as ApiErrorBody | null,
   }));
 }
 
@@ -82,6 +82,6 @@ export async function markSent(sql: Sql, item: Unsent): Promise<void> {
   await sql.run(`DELETE FROM outbox WHERE ${UNCHANGED}`, ...asSent(item));
 }
 
-export async function markRefused(sql: Sql, item: Unsent, refusal: RefusalBody): Promise<void> {
+export async function markRefused(sql: Sql, item: Unsent, refusal: ApiErrorBody): Promise<void> {
   await sql.run(`UPDATE outbox SET refusal = ? WHERE ${UNCHANGED}`, JSON.stringify(refusal), ...asSent(item));
 }

@@ -1,6 +1,6 @@
 // Schedules in the cache. Reading some days costs what those days hold, whatever the size of the history.
 import { DAY_MS, groupByDay, MINUTE_MS } from '@core/days';
-import type { Gone, Schedule } from '@core/schedule';
+import type { Tombstone, Schedule } from '@core/schedule';
 import type { Sql } from './cache';
 import { selectWithUnsent, type Local } from './outbox';
 
@@ -19,7 +19,7 @@ function rowOf(schedule: Schedule): unknown[] {
   return [id, spaceId, Number(allDay), span, startMs, endMs, ringMs, JSON.stringify(schedule)];
 }
 
-export async function storeSchedules(sql: Sql, items: readonly (Schedule | Gone)[]): Promise<void> {
+export async function storeSchedules(sql: Sql, items: readonly (Schedule | Tombstone)[]): Promise<void> {
   const latest = [...new Map(items.map((item) => [item.id, item])).values()];
   const gone = latest.filter((item) => item.deleted).map(({ id }) => id);
   const rows = latest.filter((item) => !item.deleted).map(rowOf);

@@ -1,7 +1,7 @@
 // Opens the phone's cache file, encrypted by SQLCipher with a key from the keychain.
 import { getRandomBytes } from 'expo-crypto';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import { CACHE_FILE, type Connection } from '../cache/connection';
+import { CACHE_FILE, type Connection } from './ports/database';
 import { secrets } from './vault';
 
 const KEY_NAME = 'cache-key';

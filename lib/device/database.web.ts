@@ -1,6 +1,6 @@
 // Opens the browser's cache file. Only one tab can hold it at a time.
 import { openDatabaseAsync } from 'expo-sqlite';
-import { CACHE_FILE, OpenElsewhere, type Connection } from '../cache/connection';
+import { CACHE_FILE, OpenElsewhere, type Connection } from './ports/database';
 
 // Long enough for a page that is being reloaded to let go.
 const HANDOVER_MS = 1500;

@@ -1,8 +1,8 @@
 // Local notifications on a phone.
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { Notice, Notifier } from '../alerts/notice';
-import { words } from '../words';
+import type { LocalNotification, Notifier } from './ports/notifier';
+import { i18n } from '../i18n/instance';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -17,21 +17,21 @@ let channelLanguage: string | undefined;
 
 /** Android's settings list these by name, and it asks for the permission only once one exists. */
 async function nameChannels(): Promise<void> {
-  const { language } = words;
+  const { language } = i18n;
   if (Platform.OS !== 'android' || channelLanguage === language) return;
   const { HIGH, DEFAULT } = Notifications.AndroidImportance;
   for (const [id, importance] of [
     ['reminders', HIGH],
     ['updates', DEFAULT],
   ] as const) {
-    await Notifications.setNotificationChannelAsync(id, { name: words.t(`reminders.channel.${id}`), importance });
+    await Notifications.setNotificationChannelAsync(id, { name: i18n.t(`reminders.channel.${id}`), importance });
   }
   channelLanguage = language;
 }
 
 // The whole notice travels in `data`, since iOS gives back a date trigger as an interval with no start.
-function noticesIn(requests: Notifications.NotificationRequest[]): Notice[] {
-  return requests.flatMap(({ content }) => (content.data?.notice as Notice | undefined) ?? []);
+function notificationsIn(requests: Notifications.NotificationRequest[]): LocalNotification[] {
+  return requests.flatMap(({ content }) => (content.data?.notice as LocalNotification | undefined) ?? []);
 }
 
 // A force stop on Android drops every alarm but leaves the list, so only those set since the app started are sure.
@@ -48,19 +48,20 @@ export const notifier: Notifier = {
     await nameChannels();
     await Notifications.requestPermissionsAsync();
   },
-  pending: async () => noticesIn(await Notifications.getAllScheduledNotificationsAsync()),
+  pending: async () => notificationsIn(await Notifications.getAllScheduledNotificationsAsync()),
   isArmed: (id) => Platform.OS !== 'android' || setSinceStart.has(id),
-  shown: async () => noticesIn((await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request)),
-  async post(notice) {
+  shown: async () =>
+    notificationsIn((await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request)),
+  async post(notification) {
     await nameChannels();
-    const { id, title, body, at, channel: channelId } = notice;
+    const { id, title, body, at, channel: channelId } = notification;
     const type = Notifications.SchedulableTriggerInputTypes.DATE;
     // iOS rejects a date that has passed, and Android drops it. Showing at once leaves Android's alarm of that id set.
     const due = at <= Date.now();
     if (due) await Notifications.cancelScheduledNotificationAsync(id);
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, data: { notice } },
+      content: { title, body, sound: true, data: { notice: notification } },
       trigger: due ? { channelId } : { type, date: at, channelId },
     });
     setSinceStart.add(id);
@@ -69,7 +70,7 @@ export const notifier: Notifier = {
   dismiss: (id) => Notifications.dismissNotificationAsync(id),
   onDelivered(listener) {
     const subscription = Notifications.addNotificationReceivedListener(({ request }) =>
-      noticesIn([request]).forEach((notice) => listener(notice)),
+      notificationsIn([request]).forEach((notification) => listener(notification)),
     );
     return () => subscription.remove();
   },
@@ -77,7 +78,7 @@ export const notifier: Notifier = {
     function follow(response: Notifications.NotificationResponse | null): void {
       if (!response) return;
       Notifications.clearLastNotificationResponse();
-      for (const { path } of noticesIn([response.notification.request])) listener(path);
+      for (const { path } of notificationsIn([response.notification.request])) listener(path);
     }
     const subscription = Notifications.addNotificationResponseReceivedListener(follow);
     follow(Notifications.getLastNotificationResponse());

@@ -1,10 +1,10 @@
 // Notifications in a browser. The page keeps the time itself, so they ring only while it is open.
 import { MINUTE_MS } from '@core/days';
-import type { Notice, Notifier } from '../alerts/notice';
+import type { LocalNotification, Notifier } from './ports/notifier';
 
-const waiting = new Map<string, { notice: Notice; timer: ReturnType<typeof setTimeout> }>();
-const onScreen = new Map<string, { notice: Notice; handle: Notification }>();
-const deliveryListeners = new Set<(notice: Notice) => void>();
+const waiting = new Map<string, { notification: LocalNotification; timer: ReturnType<typeof setTimeout> }>();
+const onScreen = new Map<string, { notification: LocalNotification; handle: Notification }>();
+const deliveryListeners = new Set<(notification: LocalNotification) => void>();
 const tapListeners = new Set<(path: string) => void>();
 
 // Chrome on Android has the API, but its constructor throws: only a service worker may notify there.
@@ -20,25 +20,28 @@ function dismiss(id: string): void {
   onScreen.delete(id);
 }
 
-function show(notice: Notice): void {
+function show(notification: LocalNotification): void {
   // Closing an earlier one first makes this one ring; with the same tag it would replace it silently.
-  dismiss(notice.id);
-  const handle = new Notification(notice.title, { body: notice.body, tag: notice.id });
-  onScreen.set(notice.id, { notice, handle });
+  dismiss(notification.id);
+  const handle = new Notification(notification.title, { body: notification.body, tag: notification.id });
+  onScreen.set(notification.id, { notification, handle });
   handle.onclick = () => {
     window.focus();
-    dismiss(notice.id);
-    tapListeners.forEach((listener) => listener(notice.path));
+    dismiss(notification.id);
+    tapListeners.forEach((listener) => listener(notification.path));
   };
-  deliveryListeners.forEach((listener) => listener(notice));
+  deliveryListeners.forEach((listener) => listener(notification));
 }
 
-function post(notice: Notice): void {
-  cancel(notice.id);
-  const left = notice.at - Date.now();
-  if (left <= 0) return show(notice);
+function post(notification: LocalNotification): void {
+  cancel(notification.id);
+  const left = notification.at - Date.now();
+  if (left <= 0) return show(notification);
   // A timer stands still while the computer sleeps and overflows after 24 days, so the clock is read every minute.
-  waiting.set(notice.id, { notice, timer: setTimeout(() => post(notice), Math.min(left, MINUTE_MS)) });
+  waiting.set(notification.id, {
+    notification,
+    timer: setTimeout(() => post(notification), Math.min(left, MINUTE_MS)),
+  });
 }
 
 export const notifier: Notifier = {
@@ -47,10 +50,10 @@ export const notifier: Notifier = {
     return Notification.permission === 'default' ? 'unasked' : Notification.permission;
   },
   ask: async () => void (await Notification.requestPermission()),
-  pending: async () => [...waiting.values()].map(({ notice }) => notice),
+  pending: async () => [...waiting.values()].map(({ notification }) => notification),
   isArmed: () => true,
-  shown: async () => [...onScreen.values()].map(({ notice }) => notice),
-  post: async (notice) => post(notice),
+  shown: async () => [...onScreen.values()].map(({ notification }) => notification),
+  post: async (notification) => post(notification),
   cancel: async (id) => cancel(id),
   dismiss: async (id) => dismiss(id),
   onDelivered(listener) {

@@ -10,7 +10,7 @@ import {
 import { Platform } from 'react-native';
 import type { CheckFailure, CheckMethod, CheckOutcome } from '../lock/check';
 
-export interface PromptWords {
+export interface PromptText {
   reason: string;
   cancel: string;
   usePasscode: string;
@@ -52,7 +52,7 @@ export async function ownerCheckMethod(): Promise<CheckMethod> {
 
 /** One call covers biometrics and then the passcode; the system decides when to move from one to the other. */
 export async function askOwner(
-  { reason, cancel, usePasscode }: PromptWords,
+  { reason, cancel, usePasscode }: PromptText,
   deliberate: boolean,
 ): Promise<CheckOutcome> {
   const result = await authenticateAsync({

@@ -1,6 +1,6 @@
 // The browser's owner check: WebAuthn on the computer's own authenticator, with user verification required.
 import type { CheckMethod, CheckOutcome } from '../lock/check';
-import type { PromptWords } from './owner-check';
+import type { PromptText } from './owner-check';
 
 const CREDENTIAL_KEY = 'owner-credential';
 const FLAGS_BYTE = 32;
@@ -56,7 +56,7 @@ export async function ownerCheckMethod(): Promise<CheckMethod> {
   return usable && (await PublicKeyCredential.isUserVerifyingPlatformAuthenticatorAvailable()) ? 'browser' : 'none';
 }
 
-export async function askOwner({ credentialName }: PromptWords): Promise<CheckOutcome> {
+export async function askOwner({ credentialName }: PromptText): Promise<CheckOutcome> {
   openPrompt = new AbortController();
   const { signal } = openPrompt;
   if ((await ownerCheckMethod()) === 'none') return 'noScreenLock';

@@ -1,6 +1,6 @@
 // Saving and deleting ledger entries. A new one is queued, so it needs no connection.
 import { sameEntry, writtenIn, type EntryContent, type LedgerEntry } from '@core/ledger';
-import type { Gone } from '@core/schedule';
+import type { Tombstone } from '@core/schedule';
 import { findUnsent, type Unsent } from '../cache/outbox';
 import { recordWrites, type Edit, type Queued } from '../sync/record-writes';
 import type { Account } from '../sync/types';
@@ -20,7 +20,7 @@ const { queue, writeNow, versionOf, erase, send } = recordWrites<QueuedEntry>({
   same: sameEntry,
 });
 
-function put(account: Account, entry: QueuedEntry): Promise<LedgerEntry | Gone> {
+function put(account: Account, entry: QueuedEntry): Promise<LedgerEntry | Tombstone> {
   const { id, updatedAt, base } = entry;
   return account.request('PUT', `${PATH}/${id}`, { ...writtenIn(entry), updatedAt, baseUpdatedAt: base });
 }

@@ -23,7 +23,7 @@ async function writeItem<Item extends { id: string }>(
     else items.delete(id);
     await writeDocument(account.cache, list.key, { ...kept, items: [...items.values()] });
   });
-  account.announce('ledger');
+  account.invalidate('ledger');
   void account.sync();
 }
 

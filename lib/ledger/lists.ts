@@ -5,8 +5,8 @@ import type { Sql } from '../cache/cache';
 import { readDocument, writeDocument } from '../cache/documents';
 import { readPosition } from '../sync/pull';
 import type { Account } from '../sync/types';
-import { oneAtATime, type Turns } from '../turns';
-import { words } from '../words';
+import { createMutex, type Mutex } from '../util/mutex';
+import { i18n } from '../i18n/instance';
 import { replaceMonth } from './stored-entries';
 
 export interface LedgerList<Item> {
@@ -28,7 +28,7 @@ export interface KeptList<Item> {
 export const CATEGORIES: LedgerList<Category> = {
   key: 'ledger categories',
   path: '/ledger/categories',
-  query: () => `language=${words.language}`,
+  query: () => `language=${i18n.language}`,
   period: () => '',
 };
 
@@ -69,22 +69,22 @@ async function fetchIfStale<Item>(account: Account, list: LedgerList<Item>): Pro
       await list.store?.(sql, items);
       await writeDocument(sql, list.key, { mark, items: list.store ? [] : items });
     });
-    return account.announce('ledger');
+    return account.invalidate('ledger');
   }
 }
 
-const turns = new WeakMap<Account, Record<string, Turns>>();
+const mutexes = new WeakMap<Account, Record<string, Mutex>>();
 
 /** Calls for one list take turns, so that those who ask together share one request. */
-export function levelList<Item>(account: Account, list: LedgerList<Item>): Promise<void> {
-  const lists = turns.get(account) ?? {};
-  turns.set(account, lists);
-  return (lists[list.key] ??= oneAtATime())(() => fetchIfStale(account, list));
+export function reconcileList<Item>(account: Account, list: LedgerList<Item>): Promise<void> {
+  const lists = mutexes.get(account) ?? {};
+  mutexes.set(account, lists);
+  return (lists[list.key] ??= createMutex())(() => fetchIfStale(account, list));
 }
 
 /** A step of each sync. It keeps what Home shows, and what a new entry needs offline, whichever screens are opened. */
-export async function levelLedger(account: Account): Promise<void> {
+export async function reconcileLedger(account: Account): Promise<void> {
   if (account.state.getState().household.user.kind === 'child') return;
   const month = monthOfDay(localDayOf(Date.now()));
-  await Promise.all([levelList(account, CATEGORIES), levelList(account, monthList(month))]);
+  await Promise.all([reconcileList(account, CATEGORIES), reconcileList(account, monthList(month))]);
 }

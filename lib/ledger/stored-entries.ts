@@ -1,13 +1,13 @@
 // Ledger entries in the cache, by month. One that is also queued is seen once, as it was queued.
 import { monthOfDay } from '@core/days';
 import type { LedgerEntry } from '@core/ledger';
-import type { Gone } from '@core/schedule';
+import type { Tombstone } from '@core/schedule';
 import type { Sql } from '../cache/cache';
 import { selectWithUnsent, type Local } from '../cache/outbox';
 
 export type LocalEntry = Local<LedgerEntry>;
 
-export async function storeEntries(sql: Sql, items: readonly (LedgerEntry | Gone)[]): Promise<void> {
+export async function storeEntries(sql: Sql, items: readonly (LedgerEntry | Tombstone)[]): Promise<void> {
   for (const { id } of items.filter((item) => item.deleted)) await sql.run('DELETE FROM entries WHERE id = ?', id);
   await sql.run(
     `REPLACE INTO entries SELECT value ->> 'id', substr(value ->> 'date', 1, 7), value FROM json_each(?)`,

@@ -1,7 +1,7 @@
 // Ledger records in words, and the day that a new entry starts on.
 import { lastDayOf, monthOfDay } from '@core/days';
 import type { EntryContent } from '@core/ledger';
-import { wonText } from '../format';
+import { wonText } from '../i18n/format';
 
 /** +₩3,000,000 for income and −₩84,000 for spending. */
 export function flowText({ type, amount }: Pick<EntryContent, 'type' | 'amount'>): string {

@@ -1,6 +1,6 @@
 // The lock of one signed-in session: its runtime, its settings, and the guard on changing them.
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { coalesced, oneAtATime } from '../turns';
+import { coalesced, createMutex } from '../util/mutex';
 import type { CheckMethod, CheckOutcome, CheckPurpose } from './check';
 import type { Presence } from './machine';
 import {
@@ -45,7 +45,7 @@ export function createAppLock(ports: LockPorts, presence: Presence): AppLock {
   const runtime = createLockRuntime(ports, presence);
   const preference = createStore<LockPreference>(() => DEFAULT_PREFERENCE);
   const method = createStore<CheckMethod | null>(() => null);
-  const inTurn = oneAtATime();
+  const mutex = createMutex();
 
   function obey(next: LockPreference, byOwner: boolean): void {
     runtime.send({ type: 'configured', enabled: next.enabled, delayMs: next.delaySeconds * 1000, byOwner });
@@ -64,7 +64,7 @@ export function createAppLock(ports: LockPorts, presence: Presence): AppLock {
   }
 
   function load(): Promise<void> {
-    return inTurn(async () => {
+    return mutex(async () => {
       const fresh = ports.sessionCopy() === null;
       const { preference: decided, stored } = await decidePreference(ports);
       if (fresh) ports.forgetCredential();
@@ -77,7 +77,7 @@ export function createAppLock(ports: LockPorts, presence: Presence): AppLock {
   }
 
   function apply(change: LockChange): Promise<void> {
-    return inTurn(async () => {
+    return mutex(async () => {
       const current = preference.getState();
       const next = { ...current, ...change };
       if (next.enabled !== current.enabled) Object.assign(next, { unsent: true, offered: true, showText: false });
@@ -102,7 +102,7 @@ export function createAppLock(ports: LockPorts, presence: Presence): AppLock {
   }
 
   function followAccount(): Promise<void> {
-    return inTurn(async () => {
+    return mutex(async () => {
       const current = preference.getState();
       if (current.enabled || !(await accountWantsLock(ports, current))) return;
       const next = { ...current, enabled: true };
@@ -115,7 +115,7 @@ export function createAppLock(ports: LockPorts, presence: Presence): AppLock {
   const tellAccount = coalesced(async () => {
     const told = preference.getState();
     if (!told.unsent || !(await ports.tellAccount(told.enabled))) return;
-    await inTurn(async () => {
+    await mutex(async () => {
       const next = { ...preference.getState(), unsent: false };
       if (next.enabled !== told.enabled) return;
       await save(next);

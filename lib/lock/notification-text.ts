@@ -23,6 +23,6 @@ export function onNotificationTextChange(listener: () => void): () => void {
   return () => listeners.delete(listener);
 }
 
-export function announceNotificationText(): void {
+export function emitNotificationTextChange(): void {
   listeners.forEach((listener) => listener());
 }

@@ -1,23 +1,23 @@
 // Connects the lock of one session to this device's clocks, storage and prompt.
-import { Unreachable } from '../api/client';
+import { NetworkError } from '../api/client';
 import { readClocks } from '../device/clocks';
 import { askOwner, dismissOwnerPrompt, forgetOwnerCredential, ownerCheckMethod } from '../device/owner-check';
 import { preferences } from '../device/preferences';
 import { rememberLock, sessionStore } from '../session/session';
 import { currentAccount } from '../sync/current';
-import { words } from '../words';
+import { i18n } from '../i18n/instance';
 import type { LockPorts } from './app-lock';
 
 /** Storage that stays silent counts as unreadable, so that the owner gets a prompt and not a blank screen. */
-const STORAGE_PATIENCE_MS = 10_000;
+const STORAGE_TIMEOUT_MS = 10_000;
 
 export function reportLockFault(error: unknown): void {
   console.warn('App lock:', error);
 }
 
-function withPatience<Result>(work: Promise<Result>): Promise<Result> {
+function withTimeout<Result>(work: Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('Storage did not answer')), STORAGE_PATIENCE_MS);
+    const timer = setTimeout(() => reject(new Error('Storage did not answer')), STORAGE_TIMEOUT_MS);
     work.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }
@@ -37,7 +37,7 @@ export function lockPortsFor(token: string, userId: string): LockPorts {
     try {
       await account.request('PATCH', '/me', { lockEnabled });
     } catch (error) {
-      if (error instanceof Unreachable) return false;
+      if (error instanceof NetworkError) return false;
       throw error;
     }
     await account.sync();
@@ -49,17 +49,17 @@ export function lockPortsFor(token: string, userId: string): LockPorts {
     ask: (purpose) =>
       askOwner(
         {
-          reason: words.t(`lock.prompt.${purpose}`),
-          cancel: words.t('lock.prompt.cancel'),
-          usePasscode: words.t('lock.prompt.usePasscode'),
-          credentialName: words.t('lock.prompt.credentialName'),
+          reason: i18n.t(`lock.prompt.${purpose}`),
+          cancel: i18n.t('lock.prompt.cancel'),
+          usePasscode: i18n.t('lock.prompt.usePasscode'),
+          credentialName: i18n.t('lock.prompt.credentialName'),
         },
         purpose !== 'unlock',
       ),
     dismiss: dismissOwnerPrompt,
     method: ownerCheckMethod,
     forgetCredential: forgetOwnerCredential,
-    read: () => withPatience(preferences.read(key)),
+    read: () => withTimeout(preferences.read(key)),
     write: (text) => preferences.write(key, text),
     sessionCopy() {
       const { record } = sessionStore.getState();

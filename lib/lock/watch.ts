@@ -3,7 +3,7 @@ import { currentPresence, onPresence } from '../device/presence';
 import { setScreenPrivacy } from '../device/screen-privacy';
 import type { Account } from '../sync/types';
 import type { AppLock } from './app-lock';
-import { allowsText, announceNotificationText } from './notification-text';
+import { allowsText, emitNotificationTextChange } from './notification-text';
 import { reportLockFault } from './ports';
 
 export function watchDevice(lock: AppLock): () => void {
@@ -20,7 +20,7 @@ export function watchDevice(lock: AppLock): () => void {
     }),
     lock.preference.subscribe((preference, before) => {
       if (preference.enabled !== before.enabled) protect(preference.enabled);
-      if (allowsText(preference) !== allowsText(before)) announceNotificationText();
+      if (allowsText(preference) !== allowsText(before)) emitNotificationTextChange();
     }),
   ];
   lock.send({ type: 'moved', presence: currentPresence() });

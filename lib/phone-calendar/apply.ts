@@ -1,13 +1,13 @@
 // Carries out a plan. It can be cut off anywhere: the next pass reads both sides again and goes on from there.
-import { isRefusal } from '@core/refusal';
+import { isApiError } from '@core/api-error';
 import { contentOf, type Schedule } from '@core/schedule';
-import { deleteSchedule, saveSchedule } from '../sync/schedule-writes';
+import { deleteSchedule, saveSchedule } from '../schedule/writes';
 import { FIELD_NAMES, fieldsOf, notesWith, seeEvent, timesIn } from './fields';
 import { dropLinks, writeLinks } from './links';
 import { isEmpty, isWritable, linkOf, type Merge } from './merge';
 import type { Plan } from './plan';
-import type { Scene } from './scene';
-import type { SyncParts } from './survey';
+import type { Snapshot } from './snapshot';
+import type { SyncParts } from './take-snapshot';
 import type { Link } from './types';
 import { contentWith, newImports, originOf, saveOf, upload, type Upload } from './upload';
 
@@ -21,7 +21,12 @@ export interface Tally {
 const LONG_AGO = '2000-01-01T00:00:00.000Z';
 
 /** `refusedIds` carries the ids that the server refused from one pass to the next. */
-export async function applyPlan(parts: SyncParts, scene: Scene, plan: Plan, refusedIds: Set<string>): Promise<Tally> {
+export async function applyPlan(
+  parts: SyncParts,
+  snapshot: Snapshot,
+  plan: Plan,
+  refusedIds: Set<string>,
+): Promise<Tally> {
   const { account, device } = parts;
   const { cache } = account;
   const tally = { done: plan.unlink.length, skipped: 0 };
@@ -29,13 +34,13 @@ export async function applyPlan(parts: SyncParts, scene: Scene, plan: Plan, refu
   const skip = (): undefined => void (tally.skipped += 1);
   const onPhone = <Result>(work: Promise<Result>): Promise<Result | undefined> => work.then(count, skip);
   const onServer = (work: Promise<unknown>): Promise<unknown> =>
-    work.then(count, (error: unknown) => (isRefusal(error) && error.status < 500 ? skip() : Promise.reject(error)));
+    work.then(count, (error: unknown) => (isApiError(error) && error.status < 500 ? skip() : Promise.reject(error)));
   const uploads: Upload[] = [];
 
   async function copyToPhone({ link, schedule, event, toPhone, lost }: Merge): Promise<void> {
     const { title, when, memo } = toPhone;
-    const marker = link.maker ? { scheduleId: schedule.id, person: scene.person, maker: link.maker } : null;
-    const rewritesNotes = memo !== undefined || (marker && !event.marker && isWritable(scene, event));
+    const marker = link.maker ? { scheduleId: schedule.id, person: snapshot.person, maker: link.maker } : null;
+    const rewritesNotes = memo !== undefined || (marker && !event.marker && isWritable(snapshot, event));
     if (isEmpty(toPhone) && !rewritesNotes) return;
     if (!isEmpty(lost)) {
       const body = { ...contentWith(contentOf(schedule), lost), updatedAt: LONG_AGO };
@@ -68,7 +73,7 @@ export async function applyPlan(parts: SyncParts, scene: Scene, plan: Plan, refu
 
   async function exportOne(schedule: Schedule, calendarId: string): Promise<void> {
     const { id: scheduleId, title } = schedule;
-    const { person, maker } = scene;
+    const { person, maker } = snapshot;
     const app = fieldsOf(schedule);
     const where = { eventId: '', calendarId, via: calendarId };
     const intent: Link = { scheduleId, ...where, maker, repeats: false, app, phone: app, pending: true };
@@ -95,13 +100,13 @@ export async function applyPlan(parts: SyncParts, scene: Scene, plan: Plan, refu
     const origin = { externalEventId, externalCalendarId, readOnly: false };
     uploads.push({ item: saveOf(id, contentOf(schedule), origin, schedule) });
   }
-  const arrivals = plan.imports.map((event): [typeof event, boolean] => [event, !isWritable(scene, event)]);
+  const arrivals = plan.imports.map((event): [typeof event, boolean] => [event, !isWritable(snapshot, event)]);
   const all = [...uploads, ...(await newImports(account, arrivals, refusedIds))];
   const { invalid, refused } = await upload(account, all);
   for (const id of refused) refusedIds.add(id);
   // A refusal counts as progress too, since the next pass offers the event under another id.
   tally.done += all.length - invalid.length;
   tally.skipped += invalid.length + refused.length;
-  for (const schedule of plan.exports) await exportOne(schedule, scene.exportId!);
+  for (const schedule of plan.exports) await exportOne(schedule, snapshot.exportId!);
   return tally;
 }

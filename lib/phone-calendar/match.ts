@@ -1,7 +1,7 @@
 // Finds each link's event: by marker, then by id and content together, since an id may change or pass to another event.
 import { DAY_MS } from '@core/days';
 import { fieldsOf, likenessOf, timesIn } from './fields';
-import { inWindow, type Scene } from './scene';
+import { inWindow, type Snapshot } from './snapshot';
 import type { Link, SeenEvent } from './types';
 
 export interface Matches {
@@ -13,7 +13,7 @@ export interface Matches {
   free: Set<SeenEvent>;
 }
 
-export type MatchedScene = Scene & { matches: Matches };
+export type MatchedSnapshot = Snapshot & { matches: Matches };
 
 const FURTHEST_OCCURRENCE_MOVE_MS = 7 * DAY_MS;
 
@@ -27,45 +27,49 @@ export function groupedBy<Item>(items: Iterable<Item>, keyOf: (item: Item) => st
 }
 
 /** Of this person's copies, the one that counts. Two phones that see the same copies choose the same maker's. */
-export function foremostCopy(scene: Scene, copies: readonly SeenEvent[] = [], link?: Link): SeenEvent | undefined {
+export function foremostCopy(
+  snapshot: Snapshot,
+  copies: readonly SeenEvent[] = [],
+  link?: Link,
+): SeenEvent | undefined {
   const rank = ({ calendarId, marker, id, fields }: SeenEvent): string =>
     [
       calendarId !== link?.calendarId,
-      calendarId !== scene.exportId,
+      calendarId !== snapshot.exportId,
       marker!.maker,
       link && likenessOf(fields) !== likenessOf(link.phone),
       id !== link?.eventId,
     ].join();
-  const own = copies.filter(({ marker }) => marker!.person === scene.person);
+  const own = copies.filter(({ marker }) => marker!.person === snapshot.person);
   return own.sort((a, b) => (rank(a) < rank(b) ? -1 : 1))[0];
 }
 
-function mayBeSame(scene: Scene, link: Link, { fields, repeats }: SeenEvent): boolean {
+function mayBeSame(snapshot: Snapshot, link: Link, { fields, repeats }: SeenEvent): boolean {
   const { title, when } = link.phone;
   if (link.repeats && repeats) {
     const moved = Date.parse(timesIn(fields.when).start) - Date.parse(timesIn(when).start);
-    return when === fields.when || (inWindow(scene, link.phone) && Math.abs(moved) < FURTHEST_OCCURRENCE_MOVE_MS);
+    return when === fields.when || (inWindow(snapshot, link.phone) && Math.abs(moved) < FURTHEST_OCCURRENCE_MOVE_MS);
   }
-  return (!link.maker && inWindow(scene, link.phone)) || title === fields.title || when === fields.when;
+  return (!link.maker && inWindow(snapshot, link.phone)) || title === fields.title || when === fields.when;
 }
 
-export function matchEvents(scene: Scene): Matches {
-  const free = new Set(scene.events.filter(({ marker }) => !marker));
+export function matchEvents(snapshot: Snapshot): Matches {
+  const free = new Set(snapshot.events.filter(({ marker }) => !marker));
   const marked = groupedBy(
-    scene.events.filter(({ marker }) => marker),
+    snapshot.events.filter(({ marker }) => marker),
     ({ marker }) => marker!.scheduleId,
   );
   const linked = new Map<string, SeenEvent>();
-  for (const link of scene.links) {
-    const copy = link.maker && foremostCopy(scene, marked.get(link.scheduleId), link);
+  for (const link of snapshot.links) {
+    const copy = link.maker && foremostCopy(snapshot, marked.get(link.scheduleId), link);
     if (copy) linked.set(link.scheduleId, copy);
   }
 
-  let waiting = scene.links.filter(({ scheduleId }) => !linked.has(scheduleId));
+  let waiting = snapshot.links.filter(({ scheduleId }) => !linked.has(scheduleId));
   function pair(ofLink: (link: Link) => string | undefined, ofEvent: (event: SeenEvent) => string): void {
     const groups = groupedBy(waiting.length > 0 ? free : [], ofEvent);
     waiting = waiting.filter((link) => {
-      const event = groups.get(ofLink(link) ?? '')?.find((each) => free.has(each) && mayBeSame(scene, link, each));
+      const event = groups.get(ofLink(link) ?? '')?.find((each) => free.has(each) && mayBeSame(snapshot, link, each));
       if (event && free.delete(event)) linked.set(link.scheduleId, event);
       return !event;
     });
@@ -73,7 +77,7 @@ export function matchEvents(scene: Scene): Matches {
 
   const likeness = ({ fields }: SeenEvent): string => likenessOf(fields);
   const scheduleLikeness = ({ maker, scheduleId }: Link): string | undefined => {
-    const schedule = scene.schedules.get(scheduleId);
+    const schedule = snapshot.schedules.get(scheduleId);
     return schedule && !maker ? likenessOf(fieldsOf(schedule)) : undefined;
   };
   pair(

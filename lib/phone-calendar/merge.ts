@@ -2,7 +2,7 @@
 import type { Schedule } from '@core/schedule';
 import { rightsOver } from '../schedule/rights';
 import { FIELD_NAMES, fieldsOf, sameFields } from './fields';
-import type { Scene } from './scene';
+import type { Snapshot } from './snapshot';
 import type { Fields, Link, SeenEvent } from './types';
 
 export interface Merge {
@@ -21,8 +21,8 @@ export function isEmpty(fields: Partial<Fields>): boolean {
   return Object.keys(fields).length === 0;
 }
 
-export function isWritable(scene: Scene, event: SeenEvent): boolean {
-  return !event.repeats && Boolean(scene.calendars.get(event.calendarId)?.writable);
+export function isWritable(snapshot: Snapshot, event: SeenEvent): boolean {
+  return !event.repeats && Boolean(snapshot.calendars.get(event.calendarId)?.writable);
 }
 
 export function linkOf(scheduleId: string, event: SeenEvent, via: string, app = event.fields): Link {
@@ -42,15 +42,21 @@ export function sameLink(a: Link, b: Link): boolean {
 }
 
 /** With no earlier link, the side that the thing came from wins. */
-export function mergeSides(scene: Scene, schedule: Schedule, event: SeenEvent, via: string, earlier?: Link): Merge {
+export function mergeSides(
+  snapshot: Snapshot,
+  schedule: Schedule,
+  event: SeenEvent,
+  via: string,
+  earlier?: Link,
+): Merge {
   const [app, phone] = [fieldsOf(schedule), event.fields];
   const link = linkOf(schedule.id, event, via, { ...app });
   link.phone = { ...phone };
   link.maker ??= earlier?.maker ?? null;
   const known = earlier?.maker === link.maker ? earlier : undefined;
-  const writable = isWritable(scene, event);
+  const writable = isWritable(snapshot, event);
   const readOnly = !link.maker && !writable && schedule.spaceId === null;
-  const mayEdit = rightsOver({ ...schedule, readOnly: false }, scene.household).edit;
+  const mayEdit = rightsOver({ ...schedule, readOnly: false }, snapshot.household).edit;
   const merge: Merge = { link, schedule, event, toApp: {}, toPhone: {}, lost: {}, readOnly };
 
   for (const name of FIELD_NAMES) {

@@ -1,12 +1,12 @@
 // One sync: read, plan and apply, again until there is nothing left to do.
 import { applyPlan } from './apply';
 import { planSync } from './plan';
-import { isLeaving } from './scene';
-import { survey, type SyncParts } from './survey';
-import type { Doubt } from './types';
+import { isLeaving } from './snapshot';
+import { takeSnapshot, type SyncParts } from './take-snapshot';
+import type { PendingDeletion } from './types';
 
 export interface Report {
-  doubts: Doubt[];
+  pendingDeletions: PendingDeletion[];
   skipped: number;
   /** Chosen calendars that are hidden, gone or could not be read. */
   unreadableIds: string[];
@@ -21,16 +21,16 @@ const MOST_PASSES = 5;
 export async function syncCalendars(parts: SyncParts): Promise<Report> {
   const refusedIds = new Set<string>();
   for (let pass = 1; ; pass += 1) {
-    const scene = await survey(parts);
-    const plan = planSync(scene);
-    const { done, skipped } = await applyPlan(parts, scene, plan, refusedIds);
+    const snapshot = await takeSnapshot(parts);
+    const plan = planSync(snapshot);
+    const { done, skipped } = await applyPlan(parts, snapshot, plan, refusedIds);
     if (done > 0 && pass < MOST_PASSES) continue;
-    const chosenIds = [...scene.importIds, scene.exportId ?? []].flat();
+    const chosenIds = [...snapshot.importIds, snapshot.exportId ?? []].flat();
     return {
-      doubts: plan.doubts,
+      pendingDeletions: plan.pendingDeletions,
       skipped,
-      unreadableIds: chosenIds.filter((id) => !scene.calendars.get(id)?.visible),
-      untidy: scene.links.some((link) => isLeaving(scene, link)),
+      unreadableIds: chosenIds.filter((id) => !snapshot.calendars.get(id)?.visible),
+      untidy: snapshot.links.some((link) => isLeaving(snapshot, link)),
     };
   }
 }

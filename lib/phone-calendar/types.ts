@@ -84,10 +84,10 @@ export interface Choices {
 }
 
 /** A deletion that waits for the person: of a shared or personal schedule, or of an event with no schedule. */
-export interface Doubt {
+export interface PendingDeletion {
   scheduleId: string;
   kind: 'shared' | 'personal' | 'leftover';
   fields: Fields;
 }
 
-export type Verdict = 'delete' | 'keep';
+export type DeletionDecision = 'delete' | 'keep';

@@ -5,7 +5,7 @@ import { LIMITS } from '@core/limits';
 import type { Schedule, ScheduleContent } from '@core/schedule';
 import { storeSchedules } from '../cache/schedules';
 import type { Account } from '../sync/types';
-import { words } from '../words';
+import { i18n } from '../i18n/instance';
 import { likenessOf, timesIn } from './fields';
 import { writeLinks } from './links';
 import { linkOf } from './merge';
@@ -24,7 +24,7 @@ const BATCH_UNITS = LIMITS.requestBytes / 4;
 export function contentWith(base: ScheduleContent | null, { title, when, memo }: Partial<Fields>): ScheduleContent {
   return {
     ...({ spaceId: null, reminderMin: null, ...base } as ScheduleContent),
-    ...(title !== undefined && { title: title || words.t('phoneCalendar.untitled') }),
+    ...(title !== undefined && { title: title || i18n.t('phoneCalendar.untitled') }),
     ...(when !== undefined && timesIn(when)),
     ...(memo !== undefined && { memo }),
   };
@@ -112,7 +112,7 @@ export async function upload(
         await writeLinks(sql, links);
       });
     });
-    account.announce('schedules');
+    account.invalidate('schedules');
   }
   return { invalid: [...invalid].map(({ item }) => item.id), refused };
 }

@@ -31,11 +31,11 @@ export function socketGateway(hello: LiveHello): PushGateway {
   }
 
   function connect(): void {
-    const line = (socket = new WebSocket(`${serverAddress().replace(/^http/, 'ws')}/live`));
+    const connection = (socket = new WebSocket(`${serverAddress().replace(/^http/, 'ws')}/live`));
     after(2 * LIVE_BEAT_MS, lose);
-    line.onopen = () => line.send(JSON.stringify(hello));
-    line.onclose = lose;
-    line.onmessage = ({ data }) => {
+    connection.onopen = () => connection.send(JSON.stringify(hello));
+    connection.onclose = lose;
+    connection.onmessage = ({ data }) => {
       failures = 0;
       after(2 * LIVE_BEAT_MS, lose);
       if ((JSON.parse(String(data)) as LiveMessage).type !== 'beat') handlers.deliver();

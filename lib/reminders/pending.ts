@@ -1,12 +1,12 @@
 // Makes the device's pending reminders equal the wanted ones, writing only what differs.
 import { HOUR_MS } from '@core/days';
 import type { Schedule } from '@core/schedule';
-import type { Notice, Notifier } from '../alerts/notice';
+import type { LocalNotification, Notifier } from '../device/ports/notifier';
 import { findSchedule } from '../cache/schedules';
 import type { Account } from '../sync/types';
 import { recordArmed } from './rung';
 import { dueAt, upcomingReminders } from './upcoming';
-import { reminderNotice } from './wording';
+import { reminderNotification } from './wording';
 
 /** Android may deliver an alarm this late. One that is later still was lost. */
 const LONGEST_DELAY_MS = HOUR_MS;
@@ -16,7 +16,12 @@ const EARLIEST_MS = 1000;
 
 const COMPARED = ['id', 'at', 'title', 'body', 'userId'] as const;
 
-async function wantedNotices(account: Account, pending: Notice[], revealing: boolean, now: number): Promise<Notice[]> {
+async function wantedNotifications(
+  account: Account,
+  pending: LocalNotification[],
+  revealing: boolean,
+  now: number,
+): Promise<LocalNotification[]> {
   const wanted: { schedule: Schedule; at: number }[] = await upcomingReminders(account.cache, now);
   // Due but not yet delivered, like the second of two at one minute: cancelling it now would silence it.
   for (const { at, scheduleId } of pending.filter(({ at }) => at <= now && at > now - LONGEST_DELAY_MS)) {
@@ -24,24 +29,31 @@ async function wantedNotices(account: Account, pending: Notice[], revealing: boo
     if (schedule && dueAt(schedule) === at) wanted.push({ schedule, at });
   }
   const { household } = account.state.getState();
-  return wanted.map(({ schedule, at }) => reminderNotice(schedule, at, household, revealing));
+  return wanted.map(({ schedule, at }) => reminderNotification(schedule, at, household, revealing));
 }
 
 /** With no account, no permission or reminders switched off, none is wanted. Switched off, they still reach the Inbox. */
-export async function levelReminders(account: Account | null, notifier: Notifier, revealing: boolean): Promise<void> {
+export async function reconcileReminders(
+  account: Account | null,
+  notifier: Notifier,
+  revealing: boolean,
+): Promise<void> {
   const [pending, permission] = await Promise.all([notifier.pending(), notifier.permission()]);
   const now = Date.now() + EARLIEST_MS;
-  const coming = account && permission === 'granted' ? await wantedNotices(account, pending, revealing, now) : [];
+  const coming = account && permission === 'granted' ? await wantedNotifications(account, pending, revealing, now) : [];
   const wanted = account?.state.getState().household.prefs.reminders ? coming : [];
 
   const armed = pending.filter(({ id }) => notifier.isArmed(id));
-  const isSet = (notice: Notice): boolean => armed.some((held) => COMPARED.every((key) => held[key] === notice[key]));
-  const unwanted = pending.filter(({ id }) => !wanted.some((notice) => notice.id === id));
+  const isSet = (notification: LocalNotification): boolean =>
+    armed.some((held) => COMPARED.every((key) => held[key] === notification[key]));
+  const unwanted = pending.filter(({ id }) => !wanted.some((notification) => notification.id === id));
 
   // Cancelling comes first, to stay within the system's limit. One write that fails does not stop the others.
   const outcomes = [
     ...(await Promise.allSettled(unwanted.map(({ id }) => notifier.cancel(id)))),
-    ...(await Promise.allSettled(wanted.filter((notice) => !isSet(notice)).map((notice) => notifier.post(notice)))),
+    ...(await Promise.allSettled(
+      wanted.filter((notification) => !isSet(notification)).map((notification) => notifier.post(notification)),
+    )),
   ];
   if (account) await recordArmed(account.cache, coming, now);
   const failed = outcomes.find((outcome) => outcome.status === 'rejected');

@@ -1,6 +1,6 @@
 // Reminders that rang belong in the Inbox. The system does not tell a closed app of them, so the cache lists what was
 // set: an entry whose time has come has rung, and stays until the server has it.
-import type { Notice } from '../alerts/notice';
+import type { LocalNotification } from '../device/ports/notifier';
 import type { Cache, Sql } from '../cache/cache';
 import { readDocument, writeDocument } from '../cache/documents';
 import type { Account } from '../sync/types';
@@ -8,7 +8,7 @@ import type { Account } from '../sync/types';
 const KEY = 'armed-reminders';
 const MOST_PER_REPORT = 200;
 
-type Armed = Pick<Notice, 'scheduleId' | 'at'>;
+type Armed = Pick<LocalNotification, 'scheduleId' | 'at'>;
 
 async function readArmed(sql: Sql): Promise<Armed[]> {
   return (await readDocument<Armed[]>(sql, KEY)) ?? [];
@@ -22,8 +22,8 @@ function changeArmed(cache: Cache, change: (armed: Armed[]) => Armed[]): Promise
   });
 }
 
-export function recordArmed(cache: Cache, notices: Notice[], now: number): Promise<void> {
-  const ahead = notices.filter(({ at }) => at > now).map(({ scheduleId, at }) => ({ scheduleId, at }));
+export function recordArmed(cache: Cache, notifications: LocalNotification[], now: number): Promise<void> {
+  const ahead = notifications.filter(({ at }) => at > now).map(({ scheduleId, at }) => ({ scheduleId, at }));
   return changeArmed(cache, (armed) => [...armed.filter(({ at }) => at <= now), ...ahead]);
 }
 

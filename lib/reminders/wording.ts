@@ -2,24 +2,29 @@
 import { localDayOf, shiftDay } from '@core/days';
 import type { Schedule } from '@core/schedule';
 import type { Household } from '@core/sync';
-import type { Notice } from '../alerts/notice';
-import { clockText, dayText, momentText, nearDayText } from '../format';
-import { words } from '../words';
+import type { LocalNotification } from '../device/ports/notifier';
+import { clockText, dayText, momentText, nearDayText } from '../i18n/format';
+import { i18n } from '../i18n/instance';
 
 /** "Today" and "Tomorrow" are counted from the day on which it rings. */
 function startText({ start, allDay }: Schedule, at: number): string {
   const ringDay = localDayOf(at);
   if (!allDay) return momentText(start, ringDay);
-  return words.t('common.dates.withTime', { day: nearDayText(start, ringDay), time: words.t('common.allDay') });
+  return i18n.t('common.dates.withTime', { day: nearDayText(start, ringDay), time: i18n.t('common.allDay') });
 }
 
-export function reminderNotice(schedule: Schedule, at: number, household: Household, revealing: boolean): Notice {
+export function reminderNotification(
+  schedule: Schedule,
+  at: number,
+  household: Household,
+  revealing: boolean,
+): LocalNotification {
   const { id, title, spaceId } = schedule;
   const when = startText(schedule, at);
   const space = household.spaces.find((held) => held.id === spaceId);
   const text = revealing
     ? { title, body: space ? `${when} · ${space.name}` : when }
-    : { title: words.t('reminders.notice.hiddenTitle'), body: words.t('reminders.notice.hidden', { when }) };
+    : { title: i18n.t('reminders.notice.hiddenTitle'), body: i18n.t('reminders.notice.hidden', { when }) };
   return {
     ...text,
     id: `reminder-${id}`,
@@ -35,7 +40,7 @@ export function reminderNotice(schedule: Schedule, at: number, household: Househ
 /** Rings today at 14:30. */
 export function ringText(at: number, now: number): string {
   const [day, today, time] = [localDayOf(at), localDayOf(now), clockText(at)];
-  if (day === today) return words.t('reminders.note.today', { time });
-  if (day === shiftDay(today, 1)) return words.t('reminders.note.tomorrow', { time });
-  return words.t('reminders.note.onDay', { day: dayText(day, 'short'), time });
+  if (day === today) return i18n.t('reminders.note.today', { time });
+  if (day === shiftDay(today, 1)) return i18n.t('reminders.note.tomorrow', { time });
+  return i18n.t('reminders.note.onDay', { day: dayText(day, 'short'), time });
 }

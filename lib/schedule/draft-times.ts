@@ -2,7 +2,7 @@
 import { set } from 'date-fns/set';
 import { DAY_MS, daysApart, HOUR_MS, localDayOf, localMidnight, shiftDay } from '@core/days';
 import type { ScheduleTimes } from '@core/schedule';
-import { clockText } from '../format';
+import { clockText } from '../i18n/format';
 
 const USUAL_START = '09:00';
 

@@ -1,17 +1,17 @@
 // Home's handwritten line: a greeting for the hour, and how much of today is left to do.
 import type { Schedule } from '@core/schedule';
-import { words } from '../words';
+import { i18n } from '../i18n/instance';
 import { counted } from './wording';
 
 export function homeLine(now: number, today: readonly Schedule[] | undefined): string {
   const hour = new Date(now).getHours();
   const part = hour < 5 || hour >= 18 ? 'evening' : hour < 12 ? 'morning' : 'afternoon';
-  const greeting = words.t(`schedule.home.${part}`);
+  const greeting = i18n.t(`schedule.home.${part}`);
   if (!today) return greeting;
   const open = today.filter(({ done }) => !done).length;
-  const rest = words.t(today.length > 0 ? 'schedule.home.allDone' : 'schedule.home.clear');
-  return words.t('schedule.home.line', {
+  const rest = i18n.t(today.length > 0 ? 'schedule.home.allDone' : 'schedule.home.clear');
+  return i18n.t('schedule.home.line', {
     greeting,
-    left: open > 0 ? words.t('schedule.home.left', counted(open)) : rest,
+    left: open > 0 ? i18n.t('schedule.home.left', counted(open)) : rest,
   });
 }

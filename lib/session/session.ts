@@ -2,7 +2,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { SignedIn, User } from '@core/account';
 import { secrets } from '../device/vault';
-import { oneAtATime } from '../turns';
+import { createMutex } from '../util/mutex';
 
 const RECORD_KEY = 'session';
 
@@ -21,7 +21,7 @@ export type SessionState =
 
 export const sessionStore = createStore<SessionState>(() => ({ status: 'loading', record: null }));
 
-const inTurn = oneAtATime();
+const mutex = createMutex();
 
 function publish(record: SessionRecord | null): void {
   sessionStore.setState(record ? { status: 'signedIn', record } : { status: 'signedOut', record }, true);
@@ -34,7 +34,7 @@ async function keep(record: SessionRecord): Promise<void> {
 
 /** Reads the stored session, unless that is already done. */
 export function restoreSession(): Promise<void> {
-  return inTurn(async () => {
+  return mutex(async () => {
     if (!['loading', 'unreadable'].includes(sessionStore.getState().status)) return;
     try {
       publish(JSON.parse((await secrets.read(RECORD_KEY)) ?? 'null') as SessionRecord | null);
@@ -47,11 +47,11 @@ export function restoreSession(): Promise<void> {
 }
 
 export function beginSession({ sessionToken, user }: SignedIn): Promise<void> {
-  return inTurn(() => keep({ token: sessionToken, user, lockEnabled: null }));
+  return mutex(() => keep({ token: sessionToken, user, lockEnabled: null }));
 }
 
 export function rememberLock(token: string, lockEnabled: boolean): Promise<void> {
-  return inTurn(async () => {
+  return mutex(async () => {
     const { record } = sessionStore.getState();
     // `user` stands in for the account while the cache is empty, so it must not bring an old choice back.
     if (record?.token === token) await keep({ token, user: { ...record.user, lockEnabled }, lockEnabled });
@@ -60,7 +60,7 @@ export function rememberLock(token: string, lockEnabled: boolean): Promise<void>
 
 /** Forgets the token only. To sign out, use `leaveAccount`, which also clears the cache. */
 export function forgetSession(): Promise<void> {
-  return inTurn(async () => {
+  return mutex(async () => {
     await secrets.erase(RECORD_KEY);
     publish(null);
   });

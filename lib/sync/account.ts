@@ -1,12 +1,12 @@
 // Builds an Account from its cache and a way to call the server. Nothing here waits for the network.
 import { createStore } from 'zustand/vanilla';
 import type { User } from '@core/account';
-import { isRefusal } from '@core/refusal';
+import { isApiError } from '@core/api-error';
 import type { Household } from '@core/sync';
-import { Unreachable, type Method } from '../api/client';
+import { NetworkError, type Method } from '../api/client';
 import type { Cache } from '../cache/cache';
 import { readDocument } from '../cache/documents';
-import { coalesced } from '../turns';
+import { coalesced } from '../util/mutex';
 import { createFence } from './fence';
 import { pullChanges, readPosition } from './pull';
 import { sendOutbox } from './send';
@@ -41,8 +41,8 @@ export async function buildAccount({ user, cache, call, onSignedOut }: AccountPa
       state.setState({ offline: false });
       return answer;
     } catch (error) {
-      state.setState({ offline: error instanceof Unreachable });
-      if (isRefusal(error, 'signed_out')) onSignedOut();
+      state.setState({ offline: error instanceof NetworkError });
+      if (isApiError(error, 'signed_out')) onSignedOut();
       throw error;
     }
   }
@@ -56,7 +56,7 @@ export async function buildAccount({ user, cache, call, onSignedOut }: AccountPa
     let failure: unknown = null;
     // An item that the server fails on must not keep everyone else's changes from arriving.
     await sendOutbox(account).catch((error: unknown) => (failure = error));
-    if (!(failure instanceof Unreachable)) await fetchChanges().catch((error: unknown) => (failure = error));
+    if (!(failure instanceof NetworkError)) await fetchChanges().catch((error: unknown) => (failure = error));
     state.setState({ failure });
   }
 
@@ -72,7 +72,7 @@ export async function buildAccount({ user, cache, call, onSignedOut }: AccountPa
       steps.push(step);
       return () => steps.splice(steps.indexOf(step), 1);
     },
-    announce: (...subjects) => subjects.forEach((subject) => listeners.forEach((listener) => listener(subject))),
+    invalidate: (...subjects) => subjects.forEach((subject) => listeners.forEach((listener) => listener(subject))),
     onChange(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,15 +1,15 @@
 // The one Account of this device, shared by the screens and the background task, and the ways of leaving it.
 import { callApi } from '../api/client';
 import { prepareCacheFile, type CacheFile } from '../cache/cache';
-import type { Connection } from '../cache/connection';
+import type { Connection } from '../device/ports/database';
 import { connectToCache } from '../device/database';
 import { forgetChoices } from '../phone-calendar/choices';
 import { forgetSession, restoreSession, sessionStore, type SessionRecord } from '../session/session';
-import { oneAtATime } from '../turns';
+import { createMutex } from '../util/mutex';
 import { buildAccount } from './account';
 import type { Account } from './types';
 
-const inTurn = oneAtATime();
+const mutex = createMutex();
 // Kept apart from `file`, so that trying again after a failed migration does not open the cache a second time.
 let connection: Connection | undefined;
 let file: CacheFile | undefined;
@@ -31,7 +31,7 @@ async function accountFor({ token, user }: SessionRecord): Promise<Account> {
 
 /** Opens the signed-in account if it is not open yet; null when nobody is signed in. */
 export function currentAccount(): Promise<Account | null> {
-  return inTurn(async () => {
+  return mutex(async () => {
     await restoreSession();
     const { record } = sessionStore.getState();
     return record && accountFor(record);
@@ -39,7 +39,7 @@ export function currentAccount(): Promise<Account | null> {
 }
 
 function leave(token: string, keepUnsent: boolean): Promise<void> {
-  return inTurn(async () => {
+  return mutex(async () => {
     const { record } = sessionStore.getState();
     if (record?.token !== token) return;
     try {
@@ -65,7 +65,7 @@ export async function leaveAccount({ keepUnsent }: { keepUnsent: boolean }): Pro
 export async function forgetAccount(userId: string): Promise<void> {
   const { record } = sessionStore.getState();
   if (record?.user.id === userId) await leave(record.token, false);
-  await inTurn(async () => {
+  await mutex(async () => {
     if (!opened) await (await file?.openFor(userId))?.wipe({ keepUnsent: false });
   });
 }

@@ -1,23 +1,23 @@
 // Keeps a fetch from undoing a save. Writes run in order, and a fetch that overlapped one is stale and is made again.
-import { oneAtATime, type Turns } from '../turns';
+import { createMutex, type Mutex } from '../util/mutex';
 
 export interface Fence {
-  write: Turns;
+  write: Mutex;
   /** Waits until no write is under way, and gives a check for whether one has begun since. */
   quiet(): Promise<() => boolean>;
 }
 
 export function createFence(): Fence {
-  const inTurn = oneAtATime();
+  const mutex = createMutex();
   let begun = 0;
   return {
     write: (work) =>
-      inTurn(() => {
+      mutex(() => {
         begun += 1;
         return work();
       }),
     quiet: () =>
-      inTurn(async () => {
+      mutex(async () => {
         const before = begun;
         return () => begun !== before;
       }),

@@ -53,7 +53,7 @@ async function storePage(
   account.state.setState({ household: fresh ?? known, unread, loaded: position.loaded });
   const changed: Subject[] = TOPICS.filter((topic) => reset || before?.stamps[topic] !== stamps[topic]);
   if (reset || !before || items.length > 0 || lost.length > 0) changed.push('schedules');
-  account.announce(...changed);
+  account.invalidate(...changed);
 }
 
 export async function pullChanges(account: Account, fence: Fence): Promise<void> {

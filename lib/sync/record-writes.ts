@@ -1,6 +1,6 @@
 // What schedules and ledger entries share in being written: a new one is queued, and the rest ask the server at once.
-import { isRefusal } from '@core/refusal';
-import type { Gone } from '@core/schedule';
+import { isApiError } from '@core/api-error';
+import type { Tombstone } from '@core/schedule';
 import type { Sql } from '../cache/cache';
 import { enqueue, findUnsent, markSent, type Local, type OutboxKind, type Unsent } from '../cache/outbox';
 import type { Account, Subject } from './types';
@@ -29,19 +29,19 @@ export interface RecordKind<Stored> {
   subject: Subject;
   path: string;
   find(sql: Sql, id: string): Promise<Stored | null>;
-  store(sql: Sql, answers: (Stored | Gone)[]): Promise<void>;
+  store(sql: Sql, answers: (Stored | Tombstone)[]): Promise<void>;
   same(a: Stored, b: Stored): boolean;
 }
 
 export interface RecordWrites<Stored> {
   queue(account: Account, record: Stored, removed?: boolean): Promise<void>;
   /** Asks the server in turn, keeps its answer, and takes any queued version off the queue. */
-  writeNow(account: Account, id: string, ask: () => Promise<Stored | Gone>): Promise<Stored | Gone>;
+  writeNow(account: Account, id: string, ask: () => Promise<Stored | Tombstone>): Promise<Stored | Tombstone>;
   /** The time that an edit is to carry, and the version that it was made on. */
   versionOf(account: Account, edit: Edit<Stored, unknown>, queued?: Queued<Stored>): Promise<Version>;
   erase(account: Account, id: string): Promise<void>;
   /** Sends a queued item with `put`, or its deletion, then stores the answer and marks it sent together. */
-  send(account: Account, item: Unsent, put: () => Promise<Stored | Gone>): Promise<void>;
+  send(account: Account, item: Unsent, put: () => Promise<Stored | Tombstone>): Promise<void>;
 }
 
 interface Version {
@@ -59,19 +59,19 @@ export async function deleteOnServer(account: Account, path: string): Promise<vo
   try {
     await account.request('DELETE', path);
   } catch (error) {
-    if (!isRefusal(error, 'not_found')) throw error;
+    if (!isApiError(error, 'not_found')) throw error;
   }
 }
 
 export function recordWrites<Stored extends Versioned>(kind: RecordKind<Stored>): RecordWrites<Stored> {
-  function keepAnswer(account: Account, answer: Stored | Gone, sent?: Unsent): Promise<void> {
+  function keepAnswer(account: Account, answer: Stored | Tombstone, sent?: Unsent): Promise<void> {
     return account.cache.transaction(async (sql) => {
       await kind.store(sql, [answer]);
       if (sent) await markSent(sql, sent);
     });
   }
 
-  async function remove(account: Account, id: string): Promise<Gone> {
+  async function remove(account: Account, id: string): Promise<Tombstone> {
     await deleteOnServer(account, `${kind.path}/${id}`);
     return { id, deleted: true };
   }
@@ -87,7 +87,7 @@ export function recordWrites<Stored extends Versioned>(kind: RecordKind<Stored>)
   const writes: RecordWrites<Stored> = {
     async queue(account, record, removed = false) {
       await enqueue(account.cache, kind.outbox, record, removed);
-      account.announce(kind.subject, 'outbox');
+      account.invalidate(kind.subject, 'outbox');
       void account.sync();
     },
 
@@ -96,7 +96,7 @@ export function recordWrites<Stored extends Versioned>(kind: RecordKind<Stored>)
         const queued = await findUnsent(account.cache, id);
         const answer = await ask();
         await keepAnswer(account, answer, queued);
-        account.announce(kind.subject, 'outbox');
+        account.invalidate(kind.subject, 'outbox');
         return answer;
       }),
 

@@ -1,8 +1,8 @@
 // Sends the queue of unsent items, oldest first.
-import { isRefusal } from '@core/refusal';
+import { isApiError } from '@core/api-error';
 import { findUnsent, listUnsent, markRefused, markSent, type OutboxKind, type Unsent } from '../cache/outbox';
 import { sendQueuedEntry } from '../ledger/entry-writes';
-import { sendQueuedSchedule } from './schedule-writes';
+import { sendQueuedSchedule } from '../schedule/writes';
 import type { Account } from './types';
 
 /** Sends one item, then stores the answer and marks the item sent in one transaction. */
@@ -20,11 +20,11 @@ async function sendOne(account: Account, id: string): Promise<void> {
   try {
     await SENDERS[item.kind](account, item);
   } catch (error) {
-    if (!isRefusal(error) || !FINAL_STATUSES.includes(error.status)) throw error;
+    if (!isApiError(error) || !FINAL_STATUSES.includes(error.status)) throw error;
     // A refused deletion has nothing to correct. Left in the queue, it would hide the record for good.
     await (item.removed ? markSent(account.cache, item) : markRefused(account.cache, item, error.body));
   }
-  account.announce('outbox', item.kind === 'schedule' ? 'schedules' : 'ledger');
+  account.invalidate('outbox', item.kind === 'schedule' ? 'schedules' : 'ledger');
 }
 
 export async function sendOutbox(account: Account): Promise<void> {

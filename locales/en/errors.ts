@@ -1,7 +1,7 @@
 export default {
   unknown: 'Something went wrong. Please try again.',
   unreachable: 'Can’t reach the server. Check your connection and try again.',
-  refusal: {
+  api: {
     invalid_input: 'Something in the form isn’t valid. Check it and try again.',
     bad_provider_token: 'That sign-in couldn’t be confirmed. Please sign in again.',
     provider_not_configured: 'This way of signing in isn’t set up here. Try another.',

@@ -1,7 +1,7 @@
 // What a phone tells the server about the events that it imports.
 import { z } from 'zod';
 import { instantField, uuidField } from './fields';
-import { goneSchema, scheduleInput, scheduleSchema } from './schedule';
+import { tombstoneSchema, scheduleInput, scheduleSchema } from './schedule';
 import { lineOf } from './text';
 
 export const IMPORTS_PER_BATCH = 200;
@@ -25,7 +25,7 @@ export type ImportItem = z.infer<typeof importItem>;
 
 /** The answer to the item in the same place: what now stands, or why the item was refused. */
 export const importAnswer = z.object({
-  schedule: z.discriminatedUnion('deleted', [scheduleSchema, goneSchema]).optional(),
+  schedule: z.discriminatedUnion('deleted', [scheduleSchema, tombstoneSchema]).optional(),
   refusal: z.object({ code: z.string(), message: z.string(), field: z.string().optional() }).optional(),
 });
 export type ImportAnswer = z.infer<typeof importAnswer>;

@@ -65,6 +65,6 @@ export type Invite = z.infer<typeof inviteSchema>;
 
 export const codeInput = z.object({ code: typedCode });
 
-export function seatsIn(type: SpaceType): number {
+export function memberLimitOf(type: SpaceType): number {
   return type === 'couple' ? LIMITS.membersPerCouple : LIMITS.membersPerSpace;
 }

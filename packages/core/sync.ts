@@ -1,8 +1,8 @@
-// What a device and the server exchange to stay level.
+// What a device and the server exchange to stay in sync.
 import { z } from 'zod';
 import { alertPrefsSchema, identitySchema, userSchema } from './account';
 import { uuidField } from './fields';
-import { goneSchema, scheduleSchema } from './schedule';
+import { tombstoneSchema, scheduleSchema } from './schedule';
 import { memberSchema, spaceSchema } from './space';
 
 /** `GET /me`: the person and everything that frames their schedules. Only active members are listed. */
@@ -22,7 +22,7 @@ export type Topic = (typeof TOPICS)[number];
 
 /** `GET /schedules?since=`. */
 export const changesSchema = z.object({
-  items: z.array(z.discriminatedUnion('deleted', [scheduleSchema, goneSchema])),
+  items: z.array(z.discriminatedUnion('deleted', [scheduleSchema, tombstoneSchema])),
   cursor: z.string(),
   more: z.boolean(),
   spaceIds: z.array(z.string()),

@@ -1,4 +1,4 @@
-// A space's members and invites, and the space's own upkeep.
+// A space's members and invites, and the space's own actions.
 import { button, chip, enterCode, expect, field, heading, openTab, row, save, sheet, test } from './harness';
 import { agree } from './harness/steps';
 

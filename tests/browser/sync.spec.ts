@@ -1,4 +1,4 @@
-// Staying level with the server through failures, conflicts and time offline.
+// Staying in sync with the server through failures, conflicts and time offline.
 import type { Page } from '@playwright/test';
 import { DAY_MS } from '@core/days';
 import {

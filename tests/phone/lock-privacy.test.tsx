@@ -48,7 +48,7 @@ import {
   storedPreference,
   unlock,
   unlockedPhone,
-} from './lock-scene';
+} from './lock-setup';
 
 const BEHIND = { includeHiddenElements: true };
 const accountFlag = async (person: Person) => (await person.call('GET', '/me')).user.lockEnabled;
@@ -60,7 +60,7 @@ const signInAgain = async (person: Person) => {
 /** Stands where the consent and deletion screens use the owner check. */
 function Probe() {
   const checkOwner = app.module('@/hooks/useOwnerCheck').useOwnerCheck();
-  const notice = app.module('@/contexts/ToastContext').useNotice();
+  const notice = app.module('@/contexts/ToastContext').useShowToast();
   const [log, setLog] = useState<string[]>([]);
   const attempt = (step: string) => async () => {
     const result = await checkOwner(step);

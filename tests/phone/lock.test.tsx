@@ -37,7 +37,7 @@ import {
   UNLOCK,
   UNLOCK_BY_CODE,
   unlockedPhone,
-} from './lock-scene';
+} from './lock-setup';
 
 let warnings: jest.SpyInstance;
 beforeEach(() => {

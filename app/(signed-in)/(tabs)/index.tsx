@@ -12,7 +12,7 @@ import { IconButton, TabPage, useTextRoom } from '@/components/ui';
 import { GAP, SIZE, TYPE_SCALE } from '@/constants';
 import { useLocalDay, useMinute } from '@/hooks/useNow';
 import { useSchedulesOn } from '@/hooks/useSchedules';
-import { dayText } from '@/lib/format';
+import { dayText } from '@/lib/i18n/format';
 import { homeLine } from '@/lib/schedule/home-line';
 
 // Wednesday 30 September would take two lines on most phones, and is shortened.

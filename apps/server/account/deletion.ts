@@ -1,7 +1,7 @@
 // Deletes an account at once. What it shared stays in its spaces with no author; the foreign keys take most of the rest.
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import type { EndedIdentity } from '../auth/grants';
-import { retractLinkNews } from '../children/news';
+import { retractLinkItems } from '../children/inbox-items';
 import { revokeChildLinks } from '../children/revoke';
 import type { Write } from '../database/write';
 import { endMembership } from '../members/ending';
@@ -26,15 +26,15 @@ export async function eraseAccount(write: Write, userId: string): Promise<EndedI
   const { db } = write;
   const user = await readUser(db, userId);
   const spaces = await spacesOf(db, userId);
-  if (user.guardianIds.length > 0) throw new Refusal('not_allowed', { message: 'A guardian must unlink you first' });
-  if (spaces.some(({ role }) => role === 'owner')) throw new Refusal('transfer_first');
-  if ((await guardedSpaceIds(db, userId)).length > 0) throw new Refusal('unlink_children_first');
+  if (user.guardianIds.length > 0) throw new ApiError('not_allowed', { message: 'A guardian must unlink you first' });
+  if (spaces.some(({ role }) => role === 'owner')) throw new ApiError('transfer_first');
+  if ((await guardedSpaceIds(db, userId)).length > 0) throw new ApiError('unlink_children_first');
 
   for (const { id: spaceId } of spaces) {
     await revokeChildLinks(write, { spaceId, guardianId: userId }, userId);
     await endMembership(write, spaceId, userId, userId);
   }
-  if (user.kind === 'child') await retractLinkNews(write, userId);
+  if (user.kind === 'child') await retractLinkItems(write, userId);
   // Inboxes that named this person, and devices that keep a copy of them, now say "Former member".
   const readers = await db
     .selectFrom('inbox_items')

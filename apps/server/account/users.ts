@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ProfileInput, User } from '@core/account';
 import { failing } from '@core/problems';
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import type { Identity } from '../auth/providers';
 import type { Db } from '../database/store';
 import type { Tables } from '../database/tables';
@@ -11,7 +11,12 @@ import type { Write } from '../database/write';
 export function requireYearIn(field: string, year: number, first: number, last: number): void {
   if (year >= first && year <= last) return;
   const [problem, limit] = year < first ? (['too_small', first] as const) : (['too_large', last] as const);
-  throw new Refusal('invalid_input', { field, problem, limit, message: `${field} ${failing(problem, limit).message}` });
+  throw new ApiError('invalid_input', {
+    field,
+    problem,
+    limit,
+    message: `${field} ${failing(problem, limit).message}`,
+  });
 }
 
 export async function createUser(
@@ -75,7 +80,7 @@ export async function readUser(db: Db, id: string): Promise<User> {
     .selectFrom('users')
     .select(['id', 'authId', 'displayName', 'birthYear', 'kind', 'lockEnabled', 'createdAt'])
     .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => new Refusal('signed_out'));
+    .executeTakeFirstOrThrow(() => new ApiError('signed_out'));
   const guardianIds = row.kind === 'child' ? await guardiansOf(db, id) : [];
   return { ...row, guardianIds, lockEnabled: row.lockEnabled === 1 };
 }

@@ -30,7 +30,7 @@ export interface Grants {
 
 const APPLE = 'https://appleid.apple.com';
 const KAKAO = 'https://kapi.kakao.com';
-const PATIENCE_MS = 10_000;
+const TIMEOUT_MS = 10_000;
 const SECRET_SECONDS = 300;
 
 const appleTokens = z.object({ refresh_token: z.string(), id_token: z.string() });
@@ -39,7 +39,7 @@ const appleGrant = z.object({ clientId: z.string(), token: z.string() });
 
 async function postForm(url: string, form: Record<string, string>, headers = {}): Promise<string> {
   const body = new URLSearchParams(form);
-  const signal = AbortSignal.timeout(PATIENCE_MS);
+  const signal = AbortSignal.timeout(TIMEOUT_MS);
   const response = await fetch(url, { method: 'POST', headers, body, signal, redirect: 'error' });
   const text = await response.text();
   if (!response.ok) throw Object.assign(new Error('The provider refused'), { code: `HTTP ${response.status}` });

@@ -1,6 +1,6 @@
 // Lets a request through only with a valid session, unless its route says otherwise.
 import type { FastifyRequest } from 'fastify';
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import { guardiansOf } from '../account/users';
 import type { Api, Context } from '../context';
 import type { Db } from '../database/store';
@@ -27,13 +27,13 @@ export function guardRoutes(app: Api, { store }: Context): void {
     if (access === 'public' || request.is404) return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const caller = token && (await callerWith(store.db, token));
-    if (!caller) throw new Refusal('signed_out');
+    if (!caller) throw new ApiError('signed_out');
     request.caller = caller;
 
     if (caller.kind === 'adult' || access === 'account') return;
-    if (access === 'adult') throw new Refusal('not_allowed');
+    if (access === 'adult') throw new ApiError('not_allowed');
     if (request.method !== 'GET' && (await guardiansOf(store.db, caller.id)).length === 0) {
-      throw new Refusal('link_code_required');
+      throw new ApiError('link_code_required');
     }
   });
 }

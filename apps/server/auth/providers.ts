@@ -1,7 +1,7 @@
 // Checks the ID tokens of Kakao, Apple and Google against their published keys.
 import { createRemoteJWKSet, decodeJwt, errors, jwtVerify, type JWTPayload, type JWTVerifyGetKey } from 'jose';
 import type { Provider, ProviderProof } from '@core/account';
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import type { Context } from '../context';
 
 export interface Issuer {
@@ -38,7 +38,7 @@ function publishedKeys(url: string): JWTVerifyGetKey {
   return (header, token) =>
     keys(header, token).catch((error: unknown) => {
       if (error instanceof errors.JWKSNoMatchingKey || error instanceof errors.JWKSMultipleMatchingKeys) throw error;
-      throw new Refusal('unavailable', { message: 'The sign-in provider cannot be reached; try again' });
+      throw new ApiError('unavailable', { message: 'The sign-in provider cannot be reached; try again' });
     });
 }
 
@@ -52,7 +52,7 @@ export function realIssuers(settings: ProviderSettings): Issuer[] {
 async function checkedClaims(issuers: Issuer[], token: string, now: number): Promise<[Issuer, JWTPayload]> {
   const { iss } = decodeJwt(token);
   const issuer = issuers.find(({ names }) => names.includes(iss ?? ''));
-  if (!issuer) throw new Refusal('bad_provider_token');
+  if (!issuer) throw new ApiError('bad_provider_token');
   const { payload } = await jwtVerify(token, issuer.keys, {
     audience: issuer.audiences,
     algorithms: [issuer.algorithm],
@@ -67,12 +67,12 @@ async function checkedClaims(issuers: Issuer[], token: string, now: number): Pro
 export async function verifyProof({ issuers, now }: Context, proof: ProviderProof): Promise<Identity> {
   const { provider, token, nonce } = proof;
   const candidates = issuers.filter((issuer) => issuer.provider === provider);
-  if (candidates.length === 0) throw new Refusal('provider_not_configured');
+  if (candidates.length === 0) throw new ApiError('provider_not_configured');
   const [issuer, claims] = await checkedClaims(candidates, token, now()).catch((error: unknown) => {
-    throw error instanceof errors.JOSEError ? new Refusal('bad_provider_token') : error;
+    throw error instanceof errors.JOSEError ? new ApiError('bad_provider_token') : error;
   });
   // Google's library takes no nonce from the app.
   const nonceHolds = provider === 'google' || claims.nonce === nonce;
-  if (!nonceHolds || typeof claims.sub !== 'string' || !claims.sub) throw new Refusal('bad_provider_token');
+  if (!nonceHolds || typeof claims.sub !== 'string' || !claims.sub) throw new ApiError('bad_provider_token');
   return { provider, providerSubject: issuer.subjectPrefix + claims.sub };
 }

@@ -1,7 +1,7 @@
 // Signing in and out, and linking social accounts.
 import { z } from 'zod';
 import { loginInput, proofInput, providerField, PROVIDERS, signedInSchema, signInOptionsSchema } from '@core/account';
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import { userIdOf } from '../account/users';
 import type { Api, Context } from '../context';
 import { transact } from '../database/write';
@@ -9,7 +9,7 @@ import { noContent } from '../http/input';
 import { linkIdentity, unlinkIdentity } from './linking';
 import { verifyProof } from './providers';
 import { closeSession } from './sessions';
-import { admit } from './sign-in';
+import { signIn } from './sign-in';
 
 export function authRoutes(app: Api, context: Context, local: boolean): void {
   const providers = PROVIDERS.filter((provider) => context.issuers.some((issuer) => issuer.provider === provider));
@@ -25,7 +25,7 @@ export function authRoutes(app: Api, context: Context, local: boolean): void {
     { config: { access: 'public' }, schema: { body: loginInput, response: { 200: signedInSchema } } },
     async ({ body }) => {
       const identity = await verifyProof(context, body);
-      const signedIn = await transact(context, (write) => admit(write, identity, body.profile));
+      const signedIn = await transact(context, (write) => signIn(write, identity, body.profile));
       context.grants.keep(identity, body);
       return signedIn;
     },
@@ -44,7 +44,7 @@ export function authRoutes(app: Api, context: Context, local: boolean): void {
     { config: { access: 'account' }, schema: { body: proofInput, response: noContent } },
     async ({ caller, body }, reply) => {
       if ((await userIdOf(context.store.db, await verifyProof(context, body))) !== caller.id) {
-        throw new Refusal('bad_provider_token', { message: 'That social account is not linked to this account' });
+        throw new ApiError('bad_provider_token', { message: 'That social account is not linked to this account' });
       }
       return reply.code(204).send();
     },

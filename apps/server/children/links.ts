@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Selectable } from 'kysely';
 import { firstChildYear, type ChildLink, type ChildLinkInput } from '@core/child';
 import { LIMITS } from '@core/limits';
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import { may } from '@core/roles';
 import { requireYearIn } from '../account/users';
 import { issueCode } from '../codes/issue';
@@ -48,7 +48,7 @@ export async function registerChild(write: Write, guardianId: string, input: Chi
   const { db, at } = write;
   const { id = randomUUID(), spaceId, ...consent } = input;
   const space = await requireRole(db, guardianId, spaceId, 'manage');
-  if (space.type !== 'family') throw new Refusal('not_allowed', { message: 'Only a family space can hold a child' });
+  if (space.type !== 'family') throw new ApiError('not_allowed', { message: 'Only a family space can hold a child' });
   const thisYear = Number(at.slice(0, 4));
   requireYearIn('birthYear', consent.birthYear, firstChildYear(thisYear), thisYear);
 
@@ -58,7 +58,7 @@ export async function registerChild(write: Write, guardianId: string, input: Chi
     // The form may have been corrected since the try whose answer was lost.
     await db.updateTable('child_links').set(consent).where('id', '=', id).where('state', '=', 'pending').execute();
   } else {
-    if ((await standingLinks(db, spaceId)).length >= LIMITS.membersPerSpace) throw new Refusal('space_full');
+    if ((await standingLinks(db, spaceId)).length >= LIMITS.membersPerSpace) throw new ApiError('space_full');
     const issued = await issueCode(write, 'child_links', LIMITS.linkCodeHours);
     await db
       .insertInto('child_links')

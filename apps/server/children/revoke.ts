@@ -1,11 +1,11 @@
 // Ending child links. A child stays in a space only while a guardian's link holds them there.
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import { may } from '@core/roles';
 import type { Write } from '../database/write';
 import { endMembership } from '../members/ending';
 import { requireRole } from '../spaces/access';
 import { findLink, standingLinks, type LinkRow } from './links';
-import { announceLink } from './news';
+import { addLinkToInboxes } from './inbox-items';
 
 async function revoke(write: Write, link: LinkRow, actorId: string): Promise<void> {
   const { id, spaceId, guardianId, childUserId } = link;
@@ -18,7 +18,7 @@ async function revoke(write: Write, link: LinkRow, actorId: string): Promise<voi
   write.stamp('household', [guardianId, ownerId ?? guardianId]);
   if (!childUserId) return;
 
-  await announceLink(write, 'child_unlinked', link, childUserId, actorId);
+  await addLinkToInboxes(write, 'child_unlinked', link, childUserId, actorId);
   const held = (await standingLinks(write.db, spaceId)).some((other) => other.childUserId === childUserId);
   if (!held) await endMembership(write, spaceId, childUserId, null);
 }
@@ -41,10 +41,10 @@ export async function revokeChildLinks(
 /** Only its guardian unlinks a child. The space's owner may also cancel a code that nobody has used. */
 export async function revokeOwnLink(write: Write, userId: string, id: string): Promise<void> {
   const link = await findLink(write.db, id);
-  if (!link) throw new Refusal('not_found');
+  if (!link) throw new ApiError('not_found');
   if (link.guardianId !== userId) {
     const { role } = await requireRole(write.db, userId, link.spaceId, 'read');
-    if (!may(role, 'manage') || link.childUserId) throw new Refusal('not_allowed');
+    if (!may(role, 'manage') || link.childUserId) throw new ApiError('not_allowed');
   }
   if (link.state !== 'revoked') await revoke(write, link, userId);
 }

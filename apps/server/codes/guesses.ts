@@ -2,7 +2,7 @@
 // share one count.
 import { isIPv6 } from 'node:net';
 import { MINUTE_MS } from '@core/days';
-import { Refusal, type RefusalCode } from '@core/refusal';
+import { ApiError, type ApiErrorCode } from '@core/api-error';
 import type { Context } from '../context';
 import { digestOf, transact, type Write } from '../database/write';
 
@@ -30,7 +30,7 @@ function networkOf(address: string): string {
 export async function limitGuesses<Result>(
   context: Context,
   { account, address }: Guesser,
-  wrong: RefusalCode,
+  wrong: ApiErrorCode,
   attempt: (write: Write) => Promise<Result | undefined>,
 ): Promise<Result> {
   const allowances = [
@@ -47,7 +47,7 @@ export async function limitGuesses<Result>(
         .where('guesser', '=', guesser)
         .where('at', '>', windowStart)
         .execute();
-      if (recent.length >= limit) throw new Refusal('too_many_tries');
+      if (recent.length >= limit) throw new ApiError('too_many_tries');
     }
     const found = await attempt(write);
     if (found !== undefined) return found;
@@ -58,6 +58,6 @@ export async function limitGuesses<Result>(
       .execute();
     return undefined;
   });
-  if (result === undefined) throw new Refusal(wrong);
+  if (result === undefined) throw new ApiError(wrong);
   return result;
 }

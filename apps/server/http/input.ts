@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { uuidField } from '@core/fields';
 import { failing, problemOf } from '@core/problems';
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import type { Api } from '../context';
 
 export const idParams = z.object({ id: uuidField });
@@ -11,20 +11,20 @@ export const idParams = z.object({ id: uuidField });
 export const noContent = { 204: z.undefined().describe('Done') };
 
 /** An id that the client made already names something else. */
-export function idInUse(): Refusal {
-  return new Refusal('invalid_input', { field: 'id', problem: 'invalid', message: 'id is already in use' });
+export function idInUse(): ApiError {
+  return new ApiError('invalid_input', { field: 'id', problem: 'invalid', message: 'id is already in use' });
 }
 
 const utf8 = new TextDecoder('utf-8', { fatal: true });
 
-export function refusalFor(issue: z.core.$ZodIssue, part: string): Refusal {
+export function apiErrorFor(issue: z.core.$ZodIssue, part: string): ApiError {
   const found = problemOf(issue);
   const field = found.field || part;
   const reason =
     found.problem === 'invalid' && issue.code !== 'custom'
       ? `is not valid (${issue.message})`
       : failing(found.problem, found.limit).message;
-  return new Refusal('invalid_input', { ...found, field, message: `${field} ${reason}` });
+  return new ApiError('invalid_input', { ...found, field, message: `${field} ${reason}` });
 }
 
 export function readJsonInput(app: Api): void {
@@ -33,11 +33,11 @@ export function readJsonInput(app: Api): void {
     try {
       return bytes.length === 0 ? undefined : (JSON.parse(utf8.decode(bytes)) as unknown);
     } catch {
-      throw new Refusal('invalid_input', { field: 'body', problem: 'invalid', message: 'body is not JSON in UTF-8' });
+      throw new ApiError('invalid_input', { field: 'body', problem: 'invalid', message: 'body is not JSON in UTF-8' });
     }
   });
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart = 'body' }) => (data) => {
     const parsed = schema.safeParse(data, { reportInput: true });
-    return parsed.success ? { value: parsed.data } : { error: refusalFor(parsed.error.issues[0]!, httpPart) };
+    return parsed.success ? { value: parsed.data } : { error: apiErrorFor(parsed.error.issues[0]!, httpPart) };
   });
 }

@@ -2,12 +2,12 @@
 import fastifySwagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { REFUSALS } from '@core/refusal';
+import { API_ERRORS } from '@core/api-error';
 import type { Api } from '../context';
 
-const refusalSchema = z
+const apiErrorSchema = z
   .object({
-    code: z.enum(Object.keys(REFUSALS)),
+    code: z.enum(Object.keys(API_ERRORS)),
     message: z.string(),
     field: z.string().optional(),
     problem: z.string().optional(),
@@ -25,7 +25,7 @@ export async function publishOpenApi(app: Api): Promise<void> {
     transform: (document) => {
       const { schema, route } = document;
       const security = route.config?.access === 'public' ? [] : [{ session: [] }];
-      const response = { ...(schema?.response as object), default: refusalSchema };
+      const response = { ...(schema?.response as object), default: apiErrorSchema };
       return jsonSchemaTransform({ ...document, schema: { ...schema, security, response } });
     },
   });

@@ -1,25 +1,25 @@
 // Carries out a batch of imports, item by item. An item is refused before it writes anything, so the rest go on.
 import { importItem, type ImportItem, type ImportAnswer } from '@core/imports';
-import { isRefusal, Refusal } from '@core/refusal';
-import type { Gone, Schedule } from '@core/schedule';
+import { isApiError, ApiError } from '@core/api-error';
+import type { Tombstone, Schedule } from '@core/schedule';
 import { flag } from '../database/tables';
 import type { Write } from '../database/write';
-import { refusalFor } from '../http/input';
+import { apiErrorFor } from '../http/input';
 import { emptyRow } from '../schedules/actions';
 import { canSee, findRow, scheduleOf } from '../schedules/rows';
 import { storeEdit } from '../schedules/save';
 
-async function carryOut(write: Write, userId: string, item: ImportItem): Promise<Schedule | Gone> {
+async function carryOut(write: Write, userId: string, item: ImportItem): Promise<Schedule | Tombstone> {
   const { id } = item;
   const gone = { id, deleted: true } as const;
   const row = await findRow(write.db, id);
-  if (row && (row.ownerId !== userId || !(await canSee(write.db, userId, row)))) throw new Refusal('not_found');
+  if (row && (row.ownerId !== userId || !(await canSee(write.db, userId, row)))) throw new ApiError('not_found');
   const standing = row && !row.deleted ? row : undefined;
   const base = item.action === 'save' ? item.schedule.baseUpdatedAt : item.baseUpdatedAt;
   // The schedule has changed since the phone saw it, or this item has arrived before.
   if ((base ?? undefined) !== standing?.updatedAt) return standing ? scheduleOf(standing) : gone;
   if (standing?.spaceId || (item.action === 'save' && item.schedule.spaceId)) {
-    throw new Refusal('not_allowed', { message: 'An import can change only a personal schedule' });
+    throw new ApiError('not_allowed', { message: 'An import can change only a personal schedule' });
   }
 
   if (item.action === 'withdraw') {
@@ -37,10 +37,10 @@ export async function importBatch(write: Write, userId: string, items: readonly 
   for (const item of items) {
     try {
       const parsed = importItem.safeParse(item, { reportInput: true });
-      if (!parsed.success) throw refusalFor(parsed.error.issues[0]!, 'item');
+      if (!parsed.success) throw apiErrorFor(parsed.error.issues[0]!, 'item');
       results.push({ schedule: await carryOut(write, userId, parsed.data) });
     } catch (error) {
-      if (!isRefusal(error)) throw error;
+      if (!isApiError(error)) throw error;
       results.push({ refusal: error.body });
     }
   }

@@ -9,9 +9,9 @@ import type { Db } from '../database/store';
 import { isReplay, transact, type Write } from '../database/write';
 import { noContent } from '../http/input';
 import { cutPage, PAGE_SIZE, seqParam } from '../http/paging';
-import { aboutSchedule } from '../schedules/news';
+import { aboutSchedule } from '../schedules/inbox-items';
 import { scheduleSeenBy } from '../schedules/rows';
-import { announce } from './announce';
+import { addToInboxes } from './add';
 
 const inboxQuery = z.object({ before: seqParam, after: seqParam });
 
@@ -51,7 +51,7 @@ async function recordRung(write: Write, userId: string, { items }: RungInput): P
     const schedule = await scheduleSeenBy(write.db, userId, scheduleId);
     if (!schedule || (await isReplay(write, userId, ['rang', scheduleId, rangAt]))) continue;
     const createdAt = rangAt < write.at ? rangAt : write.at;
-    await announce(write, [userId], { ...aboutSchedule('reminder_rang', scheduleId, schedule, null), createdAt });
+    await addToInboxes(write, [userId], { ...aboutSchedule('reminder_rang', scheduleId, schedule, null), createdAt });
   }
 }
 

@@ -1,14 +1,14 @@
 // Making, listing and revoking invites, and joining with one.
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@core/limits';
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import type { Invite, InviteInput, Space } from '@core/space';
 import { issueCode } from '../codes/issue';
 import type { Db } from '../database/store';
 import type { Write } from '../database/write';
-import { aboutSpace, announce } from '../inbox/announce';
+import { aboutSpace, addToInboxes } from '../inbox/add';
 import { requireRole } from '../spaces/access';
-import { takeSeat } from '../spaces/joining';
+import { addMember } from '../spaces/joining';
 
 export async function createInvite(write: Write, userId: string, { spaceId, role }: InviteInput): Promise<Invite> {
   await requireRole(write.db, userId, spaceId, 'manage');
@@ -35,9 +35,9 @@ export async function openInvites(db: Db, userId: string, spaceId: string, at: s
 /** Revoking again changes nothing. A used invite is refused, since the owner must not think that nobody got in. */
 export async function revokeInvite(write: Write, userId: string, id: string): Promise<void> {
   const invite = await write.db.selectFrom('invites').selectAll().where('id', '=', id).executeTakeFirst();
-  if (!invite) throw new Refusal('not_found');
+  if (!invite) throw new ApiError('not_found');
   await requireRole(write.db, userId, invite.spaceId, 'manage');
-  if (invite.state === 'used') throw new Refusal('invite_used');
+  if (invite.state === 'used') throw new ApiError('invite_used');
   await write.db.updateTable('invites').set({ state: 'revoked' }).where('id', '=', id).execute();
   write.stamp('household', [userId]);
 }
@@ -56,11 +56,11 @@ export async function redeemInvite(write: Write, userId: string, code: string): 
   if (!invite) return undefined;
 
   const { spaceId, type, role, createdBy } = invite;
-  const space = await takeSeat(write, userId, { id: spaceId, type }, role);
+  const space = await addMember(write, userId, { id: spaceId, type }, role);
   await write.db.updateTable('invites').set({ state: 'used' }).where('id', '=', invite.id).execute();
 
-  await announce(write, [userId], aboutSpace('you_joined', space, createdBy, { role }));
+  await addToInboxes(write, [userId], aboutSpace('you_joined', space, createdBy, { role }));
   // An invite outlives a transfer of ownership, but not its maker's membership.
-  await announce(write, [createdBy, space.ownerId], aboutSpace('member_joined', space, userId, { role }));
+  await addToInboxes(write, [createdBy, space.ownerId], aboutSpace('member_joined', space, userId, { role }));
   return space;
 }

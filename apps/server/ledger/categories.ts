@@ -1,7 +1,7 @@
 // A person's categories, and the everyday ones that they start with.
 import { randomUUID } from 'node:crypto';
 import type { Category, CategoryInput, EntryContent, MoneyFlow } from '@core/ledger';
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import type { Db } from '../database/store';
 import { flag } from '../database/tables';
 import { isReplay, type Write } from '../database/write';
@@ -39,8 +39,8 @@ async function isUsed(db: Db, id: string): Promise<boolean> {
   return Boolean((await usedIn('ledger_entries')) ?? (await usedIn('recurring_items')));
 }
 
-function invalid(field: string, message: string): Refusal {
-  return new Refusal('invalid_input', { field, problem: 'invalid', message });
+function invalid(field: string, message: string): ApiError {
+  return new ApiError('invalid_input', { field, problem: 'invalid', message });
 }
 
 /** In the order that they were made. The first listing adds the starters; no device has a list yet, so none is told. */
@@ -61,7 +61,7 @@ export async function saveCategory(write: Write, userId: string, id: string, inp
   const rows = await rowsOf(write.db, userId);
   // An earlier release stored namesakes, and each may keep its name.
   const twins = namesakes(rows, input);
-  if (twins.length > 0 && !twins.some((twin) => twin.id === id)) throw new Refusal('name_taken');
+  if (twins.length > 0 && !twins.some((twin) => twin.id === id)) throw new ApiError('name_taken');
   if (before && before.kind !== input.kind && (await isUsed(write.db, id))) {
     throw invalid('kind', 'kind cannot change once the category has been used');
   }

@@ -1,12 +1,12 @@
 // Reading, saving and deleting ledger entries.
 import { lastDayOf } from '@core/days';
 import { sameEntry, writtenIn, type EntryContent, type EntryInput, type LedgerEntry } from '@core/ledger';
-import type { Gone } from '@core/schedule';
+import type { Tombstone } from '@core/schedule';
 import type { Db } from '../database/store';
 import { flag } from '../database/tables';
 import { isReplay, type Write } from '../database/write';
-import { announce } from '../inbox/announce';
-import { judgeWrite, noLaterThan } from '../schedules/conflict';
+import { addToInboxes } from '../inbox/add';
+import { resolveConflict, noLaterThan } from '../schedules/conflict';
 import { nextVersion } from '../schedules/rows';
 import { checkFiling } from './categories';
 import { findOwn, requireOwn, type Row } from './owner';
@@ -30,9 +30,9 @@ export async function entriesIn(db: Db, userId: string, month: string): Promise<
   return rows.map(entryOf);
 }
 
-async function announceLoss(write: Write, { id, userId }: EntryRow, lost: EntryContent): Promise<void> {
+async function addLossToInbox(write: Write, { id, userId }: EntryRow, lost: EntryContent): Promise<void> {
   const { type, amount, date, memo, categoryId } = lost;
-  await announce(write, [userId], {
+  await addToInboxes(write, [userId], {
     event: 'entry_edit_lost',
     title: memo || (await requireOwn(write.db, 'categories', userId, categoryId)).name,
     spaceId: null,
@@ -46,11 +46,15 @@ async function announceLoss(write: Write, { id, userId }: EntryRow, lost: EntryC
 /** Whether the edit is to be stored. The losing side of a conflict goes to the owner's Inbox. */
 async function prevails(write: Write, row: EntryRow, edit: EntryInput & { updatedAt: string }): Promise<boolean> {
   const { userId } = row;
-  const verdict = judgeWrite({ ...row, updatedBy: userId, deleted: row.deleted === 1 }, { ...edit, userId }, write.at);
+  const resolution = resolveConflict(
+    { ...row, updatedBy: userId, deleted: row.deleted === 1 },
+    { ...edit, userId },
+    write.at,
+  );
   const differs = row.deleted === 1 || !sameEntry(row, edit);
-  if (verdict === 'loses' && differs) await announceLoss(write, row, edit);
-  if (verdict === 'wins' && differs && !row.deleted) await announceLoss(write, row, row);
-  return verdict !== 'loses';
+  if (resolution === 'loses' && differs) await addLossToInbox(write, row, edit);
+  if (resolution === 'wins' && differs && !row.deleted) await addLossToInbox(write, row, row);
+  return resolution !== 'loses';
 }
 
 /** Answers with what now stands. */
@@ -59,7 +63,7 @@ export async function saveEntry(
   userId: string,
   id: string,
   input: EntryInput,
-): Promise<LedgerEntry | Gone> {
+): Promise<LedgerEntry | Tombstone> {
   const { db } = write;
   const row = await findOwn(db, 'ledger_entries', userId, id);
   await checkFiling(db, userId, input, row);

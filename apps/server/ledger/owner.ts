@@ -1,15 +1,15 @@
 // Only its owner reaches any part of a ledger.
 import type { FastifyRequest } from 'fastify';
 import type { Selectable } from 'kysely';
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import type { Db } from '../database/store';
 import type { Tables } from '../database/tables';
 
 type LedgerTable = 'categories' | 'ledger_entries' | 'recurring_items';
 export type Row<Table extends LedgerTable> = Selectable<Tables[Table]>;
 
-function notYours(): Refusal {
-  return new Refusal('not_allowed', { message: 'A ledger is open only to its owner' });
+function notYours(): ApiError {
+  return new ApiError('not_allowed', { message: 'A ledger is open only to its owner' });
 }
 
 /** Runs before validation, so that naming someone else is refused whatever else the request holds. */
@@ -39,6 +39,6 @@ export async function requireOwn<Table extends LedgerTable>(
   id: string,
 ): Promise<Row<Table>> {
   const row = await findOwn(db, table, userId, id);
-  if (!row) throw new Refusal('not_found');
+  if (!row) throw new ApiError('not_found');
   return row;
 }

@@ -12,8 +12,8 @@ import {
   type LedgerEntry,
 } from '@core/ledger';
 import { totalsOf } from '@core/ledger-rules';
-import { Refusal } from '@core/refusal';
-import { goneSchema } from '@core/schedule';
+import { ApiError } from '@core/api-error';
+import { tombstoneSchema } from '@core/schedule';
 import type { Api, Context } from '../context';
 import { transact, type Write } from '../database/write';
 import { idParams, noContent } from '../http/input';
@@ -61,14 +61,14 @@ export function ledgerRoutes(app: Api, context: Context): void {
     { ...ownerOnly, schema: { ...one, response: { 200: entrySchema } } },
     async ({ caller, params }) => {
       const row = await requireOwn(context.store.db, 'ledger_entries', caller.id, params.id);
-      if (row.deleted) throw new Refusal('not_found');
+      if (row.deleted) throw new ApiError('not_found');
       return entryOf(row);
     },
   );
 
   app.put(
     '/ledger/entries/:id',
-    { ...ownerOnly, schema: { ...one, body: entryInput, response: { 200: z.union([entrySchema, goneSchema]) } } },
+    { ...ownerOnly, schema: { ...one, body: entryInput, response: { 200: z.union([entrySchema, tombstoneSchema]) } } },
     ({ caller, params, body }) => transact(context, (write) => saveEntry(write, caller.id, params.id, body)),
   );
 

@@ -5,7 +5,7 @@ import { LIVE_BEAT_MS, LIVE_SIGNED_OUT, liveHello, type LiveHello } from '@core/
 import { callerWith } from '../auth/sessions';
 import type { Api, Context } from '../context';
 import { transact, type Write } from '../database/write';
-import { Lines, sendFrame, TRY_AGAIN } from './lines';
+import { Connections, sendFrame, TRY_AGAIN } from './connections';
 
 const HELLO_WITHIN_MS = 10_000;
 const BAD_FRAME = 1008;
@@ -44,16 +44,16 @@ function keepBeating(socket: WebSocket): void {
 }
 
 export function liveRoutes(app: Api, context: Context): void {
-  const lines = new Lines(context.store.db);
+  const connections = new Connections(context.store.db);
   context.store.onSignal((signal) => {
-    lines.deliver(signal).catch((err: unknown) => app.log.error({ err }, 'Live sessions could not be checked'));
+    connections.deliver(signal).catch((err: unknown) => app.log.error({ err }, 'Live sessions could not be checked'));
   });
 
   async function greet(socket: WebSocket, hello: LiveHello | undefined): Promise<void> {
     if (!hello) return socket.close(BAD_FRAME, 'The first frame must be {sessionToken, pushToken, platform}');
     const caller = await callerWith(context.store.db, hello.sessionToken);
     // The line is added before the session is checked again, so no sign-out can fall between the two.
-    if (caller) lines.add(caller, socket);
+    if (caller) connections.add(caller, socket);
     if (caller && (await transact(context, (write) => storePushToken(write, hello)))) sendFrame(socket, 'ready');
     else socket.close(LIVE_SIGNED_OUT);
   }

@@ -1,6 +1,6 @@
 // Local mode signs in whoever asks, so it answers only to its own names: a web page cannot reach it by DNS rebinding.
 import { hostname, networkInterfaces } from 'node:os';
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import type { Api } from '../context';
 
 const LOOPBACK_NAMES = ['localhost', '127.0.0.1', '[::1]'];
@@ -15,6 +15,6 @@ export function answerOwnNamesOnly(app: Api, lan: boolean): void {
   app.addHook('onRequest', async (request) => {
     const name = request.hostname.toLowerCase();
     if (LOOPBACK_NAMES.includes(name) || (lan && lanNames().includes(name))) return;
-    throw new Refusal('not_allowed', { message: 'Local mode answers only to its own host names' });
+    throw new ApiError('not_allowed', { message: 'Local mode answers only to its own host names' });
   });
 }

@@ -1,9 +1,9 @@
 // Changing a member's role, transferring ownership, removing a member and leaving.
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import type { Member, Role, RoleInput } from '@core/space';
 import { revokeChildLinks } from '../children/revoke';
 import type { Write } from '../database/write';
-import { aboutSpace, announce } from '../inbox/announce';
+import { aboutSpace, addToInboxes } from '../inbox/add';
 import { membersOf, requireRole, spaceSeenBy } from '../spaces/access';
 import { endMembership } from './ending';
 
@@ -27,20 +27,20 @@ export async function changeRole(
   const space = await requireRole(write.db, ownerId, spaceId, 'manage');
   const members = await membersOf(write.db, [spaceId]);
   const member = members.find((one) => one.userId === userId);
-  if (!member) throw new Refusal('not_found');
+  if (!member) throw new ApiError('not_found');
   if (member.role === role) return member;
-  if (member.role === 'owner') throw new Refusal('transfer_first');
-  if (member.role === 'child') throw new Refusal('not_allowed', { message: "A child's role cannot be changed" });
+  if (member.role === 'owner') throw new ApiError('transfer_first');
+  if (member.role === 'child') throw new ApiError('not_allowed', { message: "A child's role cannot be changed" });
 
   const memberIds = members.map((one) => one.userId);
   if (role === 'owner') {
     await setRole(write, spaceId, ownerId, 'editor');
     await write.db.updateTable('spaces').set({ ownerId: userId }).where('id', '=', spaceId).execute();
     const otherIds = memberIds.filter((id) => id !== ownerId && id !== userId);
-    await announce(write, otherIds, aboutSpace('owner_changed', space, userId));
+    await addToInboxes(write, otherIds, aboutSpace('owner_changed', space, userId));
   }
   await setRole(write, spaceId, userId, role);
-  await announce(write, [userId], aboutSpace('role_changed', space, ownerId, { role }));
+  await addToInboxes(write, [userId], aboutSpace('role_changed', space, ownerId, { role }));
   write.stamp('household', memberIds);
   return { ...member, role };
 }
@@ -49,9 +49,9 @@ export async function changeRole(
 export async function removeMember(write: Write, actorId: string, spaceId: string, userId: string): Promise<void> {
   const leaving = actorId === userId;
   await requireRole(write.db, actorId, spaceId, leaving ? 'leave' : 'manage');
-  const seat = await spaceSeenBy(write.db, userId, spaceId);
-  if (!seat) throw new Refusal('not_found');
-  const whose = seat.role === 'child' ? { childId: userId } : { guardianId: userId };
+  const membership = await spaceSeenBy(write.db, userId, spaceId);
+  if (!membership) throw new ApiError('not_found');
+  const whose = membership.role === 'child' ? { childId: userId } : { guardianId: userId };
   await revokeChildLinks(write, { spaceId, ...whose }, actorId);
   await endMembership(write, spaceId, userId, actorId);
 }

@@ -1,7 +1,7 @@
 // Takes one person out of one space.
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import type { Write } from '../database/write';
-import { aboutSpace, announce } from '../inbox/announce';
+import { aboutSpace, addToInboxes } from '../inbox/add';
 import { memberIdsOf, spaceSeenBy } from '../spaces/access';
 
 /**
@@ -18,7 +18,7 @@ export async function endMembership(
   const { db } = write;
   const space = await spaceSeenBy(db, userId, spaceId);
   if (!space) return;
-  if (space.role === 'owner') throw new Refusal('transfer_first');
+  if (space.role === 'owner') throw new ApiError('transfer_first');
 
   await db
     .updateTable('memberships')
@@ -37,6 +37,6 @@ export async function endMembership(
   const otherIds = await memberIdsOf(db, spaceId);
   write.stamp('household', [userId, ...otherIds]);
   write.stamp('news', [userId]);
-  if (actorId === userId) await announce(write, otherIds, aboutSpace('member_left', space, userId));
-  else if (actorId) await announce(write, [userId], aboutSpace('you_were_removed', space, actorId));
+  if (actorId === userId) await addToInboxes(write, otherIds, aboutSpace('member_left', space, userId));
+  else if (actorId) await addToInboxes(write, [userId], aboutSpace('you_were_removed', space, actorId));
 }

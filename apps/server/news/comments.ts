@@ -1,13 +1,13 @@
 // Writing and deleting a comment.
 import { randomUUID } from 'node:crypto';
 import { mayDeleteComment, type Comment, type CommentInput } from '@core/news';
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import type { Db } from '../database/store';
 import { isReplay, type Write } from '../database/write';
 import { idInUse } from '../http/input';
 import { requote, unquote } from './quotes';
 import { requirePost } from './rows';
-import { spreadNews } from './telling';
+import { addNewsToInboxes } from './inbox-items';
 
 function findComment(db: Db, id: string): Promise<Comment | undefined> {
   return db.selectFrom('comments').selectAll().where('id', '=', id).executeTakeFirst();
@@ -34,11 +34,11 @@ export async function addComment(
     if (sent.authorId !== authorId || sent.postId !== postId) throw idInUse();
     await db.updateTable('comments').set({ body }).where('id', '=', id).execute();
     await requote(write, post.spaceId, id, body);
-    await spreadNews(write, post);
+    await addNewsToInboxes(write, post);
     return { ...sent, body };
   }
   // A late retry must not bring back a comment that has since been deleted.
-  if (await isReplay(write, authorId, ['comment', id])) throw new Refusal('not_found');
+  if (await isReplay(write, authorId, ['comment', id])) throw new ApiError('not_found');
 
   const voices = await db
     .selectFrom('comments')
@@ -51,17 +51,17 @@ export async function addComment(
   await db.insertInto('comments').values(comment).execute();
   await countComment(db, postId, 1);
   const to = [post, ...voices].map((voice) => voice.authorId);
-  await spreadNews(write, post, { event: 'comment_added', actorId: authorId, text: body, quotedId: id, to });
+  await addNewsToInboxes(write, post, { event: 'comment_added', actorId: authorId, text: body, quotedId: id, to });
   return comment;
 }
 
 export async function deleteComment(write: Write, userId: string, id: string): Promise<void> {
   const comment = await findComment(write.db, id);
-  if (!comment) throw new Refusal('not_found');
+  if (!comment) throw new ApiError('not_found');
   const { post, reader } = await requirePost(write.db, userId, comment.postId);
-  if (!mayDeleteComment(reader, comment)) throw new Refusal('not_allowed');
+  if (!mayDeleteComment(reader, comment)) throw new ApiError('not_allowed');
   await unquote(write, [id]);
   await write.db.deleteFrom('comments').where('id', '=', id).execute();
   await countComment(write.db, post.id, -1);
-  await spreadNews(write, post);
+  await addNewsToInboxes(write, post);
 }

@@ -1,22 +1,22 @@
 // Writing, editing and deleting a post.
 import { randomUUID } from 'node:crypto';
 import { mayDeletePost, mayEditPost, type Post, type PostInput } from '@core/news';
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import type { Write } from '../database/write';
 import { idInUse } from '../http/input';
 import { requireRole } from '../spaces/access';
 import { requote, unquoteThreads } from './quotes';
 import { requirePost } from './rows';
-import { spreadNews } from './telling';
+import { addNewsToInboxes } from './inbox-items';
 
 export async function editPost(write: Write, userId: string, id: string, body: string): Promise<Post> {
   const { post, reader } = await requirePost(write.db, userId, id);
-  if (!mayEditPost(reader, post)) throw new Refusal('not_allowed');
+  if (!mayEditPost(reader, post)) throw new ApiError('not_allowed');
   if (body === post.body) return post;
   const edit = { body, editedAt: write.at };
   await write.db.updateTable('posts').set(edit).where('id', '=', id).execute();
   await requote(write, post.spaceId, id, body);
-  await spreadNews(write, post);
+  await addNewsToInboxes(write, post);
   return { ...post, ...edit };
 }
 
@@ -38,16 +38,16 @@ export async function addPost(
     .executeTakeFirstOrThrow();
   const row = { id, spaceId, seq: (last ?? 0) + 1, authorId, body, createdAt: write.at, editedAt: null };
   await db.insertInto('posts').values(row).execute();
-  await spreadNews(write, row, { event: 'post_added', actorId: authorId, text: body, quotedId: id });
+  await addNewsToInboxes(write, row, { event: 'post_added', actorId: authorId, text: body, quotedId: id });
   return { ...row, deleted: false, commentCount: 0 };
 }
 
 /** The text and the comments go. The row stays, so that a late retry cannot bring the post back. */
 export async function deletePost(write: Write, userId: string, id: string): Promise<void> {
   const { post, reader } = await requirePost(write.db, userId, id);
-  if (!mayDeletePost(reader, post)) throw new Refusal('not_allowed');
+  if (!mayDeletePost(reader, post)) throw new ApiError('not_allowed');
   await unquoteThreads(write, 'id', id);
   await write.db.deleteFrom('comments').where('postId', '=', id).execute();
   await write.db.updateTable('posts').set({ body: '', commentCount: 0, deleted: 1 }).where('id', '=', id).execute();
-  await spreadNews(write, post, { event: 'post_deleted', actorId: userId, text: post.body, to: [post.authorId] });
+  await addNewsToInboxes(write, post, { event: 'post_deleted', actorId: userId, text: post.body, to: [post.authorId] });
 }

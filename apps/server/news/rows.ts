@@ -2,7 +2,7 @@
 import type { SelectQueryBuilder } from 'kysely';
 import type { Page } from '@core/fields';
 import type { Comment, Post, Reader } from '@core/news';
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import type { SpaceAction } from '@core/roles';
 import type { Db } from '../database/store';
 import type { Tables } from '../database/tables';
@@ -30,7 +30,7 @@ export async function requirePost(
   action: SpaceAction = 'read',
 ): Promise<{ post: Post; reader: Reader }> {
   const row = await standingPosts(db).where('id', '=', id).executeTakeFirst();
-  if (!row) throw new Refusal('not_found');
+  if (!row) throw new ApiError('not_found');
   const { role } = await requireRole(db, userId, row.spaceId, action);
   return { post: postOf(row), reader: { userId, role } };
 }

@@ -1,17 +1,17 @@
 // Ticking and deleting a schedule.
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import type { Schedule } from '@core/schedule';
 import { flag } from '../database/tables';
 import type { Write } from '../database/write';
-import { announce } from '../inbox/announce';
+import { addToInboxes } from '../inbox/add';
 import { advanceFeed, leaveFeed } from '../sync/feeds';
-import { aboutSchedule, announceChange } from './news';
+import { aboutSchedule, addChangeToInboxes } from './inbox-items';
 import { nextVersion, requireRow, requireWritable, scheduleOf, type ScheduleRow } from './rows';
 
 /** Leaves `updatedAt` alone, so that a tick never conflicts with an edit. */
 export async function tickSchedule(write: Write, userId: string, id: string, done: boolean): Promise<Schedule> {
   const row = await requireRow(write.db, userId, id, 'tickSchedules');
-  if (row.deleted) throw new Refusal('not_found');
+  if (row.deleted) throw new ApiError('not_found');
   if (row.done === flag(done)) return scheduleOf(row);
 
   const { rev, readerIds } = await advanceFeed(write, row);
@@ -19,7 +19,7 @@ export async function tickSchedule(write: Write, userId: string, id: string, don
   await write.db.updateTable('schedules').set(tick).where('id', '=', id).execute();
   const schedule = scheduleOf({ ...row, ...tick });
   const others = readerIds.filter((readerId) => readerId !== userId);
-  if (done) await announce(write, others, aboutSchedule('schedule_done', id, schedule, userId));
+  if (done) await addToInboxes(write, others, aboutSchedule('schedule_done', id, schedule, userId));
   return schedule;
 }
 
@@ -44,5 +44,5 @@ export async function emptyRow(
     .set({ updatedAt: nextVersion(row, write.at), updatedBy: userId })
     .where('id', '=', row.id)
     .execute();
-  await announceChange(write, userId, { schedule: scheduleOf(row), readerIds }, undefined);
+  await addChangeToInboxes(write, userId, { schedule: scheduleOf(row), readerIds }, undefined);
 }

@@ -12,14 +12,14 @@ export interface IncomingVersion {
 }
 
 /** `follows`: no conflict. `wins` and `loses`: a conflict, whose losing side goes to its author's Inbox. */
-export type Verdict = 'follows' | 'wins' | 'loses';
+export type Resolution = 'follows' | 'wins' | 'loses';
 
 /** A time in the future counts as the server's now. */
 export function noLaterThan(now: string, instant: string): string {
   return instant < now ? instant : now;
 }
 
-export function judgeWrite(stored: StoredVersion, incoming: IncomingVersion, now: string): Verdict {
+export function resolveConflict(stored: StoredVersion, incoming: IncomingVersion, now: string): Resolution {
   if (!stored.deleted && incoming.baseUpdatedAt === stored.updatedAt) return 'follows';
   const [theirs, ours] = [noLaterThan(now, stored.updatedAt), noLaterThan(now, incoming.updatedAt)];
   // A tie goes to the later arrival, but brings nothing back from deletion.

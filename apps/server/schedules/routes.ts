@@ -1,6 +1,6 @@
 // One schedule at a time. The list is in sync/.
 import { z } from 'zod';
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import { scheduleInput, scheduleSchema } from '@core/schedule';
 import { changesSchema } from '@core/sync';
 import type { Api, Context } from '../context';
@@ -16,7 +16,7 @@ export function scheduleRoutes(app: Api, context: Context): void {
     { schema: { params: idParams, response: { 200: scheduleSchema } } },
     async ({ caller, params }) => {
       const schedule = await scheduleSeenBy(context.store.db, caller.id, params.id);
-      if (!schedule) throw new Refusal('not_found');
+      if (!schedule) throw new ApiError('not_found');
       return schedule;
     },
   );

@@ -1,6 +1,6 @@
 // Stored schedules: reading them, and who may.
 import type { Selectable } from 'kysely';
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import type { SpaceAction } from '@core/roles';
 import type { Schedule } from '@core/schedule';
 import type { Db } from '../database/store';
@@ -47,12 +47,13 @@ export async function scheduleSeenBy(db: Db, userId: string, id: string): Promis
 export async function requireRow(db: Db, userId: string, id: string, action: SpaceAction): Promise<ScheduleRow> {
   const row = await findRow(db, id);
   if (row?.spaceId) await requireRole(db, userId, row.spaceId, action);
-  else if (row?.ownerId !== userId) throw new Refusal('not_found');
+  else if (row?.ownerId !== userId) throw new ApiError('not_found');
   return row;
 }
 
 export function requireWritable(row: ScheduleRow): void {
-  if (row.readOnly) throw new Refusal('not_allowed', { message: "Only the phone's calendar can change this schedule" });
+  if (row.readOnly)
+    throw new ApiError('not_allowed', { message: "Only the phone's calendar can change this schedule" });
 }
 
 /** Stored `updatedAt` strictly rises, so that it also names a version. */

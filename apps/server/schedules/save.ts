@@ -1,13 +1,13 @@
 // Creates or edits a schedule.
-import { Refusal } from '@core/refusal';
-import { contentOf, sameContent, type Gone, type Schedule, type ScheduleInput } from '@core/schedule';
+import { ApiError } from '@core/api-error';
+import { contentOf, sameContent, type Tombstone, type Schedule, type ScheduleInput } from '@core/schedule';
 import { flag } from '../database/tables';
 import { isReplay, type Write } from '../database/write';
-import { announce } from '../inbox/announce';
+import { addToInboxes } from '../inbox/add';
 import { requireRole } from '../spaces/access';
 import { advanceFeed, leaveFeed } from '../sync/feeds';
-import { judgeWrite, noLaterThan } from './conflict';
-import { aboutSchedule, announceChange } from './news';
+import { resolveConflict, noLaterThan } from './conflict';
+import { aboutSchedule, addChangeToInboxes } from './inbox-items';
 import { canSee, findRow, nextVersion, requireWritable, scheduleOf, scheduleSeenBy, type ScheduleRow } from './rows';
 
 interface Edit {
@@ -45,7 +45,7 @@ export async function storeEdit(
         .returningAll();
   const schedule = scheduleOf(await stored.executeTakeFirstOrThrow());
   const before = current && { schedule: current, readerIds: formerReaderIds ?? readerIds };
-  await announceChange(write, userId, before, { schedule, readerIds });
+  await addChangeToInboxes(write, userId, before, { schedule, readerIds });
   return schedule;
 }
 
@@ -65,24 +65,24 @@ async function missedAMove(write: Write, { id, userId, input }: Edit, row: Sched
 async function settleEdit(write: Write, edit: Edit, row: ScheduleRow): Promise<void> {
   const { id, userId, input } = edit;
   const lose = (winnerId: string | null): Promise<void> =>
-    announce(write, [userId], aboutSchedule('edit_lost', id, input, winnerId));
+    addToInboxes(write, [userId], aboutSchedule('edit_lost', id, input, winnerId));
   if (await missedAMove(write, edit, row)) return lose(row.ownerId);
 
-  if (!(await canSee(write.db, userId, row))) throw new Refusal('not_found');
+  if (!(await canSee(write.db, userId, row))) throw new ApiError('not_found');
   if (row.spaceId !== input.spaceId) {
-    if (row.ownerId !== userId) throw new Refusal('not_allowed', { message: 'Only its creator can move a schedule' });
+    if (row.ownerId !== userId) throw new ApiError('not_allowed', { message: 'Only its creator can move a schedule' });
     if (row.spaceId) await requireRole(write.db, userId, row.spaceId, 'editSchedules');
   }
   requireWritable(row);
 
-  const verdict = judgeWrite({ ...row, deleted: row.deleted === 1 }, { ...input, userId }, write.at);
+  const resolution = resolveConflict({ ...row, deleted: row.deleted === 1 }, { ...input, userId }, write.at);
   const differs = row.deleted === 1 || !sameContent(scheduleOf(row), input);
-  if (verdict === 'loses') return differs ? lose(row.updatedBy) : undefined;
+  if (resolution === 'loses') return differs ? lose(row.updatedBy) : undefined;
   await storeEdit(write, edit, row);
   // A deletion that lost has no content to keep; its author is told that the schedule was added.
-  const overwrote = verdict === 'wins' && differs && !row.deleted;
+  const overwrote = resolution === 'wins' && differs && !row.deleted;
   if (overwrote && row.updatedBy && (await canSee(write.db, row.updatedBy, row))) {
-    await announce(write, [row.updatedBy], aboutSchedule('edit_lost', id, scheduleOf(row), userId));
+    await addToInboxes(write, [row.updatedBy], aboutSchedule('edit_lost', id, scheduleOf(row), userId));
   }
 }
 
@@ -92,7 +92,7 @@ export async function saveSchedule(
   userId: string,
   id: string,
   input: ScheduleInput,
-): Promise<Schedule | Gone> {
+): Promise<Schedule | Tombstone> {
   const parts = ['schedule', id, contentOf(input), input.updatedAt, input.baseUpdatedAt ?? null];
   if (!(await isReplay(write, userId, parts))) {
     if (input.spaceId) await requireRole(write.db, userId, input.spaceId, 'editSchedules');

@@ -1,6 +1,6 @@
 // Who is in which space, and whether their role allows an action.
 import type { SelectQueryBuilder } from 'kysely';
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import { may, type SpaceAction } from '@core/roles';
 import type { Member, Space } from '@core/space';
 import type { Db } from '../database/store';
@@ -33,8 +33,8 @@ export function spaceSeenBy(db: Db, userId: string, spaceId: string): Promise<Sp
 /** An outsider gets 404, as if the space did not exist; a member whose role falls short gets 403. */
 export async function requireRole(db: Db, userId: string, spaceId: string, action: SpaceAction): Promise<Space> {
   const space = await spaceSeenBy(db, userId, spaceId);
-  if (!space) throw new Refusal('not_found');
-  if (!may(space.role, action)) throw new Refusal('not_allowed');
+  if (!space) throw new ApiError('not_found');
+  if (!may(space.role, action)) throw new ApiError('not_allowed');
   return space;
 }
 

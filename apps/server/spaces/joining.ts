@@ -1,8 +1,8 @@
-// Making a space and taking a seat in one.
+// Making a space and adding a member to one.
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@core/limits';
-import { Refusal } from '@core/refusal';
-import { seatsIn, SPACE_COLOUR_COUNT, type Role, type Space, type SpaceInput } from '@core/space';
+import { ApiError } from '@core/api-error';
+import { memberLimitOf, SPACE_COLOUR_COUNT, type Role, type Space, type SpaceInput } from '@core/space';
 import type { Write } from '../database/write';
 import { idInUse } from '../http/input';
 import { memberIdsOf, requireRole, spaceSeenBy, spacesOf } from './access';
@@ -15,7 +15,7 @@ function leastUsedColour(spaces: readonly Space[]): number {
   return uses.indexOf(Math.min(...uses));
 }
 
-export async function takeSeat(
+export async function addMember(
   write: Write,
   userId: string,
   space: Pick<Space, 'id' | 'type'>,
@@ -23,11 +23,11 @@ export async function takeSeat(
 ): Promise<Space> {
   const { db } = write;
   const memberIds = await memberIdsOf(db, space.id);
-  if (memberIds.includes(userId)) throw new Refusal('already_member');
-  if (memberIds.length >= seatsIn(space.type))
-    throw new Refusal(space.type === 'couple' ? 'couple_full' : 'space_full');
+  if (memberIds.includes(userId)) throw new ApiError('already_member');
+  if (memberIds.length >= memberLimitOf(space.type))
+    throw new ApiError(space.type === 'couple' ? 'couple_full' : 'space_full');
   const joined = await spacesOf(db, userId);
-  if (joined.length >= LIMITS.spacesPerPerson) throw new Refusal('too_many_spaces', { limit: LIMITS.spacesPerPerson });
+  if (joined.length >= LIMITS.spacesPerPerson) throw new ApiError('too_many_spaces', { limit: LIMITS.spacesPerPerson });
 
   const { lastSlot } = await db
     .updateTable('users')
@@ -35,11 +35,11 @@ export async function takeSeat(
     .where('id', '=', userId)
     .returning('lastSlot')
     .executeTakeFirstOrThrow();
-  const seat = { role, status: 'active', joinedAt: write.at, colour: leastUsedColour(joined) } as const;
+  const membership = { role, status: 'active', joinedAt: write.at, colour: leastUsedColour(joined) } as const;
   await db
     .insertInto('memberships')
-    .values({ ...seat, spaceId: space.id, userId, slot: lastSlot })
-    .onConflict((conflict) => conflict.columns(['spaceId', 'userId']).doUpdateSet(seat))
+    .values({ ...membership, spaceId: space.id, userId, slot: lastSlot })
+    .onConflict((conflict) => conflict.columns(['spaceId', 'userId']).doUpdateSet(membership))
     .execute();
   write.stamp('household', [...memberIds, userId]);
   write.stamp('news', [userId]);
@@ -64,5 +64,5 @@ export async function createSpace(
   if (taken) throw idInUse();
 
   await db.insertInto('spaces').values({ id, type, name, ownerId, createdAt: write.at }).execute();
-  return takeSeat(write, ownerId, { id, type }, 'owner');
+  return addMember(write, ownerId, { id, type }, 'owner');
 }

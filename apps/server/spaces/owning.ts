@@ -2,7 +2,7 @@
 import type { Space } from '@core/space';
 import { revokeChildLinks } from '../children/revoke';
 import type { Write } from '../database/write';
-import { aboutSpace, announce } from '../inbox/announce';
+import { aboutSpace, addToInboxes } from '../inbox/add';
 import { unquoteThreads } from '../news/quotes';
 import { memberIdsOf, requireRole } from './access';
 
@@ -13,7 +13,7 @@ export async function renameSpace(write: Write, ownerId: string, id: string, nam
   const memberIds = await memberIdsOf(write.db, id);
   write.stamp('household', memberIds);
   const otherIds = memberIds.filter((userId) => userId !== ownerId);
-  await announce(write, otherIds, aboutSpace('space_renamed', { id, name }, ownerId, { formerName: space.name }));
+  await addToInboxes(write, otherIds, aboutSpace('space_renamed', { id, name }, ownerId, { formerName: space.name }));
   return { ...space, name };
 }
 
@@ -37,5 +37,5 @@ export async function deleteSpace(write: Write, ownerId: string, id: string): Pr
   write.stamp('household', memberIds);
   write.stamp('news', memberIds);
   const otherIds = memberIds.filter((userId) => userId !== ownerId);
-  await announce(write, otherIds, aboutSpace('space_deleted', space, ownerId));
+  await addToInboxes(write, otherIds, aboutSpace('space_deleted', space, ownerId));
 }

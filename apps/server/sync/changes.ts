@@ -111,7 +111,7 @@ async function readPage(db: Db, heads: Heads, since: Since, pageSize: number): P
 export async function readChanges(db: Db, userId: string, since: Since, pageSize = CHANGES_PER_PAGE): Promise<Changes> {
   const heads = await readHeads(db, userId);
   const { places } = placesIn(heads, since);
-  const isLevel = heads.feeds.every(({ slot, rev }) => places.get(slot)!.rev === rev);
-  if (isLevel) return readPage(db, heads, since, pageSize);
+  const isUpToDate = heads.feeds.every(({ slot, rev }) => places.get(slot)!.rev === rev);
+  if (isUpToDate) return readPage(db, heads, since, pageSize);
   return inSnapshot(db, async (view) => readPage(view, await readHeads(view, userId), since, pageSize));
 }

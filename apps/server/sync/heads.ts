@@ -1,6 +1,6 @@
 // Where everything that a person reads now stands, in one query.
 import { sql } from 'kysely';
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import type { Changes } from '@core/sync';
 import type { Db } from '../database/store';
 import { seenSpaces } from '../spaces/access';
@@ -37,7 +37,7 @@ export async function readHeads(db: Db, userId: string): Promise<Heads> {
     .orderBy('seen.slot')
     .execute();
   const [own] = rows;
-  if (!own) throw new Refusal('signed_out');
+  if (!own) throw new ApiError('signed_out');
 
   const era = own.era!;
   const spaces = rows.flatMap((row) =>

@@ -1,7 +1,7 @@
 // The sync request.
 import { z } from 'zod';
 import { instantField } from '@core/fields';
-import { Refusal } from '@core/refusal';
+import { ApiError } from '@core/api-error';
 import { changesSchema } from '@core/sync';
 import type { Api, Context } from '../context';
 import { readChanges, type Since } from './changes';
@@ -17,7 +17,7 @@ function sinceOf(text: string | undefined): Since {
   const instant = instantField.safeParse(text.replace(' ', '+'));
   if (instant.success) return Math.max(0, Date.parse(instant.data));
   const message = 'since is neither a cursor nor an ISO 8601 instant';
-  throw new Refusal('invalid_input', { field: 'since', problem: 'invalid', message });
+  throw new ApiError('invalid_input', { field: 'since', problem: 'invalid', message });
 }
 
 export function syncRoutes(app: Api, { store }: Context): void {

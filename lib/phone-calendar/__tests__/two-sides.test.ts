@@ -4,11 +4,11 @@ import fc from 'fast-check';
 import { DAY_MS, HOUR_MS } from '@core/days';
 import { contentOf, type Schedule } from '@core/schedule';
 import { startServer, type RunningServer } from '../../../apps/server/start';
-import { Unreachable } from '../../api/client';
+import { NetworkError } from '../../api/client';
 import { FAULTS, signIn, simulatedDevice } from '../../sync/__tests__/simulated-device';
 import { fieldsOf, seeEvent } from '../fields';
 import { syncCalendars } from '../sync';
-import type { Choices, PhoneCalendars, Verdict } from '../types';
+import type { Choices, PhoneCalendars, DeletionDecision } from '../types';
 import { pretendCalendars } from './pretend-calendars';
 
 let mockServer: RunningServer;
@@ -44,11 +44,11 @@ async function phoneWith(calendars = pretendCalendars('a', 'b'), subject: string
     calendars,
     choices,
     subject,
-    async sync(device = calendars.device, verdicts = new Map<string, Verdict>()) {
+    async sync(device = calendars.device, decisions = new Map<string, DeletionDecision>()) {
       await phone.account.sync();
       const { failure } = phone.account.state.getState();
       if (failure) throw failure;
-      return syncCalendars({ ...choices, account: phone.account, device, maker, verdicts });
+      return syncCalendars({ ...choices, account: phone.account, device, maker, decisions });
     },
     schedules: async (): Promise<Schedule[]> => (await phone.ask('GET', '/schedules')).items,
     add: (title: string, day = 1) => write(randomUUID(), { title, ...hourOn(day) }),
@@ -111,15 +111,20 @@ test('random edits on both sides converge, with no duplicate and no deletion tha
       }
       if (action === 'cutSync') {
         phone.faults = [...Array(1 + (pick % 2)).fill('none'), FAULTS[pick % 3]];
-        await phone.sync().catch((error) => expect(error).toBeInstanceOf(Unreachable));
+        await phone.sync().catch((error) => expect(error).toBeInstanceOf(NetworkError));
         phone.faults = [];
       }
     }
 
     phone.choices.exportId ??= 'a';
-    const { doubts } = await phone.sync();
-    const agreed = new Map(doubts.map(({ scheduleId }) => [scheduleId, 'delete' as const]));
-    expect(await phone.sync(undefined, agreed)).toEqual({ doubts: [], skipped: 0, unreadableIds: [], untidy: false });
+    const { pendingDeletions } = await phone.sync();
+    const agreed = new Map(pendingDeletions.map(({ scheduleId }) => [scheduleId, 'delete' as const]));
+    expect(await phone.sync(undefined, agreed)).toEqual({
+      pendingDeletions: [],
+      skipped: 0,
+      unreadableIds: [],
+      untidy: false,
+    });
 
     const schedules = await phone.schedules();
     const inOrder = (list: object[]) => list.map((fields) => JSON.stringify(fields)).sort();
@@ -166,8 +171,8 @@ test('two phones on one calendar make no duplicates, and one switching off delet
   for (const [leaver, other] of [[first, second] as const, [second, first] as const]) {
     Object.assign(leaver.choices, { importIds: [], exportId: null });
     await leaver.sync();
-    const { doubts } = await other.sync();
-    await other.sync(undefined, new Map(doubts.map(({ scheduleId }) => [scheduleId, 'keep'])));
+    const { pendingDeletions } = await other.sync();
+    await other.sync(undefined, new Map(pendingDeletions.map(({ scheduleId }) => [scheduleId, 'keep'])));
     expect(await titles()).toEqual([both, both]);
     Object.assign(leaver.choices, { importIds: ['a'], exportId: 'a' });
     await leaver.sync();
@@ -183,9 +188,9 @@ test('a server that was put back to an older backup deletes no event', async () 
   await mockServer.db.deleteFrom('schedules').where('ownerId', '=', phone.account.userId).execute();
   await mockServer.db.updateTable('users').set({ rev: 0 }).where('id', '=', phone.account.userId).execute();
 
-  const { doubts } = await phone.sync();
-  expect(doubts).toMatchObject([{ kind: 'leftover', fields: { title: 'Ours' } }]);
-  await phone.sync(undefined, new Map([[doubts[0]!.scheduleId, 'keep']]));
+  const { pendingDeletions } = await phone.sync();
+  expect(pendingDeletions).toMatchObject([{ kind: 'leftover', fields: { title: 'Ours' } }]);
+  await phone.sync(undefined, new Map([[pendingDeletions[0]!.scheduleId, 'keep']]));
   expect(phone.calendars.events.size).toBe(2);
   expect((await phone.schedules()).map(({ title }) => title).sort()).toEqual(['Ours', 'Theirs']);
 });
@@ -219,7 +224,7 @@ test.each(['before', 'after'])(
       [{ eventId: '' }],
     ]);
 
-    expect((await phone.sync()).doubts).toEqual([]);
+    expect((await phone.sync()).pendingDeletions).toEqual([]);
     expect([await phone.schedules(), [...events.values()]]).toMatchObject([[swim], [{ title: 'Swim' }]]);
     // The link is whole again, so now a deletion does cross.
     events.clear();
@@ -241,17 +246,17 @@ describe('events deleted while the phone had no links', () => {
     for (const { id } of lost) calendars.events.delete(id);
 
     const phone = await phoneWith(calendars, before.subject);
-    expect((await phone.sync()).doubts).toHaveLength(4);
+    expect((await phone.sync()).pendingDeletions).toHaveLength(4);
     expect(await titlesOf(phone)).toHaveLength(5);
     calendars.add(eventOf('Returns', 3));
     await phone.restart();
-    const { doubts } = await phone.sync();
-    expect(doubts.map(({ fields }) => fields.title).sort()).toEqual(['Delete', 'Keep', 'Series']);
-    const verdicts = doubts.map(
+    const { pendingDeletions } = await phone.sync();
+    expect(pendingDeletions.map(({ fields }) => fields.title).sort()).toEqual(['Delete', 'Keep', 'Series']);
+    const decisions = pendingDeletions.map(
       ({ scheduleId, fields }) => [scheduleId, fields.title === 'Keep' ? 'keep' : 'delete'] as const,
     );
-    await phone.sync(undefined, new Map(verdicts));
-    expect((await phone.sync()).doubts).toEqual([]);
+    await phone.sync(undefined, new Map(decisions));
+    expect((await phone.sync()).pendingDeletions).toEqual([]);
     expect([await titlesOf(phone), calendars.writes]).toEqual([['Keep', 'Returns', 'Stays'], 0]);
   });
 
@@ -260,7 +265,7 @@ describe('events deleted while the phone had no links', () => {
     const second = await phoneWith(undefined, first.subject);
     first.calendars.add(eventOf('Here', 1));
     second.calendars.add(eventOf('There', 2));
-    for (const phone of [first, second, first, second]) expect((await phone.sync()).doubts).toEqual([]);
+    for (const phone of [first, second, first, second]) expect((await phone.sync()).pendingDeletions).toEqual([]);
     expect(await titlesOf(first)).toEqual(['Here', 'There']);
   });
 });

@@ -5,7 +5,7 @@ import { admit, foundSpace, heldSchedules, type Call } from '@/tests/http';
 import { startServer, type RunningServer } from '../../../apps/server/start';
 import { listUnsent } from '../../cache/outbox';
 import { selectSchedules } from '../../cache/schedules';
-import { deleteSchedule, saveSchedule } from '../schedule-writes';
+import { deleteSchedule, saveSchedule } from '../../schedule/writes';
 import { signIn, simulatedDevice, type Device } from './simulated-device';
 
 let mockServer: RunningServer;

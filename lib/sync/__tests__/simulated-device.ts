@@ -2,12 +2,12 @@
 import Database from 'better-sqlite3';
 import type { SignedIn } from '@core/account';
 import { signInLocally, type Call } from '@/tests/http';
-import type { Notice, Notifier } from '../../alerts/notice';
-import { callApi, Unreachable, type Method } from '../../api/client';
+import type { LocalNotification, Notifier } from '../../device/ports/notifier';
+import { callApi, NetworkError, type Method } from '../../api/client';
 import { prepareCacheFile } from '../../cache/cache';
-import type { Connection } from '../../cache/connection';
-import { levelReminders } from '../../reminders/pending';
-import { coalesced } from '../../turns';
+import type { Connection } from '../../device/ports/database';
+import { reconcileReminders } from '../../reminders/pending';
+import { coalesced } from '../../util/mutex';
 import { buildAccount } from '../account';
 import type { Account } from '../types';
 
@@ -23,7 +23,7 @@ export interface Device {
   ask: Send;
   /** Kills the app wherever it is, and starts it again on the same file. */
   restart(): Promise<void>;
-  pending(): Promise<Notice[]>;
+  pending(): Promise<LocalNotification[]>;
 }
 
 export const signIn = (subject: string) => signInLocally(callApi as Call, subject, 'Someone');
@@ -32,17 +32,17 @@ export async function simulatedDevice({ user, sessionToken }: SignedIn, send?: S
   const ask: Send = (method, path, body) => callApi(method, path, body, sessionToken);
   const deliver = send ?? ask;
   const file = new Database(':memory:');
-  const notices = new Map<string, Notice>();
+  const notices = new Map<string, LocalNotification>();
   const underWay = new Set<Promise<unknown>>();
   let running = 0;
-  let lastLevelling: Promise<void>;
+  let lastReconcile: Promise<void>;
 
   async function overNetwork(...request: Parameters<Send>) {
     const fault = device.faults.shift();
-    if (fault === 'loseRequest') throw new Unreachable();
+    if (fault === 'loseRequest') throw new NetworkError();
     if (fault === 'repeat') await deliver(...request);
     const answer = await deliver(...request);
-    if (fault === 'loseAnswer') throw new Unreachable();
+    if (fault === 'loseAnswer') throw new NetworkError();
     return answer;
   }
 
@@ -71,7 +71,7 @@ export async function simulatedDevice({ user, sessionToken }: SignedIn, send?: S
       permission: async () => 'granted',
       pending: live(() => [...notices.values()]),
       isArmed: () => true,
-      post: live((notice: Notice) => notices.set(notice.id, notice)),
+      post: live((notice: LocalNotification) => notices.set(notice.id, notice)),
       cancel: live((id: string) => notices.delete(id)),
     };
     const call = live((...request: Parameters<Send>) => {
@@ -81,13 +81,13 @@ export async function simulatedDevice({ user, sessionToken }: SignedIn, send?: S
     });
     const cache = await (await prepareCacheFile(connection)).openFor(user.id);
     const account = await buildAccount({ user, cache, call, onSignedOut() {} });
-    const level = coalesced(() => levelReminders(account, notifier as Notifier, true));
-    account.onChange((subject) => subject === 'schedules' && own === running && (lastLevelling = level()));
-    lastLevelling = level();
+    const reconcile = coalesced(() => reconcileReminders(account, notifier as Notifier, true));
+    account.onChange((subject) => subject === 'schedules' && own === running && (lastReconcile = reconcile()));
+    lastReconcile = reconcile();
     device.account = account;
   }
 
-  const pending = () => lastLevelling.then(() => [...notices.values()]);
+  const pending = () => lastReconcile.then(() => [...notices.values()]);
   const device = { faults: [], ask, restart, pending } as unknown as Device;
   await restart();
   return device;

@@ -2,19 +2,19 @@
 import fc from 'fast-check';
 import { DAY_MS, HOUR_MS, ringsAt } from '@core/days';
 import type { InboxItem } from '@core/inbox';
-import { isRefusal } from '@core/refusal';
+import { isApiError } from '@core/api-error';
 import { contentOf, REMINDER_MINUTES, type Schedule } from '@core/schedule';
 import { startServer, type RunningServer } from '../../../apps/server/start';
-import { alertFor } from '../../alerts/inbox-alerts';
-import type { Notifier } from '../../alerts/notice';
-import { tidyTray } from '../../alerts/tray';
-import { callApi, Unreachable } from '../../api/client';
+import { alertFor } from '../../inbox/alerts';
+import type { Notifier } from '../../device/ports/notifier';
+import { reconcileTray } from '../../notifications/tray';
+import { callApi, NetworkError } from '../../api/client';
 import { listUnsent } from '../../cache/outbox';
 import { selectSchedules, type LocalSchedule } from '../../cache/schedules';
 import { localGateway } from '../../push/gateway';
-import { oneAtATime } from '../../turns';
-import { deleteSchedule, saveSchedule, tickSchedule } from '../schedule-writes';
-import { keepLevel } from '../upkeep';
+import { createMutex } from '../../util/mutex';
+import { deleteSchedule, saveSchedule, tickSchedule } from '../../schedule/writes';
+import { keepReconciled } from '../watch';
 import { FAULTS, signIn, simulatedDevice, type Device } from './simulated-device';
 
 let mockServer: RunningServer;
@@ -81,11 +81,11 @@ async function playOut(steps: Step[]) {
   };
 
   // Requests arrive one by one, so that a deletion takes the version that was read just before it.
-  const inTurn = oneAtATime();
+  const mutex = createMutex();
   const devices: Device[] = [];
   for (const session of sessions) {
     const device: Device = await simulatedDevice(session, (method, path, body: any) =>
-      inTurn(async () => {
+      mutex(async () => {
         const id = path.split('/')[2]!;
         if (method === 'DELETE') {
           const row = await mockServer.db
@@ -148,7 +148,7 @@ async function playOut(steps: Step[]) {
     device.faults = [...next.faults];
     // The person sees these, and the form keeps what they wrote.
     await act(device, next).catch((error) => {
-      if (!(error instanceof Unreachable || isRefusal(error, 'not_found', 'not_allowed'))) throw error;
+      if (!(error instanceof NetworkError || isApiError(error, 'not_found', 'not_allowed'))) throw error;
     });
   }
   for (const device of devices) device.faults = [];
@@ -196,14 +196,14 @@ test("a removed member's device loses the space's schedules, reminders and notif
   const tray = await Promise.all((await inboxOf(jun)).map((item) => alertFor(jun.account, item, true)));
   const dismiss = jest.fn();
   const notifier = { shown: async () => tray, dismiss } as unknown as Notifier;
-  await tidyTray(jun.account, notifier, true);
+  await reconcileTray(jun.account, notifier, true);
   expect([(await jun.pending()).length, tray.length, dismiss.mock.calls.length]).toEqual([2, 2, 0]);
 
   const { userId } = jun.account;
   await mockServer.db.updateTable('memberships').set({ status: 'removed' }).where('userId', '=', userId).execute();
   await mockServer.db.updateTable('users').set({ householdStamp: 1000 }).where('id', '=', userId).execute();
   await jun.account.sync();
-  await tidyTray(jun.account, notifier, true);
+  await reconcileTray(jun.account, notifier, true);
   expect(await heldBy(jun)).toMatchObject([{ title: 'Dentist' }]);
   expect(await jun.pending()).toMatchObject([{ title: 'Dentist' }]);
   expect(dismiss).toHaveBeenCalledTimes(2);
@@ -213,7 +213,7 @@ test('the local PushGateway makes a device sync while it is registered, and not 
   const subject = crypto.randomUUID();
   const device = await simulatedDevice(await signIn(subject));
   const gateway = localGateway();
-  const stop = keepLevel(device.account, gateway);
+  const stop = keepReconciled(device.account, gateway);
   await device.account.sync();
   expect(gateway.register(device.account.userId)).toBe(`local-${device.account.userId}`);
 

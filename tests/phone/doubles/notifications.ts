@@ -2,7 +2,7 @@
 import { appProcess, native, nativeEvent, onProcessEnd } from '../harness/process';
 import { appState } from './app-state';
 
-interface Notice {
+interface LocalNotification {
   id: string;
   title: string;
   body: string;
@@ -22,10 +22,10 @@ let lastResponse: object | null = null;
 
 const fresh = () => ({
   /** Soonest first. */
-  pending: [] as Notice[],
-  tray: [] as Notice[],
+  pending: [] as LocalNotification[],
+  tray: [] as LocalNotification[],
   /** Everything that ever reached the tray. */
-  shown: [] as Notice[],
+  shown: [] as LocalNotification[],
   channels: new Map<string, { name: string; importance: number }>(),
   permission: 'granted' as Permission,
   /** What the person answers when the system asks. */
@@ -48,7 +48,7 @@ export const notifications = {
     if (!ios) for (const notice of this.pending) notice.dropped = true;
   },
   /** Taps a notification. With the app killed, the next launch is the one that the tap caused. */
-  tap(notice: Notice) {
+  tap(notice: LocalNotification) {
     this.tray = without(this.tray, notice.id);
     lastResponse = { actionIdentifier: 'expo.modules.notifications.actions.DEFAULT', notification: delivered(notice) };
     tapped.emit(lastResponse);
@@ -65,22 +65,22 @@ onProcessEnd(() => {
   lastResponse = null;
 });
 
-const without = (notices: Notice[], id: string) => notices.filter((notice) => notice.id !== id);
+const without = (notices: LocalNotification[], id: string) => notices.filter((notice) => notice.id !== id);
 
 // iOS turns a date into an interval, so a request read back does not say when it is due.
-function request({ id, title, body, data, at }: Notice) {
+function request({ id, title, body, data, at }: LocalNotification) {
   return { identifier: id, content: { title, body, data }, trigger: ios ? { type: 'timeInterval' } : { value: at } };
 }
 
-const delivered = (notice: Notice) => ({ date: notice.at, request: request(notice) });
+const delivered = (notice: LocalNotification) => ({ date: notice.at, request: request(notice) });
 
-function show(notice: Notice) {
+function show(notice: LocalNotification) {
   notifications.tray = [...without(notifications.tray, notice.id), notice];
   notifications.shown.push(notice);
 }
 
 // In front, a notification is the app's to show; otherwise the app does not hear of it.
-function deliver(notice: Notice) {
+function deliver(notice: LocalNotification) {
   if (notifications.permission !== 'granted') return;
   if (!appProcess.alive || appState.current !== 'active') return show(notice);
   received.emit(delivered(notice));

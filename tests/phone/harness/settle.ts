@@ -3,13 +3,13 @@ import { drainSockets } from './network';
 import { appProcess, nextTurn } from './process';
 
 const QUIET_TURNS = 6;
-const PATIENCE_MS = 20_000;
+const TIMEOUT_MS = 20_000;
 
 const pause = (ms: number) => new Promise((resolve) => host.setTimeout(resolve, ms));
 
 /** Resolves when the app has nothing left to do without the clock moving or the test letting something go. */
 export async function settle() {
-  const deadline = host.now() + PATIENCE_MS;
+  const deadline = host.now() + TIMEOUT_MS;
   for (let quiet = 0; quiet < QUIET_TURNS;) {
     if (appProcess.crash) throw appProcess.crash;
     if (host.now() > deadline) throw new Error('The app never came to rest');

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { request } from 'node:http';
 import { LIMITS } from '@core/limits';
-import { REFUSALS } from '@core/refusal';
+import { API_ERRORS } from '@core/api-error';
 import { refused, type Answer, type Client } from '../../__tests__/client';
 import { serverForTests } from '../../__tests__/harness';
 
@@ -67,7 +67,7 @@ function spoiled(value: any, bad: string): string[] {
 }
 
 const filled = (path: string) => path.replace(/\{\w+\}/g, () => randomUUID());
-const isRefused = ({ status, body }: Answer) => status >= 400 && status < 500 && body.code in REFUSALS;
+const isRefused = ({ status, body }: Answer) => status >= 400 && status < 500 && body.code in API_ERRORS;
 const withBodies = () => routes.filter(({ operation }) => operation.requestBody);
 const bodyOf = (operation: any) => example(operation.requestBody.content['application/json'].schema);
 

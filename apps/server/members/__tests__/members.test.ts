@@ -3,16 +3,16 @@ import { refused, statusesOf } from '../../__tests__/client';
 import { serverForTests } from '../../__tests__/harness';
 
 const server = serverForTests();
-const seat = (spaceId: string, { id }: { id: string }) => `/spaces/${spaceId}/members/${id}`;
+const membership = (spaceId: string, { id }: { id: string }) => `/spaces/${spaceId}/members/${id}`;
 
 test('two transfers at once leave one owner, who cannot leave', async () => {
   const { mum, dad, spaceId } = await server.family();
   const aunt = await server.visitor.signIn('Aunt');
   await mum.bringIn(aunt, spaceId);
-  expect(await mum.send('DELETE', seat(spaceId, mum))).toEqual(refused(409, 'transfer_first'));
-  expect(await mum.send('PATCH', seat(spaceId, mum), { role: 'editor' })).toEqual(refused(409, 'transfer_first'));
+  expect(await mum.send('DELETE', membership(spaceId, mum))).toEqual(refused(409, 'transfer_first'));
+  expect(await mum.send('PATCH', membership(spaceId, mum), { role: 'editor' })).toEqual(refused(409, 'transfer_first'));
   const answers = await Promise.all(
-    [dad, aunt].map((heir) => mum.send('PATCH', seat(spaceId, heir), { role: 'owner' })),
+    [dad, aunt].map((heir) => mum.send('PATCH', membership(spaceId, heir), { role: 'owner' })),
   );
   expect(statusesOf(answers)).toEqual([200, 403]);
   const [space] = (await mum.ok('GET', '/me')).spaces;
@@ -23,11 +23,11 @@ test('two transfers at once leave one owner, who cannot leave', async () => {
 test('a child keeps their role, cannot leave, and goes with their only guardian', async () => {
   const { mum, dad, spaceId } = await server.family();
   const child = await server.childOf(mum, spaceId);
-  expect((await mum.send('PATCH', seat(spaceId, child), { role: 'owner' })).status).toBe(403);
-  expect((await mum.send('PATCH', seat(spaceId, dad), { role: 'child' })).status).toBe(400);
-  expect((await child.send('DELETE', seat(spaceId, child))).status).toBe(403);
-  await mum.ok('PATCH', seat(spaceId, dad), { role: 'owner' });
-  await mum.ok('DELETE', seat(spaceId, mum));
+  expect((await mum.send('PATCH', membership(spaceId, child), { role: 'owner' })).status).toBe(403);
+  expect((await mum.send('PATCH', membership(spaceId, dad), { role: 'child' })).status).toBe(400);
+  expect((await child.send('DELETE', membership(spaceId, child))).status).toBe(403);
+  await mum.ok('PATCH', membership(spaceId, dad), { role: 'owner' });
+  await mum.ok('DELETE', membership(spaceId, mum));
   expect((await dad.ok('GET', `/spaces/${spaceId}/members`)).items).toMatchObject([{ userId: dad.id }]);
   expect((await dad.eventsOf(spaceId)).slice(-3)).toEqual(['role_changed', 'child_unlinked', 'member_left']);
 });

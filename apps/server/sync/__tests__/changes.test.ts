@@ -24,11 +24,11 @@ function deviceOf(person: Client, pageSize?: number) {
     cursor = page.cursor;
     return page.more;
   }
-  async function level() {
+  async function reconcile() {
     while (await step());
     return copy;
   }
-  return { step, level };
+  return { step, reconcile };
 }
 
 test('with no changes the answer is small and the same', async () => {
@@ -136,10 +136,10 @@ test('syncing while others write misses nothing', async () => {
     () => (writing = false),
   );
   while (writing) await Promise.all([device.step(), mum.ok('GET', '/health')]);
-  expect(await device.level()).toEqual(new Map((await writes).map((item) => [item.id, item])));
+  expect(await device.reconcile()).toEqual(new Map((await writes).map((item) => [item.id, item])));
 });
 
-test('any mix of writes, moves, deletions, leaving, rejoining and part-read pages ends level', async () => {
+test('any mix of writes, moves, deletions, leaving, rejoining and part-read pages converges', async () => {
   const action = fc.record({
     kind: fc.constantFrom('put', 'put', 'put', 'delete', 'tick', 'toggle', 'step', 'step'),
     which: fc.nat(3),
@@ -166,8 +166,8 @@ test('any mix of writes, moves, deletions, leaving, rejoining and part-read page
         else joined.add((await mum.bringIn(dad, target)).id);
       }
     }
-    expect(await hers.level()).toEqual(live);
-    expect(await his.level()).toEqual(new Map([...live].filter(([, item]) => joined.has(item.spaceId))));
+    expect(await hers.reconcile()).toEqual(live);
+    expect(await his.reconcile()).toEqual(new Map([...live].filter(([, item]) => joined.has(item.spaceId))));
   });
   await fc.assert(property, { seed: 2027, numRuns: 15, endOnFailure: true });
 });

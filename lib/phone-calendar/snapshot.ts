@@ -3,11 +3,11 @@ import { DAY_MS } from '@core/days';
 import type { Household } from '@core/sync';
 import type { LocalSchedule } from '../cache/schedules';
 import { fieldsOf, sameFields, timesIn } from './fields';
-import type { Choices, Fields, Link, PhoneCalendar, SeenEvent, Verdict } from './types';
+import type { Choices, Fields, Link, PhoneCalendar, SeenEvent, DeletionDecision } from './types';
 
 export const [BACK_MS, AHEAD_MS] = [30 * DAY_MS, 365 * DAY_MS];
 
-export interface Scene extends Choices {
+export interface Snapshot extends Choices {
   now: number;
   household: Household;
   /** The tags that this person, and this phone, put in markers. */
@@ -22,22 +22,22 @@ export interface Scene extends Choices {
   unsearched: Set<string>;
   /** Imports that the server says a person deleted. */
   deletedByHand: Set<string>;
-  verdicts: ReadonlyMap<string, Verdict>;
+  decisions: ReadonlyMap<string, DeletionDecision>;
 }
 
-export function inWindow({ now }: Scene, { when }: Fields): boolean {
+export function inWindow({ now }: Snapshot, { when }: Fields): boolean {
   const { start, end } = timesIn(when);
   return Date.parse(end) >= now - BACK_MS && Date.parse(start) <= now + AHEAD_MS;
 }
 
 /** The calendar that brought the link about is no longer chosen. */
-export function isLeaving(scene: Scene, { maker, via }: Link): boolean {
-  return maker ? via !== scene.exportId : !scene.importIds.includes(via);
+export function isLeaving(snapshot: Snapshot, { maker, via }: Link): boolean {
+  return maker ? via !== snapshot.exportId : !snapshot.importIds.includes(via);
 }
 
 /** Out of the window, with nothing to pass on. That its event was not listed means nothing. */
-export function isResting(scene: Scene, link: Link): boolean {
-  const schedule = scene.schedules.get(link.scheduleId);
-  if (!schedule || inWindow(scene, link.phone) || isLeaving(scene, link)) return false;
+export function isResting(snapshot: Snapshot, link: Link): boolean {
+  const schedule = snapshot.schedules.get(link.scheduleId);
+  if (!schedule || inWindow(snapshot, link.phone) || isLeaving(snapshot, link)) return false;
   return sameFields(link.app, fieldsOf(schedule));
 }

@@ -1,7 +1,7 @@
 // Words an Inbox item in the reader's language, for the Inbox and for notifications, and says where it leads.
 import type { InboxItem } from '@core/inbox';
-import { dayText, spanText, wonText } from './format';
-import { words } from './words';
+import { dayText, spanText, wonText } from '../i18n/format';
+import { i18n } from '../i18n/instance';
 
 export interface InboxWording {
   /** Who did what. */
@@ -14,28 +14,28 @@ export interface InboxWording {
 
 export function describeInboxItem({ event, title, actorName, detail, targetType }: InboxItem): InboxWording {
   const { times, written, entry, role, formerName } = detail;
-  const actor = actorName === null ? words.t('inbox.someone') : words.t('inbox.actor', { name: actorName });
+  const actor = actorName === null ? i18n.t('inbox.someone') : i18n.t('inbox.actor', { name: actorName });
   const subject = [
-    title || (targetType === 'post' && words.t('inbox.withdrawn')),
+    title || (targetType === 'post' && i18n.t('inbox.withdrawn')),
     times && spanText(times),
     entry && wonText(entry.type === 'income' ? entry.amount : -entry.amount, { signed: true }),
     entry && dayText(entry.date, 'short'),
-    formerName && words.t('inbox.formerName', { name: formerName }),
+    formerName && i18n.t('inbox.formerName', { name: formerName }),
     (event === 'role_changed' || event === 'you_joined') &&
       role &&
-      words.t('inbox.role', { role: words.t(`space.role.${role}`) }),
+      i18n.t('inbox.role', { role: i18n.t(`space.role.${role}`) }),
   ].filter(Boolean);
   const worded = (between: string): string => {
     const text = subject.join(between);
     const lines = [
-      written || entry ? words.t('inbox.youWrote', { text }) : text,
+      written || entry ? i18n.t('inbox.youWrote', { text }) : text,
       written &&
-        words.t(written.reminderMin === null ? 'inbox.reminder.none' : `inbox.reminder.before${written.reminderMin}`),
-      written?.memo && words.t('inbox.memo', { memo: written.memo }),
+        i18n.t(written.reminderMin === null ? 'inbox.reminder.none' : `inbox.reminder.before${written.reminderMin}`),
+      written?.memo && i18n.t('inbox.memo', { memo: written.memo }),
     ];
     return lines.filter(Boolean).join('\n');
   };
-  return { headline: words.t(`inbox.event.${event}`, { actor }), detail: worded(' · '), stacked: worded('\n') };
+  return { headline: i18n.t(`inbox.event.${event}`, { actor }), detail: worded(' · '), stacked: worded('\n') };
 }
 
 export function inboxTarget({ targetType, targetId }: Pick<InboxItem, 'targetType' | 'targetId'>): string {

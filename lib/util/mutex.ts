@@ -1,18 +1,18 @@
 // Two ways of keeping asynchronous work from overlapping.
-export type Turns = <Result>(work: () => Promise<Result>) => Promise<Result>;
+export type Mutex = <Result>(work: () => Promise<Result>) => Promise<Result>;
 
 /** Runs each piece of work after those handed in before it, whether they succeeded or not. */
-export function oneAtATime(): Turns {
+export function createMutex(): Mutex {
   let last: Promise<unknown> = Promise.resolve();
   return (work) => (last = last.then(work, work)) as ReturnType<typeof work>;
 }
 
 /** Each call is answered by a run that starts after it; calls made while one is waiting share that run. */
 export function coalesced<Result>(work: () => Promise<Result>): () => Promise<Result> {
-  const inTurn = oneAtATime();
+  const mutex = createMutex();
   let waiting: Promise<Result> | null = null;
   return () =>
-    (waiting ??= inTurn(() => {
+    (waiting ??= mutex(() => {
       waiting = null;
       return work();
     }));

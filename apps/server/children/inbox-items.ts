@@ -1,7 +1,7 @@
 // Tells a space that a child was linked or unlinked, and takes that back when the child's account is deleted.
 import type { InboxDetail } from '@core/inbox';
 import type { Write } from '../database/write';
-import { aboutSpace, announce } from '../inbox/announce';
+import { aboutSpace, addToInboxes } from '../inbox/add';
 import { memberIdsOf } from '../spaces/access';
 import type { LinkRow } from './links';
 
@@ -10,7 +10,7 @@ function markOf(childId: string): InboxDetail & { childId: string } {
   return { childId };
 }
 
-export async function announceLink(
+export async function addLinkToInboxes(
   write: Write,
   event: 'child_linked' | 'child_unlinked',
   { spaceId, childName }: LinkRow,
@@ -19,7 +19,7 @@ export async function announceLink(
 ): Promise<void> {
   const memberIds = await memberIdsOf(write.db, spaceId);
   write.stamp('household', memberIds);
-  await announce(
+  await addToInboxes(
     write,
     memberIds.filter((id) => id !== actorId),
     aboutSpace(event, { id: spaceId, name: childName }, actorId, markOf(childId)),
@@ -27,7 +27,7 @@ export async function announceLink(
 }
 
 /** Clears the child's name from the Inbox of everyone who was ever in a space with them. */
-export async function retractLinkNews(write: Write, childId: string): Promise<void> {
+export async function retractLinkItems(write: Write, childId: string): Promise<void> {
   const { db } = write;
   const readers = db
     .selectFrom('memberships as own')

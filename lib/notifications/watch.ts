@@ -6,17 +6,17 @@ import { notifier } from '../device/notifications';
 import { onWake } from '../device/wake';
 import { openWhenUnlocked } from '../lock/links';
 import { mayShowNotificationText, onNotificationTextChange } from '../lock/notification-text';
-import { syncPhoneCalendars } from '../phone-calendar/upkeep';
-import { levelReminders } from '../reminders/pending';
+import { syncPhoneCalendars } from '../phone-calendar/watch';
+import { reconcileReminders } from '../reminders/pending';
 import { reportRung } from '../reminders/rung';
 import { sessionStore } from '../session/session';
 import { currentAccount } from '../sync/current';
 import type { Account } from '../sync/types';
-import { coalesced } from '../turns';
-import { followDeviceLanguage, words } from '../words';
-import { alertFor, takeNewItems } from './inbox-alerts';
-import type { NotifyPermission } from './notice';
-import { tidyTray } from './tray';
+import { coalesced } from '../util/mutex';
+import { followDeviceLanguage, i18n } from '../i18n/instance';
+import { alertFor, takeNewItems } from '../inbox/alerts';
+import type { NotifyPermission } from '../device/ports/notifier';
+import { reconcileTray } from './tray';
 
 export interface NotifyState {
   /** Null until it has been read. */
@@ -28,15 +28,15 @@ export interface NotifyState {
 export const notifyStore = createStore<NotifyState>(() => ({ permission: null, failure: null }));
 
 /** It never rejects: a failure is kept in `notifyStore`, and Home shows it. */
-export const refreshNotices = coalesced(async (): Promise<void> => {
+export const reconcileNotifications = coalesced(async (): Promise<void> => {
   try {
     notifyStore.setState({ permission: await notifier.permission() });
     const account = await currentAccount();
     // A keychain that cannot be read just now is no sign-out.
     if (!account && sessionStore.getState().status !== 'signedOut') return;
     const revealing = await mayShowNotificationText();
-    await tidyTray(account, notifier, revealing);
-    await levelReminders(account, notifier, revealing);
+    await reconcileTray(account, notifier, revealing);
+    await reconcileReminders(account, notifier, revealing);
     await wantBackgroundWork(account !== null);
     notifyStore.setState({ failure: null });
   } catch (failure) {
@@ -48,7 +48,7 @@ export const refreshNotices = coalesced(async (): Promise<void> => {
 export async function askToNotify(): Promise<void> {
   // A browser shows its question only in direct answer to a tap, so nothing is awaited before it.
   if (notifyStore.getState().permission === 'unasked') await notifier.ask();
-  await refreshNotices();
+  await reconcileNotifications();
 }
 
 /** What follows each fetch of changes. */
@@ -58,14 +58,14 @@ async function exchangeWithInbox(account: Account): Promise<void> {
     const revealing = await mayShowNotificationText();
     for (const item of items) await notifier.post(await alertFor(account, item, revealing));
     // The lock may have gone on, or the person signed out, while these were on their way.
-    void refreshNotices();
+    void reconcileNotifications();
   }
   await reportRung(account);
 }
 
 /** For as long as the app runs, whoever is signed in. */
 export function watchDevice(): () => void {
-  const refresh = (): void => void refreshNotices();
+  const refresh = (): void => void reconcileNotifications();
   // The zone can change with the app in front, as when a plane lands.
   let offset = new Date().getTimezoneOffset();
   const zoneWatch = setInterval(() => {
@@ -73,10 +73,10 @@ export function watchDevice(): () => void {
     offset = new Date().getTimezoneOffset();
     if (offset !== before) refresh();
   }, MINUTE_MS);
-  words.on('languageChanged', refresh);
+  i18n.on('languageChanged', refresh);
   const stops = [
     () => clearInterval(zoneWatch),
-    () => words.off('languageChanged', refresh),
+    () => i18n.off('languageChanged', refresh),
     sessionStore.subscribe(refresh),
     onNotificationTextChange(refresh),
     onWake(refresh),
@@ -89,7 +89,7 @@ export function watchDevice(): () => void {
 
 export function watchAccount(account: Account): () => void {
   const stops = [
-    account.onChange((subject) => void (['schedules', 'household'].includes(subject) && refreshNotices())),
+    account.onChange((subject) => void (['schedules', 'household'].includes(subject) && reconcileNotifications())),
     account.afterFetch(exchangeWithInbox),
     notifier.onDelivered(({ channel }) => void (channel === 'reminders' && account.sync())),
   ];
@@ -97,13 +97,13 @@ export function watchAccount(account: Account): () => void {
 }
 
 /** The background task. Reminders are topped up first, since the system may end it before the server answers. */
-export async function catchUpUnseen(): Promise<boolean> {
+export async function syncInBackground(): Promise<boolean> {
   await followDeviceLanguage();
-  await refreshNotices();
+  await reconcileNotifications();
   const account = await currentAccount();
   const stops = [exchangeWithInbox, syncPhoneCalendars].map((step) => account?.afterFetch(step));
   await account?.sync();
   stops.forEach((stop) => stop?.());
-  await refreshNotices();
+  await reconcileNotifications();
   return !account?.state.getState().failure && !notifyStore.getState().failure;
 }

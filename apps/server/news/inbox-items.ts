@@ -2,7 +2,7 @@
 import type { InboxEvent } from '@core/inbox';
 import type { Post } from '@core/news';
 import type { Write } from '../database/write';
-import { announce } from '../inbox/announce';
+import { addToInboxes } from '../inbox/add';
 import { memberIdsOf } from '../spaces/access';
 import { quoteOf } from './quotes';
 
@@ -18,12 +18,16 @@ interface Telling {
 }
 
 /** Makes every member's devices read the news again and, given a `telling`, writes to Inboxes. */
-export async function spreadNews(write: Write, post: Pick<Post, 'id' | 'spaceId'>, telling?: Telling): Promise<void> {
+export async function addNewsToInboxes(
+  write: Write,
+  post: Pick<Post, 'id' | 'spaceId'>,
+  telling?: Telling,
+): Promise<void> {
   const memberIds = await memberIdsOf(write.db, post.spaceId);
   write.stamp('news', memberIds);
   if (!telling) return;
   const { text, to = memberIds, ...item } = telling;
-  await announce(
+  await addToInboxes(
     write,
     memberIds.filter((id) => id !== item.actorId && to.includes(id)),
     { ...item, title: quoteOf(text), spaceId: post.spaceId, targetType: 'post', targetId: post.id, detail: {} },

@@ -1,14 +1,14 @@
 // Decides when the phone's calendars are synced, and keeps what the screens say about it.
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { Unreachable } from '../api/client';
+import { NetworkError } from '../api/client';
 import { phoneCalendars } from '../device/phone-calendar';
 import { onWake } from '../device/wake';
 import type { Account } from '../sync/types';
-import { oneAtATime } from '../turns';
+import { createMutex } from '../util/mutex';
 import { anyChosen, makerTag, NOTHING_CHOSEN, readChoices, writeChoices, type StoredChoices } from './choices';
 import { dropAllLinks } from './links';
 import { syncCalendars, type Report } from './sync';
-import type { Choices, Doubt, Verdict } from './types';
+import type { Choices, PendingDeletion, DeletionDecision } from './types';
 
 export interface CalendarState extends Omit<Report, 'untidy'> {
   /** Null until they have been read. */
@@ -18,18 +18,18 @@ export interface CalendarState extends Omit<Report, 'untidy'> {
   /** Why the last sync stopped, or null. */
   failure: unknown;
   /** Answers that the next sync acts on. */
-  verdicts: ReadonlyMap<string, Verdict>;
+  decisions: ReadonlyMap<string, DeletionDecision>;
 }
 
 const stores = new WeakMap<Account, StoreApi<CalendarState>>();
-const inTurn = oneAtATime();
+const mutex = createMutex();
 
 export function calendarStore(account: Account): StoreApi<CalendarState> {
   if (!stores.has(account)) {
-    const quiet = { paused: false, failure: null, doubts: [], skipped: 0, unreadableIds: [] };
+    const quiet = { paused: false, failure: null, pendingDeletions: [], skipped: 0, unreadableIds: [] };
     stores.set(
       account,
-      createStore<CalendarState>(() => ({ ...quiet, choices: null, verdicts: new Map() })),
+      createStore<CalendarState>(() => ({ ...quiet, choices: null, decisions: new Map() })),
     );
   }
   return stores.get(account)!;
@@ -41,7 +41,7 @@ export function loadChoices(
   change?: (choices: StoredChoices) => Partial<StoredChoices>,
 ): Promise<StoredChoices> {
   const store = calendarStore(account);
-  return inTurn(async () => {
+  return mutex(async () => {
     const before = store.getState().choices ?? (await readChoices(account.userId));
     const choices = change ? { ...before, ...change(before) } : before;
     if (change) await writeChoices(account.userId, choices);
@@ -66,14 +66,14 @@ export async function syncPhoneCalendars(account: Account): Promise<void> {
   try {
     const choices = await choicesToSync(account);
     if (!choices || !phoneCalendars?.zoneIsCurrent()) return;
-    const { verdicts } = store.getState();
-    const parts = { ...choices, account, device: phoneCalendars, maker: await makerTag(), verdicts };
+    const { decisions } = store.getState();
+    const parts = { ...choices, account, device: phoneCalendars, maker: await makerTag(), decisions };
     const { untidy, ...report } = await syncCalendars(parts);
-    const later = [...store.getState().verdicts].filter(([id]) => !verdicts.has(id));
-    store.setState({ ...report, failure: null, verdicts: new Map(later) });
+    const later = [...store.getState().decisions].filter(([id]) => !decisions.has(id));
+    store.setState({ ...report, failure: null, decisions: new Map(later) });
     await loadChoices(account, (now) => ({ syncedAt: Date.now(), ...(now === choices && { untidy }) }));
   } catch (failure) {
-    if (failure instanceof Unreachable) throw failure;
+    if (failure instanceof NetworkError) throw failure;
     store.setState({ failure });
   }
 }
@@ -87,12 +87,16 @@ export async function choose(account: Account, change: (choices: Choices) => Par
 export async function endPausedSync(account: Account): Promise<void> {
   await dropAllLinks(account.cache);
   await loadChoices(account, () => NOTHING_CHOSEN);
-  calendarStore(account).setState({ paused: false, doubts: [] });
+  calendarStore(account).setState({ paused: false, pendingDeletions: [] });
 }
 
-export function settleDoubts(account: Account, doubts: readonly Doubt[], verdict: Verdict): Promise<void> {
-  const given = doubts.map(({ scheduleId }) => [scheduleId, verdict] as const);
-  calendarStore(account).setState(({ verdicts }) => ({ verdicts: new Map([...verdicts, ...given]) }));
+export function decideDeletions(
+  account: Account,
+  pendingDeletions: readonly PendingDeletion[],
+  decision: DeletionDecision,
+): Promise<void> {
+  const given = pendingDeletions.map(({ scheduleId }) => [scheduleId, decision] as const);
+  calendarStore(account).setState(({ decisions }) => ({ decisions: new Map([...decisions, ...given]) }));
   return account.sync();
 }
 

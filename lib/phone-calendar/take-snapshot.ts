@@ -5,16 +5,16 @@ import { schedulesNear, selectSchedules } from '../cache/schedules';
 import type { Account } from '../sync/types';
 import { seeEvent, tagOf } from './fields';
 import { readLinks } from './links';
-import { matchEvents, type MatchedScene } from './match';
-import { AHEAD_MS, BACK_MS, isLeaving, isResting, type Scene } from './scene';
-import type { Choices, Link, PhoneCalendars, Verdict } from './types';
+import { matchEvents, type MatchedSnapshot } from './match';
+import { AHEAD_MS, BACK_MS, isLeaving, isResting, type Snapshot } from './snapshot';
+import type { Choices, Link, PhoneCalendars, DeletionDecision } from './types';
 
 export interface SyncParts extends Choices {
   account: Account;
   device: PhoneCalendars;
   /** This phone's tag. */
   maker: string;
-  verdicts: ReadonlyMap<string, Verdict>;
+  decisions: ReadonlyMap<string, DeletionDecision>;
 }
 
 // All-day events begin up to a day from where UTC puts them.
@@ -22,54 +22,56 @@ const MARGIN_MS = 2 * DAY_MS;
 // iOS cuts a query at four years.
 const [SEARCH_BACK_MS, SEARCH_AHEAD_MS] = [365 * DAY_MS, 3 * 365 * DAY_MS];
 
-function unfoundIn(scene: MatchedScene): Link[] {
-  const { linked } = scene.matches;
-  return scene.links.filter((link) => {
-    if (linked.has(link.scheduleId) || isResting(scene, link) || (!link.maker && isLeaving(scene, link))) return false;
-    const asked = link.doubted && !scene.verdicts.has(link.scheduleId);
-    return !asked && scene.calendars.get(link.calendarId)?.visible;
+function unfoundIn(snapshot: MatchedSnapshot): Link[] {
+  const { linked } = snapshot.matches;
+  return snapshot.links.filter((link) => {
+    if (linked.has(link.scheduleId) || isResting(snapshot, link) || (!link.maker && isLeaving(snapshot, link)))
+      return false;
+    const asked = link.doubted && !snapshot.decisions.has(link.scheduleId);
+    return !asked && snapshot.calendars.get(link.calendarId)?.visible;
   });
 }
 
 /** An event may have been moved out of the window or to another calendar, and may have a new id there. */
-async function lookFurther(scene: MatchedScene, device: PhoneCalendars): Promise<void> {
-  const unfound = unfoundIn(scene);
+async function lookFurther(snapshot: MatchedSnapshot, device: PhoneCalendars): Promise<void> {
+  const unfound = unfoundIn(snapshot);
   if (unfound.length === 0) return;
-  const listed = new Set(scene.events.map(({ id }) => id));
+  const listed = new Set(snapshot.events.map(({ id }) => id));
   for (const { scheduleId, eventId, repeats } of unfound) {
     if (repeats || !eventId || listed.has(eventId)) continue;
-    const event = await device.find(eventId).catch(() => void scene.unsearched.add(scheduleId));
-    if (event) scene.events.push(seeEvent(event));
+    const event = await device.find(eventId).catch(() => void snapshot.unsearched.add(scheduleId));
+    if (event) snapshot.events.push(seeEvent(event));
     listed.add(eventId);
   }
-  scene.matches = matchEvents(scene);
+  snapshot.matches = matchEvents(snapshot);
 
-  const exported = new Set(unfoundIn(scene).flatMap(({ maker, scheduleId }) => (maker ? scheduleId : [])));
+  const exported = new Set(unfoundIn(snapshot).flatMap(({ maker, scheduleId }) => (maker ? scheduleId : [])));
   if (exported.size === 0) return;
-  for (const { id, visible } of scene.calendars.values()) {
+  for (const { id, visible } of snapshot.calendars.values()) {
     if (!visible) continue;
     const events = await device
-      .events(id, scene.now - SEARCH_BACK_MS, scene.now + SEARCH_AHEAD_MS)
-      .catch(() => exported.forEach((scheduleId) => scene.unsearched.add(scheduleId)));
+      .events(id, snapshot.now - SEARCH_BACK_MS, snapshot.now + SEARCH_AHEAD_MS)
+      .catch(() => exported.forEach((scheduleId) => snapshot.unsearched.add(scheduleId)));
     for (const event of (events ?? []).map(seeEvent)) {
-      if (event.marker?.person === scene.person && exported.has(event.marker.scheduleId)) scene.events.push(event);
+      if (event.marker?.person === snapshot.person && exported.has(event.marker.scheduleId))
+        snapshot.events.push(event);
     }
   }
-  scene.matches = matchEvents(scene);
+  snapshot.matches = matchEvents(snapshot);
 }
 
-async function askWhoDeleted(scene: Scene, account: Account): Promise<void> {
-  const ids = scene.links.flatMap(({ maker, scheduleId }) =>
-    maker || scene.schedules.has(scheduleId) ? [] : scheduleId,
+async function askWhoDeleted(snapshot: Snapshot, account: Account): Promise<void> {
+  const ids = snapshot.links.flatMap(({ maker, scheduleId }) =>
+    maker || snapshot.schedules.has(scheduleId) ? [] : scheduleId,
   );
   while (ids.length > 0) {
     const items = ids.splice(0, IMPORTS_PER_BATCH);
     const deleted = await account.request<{ items: string[] }>('POST', '/imports/deleted', { items });
-    for (const id of deleted.items) scene.deletedByHand.add(id);
+    for (const id of deleted.items) snapshot.deletedByHand.add(id);
   }
 }
 
-export async function survey({ account, device, ...settings }: SyncParts): Promise<MatchedScene> {
+export async function takeSnapshot({ account, device, ...settings }: SyncParts): Promise<MatchedSnapshot> {
   const now = Date.now();
   const [fromMs, toMs] = [now - BACK_MS - MARGIN_MS, now + AHEAD_MS + MARGIN_MS];
   const calendars = new Map((await device.list()).map((calendar) => [calendar.id, calendar]));
@@ -101,9 +103,9 @@ export async function survey({ account, device, ...settings }: SyncParts): Promi
     unsearched: new Set<string>(),
     deletedByHand: new Set<string>(),
   };
-  const found: Scene = { ...settings, ...sides, now, household, person: tagOf(account.userId) };
-  const scene = { ...found, matches: matchEvents(found) };
-  await lookFurther(scene, device);
-  await askWhoDeleted(scene, account);
-  return scene;
+  const found: Snapshot = { ...settings, ...sides, now, household, person: tagOf(account.userId) };
+  const snapshot = { ...found, matches: matchEvents(found) };
+  await lookFurther(snapshot, device);
+  await askWhoDeleted(snapshot, account);
+  return snapshot;
 }

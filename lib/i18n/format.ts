@@ -3,7 +3,7 @@ import { localDayOf, shiftDay } from '@core/days';
 import type { ScheduleTimes } from '@core/schedule';
 import en from '@/locales/en/common';
 import ko from '@/locales/ko/common';
-import { words } from './words';
+import { i18n } from './instance';
 
 type Instant = string | number | Date;
 
@@ -17,7 +17,7 @@ type NameList = (typeof NAME_LISTS)[number];
 const TABLES = { en: tablesOf(en), ko: tablesOf(ko) };
 
 function spoken(): typeof TABLES.en {
-  return words.language === 'ko' ? TABLES.ko : TABLES.en;
+  return i18n.language === 'ko' ? TABLES.ko : TABLES.en;
 }
 
 function fill(pattern: string, values: Record<string, string | number | undefined>): string {

@@ -1,10 +1,10 @@
-// Keeps an open app level with the server: on start, on a push, on return, and again after a failure.
+// Keeps an open app in sync with the server: on start, on a push, on return, and again after a failure.
 import { onWake } from '../device/wake';
 import { retryDelay } from '../push/backoff';
 import type { PushGateway } from '../push/gateway';
 import type { Account } from './types';
 
-export function keepLevel(account: Account, gateway: PushGateway): () => void {
+export function keepReconciled(account: Account, gateway: PushGateway): () => void {
   let failures = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
   const sync = (): void => void account.sync();

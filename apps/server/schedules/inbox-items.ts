@@ -2,14 +2,14 @@
 import type { InboxEvent } from '@core/inbox';
 import { sameContent, type Schedule, type ScheduleContent } from '@core/schedule';
 import type { Write } from '../database/write';
-import { announce, type Announcement } from '../inbox/announce';
+import { addToInboxes, type NewInboxItem } from '../inbox/add';
 
 export function aboutSchedule(
   event: InboxEvent,
   id: string,
   content: ScheduleContent,
   actorId: string | null,
-): Announcement {
+): NewInboxItem {
   const { title, spaceId, start, end, allDay, memo, reminderMin } = content;
   const written = event === 'edit_lost' ? { memo, reminderMin } : undefined;
   const detail = { times: { start, end, allDay }, written };
@@ -23,7 +23,7 @@ export interface Sighting {
 }
 
 /** Tells everyone but the actor, each from their own side: a schedule that leaves their sight was deleted. */
-export async function announceChange(
+export async function addChangeToInboxes(
   write: Write,
   actorId: string,
   before: Sighting | undefined,
@@ -31,7 +31,7 @@ export async function announceChange(
 ): Promise<void> {
   const [was, now] = [before?.readerIds ?? [], after?.readerIds ?? []];
   const tell = (readerIds: readonly string[], event: InboxEvent, { schedule }: Sighting): Promise<void> =>
-    announce(
+    addToInboxes(
       write,
       readerIds.filter((id) => id !== actorId),
       aboutSchedule(event, schedule.id, schedule, actorId),

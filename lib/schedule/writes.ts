@@ -1,10 +1,10 @@
 // Saving, ticking and deleting schedules. A new personal schedule is queued, so it needs no connection; the rest ask
 // the server at once and throw when it refuses or cannot be reached.
-import { contentOf, sameContent, type Gone, type Schedule, type ScheduleContent } from '@core/schedule';
+import { contentOf, sameContent, type Tombstone, type Schedule, type ScheduleContent } from '@core/schedule';
 import { findUnsent, type Unsent } from '../cache/outbox';
 import { findSchedule, storeSchedules } from '../cache/schedules';
-import { recordWrites, type Edit, type Queued } from './record-writes';
-import type { Account } from './types';
+import { recordWrites, type Edit, type Queued } from '../sync/record-writes';
+import type { Account } from '../sync/types';
 
 export type ScheduleEdit = Edit<Schedule, ScheduleContent>;
 
@@ -22,8 +22,8 @@ const { queue, writeNow, versionOf, erase, send } = recordWrites<QueuedSchedule>
   same: sameContent,
 });
 
-async function put(account: Account, id: string, body: object, queued?: QueuedSchedule): Promise<Schedule | Gone> {
-  const stored = await account.request<Schedule | Gone>('PUT', `/schedules/${id}`, body);
+async function put(account: Account, id: string, body: object, queued?: QueuedSchedule): Promise<Schedule | Tombstone> {
+  const stored = await account.request<Schedule | Tombstone>('PUT', `/schedules/${id}`, body);
   return queued?.ticked && !stored.deleted && stored.done !== queued.done ? putDone(account, id, queued.done) : stored;
 }
 
@@ -37,7 +37,7 @@ function flush(account: Account, id: string): Promise<void> {
     const item = await findUnsent<QueuedSchedule>(account.cache, id);
     if (!item || item.refusal) return;
     await sendQueuedSchedule(account, item);
-    account.announce('schedules', 'outbox');
+    account.invalidate('schedules', 'outbox');
   });
 }
 

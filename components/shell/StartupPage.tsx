@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { usePalette } from '@/contexts/ThemeContext';
 
-export function Threshold({ children }: { children: ReactNode }): ReactNode {
+export function StartupPage({ children }: { children: ReactNode }): ReactNode {
   return (
     <ScrollView style={{ backgroundColor: usePalette().ground }} contentContainerStyle={styles.screen}>
       {children}

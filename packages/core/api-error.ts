@@ -1,7 +1,7 @@
 // Every way the server says no: its code, status and English message.
 import type { FieldProblem } from './problems';
 
-export const REFUSALS = {
+export const API_ERRORS = {
   invalid_input: [400, 'The request is not valid'],
   bad_provider_token: [400, 'The provider did not confirm this sign-in'],
   provider_not_configured: [400, 'This server does not accept that provider'],
@@ -31,28 +31,28 @@ export const REFUSALS = {
   unavailable: [503, 'The service is unavailable; try again'],
 } as const satisfies Record<string, readonly [number, string]>;
 
-export type RefusalCode = keyof typeof REFUSALS;
+export type ApiErrorCode = keyof typeof API_ERRORS;
 
-export interface RefusalBody extends Partial<FieldProblem> {
-  code: RefusalCode;
+export interface ApiErrorBody extends Partial<FieldProblem> {
+  code: ApiErrorCode;
   message: string;
 }
 
 /** Thrown by the server to refuse a request, and by the app's client on receiving that refusal. */
-export class Refusal extends Error {
+export class ApiError extends Error {
   readonly status: number;
-  readonly body: RefusalBody;
+  readonly body: ApiErrorBody;
 
   constructor(
-    readonly code: RefusalCode,
-    detail: Partial<Omit<RefusalBody, 'code'>> = {},
+    readonly code: ApiErrorCode,
+    detail: Partial<Omit<ApiErrorBody, 'code'>> = {},
   ) {
-    super(detail.message ?? REFUSALS[code][1]);
-    this.status = REFUSALS[code][0];
+    super(detail.message ?? API_ERRORS[code][1]);
+    this.status = API_ERRORS[code][0];
     this.body = { ...detail, code, message: this.message };
   }
 }
 
-export function isRefusal(error: unknown, ...codes: RefusalCode[]): error is Refusal {
-  return error instanceof Refusal && (codes.length === 0 || codes.includes(error.code));
+export function isApiError(error: unknown, ...codes: ApiErrorCode[]): error is ApiError {
+  return error instanceof ApiError && (codes.length === 0 || codes.includes(error.code));
 }

@@ -4,7 +4,7 @@ import { INBOX_KINDS, type InboxDetail, type InboxEvent, type InboxItem } from '
 import type { Space } from '@core/space';
 import type { Write } from '../database/write';
 
-export interface Announcement extends Pick<
+export interface NewInboxItem extends Pick<
   InboxItem,
   'event' | 'title' | 'spaceId' | 'targetType' | 'targetId' | 'detail'
 > {
@@ -18,11 +18,11 @@ export function aboutSpace(
   { id, name }: Pick<Space, 'id' | 'name'>,
   actorId: string,
   detail: InboxDetail = {},
-): Announcement {
+): NewInboxItem {
   return { event, title: name, spaceId: id, actorId, targetType: 'space', targetId: id, detail };
 }
 
-export async function announce(write: Write, userIds: readonly string[], item: Announcement): Promise<void> {
+export async function addToInboxes(write: Write, userIds: readonly string[], item: NewInboxItem): Promise<void> {
   if (userIds.length === 0) return;
   const readers = await write.db
     .updateTable('users')

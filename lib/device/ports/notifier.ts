@@ -1,5 +1,5 @@
 // A local notification, and what the app needs of the system that shows it.
-export interface Notice {
+export interface LocalNotification {
   /** Handing in the same id again replaces the notice. */
   id: string;
   channel: 'reminders' | 'updates';
@@ -23,16 +23,16 @@ export type NotifyPermission = 'granted' | 'unasked' | 'denied' | 'unsupported';
 export interface Notifier {
   permission(): Promise<NotifyPermission>;
   ask(): Promise<void>;
-  pending(): Promise<Notice[]>;
+  pending(): Promise<LocalNotification[]>;
   /** Whether a pending notice is sure to ring. One that is not must be handed in again. */
   isArmed(id: string): boolean;
-  shown(): Promise<Notice[]>;
+  shown(): Promise<LocalNotification[]>;
   /** Shows the notice at its time, or now if that has come. */
-  post(notice: Notice): Promise<void>;
+  post(notification: LocalNotification): Promise<void>;
   cancel(id: string): Promise<void>;
   dismiss(id: string): Promise<void>;
   /** Tells of a notice that was delivered with the app in front. */
-  onDelivered(listener: (notice: Notice) => void): () => void;
+  onDelivered(listener: (notification: LocalNotification) => void): () => void;
   /** Tells of each tap once, also of the one that launched the app. */
   onTap(listener: (path: string) => void): () => void;
 }

@@ -3,7 +3,7 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import en from '@/locales/en';
 import ko from '@/locales/ko';
-import { deviceLanguage } from './device/language';
+import { deviceLanguage } from '../device/language';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -11,9 +11,9 @@ declare module 'i18next' {
   }
 }
 
-export const words = createInstance();
+export const i18n = createInstance();
 
-void words.use(initReactI18next).init({
+void i18n.use(initReactI18next).init({
   resources: { en: { translation: en }, ko: { translation: ko } },
   lng: deviceLanguage(),
   initAsync: false,
@@ -23,5 +23,5 @@ void words.use(initReactI18next).init({
 
 /** Follows a change of the system's language. */
 export async function followDeviceLanguage(): Promise<void> {
-  if (words.language !== deviceLanguage()) await words.changeLanguage(deviceLanguage());
+  if (i18n.language !== deviceLanguage()) await i18n.changeLanguage(deviceLanguage());
 }

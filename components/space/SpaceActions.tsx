@@ -9,15 +9,15 @@ import { may } from '@core/roles';
 import type { HouseholdSpace } from '@core/sync';
 import { Row, RowGroup } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
-import { useNotice } from '@/contexts/ToastContext';
+import { useShowToast } from '@/contexts/ToastContext';
 import { useConfirmed } from '@/hooks/useConfirmed';
 import { useSend } from '@/hooks/useSend';
 
-export function SpaceUpkeep({ space: { id, name, role, members } }: { space: HouseholdSpace }): ReactNode {
+export function SpaceActions({ space: { id, name, role, members } }: { space: HouseholdSpace }): ReactNode {
   const { t } = useTranslation();
   const { userId } = useAccount();
   const send = useSend();
-  const notify = useNotice();
+  const toast = useShowToast();
   const owns = may(role, 'manage');
   const way = owns ? 'delete' : 'leave';
   const children =
@@ -29,7 +29,7 @@ export function SpaceUpkeep({ space: { id, name, role, members } }: { space: Hou
   };
   const exit = useConfirmed(question, async () => {
     await send('DELETE', owns ? `/spaces/${id}` : `/spaces/${id}/members/${userId}`);
-    notify(t(`space.${way}.done`, { space: name }));
+    toast(t(`space.${way}.done`, { space: name }));
     router.dismissTo('/spaces');
   });
   return (

@@ -4,12 +4,12 @@ import type { Page } from '@core/fields';
 import type { InboxItem } from '@core/inbox';
 import { readDocument, writeDocument } from '../cache/documents';
 import { findSchedule } from '../cache/schedules';
-import { clockText } from '../format';
-import { describeInboxItem, inboxTarget } from '../inbox-words';
+import { clockText } from '../i18n/format';
+import { describeInboxItem, inboxTarget } from './wording';
 import { readPosition } from '../sync/pull';
 import type { Account } from '../sync/types';
-import { words } from '../words';
-import type { Notice } from './notice';
+import { i18n } from '../i18n/instance';
+import type { LocalNotification } from '../device/ports/notifier';
 
 const KEY = 'alerted';
 
@@ -42,7 +42,7 @@ export async function takeNewItems({ cache, request, state }: Account): Promise<
     : [];
 }
 
-export async function alertFor(account: Account, item: InboxItem, revealing: boolean): Promise<Notice> {
+export async function alertFor(account: Account, item: InboxItem, revealing: boolean): Promise<LocalNotification> {
   const { spaces } = account.state.getState().household;
   const space = spaces.find(({ id }) => id === item.spaceId);
   // Tied only to what the device holds now, so that the news of a deletion or a removal stays in the tray.
@@ -51,7 +51,7 @@ export async function alertFor(account: Account, item: InboxItem, revealing: boo
   const time = clockText(item.createdAt);
   const text = revealing
     ? { title: headline, body: detail }
-    : { title: words.t('reminders.alert.hiddenTitle'), body: words.t('reminders.alert.hidden', { time }) };
+    : { title: i18n.t('reminders.alert.hiddenTitle'), body: i18n.t('reminders.alert.hidden', { time }) };
   return {
     ...text,
     id: `inbox-${item.id}`,

@@ -2,9 +2,12 @@
 import { findSchedule } from '../cache/schedules';
 import { dueAt } from '../reminders/upcoming';
 import type { Account } from '../sync/types';
-import type { Notice, Notifier } from './notice';
+import type { LocalNotification, Notifier } from '../device/ports/notifier';
 
-async function stillStands(account: Account, { userId, spaceId, scheduleId, channel, at }: Notice): Promise<boolean> {
+async function stillStands(
+  account: Account,
+  { userId, spaceId, scheduleId, channel, at }: LocalNotification,
+): Promise<boolean> {
   const { spaces } = account.state.getState().household;
   if (userId !== account.userId || (spaceId && !spaces.some(({ id }) => id === spaceId))) return false;
   if (!scheduleId) return true;
@@ -12,9 +15,9 @@ async function stillStands(account: Account, { userId, spaceId, scheduleId, chan
   return channel === 'reminders' ? dueAt(schedule) === at : schedule !== null;
 }
 
-export async function tidyTray(account: Account | null, notifier: Notifier, revealing: boolean): Promise<void> {
-  for (const notice of await notifier.shown()) {
-    const stays = account && (revealing || !notice.revealing) && (await stillStands(account, notice));
-    if (!stays) await notifier.dismiss(notice.id);
+export async function reconcileTray(account: Account | null, notifier: Notifier, revealing: boolean): Promise<void> {
+  for (const notification of await notifier.shown()) {
+    const stays = account && (revealing || !notification.revealing) && (await stillStands(account, notification));
+    if (!stays) await notifier.dismiss(notification.id);
   }
 }

@@ -8,7 +8,7 @@ import type { Db, Signal } from '../database/store';
 export const TRY_AGAIN = 1013;
 const SESSIONS_PER_QUERY = 1000;
 
-interface Line {
+interface Connection {
   socket: WebSocket;
   sessionId: string;
 }
@@ -17,49 +17,49 @@ export function sendFrame(socket: WebSocket, type: LiveMessage['type']): void {
   socket.send(JSON.stringify({ type } satisfies LiveMessage));
 }
 
-export class Lines {
-  private readonly byUser = new Map<string, Set<Line>>();
+export class Connections {
+  private readonly byUser = new Map<string, Set<Connection>>();
 
   constructor(private readonly db: Db) {}
 
   /** Keeps the socket until it closes. */
   add({ id, sessionId }: Caller, socket: WebSocket): void {
     if (socket.readyState !== socket.OPEN) return;
-    const line = { socket, sessionId };
-    const lines = this.byUser.get(id) ?? new Set<Line>();
-    this.byUser.set(id, lines.add(line));
+    const connection = { socket, sessionId };
+    const connections = this.byUser.get(id) ?? new Set<Connection>();
+    this.byUser.set(id, connections.add(connection));
     socket.once('close', () => {
-      lines.delete(line);
-      if (lines.size === 0) this.byUser.delete(id);
+      connections.delete(connection);
+      if (connections.size === 0) this.byUser.delete(id);
     });
   }
 
   async deliver({ type, userIds }: Signal): Promise<void> {
     const people = userIds === 'everyone' ? [...this.byUser.keys()] : userIds;
-    const lines = people.flatMap((id) => [...(this.byUser.get(id) ?? [])]);
-    if (type === 'changed') return lines.forEach(({ socket }) => sendFrame(socket, 'changed'));
+    const connections = people.flatMap((id) => [...(this.byUser.get(id) ?? [])]);
+    if (type === 'changed') return connections.forEach(({ socket }) => sendFrame(socket, 'changed'));
     try {
-      for (let from = 0; from < lines.length; from += SESSIONS_PER_QUERY) {
-        await this.closeSignedOut(lines.slice(from, from + SESSIONS_PER_QUERY));
+      for (let from = 0; from < connections.length; from += SESSIONS_PER_QUERY) {
+        await this.closeSignedOut(connections.slice(from, from + SESSIONS_PER_QUERY));
       }
     } catch (error) {
       // Unchecked sessions prove themselves again by reconnecting.
-      for (const { socket } of lines) socket.close(TRY_AGAIN);
+      for (const { socket } of connections) socket.close(TRY_AGAIN);
       throw error;
     }
   }
 
-  private async closeSignedOut(lines: Line[]): Promise<void> {
+  private async closeSignedOut(connections: Connection[]): Promise<void> {
     const sessions = await this.db
       .selectFrom('sessions')
       .select('id')
       .where(
         'id',
         'in',
-        lines.map((line) => line.sessionId),
+        connections.map((connection) => connection.sessionId),
       )
       .execute();
     const valid = new Set(sessions.map((session) => session.id));
-    for (const { socket, sessionId } of lines) if (!valid.has(sessionId)) socket.close(LIVE_SIGNED_OUT);
+    for (const { socket, sessionId } of connections) if (!valid.has(sessionId)) socket.close(LIVE_SIGNED_OUT);
   }
 }
