@@ -9,29 +9,49 @@ const TESTS = ['**/__tests__/**', 'tests/**'];
 /** Top floor first. A folder imports from itself and from the floors below. */
 const FLOORS = [['app'], ['components'], ['hooks'], ['contexts'], ['lib'], ['constants', 'locales'], ['packages']];
 
-function mayImport(from, to) {
-  if (from === to) return true;
-  if (from === 'apps') return to === 'packages' || to === 'package.json';
-  const floorOf = (folder) => FLOORS.findIndex((floor) => floor.includes(folder));
-  return to === 'assets' || floorOf(to) > floorOf(from);
+/** The same inside lib/. Folders on one floor do not import each other. */
+const LIB_FLOORS = [
+  ['runtime'],
+  ['notifications'],
+  ['calendar', 'inbox', 'phone-calendar', 'reminders', 'search'],
+  ['auth', 'holidays', 'ledger', 'lock', 'schedule'],
+  ['sync'],
+  ['cache', 'i18n', 'push', 'session'],
+  ['api'],
+  ['device'],
+  ['util'],
+];
+
+function pointsDown(floors, from, to) {
+  const floorOf = (folder) => floors.findIndex((floor) => floor.includes(folder));
+  return from === to || (floorOf(from) >= 0 && floorOf(to) > floorOf(from));
 }
 
-const topFolder = (file) => path.relative(import.meta.dirname, file).split(path.sep)[0];
+/** Each side is a path from the root, as a list of its parts. */
+function mayImport([from, fromInner], [to, toInner]) {
+  if (from === 'apps' && to === 'apps') return fromInner === toInner;
+  if (from === 'apps') return fromInner === 'mobile' || to === 'packages' || to === 'package.json';
+  if (from === 'lib' && to === 'lib') return pointsDown(LIB_FLOORS, fromInner, toInner);
+  return to === 'assets' || pointsDown(FLOORS, from, to);
+}
 
-function importedFolder(specifier, importer) {
-  if (specifier.startsWith('@core/')) return 'packages';
-  if (specifier.startsWith('@/')) return specifier.split('/')[1];
-  return specifier.startsWith('.') ? topFolder(path.resolve(path.dirname(importer), specifier)) : undefined;
+const partsOf = (file) => path.relative(import.meta.dirname, file).split(path.sep);
+
+function importedParts(specifier, importer) {
+  if (specifier.startsWith('@core/')) return ['packages', 'core'];
+  if (specifier.startsWith('@/')) return specifier.split('/').slice(1);
+  return specifier.startsWith('.') ? partsOf(path.resolve(path.dirname(importer), specifier)) : undefined;
 }
 
 const importsPointDown = {
   create(context) {
-    const from = topFolder(context.filename);
+    const from = partsOf(context.filename);
     return {
       'ImportDeclaration, ImportExpression, ExportAllDeclaration, ExportNamedDeclaration'({ source }) {
-        const to = typeof source?.value === 'string' && importedFolder(source.value, context.filename);
+        const to = typeof source?.value === 'string' && importedParts(source.value, context.filename);
         if (to && !mayImport(from, to)) {
-          context.report({ node: source, message: `Imports point down: ${from}/ may not import ${to}/.` });
+          const [importer, imported] = [from, to].map((parts) => parts.slice(0, 2).join('/'));
+          context.report({ node: source, message: `Imports point down: ${importer} may not import ${imported}.` });
         }
       },
     };
@@ -70,7 +90,7 @@ const DEVICE_LIBRARY = [
 const DEVICE_ONLY = 'Only lib/device imports a device library.';
 
 export default defineConfig(
-  { ignores: ['dist', '.expo', 'ios', 'android', 'data', 'test-results'] },
+  { ignores: ['dist', '**/.expo', 'apps/mobile/{dist,ios,android}', 'data', 'test-results'] },
   tseslint.configs.recommended,
   {
     plugins: { 'react-hooks': reactHooks, house: { rules: { 'imports-point-down': importsPointDown } } },

@@ -32,7 +32,6 @@ function onPhone(platform) {
     testMatch: ['<rootDir>/tests/phone/**/*.test.ts?(x)', '**/*.phone.test.ts?(x)'],
     testPathIgnorePatterns: [...outsideProject, `\\.(?!${platform})(ios|android)\\.test`],
     resolver: '<rootDir>/tests/jest/resolver.js',
-    runtime: '<rootDir>/tests/jest/runtime.js',
     moduleNameMapper: {
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
       ...preset.moduleNameMapper,

@@ -1,5 +1,5 @@
 // Links from outside the app wait for the unlock. The one that launches it waits by itself: no navigator exists yet.
-import { waitForUnlock } from '@/lib/lock/links';
+import { mayFollowSystemLink } from '@/lib/lock/system-links';
 
 interface SystemLink {
   path: string;
@@ -7,7 +7,7 @@ interface SystemLink {
 }
 
 function afterUnlock({ path, initial }: SystemLink): string | Promise<string | null> {
-  return initial ? path : waitForUnlock().then((follow) => (follow ? path : null));
+  return initial ? path : mayFollowSystemLink().then((follow) => (follow ? path : null));
 }
 
 export { afterUnlock as redirectSystemPath };

@@ -7,7 +7,7 @@ import { OverlayHost } from '@/components/ui';
 import { AccountProvider } from '@/contexts/AccountContext';
 import { ConfirmProvider } from '@/contexts/ConfirmContext';
 import { LockProvider } from '@/contexts/LockContext';
-import { SessionProvider } from '@/contexts/SessionContext';
+import { TapGuardProvider } from '@/contexts/TapGuardContext';
 import { AppearanceProvider } from '@/contexts/ThemeContext';
 import { ToastSlotProvider } from '@/contexts/ToastContext';
 
@@ -15,21 +15,21 @@ export default function RootLayout(): ReactNode {
   return (
     <GestureHandlerRootView>
       <AppearanceProvider>
-        <SessionProvider>
-          <AccountProvider>
-            <LockProvider>
-              <LockGate>
-                <ToastSlotProvider>
-                  <ConfirmProvider>
+        <AccountProvider>
+          <LockProvider>
+            <LockGate>
+              <ToastSlotProvider>
+                <ConfirmProvider>
+                  <TapGuardProvider>
                     <OverlayHost>
                       <RootNavigator />
                     </OverlayHost>
-                  </ConfirmProvider>
-                </ToastSlotProvider>
-              </LockGate>
-            </LockProvider>
-          </AccountProvider>
-        </SessionProvider>
+                  </TapGuardProvider>
+                </ConfirmProvider>
+              </ToastSlotProvider>
+            </LockGate>
+          </LockProvider>
+        </AccountProvider>
       </AppearanceProvider>
     </GestureHandlerRootView>
   );

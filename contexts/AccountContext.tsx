@@ -2,52 +2,34 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { Platform } from 'react-native';
-import type { LiveHello } from '@core/sync';
-import { watchAccount, watchDevice } from '@/lib/notifications/watch';
-import { freshId } from '@/lib/device/ids';
 import { followSystemZone } from '@/lib/device/zone';
-import { reconcileLedger } from '@/lib/ledger/lists';
-import { watchPhoneCalendars } from '@/lib/phone-calendar/watch';
-import { socketGateway } from '@/lib/push/socket-gateway';
-import { currentAccount } from '@/lib/sync/current';
-import type { Account } from '@/lib/sync/types';
-import { keepReconciled } from '@/lib/sync/watch';
-import { useSession } from './SessionContext';
+import type { OpenAccount } from '@/lib/runtime/open-account';
+import { useSession, useRuntime } from './RuntimeContext';
 
 interface Opening {
-  account?: Account;
+  account?: OpenAccount;
   error?: unknown;
   retry(): void;
 }
 
 const OpeningContext = createContext<Opening | null>(null);
-const AccountContext = createContext<Account | null>(null);
+const AccountContext = createContext<OpenAccount | null>(null);
 
 export function AccountProvider({ children }: { children: ReactNode }): ReactNode {
+  const { accounts } = useRuntime();
   const token = useSession().record?.token;
   const [attempt, setAttempt] = useState(0);
-  const [result, setResult] = useState<{ token: string; account?: Account; error?: unknown }>();
-
-  useEffect(watchDevice, []);
+  const [result, setResult] = useState<{ token: string; account?: OpenAccount; error?: unknown }>();
 
   useEffect(() => {
     if (!token) return;
     let wanted = true;
     let stops: (() => void)[] = [];
-    currentAccount().then(
+    accounts.current().then(
       (account) => {
         if (!wanted || !account) return;
-        const platform = Platform.OS as LiveHello['platform'];
-        const gateway = socketGateway({ sessionToken: token, pushToken: freshId(), platform });
         // With only the tabs open, no form holds anything typed.
-        stops = [
-          watchAccount(account),
-          account.afterFetch(reconcileLedger),
-          watchPhoneCalendars(account),
-          keepReconciled(account, gateway),
-          followSystemZone(() => !router.canDismiss()),
-        ];
+        stops = [account.watch(), followSystemZone(() => !router.canDismiss())];
         setResult({ token, account });
       },
       (error: unknown) => wanted && setResult({ token, error }),
@@ -56,7 +38,7 @@ export function AccountProvider({ children }: { children: ReactNode }): ReactNod
       wanted = false;
       stops.forEach((stop) => stop());
     };
-  }, [token, attempt]);
+  }, [accounts, token, attempt]);
 
   const opening = useMemo(
     () => ({ ...(result?.token === token && result), retry: () => setAttempt((count) => count + 1) }),
@@ -71,7 +53,7 @@ export function useAccountOpening(): Opening {
 }
 
 /** Gives the screens an open account, and queries that are read again when their subject (the key's first part) changes. */
-export function AccountScope({ account, children }: { account: Account; children: ReactNode }): ReactNode {
+export function AccountScope({ account, children }: { account: OpenAccount; children: ReactNode }): ReactNode {
   const [queries] = useState(() => {
     const options = { networkMode: 'always', retry: false } as const;
     return new QueryClient({ defaultOptions: { queries: { ...options, staleTime: Infinity }, mutations: options } });
@@ -104,6 +86,6 @@ export function AccountScope({ account, children }: { account: Account; children
   );
 }
 
-export function useAccount(): Account {
+export function useAccount(): OpenAccount {
   return useContext(AccountContext)!;
 }

@@ -13,7 +13,7 @@ export interface OpenQuestion extends Question {
   answer: (yes: boolean) => void;
 }
 
-export type AskToConfirm = (question: Question) => Promise<boolean>;
+export type AskToConfirm = (question: Question, signal?: AbortSignal) => Promise<boolean>;
 
 const AskContext = createContext<AskToConfirm | null>(null);
 const OpenContext = createContext<OpenQuestion | null>(null);
@@ -22,7 +22,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
   const [open, setOpen] = useState<OpenQuestion | null>(null);
   const last = useRef<OpenQuestion | null>(null);
   const ask = useCallback<AskToConfirm>(
-    (question) =>
+    (question, signal) =>
       new Promise((resolve) => {
         last.current?.answer(false);
         const asked: OpenQuestion = {
@@ -32,6 +32,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
             resolve(yes);
           },
         };
+        signal?.addEventListener('abort', () => asked.answer(false));
         last.current = asked;
         setOpen(asked);
       }),
@@ -44,7 +45,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
   );
 }
 
-/** `await confirm(question)`. A question that another replaces is answered no. */
+/** `await confirm(question)`. A question that another replaces, or whose signal aborts, is answered no. */
 export function useConfirm(): AskToConfirm {
   const ask = useContext(AskContext);
   if (!ask) throw new Error('useConfirm needs a ConfirmProvider');

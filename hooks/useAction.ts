@@ -1,12 +1,16 @@
 // Runs what a button asks for, once at a time. A refused field gets its message; any other failure a toast with Retry.
 import { useEffect, useRef, useState } from 'react';
+import { useTapGuard } from '@/contexts/TapGuardContext';
 import { useShowToast } from '@/contexts/ToastContext';
+import { isUnconfirmed } from '@/lib/api/client';
 import { explainError, explainFields } from '@/lib/i18n/explain';
 
 export interface Action<Args extends unknown[]> {
   run(...args: Args): void;
   busy: boolean;
-  /** Messages by field name, from a zod error or a refusal that `work` threw. */
+  /** A try got no answer, so it may have been carried out. */
+  unconfirmed: boolean;
+  /** Messages by field name, from a zod error or an API error that `work` threw. */
   errors: Record<string, string>;
 }
 
@@ -19,8 +23,10 @@ export function useAction<Args extends unknown[]>(
   fields: Record<string, unknown> = {},
 ): Action<Args> {
   const toast = useShowToast();
+  const guard = useTapGuard();
   const [busy, setBusy] = useState(false);
-  const [refusal, setRefusal] = useState<{ messages: Record<string, string>; of: typeof fields }>();
+  const [rejection, setRejection] = useState<{ messages: Record<string, string>; of: typeof fields }>();
+  const [unconfirmed, setUnconfirmed] = useState(false);
   const running = useRef(false);
   const latest = useRef({ work, fields });
   useEffect(() => {
@@ -35,13 +41,16 @@ export function useAction<Args extends unknown[]>(
     running.current = true;
     withdrawRetry.current?.();
     setBusy(true);
-    setRefusal(undefined);
+    setRejection(undefined);
     const sent = latest.current;
     try {
       await sent.work(...args);
+      setUnconfirmed(false);
     } catch (error) {
+      guard.reset();
+      if (isUnconfirmed(error)) setUnconfirmed(true);
       const refused = explainFields(error);
-      setRefusal({ messages: refused, of: sent.fields });
+      setRejection({ messages: refused, of: sent.fields });
       if (Object.keys(sent.fields).some((field) => field in refused)) return;
       withdrawRetry.current = toast(explainError(error), { retry: () => void run(...args) });
     } finally {
@@ -50,6 +59,8 @@ export function useAction<Args extends unknown[]>(
     }
   }
 
-  const standing = Object.entries(refusal?.messages ?? {}).filter(([field]) => refusal?.of[field] === fields[field]);
-  return { run: (...args) => void run(...args), busy, errors: Object.fromEntries(standing) };
+  const standing = Object.entries(rejection?.messages ?? {}).filter(
+    ([field]) => rejection?.of[field] === fields[field],
+  );
+  return { run: (...args) => void run(...args), busy, unconfirmed, errors: Object.fromEntries(standing) };
 }

@@ -8,19 +8,20 @@ export interface CodeEntry {
   setCode(code: string): void;
   error: string | undefined;
   busy: boolean;
+  unconfirmed: boolean;
   submit(): void;
 }
 
 export function useCodeEntry(send: (code: string) => Promise<unknown>): CodeEntry {
   const [code, setCode] = useState('');
-  const [verdict, setVerdict] = useState<{ code: string; message: string }>();
-  const { run, busy, errors } = useAction(
+  const [rejection, setRejection] = useState<{ code: string; message: string }>();
+  const { run, busy, unconfirmed, errors } = useAction(
     async () => {
-      setVerdict(undefined);
-      await send(code).catch((error: unknown) => setVerdict({ code, message: explainRejection(error) }));
+      setRejection(undefined);
+      await send(code).catch((error: unknown) => setRejection({ code, message: explainRejection(error) }));
     },
     { code },
   );
-  const error = errors.code ?? (verdict?.code === code ? verdict.message : undefined);
-  return { code, setCode, error, busy, submit: () => run() };
+  const error = errors.code ?? (rejection?.code === code ? rejection.message : undefined);
+  return { code, setCode, error, busy, unconfirmed, submit: () => run() };
 }

@@ -1,18 +1,15 @@
 // The Inbox, page by page, and marking it read.
 import type { InboxItem, MarkReadInput } from '@core/inbox';
 import { useAccount } from '@/contexts/AccountContext';
+import { INBOX, markRead } from '@/lib/api/inbox';
 import { useAction, type Action } from './useAction';
 import { useRemotePages, type RemotePages } from './useRemote';
 
 export function useInboxItems(): RemotePages<InboxItem> {
-  return useRemotePages<InboxItem>('inbox', '/inbox');
+  return useRemotePages(INBOX);
 }
 
 export function useMarkRead(): Action<[MarkReadInput]> {
   const account = useAccount();
-  return useAction(async (which: MarkReadInput) => {
-    await account.request('POST', '/inbox/read', which);
-    // The list and the tab's dot follow from the sync.
-    void account.sync();
-  });
+  return useAction((which: MarkReadInput) => markRead(account, which));
 }

@@ -1,12 +1,19 @@
 // The ledger for the screens: read from the cache at once, and fetched behind that only if it has changed.
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { Category, LedgerEntry, MonthTotals, RecurringItem } from '@core/ledger';
+import type { Category, MonthTotals, RecurringItem } from '@core/ledger';
 import { totalsOf } from '@core/ledger-rules';
-import { isApiError } from '@core/api-error';
 import { useAccount } from '@/contexts/AccountContext';
-import { CATEGORIES, reconcileList, monthList, readList, RECURRING, type LedgerList } from '@/lib/ledger/lists';
-import { entriesOfMonth, findEntry, type LocalEntry } from '@/lib/ledger/stored-entries';
+import {
+  CATEGORIES,
+  findOrFetchEntry,
+  reconcileList,
+  monthList,
+  readList,
+  RECURRING,
+  type LedgerList,
+} from '@/lib/ledger/lists';
+import { entriesOfMonth, type LocalEntry } from '@/lib/ledger/stored-entries';
 import type { Account } from '@/lib/sync/types';
 import { useAccountState, useOffline } from './useHousehold';
 import { useLocalDay } from './useNow';
@@ -69,23 +76,12 @@ export function useLedgerMonth(month: string): Remote<LedgerMonth> {
   return { ...source, data: showable ? data : undefined };
 }
 
-async function findOrAsk(account: Account, id: string): Promise<LocalEntry | null> {
-  try {
-    const path = `/ledger/entries/${encodeURIComponent(id)}`;
-    return (await findEntry(account.cache, id)) ?? (await account.request<LedgerEntry>('GET', path));
-  } catch (error) {
-    if (isApiError(error, 'not_found', 'not_allowed', 'invalid_input')) return null;
-    throw error;
-  }
-}
-
-/** The entry as it stood when the screen opened; null when it is gone. */
+/** `data` is null when the entry is gone. */
 export function useEntry(id: string): Remote<LocalEntry | null> {
   const account = useAccount();
   const { data, error, refetch } = useQuery({
-    queryKey: ['opened entry', id],
-    queryFn: () => findOrAsk(account, id),
-    gcTime: 0,
+    queryKey: ['ledger', 'entry', id],
+    queryFn: () => findOrFetchEntry(account, id),
   });
   return { data, error, retry: () => void refetch() };
 }

@@ -2,9 +2,9 @@
 import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useAppLock } from '@/contexts/LockContext';
-import { useSession } from '@/contexts/SessionContext';
+import { useSession } from '@/contexts/RuntimeContext';
+import type { CheckMethod } from '@/lib/device/ports/lock';
 import type { AppLock } from '@/lib/lock/app-lock';
-import type { CheckMethod } from '@/lib/lock/check';
 import { viewOf, type LockView } from '@/lib/lock/machine';
 
 const noChanges = () => (): void => {};

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
+import { useRuntime } from '@/contexts/RuntimeContext';
+import type { CheckFailure, CheckMethod } from '@/lib/device/ports/lock';
 import { openScreenLockSettings } from '@/lib/device/screen-lock-settings';
-import type { CheckFailure, CheckMethod } from '@/lib/lock/check';
 import { explainCheck } from '@/lib/lock/explain';
 import { reportLockFault } from '@/lib/lock/ports';
-import { leaveAccount } from '@/lib/sync/current';
 import { useCheckMethod, useSessionLock } from './useLock';
 
 /** Failures that trying again may never cure. */
@@ -25,6 +25,7 @@ interface LockPanel {
 }
 
 export function useLockPanel(): LockPanel {
+  const { accounts } = useRuntime();
   const { t } = useTranslation();
   const lock = useSessionLock();
   const deviceMethod = useCheckMethod();
@@ -57,7 +58,7 @@ export function useLockPanel(): LockPanel {
     ...(failure === 'noScreenLock' &&
       openScreenLockSettings && { openSettings: attempt(openScreenLockSettings, 'settingsFailed') }),
     ...(DEAD_ENDS.includes(failure) && {
-      signInAgain: attempt(() => leaveAccount({ keepUnsent: true }), 'signOutFailed'),
+      signInAgain: attempt(() => accounts.leave({ keepUnsent: true }), 'signOutFailed'),
     }),
   };
 }

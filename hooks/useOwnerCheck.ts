@@ -1,6 +1,6 @@
 // A fresh check of the device's owner before a grave step, whether or not the app lock is on.
 import { useCallback } from 'react';
-import type { CheckFailure } from '@/lib/lock/check';
+import type { CheckFailure } from '@/lib/device/ports/lock';
 import { explainUnlessMeant } from '@/lib/lock/explain';
 import { useSessionLock } from './useLock';
 

@@ -3,12 +3,12 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useAccount } from '@/contexts/AccountContext';
+import type { CalendarPermission, PhoneCalendar, PhoneCalendars } from '@/lib/device/ports/calendars';
 import { onWake } from '@/lib/device/wake';
-import type { CalendarPermission, PhoneCalendar, PhoneCalendars } from '@/lib/phone-calendar/types';
-import { calendarStore, loadChoices, type CalendarState } from '@/lib/phone-calendar/watch';
+import type { CalendarState } from '@/lib/phone-calendar/calendar-sync';
 
 export function useCalendarSync<Part>(select: (state: CalendarState) => Part): Part {
-  return useStore(calendarStore(useAccount()), select);
+  return useStore(useAccount().calendarSync.state, select);
 }
 
 /** Read again on each return, since both can change in the system's settings. */
@@ -20,7 +20,7 @@ export function usePhoneCalendars(
     queryKey: ['phone-calendars'],
     gcTime: 0,
     async queryFn() {
-      await loadChoices(account);
+      await account.calendarSync.loadChoices();
       const permission = await device.permission();
       return { permission, calendars: permission === 'granted' ? await device.list() : [] };
     },

@@ -3,13 +3,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAccount } from '@/contexts/AccountContext';
-import { askToNotify, notifyStore, reconcileNotifications } from '@/lib/notifications/watch';
+import { useRuntime } from '@/contexts/RuntimeContext';
 import { openSystemSettings } from '@/lib/device/system-settings';
 import { upcomingReminders } from '@/lib/reminders/upcoming';
 import { useAccountState } from './useHousehold';
 import { useMinute } from './useNow';
-
-export { askToNotify };
 
 export interface Silence {
   message: string;
@@ -22,11 +20,12 @@ export function useRemindersOn(): boolean {
 
 /** Why the device would not ring a reminder; null when it would. */
 export function useSilence(): Silence | null {
+  const { state, ask, reconcile } = useRuntime().notifications;
   const { t } = useTranslation();
-  const { permission, failure } = useStore(notifyStore);
+  const { permission, failure } = useStore(state);
   if (permission === 'unsupported') return { message: t('reminders.silent.unsupported') };
   if (permission === 'unasked') {
-    return { message: t('reminders.silent.unasked'), action: { label: t('reminders.allow'), onPress: askToNotify } };
+    return { message: t('reminders.silent.unasked'), action: { label: t('reminders.allow'), onPress: ask } };
   }
   if (permission === 'denied') {
     if (!openSystemSettings) return { message: t('reminders.silent.blocked') };
@@ -36,7 +35,7 @@ export function useSilence(): Silence | null {
   if (!failure) return null;
   return {
     message: t('reminders.silent.failed'),
-    action: { label: t('common.retry'), onPress: reconcileNotifications },
+    action: { label: t('common.retry'), onPress: reconcile },
   };
 }
 

@@ -1,10 +1,10 @@
 // Reads from the server that are kept in the cache: the last answer shows at once, and stays readable offline.
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { Page } from '@core/fields';
 import { isApiError } from '@core/api-error';
-import type { Topic } from '@core/sync';
+import type { Page } from '@core/fields';
 import { useAccount } from '@/contexts/AccountContext';
+import type { Query } from '@/lib/api/types';
 import { dropDocument, readDocument, writeDocument } from '@/lib/cache/documents';
 import type { Account } from '@/lib/sync/types';
 
@@ -24,8 +24,8 @@ function isWithdrawn(error: unknown): boolean {
   return isApiError(error, 'not_found', 'not_allowed');
 }
 
-/** Keeps `answer` as the last answer to `GET path`. */
-export async function keepAnswer(account: Account, path: string, answer: unknown, spaceId?: string): Promise<void> {
+/** Keeps `answer` as the query's last answer. */
+export async function keepAnswer<Data>(account: Account, { path, spaceId }: Query<Data>, answer: Data): Promise<void> {
   // One record, such as a post opened by a link, names its own space.
   const home = spaceId ?? (answer as { spaceId?: string }).spaceId;
   // An answer that arrives after its space was lost must not bring the space's data back.
@@ -33,10 +33,11 @@ export async function keepAnswer(account: Account, path: string, answer: unknown
   if (held) await writeDocument(account.cache, path, answer, home);
 }
 
-async function fetchAndKeep<Data>(account: Account, path: string, spaceId?: string): Promise<Data> {
+async function fetchAndKeep<Data>(account: Account, query: Query<Data>): Promise<Data> {
+  const { path } = query;
   try {
     const answer = await account.request<Data>('GET', path);
-    await keepAnswer(account, path, answer, spaceId);
+    await keepAnswer(account, query, answer);
     return answer;
   } catch (error) {
     if (isWithdrawn(error)) await dropDocument(account.cache, path);
@@ -50,19 +51,20 @@ function useKept<Data>(path: string): Data | undefined {
   return kept.data ?? undefined;
 }
 
-/** `GET path`, read again when `topic` changes. Name the space that the data belongs to, so that it leaves with it. */
-export function useRemote<Data>(topic: Topic, path: string, spaceId?: string): Remote<Data> {
+export function useRemote<Data>(query: Query<Data>): Remote<Data> {
+  const { topic, path } = query;
   const account = useAccount();
   const kept = useKept<Data>(path);
   const { data, error, refetch } = useQuery({
     queryKey: [topic, path],
-    queryFn: () => fetchAndKeep<Data>(account, path, spaceId),
+    queryFn: () => fetchAndKeep(account, query),
   });
   return { data: isWithdrawn(error) ? undefined : (data ?? kept), error, retry: () => void refetch() };
 }
 
 /** The same for a list that is paged by `before`. Its first page is kept. */
-export function useRemotePages<Item>(topic: Topic, path: string, spaceId?: string): RemotePages<Item> {
+export function useRemotePages<Item>(query: Query<Page<Item>>): RemotePages<Item> {
+  const { topic, path } = query;
   const account = useAccount();
   const kept = useKept<Page<Item>>(path);
   const { data, error, refetch, fetchNextPage, hasNextPage, isFetchingNextPage } = useInfiniteQuery({
@@ -71,7 +73,7 @@ export function useRemotePages<Item>(topic: Topic, path: string, spaceId?: strin
     getNextPageParam: (page: Page<Item>) => page.next,
     queryFn: ({ pageParam }): Promise<Page<Item>> =>
       pageParam === null
-        ? fetchAndKeep(account, path, spaceId)
+        ? fetchAndKeep(account, query)
         : account.request('GET', `${path}${path.includes('?') ? '&' : '?'}before=${pageParam}`),
   });
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? kept?.items, [data, kept]);

@@ -1,13 +1,11 @@
 // The schedule form's state, from its first value to the save.
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { contentOf, sameContent, scheduleInput, type ScheduleContent } from '@core/schedule';
-import { useAccount } from '@/contexts/AccountContext';
-import { useShowToast } from '@/contexts/ToastContext';
+import { contentOf, scheduleInput, type ScheduleContent } from '@core/schedule';
 import type { LocalSchedule } from '@/lib/cache/schedules';
-import { saveSchedule, type ScheduleEdit } from '@/lib/schedule/writes';
+import { saveSchedule } from '@/lib/schedule/writes';
 import { useAction, type Action } from './useAction';
 import { useDraft } from './useDraft';
+import { useRecordSave } from './useRecordSave';
 
 export interface ScheduleDraft {
   content: ScheduleContent;
@@ -16,36 +14,27 @@ export interface ScheduleDraft {
   save: Action<[]>;
 }
 
-/** `initial` and `original` count only as they were when the form opened; what others change meanwhile is a conflict. */
+/** `original` is the schedule's last known version, or null for a new one, which starts as `initial`. */
 export function useScheduleDraft(
   initial: ScheduleContent,
   original: LocalSchedule | null,
+  deleted: boolean,
   onSaved: () => void,
 ): ScheduleDraft {
   const { t } = useTranslation();
-  const account = useAccount();
-  const toast = useShowToast();
-  const [opened] = useState(() => ({ original, content: contentOf(initial) }));
-  const { id, values: content, change } = useDraft(original?.id, opened.content);
+  const { id, values: content, base, change, dirty } = useDraft(original?.id, contentOf(original ?? initial));
   const { title, spaceId, start, end, memo } = content;
-  const tried = useRef<ScheduleEdit | null>(null);
+  const lostMessage = t('schedule.form.lost');
+  const store = useRecordSave({ id, latest: original, deleted, save: saveSchedule, lostMessage });
 
   const save = useAction(
     async () => {
-      const savedAt = new Date().toISOString();
-      const clean = contentOf(scheduleInput.parse({ ...content, updatedAt: savedAt }));
-      const untouched =
-        opened.original && !opened.original.unsent && !tried.current && sameContent(clean, opened.content);
-      if (!untouched) {
-        if (!tried.current || !sameContent(tried.current.content, clean))
-          tried.current = { ...opened, id, content: clean, savedAt };
-        if (!(await saveSchedule(account, tried.current))) toast(t('schedule.form.lost'));
-      }
-      onSaved();
+      const clean = contentOf(scheduleInput.parse({ ...content, updatedAt: new Date().toISOString() }));
+      if (await store(clean, base)) onSaved();
     },
     // Either edge can put the other right.
     { title, spaceId, start: start + end, end: start + end, memo },
   );
 
-  return { content, change, dirty: !sameContent(content, opened.content), save };
+  return { content, change, dirty, save };
 }

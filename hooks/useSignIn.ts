@@ -1,13 +1,11 @@
 // The steps of signing in: choose a provider, then for a newcomer a profile, or for a child a guardian's link code.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ProfileInput, Provider, ProviderProof, SignedIn } from '@core/account';
-import { linkCodeInput } from '@core/child';
-import { localDayOf } from '@core/days';
+import type { ProfileInput, Provider, ProviderProof } from '@core/account';
 import { isApiError } from '@core/api-error';
-import { callApi } from '@/lib/api/client';
+import { useRuntime } from '@/contexts/RuntimeContext';
+import { signIn, signInToSample, signInWithLinkCode } from '@/lib/api/sign-in';
 import { obtainProof } from '@/lib/auth/proof';
-import { beginSession } from '@/lib/session/session';
 
 /** Whose sign-in is under way. `localName` is set only in local mode. */
 export interface Applicant {
@@ -27,12 +25,13 @@ export interface SignInFlow {
 }
 
 export function useSignIn(): SignInFlow {
+  const { session } = useRuntime();
   const { i18n } = useTranslation();
   const [step, setStep] = useState<SignInStep>({ name: 'welcome' });
 
   async function logIn({ proof, localName }: Applicant, profile?: ProfileInput): Promise<void> {
     try {
-      await beginSession(await callApi<SignedIn>('POST', '/auth/login', { ...proof, profile }));
+      await session.begin(await signIn(proof, profile));
     } catch (error) {
       if (!isApiError(error, 'profile_required', 'link_code_required')) throw error;
       setStep({ name: error.code === 'profile_required' ? 'profile' : 'guardian', proof, localName });
@@ -62,14 +61,8 @@ export function useSignIn(): SignInFlow {
     start,
     register: (applicant, profile) => withLiveProof(applicant, (live) => logIn(live, profile)),
     redeem: (applicant, code) =>
-      withLiveProof(applicant, async ({ proof }) =>
-        beginSession(await callApi<SignedIn>('POST', '/child-links/redeem', linkCodeInput.parse({ ...proof, code }))),
-      ),
-    async openSample() {
-      const now = new Date();
-      const place = { language: i18n.language, today: localDayOf(now), utcOffsetMinutes: -now.getTimezoneOffset() };
-      await beginSession(await callApi<SignedIn>('POST', '/local/sample', place));
-    },
+      withLiveProof(applicant, async ({ proof }) => session.begin(await signInWithLinkCode(proof, code))),
+    openSample: async () => session.begin(await signInToSample(i18n.language)),
     startOver: () => setStep({ name: 'welcome' }),
   };
 }

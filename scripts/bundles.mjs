@@ -6,11 +6,14 @@ import { ROOT, step } from './step.mjs';
 
 export const SERVER_BUNDLE = path.join(ROOT, 'dist', 'server.mjs');
 
+const MOBILE = path.join(ROOT, 'apps', 'mobile');
 const WEB_STAMP = path.join(ROOT, 'dist', 'web.sha256');
 const WEB_INPUTS = [
-  ...['app', 'assets', 'components', 'constants', 'contexts', 'hooks', 'lib', 'locales', 'packages', 'public'],
-  ...['app.config.ts', 'babel.config.js', 'index.ts', 'metro.config.js', 'package-lock.json', 'tsconfig.json'],
-  'scripts/unused-modules.cjs',
+  ...['app', 'components', 'constants', 'contexts', 'hooks', 'lib', 'locales', 'packages', 'public'],
+  ...['package-lock.json', 'tsconfig.json'],
+  ...readdirSync(MOBILE)
+    .filter((name) => !/^(\.|(ios|android|node_modules|dist)$)/.test(name))
+    .map((name) => `apps/mobile/${name}`),
 ];
 
 function filesUnder(entry) {
@@ -34,7 +37,8 @@ export async function buildWeb() {
   const built = existsSync(WEB_STAMP) && existsSync(path.join(ROOT, 'dist', 'web', 'index.html'));
   if (built && readFileSync(WEB_STAMP, 'utf8') === fingerprint) return;
   rmSync(WEB_STAMP, { force: true });
-  await step('Building the browser app', 'expo export --platform web --output-dir dist/web --max-workers 2', {
+  await step('Building the browser app', 'expo export --platform web --output-dir ../../dist/web --max-workers 2', {
+    cwd: MOBILE,
     quiet: true,
     // The browser app talks to the server that served it.
     env: { API_URL: '', EXPO_NO_DOTENV: '1' },
@@ -61,8 +65,8 @@ export async function buildServer() {
 
 /** Hermes bytecode for both phones, which catches imports that only a browser accepts. */
 export function buildPhones() {
-  const command = 'expo export --platform ios --platform android --output-dir dist/phones --max-workers 2';
+  const command = 'expo export --platform ios --platform android --output-dir ../../dist/phones --max-workers 2';
   // Hermes ships no compiler for Linux on Arm.
   const flags = process.platform === 'linux' && process.arch === 'arm64' ? ' --no-bytecode' : '';
-  return step('Bundling for iOS and Android', command + flags, { quiet: true, yielding: true });
+  return step('Bundling for iOS and Android', command + flags, { cwd: MOBILE, quiet: true, yielding: true });
 }

@@ -1,4 +1,4 @@
-// `npm run icons`: draws the app's mark, a calendar page under a roof, into the PNG files of assets/.
+// `npm run icons`: draws the app's mark, a calendar page under a roof, into the PNG files of apps/mobile/assets/.
 import { chromium } from '@playwright/test';
 import { chromiumOptions } from './chromium';
 
@@ -45,7 +45,7 @@ async function drawAll(): Promise<void> {
     await page.setContent(
       `<body style="margin:0"><svg style="display:block" viewBox="-50 -50 100 100">${shapes}</svg>`,
     );
-    await page.screenshot({ path: `assets/${name}.png`, omitBackground: true });
+    await page.screenshot({ path: `apps/mobile/assets/${name}.png`, omitBackground: true });
   }
   await browser.close();
 }

@@ -19,12 +19,12 @@ const STILL_GOING_MS = 20_000;
  * With `yielding`, it takes only the processor time that other steps leave.
  * A failure rejects.
  */
-export async function step(title, command, { env, quiet = false, yielding = false } = {}) {
+export async function step(title, command, { env, cwd = ROOT, quiet = false, yielding = false } = {}) {
   const began = Date.now();
   const elapsed = () => `${Math.round((Date.now() - began) / 1000)} s`;
   console.log(`▸ ${title}`);
   const child = spawn(command, {
-    cwd: ROOT,
+    cwd,
     shell: true,
     stdio: quiet ? ['ignore', 'pipe', 'pipe'] : 'inherit',
     env: {

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { GuardianGate } from '@/components/child/GuardianGate';
 import { CalendarSyncBanner } from '@/components/phone-calendar/CalendarSyncBanner';
 import { AccountReady } from '@/components/shell/AccountReady';
+import { withScreenBoundary } from '@/components/shell/ScreenBoundary';
 import { SyncBanner } from '@/components/shell/SyncBanner';
 import { useCardOptions } from '@/components/shell/useCardOptions';
 import { BannerSlot } from '@/components/ui';
@@ -25,7 +26,10 @@ export default function SignedInLayout(): ReactNode {
     <AccountReady>
       <GuardianGate>
         <BannerSlot value={banner}>
-          <Stack screenOptions={({ route }) => (SHEET_ROUTE.test(route.name) ? sheet : page)} />
+          <Stack
+            screenLayout={withScreenBoundary}
+            screenOptions={({ route }) => (SHEET_ROUTE.test(route.name) ? sheet : page)}
+          />
         </BannerSlot>
       </GuardianGate>
     </AccountReady>

@@ -9,12 +9,9 @@ import type {
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Grants } from './auth/grants';
 import type { Issuer } from './auth/providers';
-import type { Store } from './database/store';
+import type { WriteContext } from './database/write';
 
-export interface Context {
-  store: Store;
-  /** Milliseconds since 1970. Nothing on the server reads the date in any other way. */
-  now: () => number;
+export interface Context extends WriteContext {
   issuers: readonly Issuer[];
   grants: Grants;
 }

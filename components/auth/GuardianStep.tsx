@@ -23,8 +23,8 @@ export function GuardianStep({ flow, applicant }: { flow: SignInFlow; applicant:
           {t('auth.guardian.message')}
         </Txt>
       </Card>
-      <CodeField label={t('account.code.label')} entry={entry} hint={t('auth.guardian.where')} />
-      <Button label={t('account.code.action')} busy={entry.busy} onPress={entry.submit} />
+      <CodeField label={t('child.code.label')} entry={entry} hint={t('auth.guardian.where')} />
+      <Button label={t('child.code.action')} busy={entry.busy} onPress={entry.submit} />
       <Button small kind="quiet" label={t('auth.guardian.back')} onPress={flow.startOver} />
     </AuthPage>
   );

@@ -6,10 +6,10 @@ import { Platform, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import type { Provider, SignInOptions } from '@core/account';
 import { Banner, Button, PendingNote } from '@/components/ui';
+import { useRuntime } from '@/contexts/RuntimeContext';
 import { useAction } from '@/hooks/useAction';
 import type { SignInFlow } from '@/hooks/useSignIn';
 import { useSignInOptions } from '@/hooks/useSignInOptions';
-import { justDeleted } from '@/lib/auth/deletion';
 import { AuthPage } from './AuthPage';
 import { HomeDrawing } from './HomeDrawing';
 import { LocalNameField } from './LocalNameField';
@@ -19,12 +19,13 @@ import { ProviderButton } from './ProviderButton';
 const PICTURE = { least: 80, most: 200, rest: 520 };
 
 export function WelcomeStep({ flow }: { flow: SignInFlow }): ReactNode {
+  const { justDeleted } = useRuntime().accounts;
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const source = useSignInOptions();
   const options = source.data;
   const deleted = useStore(justDeleted);
-  useEffect(() => () => justDeleted.setState(false), []);
+  useEffect(() => () => justDeleted.setState(false), [justDeleted]);
   return (
     <AuthPage
       picture={<HomeDrawing height={Math.min(Math.max(height - PICTURE.rest, PICTURE.least), PICTURE.most)} />}

@@ -53,8 +53,8 @@ export function CalendarCards({ span, chosen, onChoose, only, mayAdd = true }: C
       <Card>
         <PeriodStepper
           title={byMonth ? monthText(chosen) : cramped ? onTwoLines(range) : range}
-          previousLabel={t(byMonth ? 'common.previousMonth' : 'schedule.calendar.previousWeek')}
-          nextLabel={t(byMonth ? 'common.nextMonth' : 'schedule.calendar.nextWeek')}
+          previousLabel={t(byMonth ? 'common.previousMonth' : 'calendar.previousWeek')}
+          nextLabel={t(byMonth ? 'common.nextMonth' : 'calendar.nextWeek')}
           onStep={step}
         />
         <Days days={days} schedules={schedules} today={today} chosen={chosen} onChoose={onChoose} />
@@ -63,14 +63,14 @@ export function CalendarCards({ span, chosen, onChoose, only, mayAdd = true }: C
         title={dayText(chosen, 'inMonth')}
         day={chosen}
         source={{ data: schedules, ...status }}
-        empty={t('schedule.calendar.emptyDay')}
+        empty={t('calendar.emptyDay')}
         addPath={mayAdd ? `/schedule/new?day=${chosen}${only ? `&space=${only}` : ''}` : undefined}
         action={
           chosen !== today && (
             <Button
               small
               kind="quiet"
-              label={t('schedule.calendar.backToToday')}
+              label={t('calendar.backToToday')}
               onPress={() => onChoose(today)}
               style={styles.today}
             />

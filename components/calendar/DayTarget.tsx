@@ -29,7 +29,7 @@ interface DayTargetProps {
 export function DayTarget({ day, count, isToday, chosen, onChoose, style, children }: DayTargetProps): ReactNode {
   const { t } = useTranslation();
   const { accent, well } = usePalette();
-  const load = count > 0 ? t('schedule.calendar.count', { count }) : t('schedule.calendar.none');
+  const load = count > 0 ? t('calendar.count', { count }) : t('calendar.none');
   return (
     <Tappable
       role="radio"

@@ -40,7 +40,7 @@ export function WeekDays({ days, schedules, today, chosen, onChoose }: DaysProps
                 <ColourTag key={id} colour={lookOf(spaceId).colour} label={title} />
               ))}
               {onDay.length > MOST_TITLES && (
-                <Txt variant="caption">{t('schedule.calendar.more', { count: onDay.length - MOST_TITLES })}</Txt>
+                <Txt variant="caption">{t('calendar.more', { count: onDay.length - MOST_TITLES })}</Txt>
               )}
             </View>
           </DayTarget>

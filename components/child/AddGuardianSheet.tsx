@@ -2,18 +2,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeSheet } from '@/components/space/CodeSheet';
-import { useChildLinkWrites } from '@/hooks/useChildLinks';
+import { useAccount } from '@/contexts/AccountContext';
+import { acceptLinkCode } from '@/lib/api/child-links';
 
 export function AddGuardianSheet(): ReactNode {
   const { t } = useTranslation();
-  const { accept } = useChildLinkWrites();
+  const account = useAccount();
   return (
     <CodeSheet
-      title={t('account.guardians.add')}
+      title={t('child.guardians.add')}
       saveLabel={t('account.identities.link')}
-      label={t('account.code.label')}
-      hint={t('account.guardians.hint')}
-      send={(code) => accept(code).then(() => ({ confirmation: t('account.guardians.added') }))}
+      label={t('child.code.label')}
+      hint={t('child.guardians.hint')}
+      send={(code) => acceptLinkCode(account, code).then(() => ({ confirmation: t('child.guardians.added') }))}
     />
   );
 }

@@ -5,9 +5,9 @@ import type { ChildLink } from '@core/child';
 import type { HouseholdSpace } from '@core/sync';
 import { Button, Row } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
-import { useChildLinkWrites } from '@/hooks/useChildLinks';
 import { useConfirmed } from '@/hooks/useConfirmed';
 import { useMinute } from '@/hooks/useNow';
+import { revokeChildLink } from '@/lib/api/child-links';
 import { LinkCode } from './LinkCode';
 
 interface ChildLinkRowProps {
@@ -17,7 +17,7 @@ interface ChildLinkRowProps {
 
 export const ChildLinkRow = memo(function ChildLinkRow({ link, space }: ChildLinkRowProps): ReactNode {
   const { t } = useTranslation();
-  const { revoke } = useChildLinkWrites();
+  const account = useAccount();
   const [now, own] = [useMinute(), link.guardianId === useAccount().userId];
   const name = link.childName;
   const linked = link.state === 'linked';
@@ -25,19 +25,19 @@ export const ChildLinkRow = memo(function ChildLinkRow({ link, space }: ChildLin
   const ending = linked ? 'unlink' : waiting ? 'cancel' : 'remove';
   const guardian = space.members.find(({ userId }) => userId === link.guardianId)?.displayName;
 
-  const action = t(`account.children.${ending}.action`);
+  const action = t(`child.children.${ending}.action`);
   const question =
     ending === 'remove'
       ? undefined
       : {
-          title: t(`account.children.${ending}.title`, { name }),
-          message: t(`account.children.${ending}.message`),
+          title: t(`child.children.${ending}.title`, { name }),
+          message: t(`child.children.${ending}.message`),
           confirmLabel: action,
-          cancelLabel: t('account.children.keep'),
+          cancelLabel: t('child.children.keep'),
         };
-  const ender = useConfirmed(question, () => revoke(link.id));
+  const ender = useConfirmed(question, () => revokeChildLink(account, link.id));
 
-  const guarded = own ? t('account.children.yours') : t('account.children.theirs', { guardian });
+  const guarded = own ? t('child.children.yours') : t('child.children.theirs', { guardian });
   const end = (own || !linked) && (
     <Button small kind="danger" label={action} aria-label={`${action}, ${name}`} {...ender} />
   );
@@ -45,7 +45,7 @@ export const ChildLinkRow = memo(function ChildLinkRow({ link, space }: ChildLin
     <>
       <Row
         label={name}
-        detail={linked ? guarded : t(waiting ? 'account.children.waiting' : 'account.children.expired')}
+        detail={linked ? guarded : t(waiting ? 'child.children.waiting' : 'child.children.expired')}
         trailing={end}
       />
       {waiting && <LinkCode link={link} />}

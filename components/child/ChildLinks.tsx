@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { may } from '@core/roles';
 import type { HouseholdSpace } from '@core/sync';
 import { Button, Card, Hairline, PendingNote, Txt } from '@/components/ui';
-import { useChildLinks } from '@/hooks/useChildLinks';
 import { useOffline } from '@/hooks/useHousehold';
+import { useRemote } from '@/hooks/useRemote';
+import { childLinksOf } from '@/lib/api/child-links';
 import { ChildLinkRow } from './ChildLinkRow';
 
 export function ChildLinks({ space }: { space: HouseholdSpace }): ReactNode {
@@ -17,7 +18,7 @@ export function ChildLinks({ space }: { space: HouseholdSpace }): ReactNode {
 function FamilyLinks({ space }: { space: HouseholdSpace }): ReactNode {
   const { t } = useTranslation();
   const offline = useOffline();
-  const links = useChildLinks(space.id);
+  const links = useRemote(childLinksOf(space.id));
   const { data, error } = links;
   const owner = may(space.role, 'manage');
   const failed = !data && Boolean(error);
@@ -25,9 +26,9 @@ function FamilyLinks({ space }: { space: HouseholdSpace }): ReactNode {
   if (!owner && !data?.items.length && !(failed && !offline)) return null;
 
   return (
-    <Card title={t('account.children.title')}>
+    <Card title={t('child.children.title')}>
       {!data && <PendingNote compact source={links} />}
-      {data?.items.length === 0 && <Txt variant="quiet">{t('account.children.empty')}</Txt>}
+      {data?.items.length === 0 && <Txt variant="quiet">{t('child.children.empty')}</Txt>}
       {data?.items.map((link, index) => (
         <Fragment key={link.id}>
           {index > 0 && <Hairline />}
@@ -38,7 +39,7 @@ function FamilyLinks({ space }: { space: HouseholdSpace }): ReactNode {
         <Button
           kind="secondary"
           icon={Baby}
-          label={t('account.children.register')}
+          label={t('child.children.register')}
           disabled={offline}
           onPress={() => router.navigate(`/space/${space.id}/child/new`)}
         />

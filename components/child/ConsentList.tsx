@@ -15,10 +15,10 @@ interface ConsentListProps {
 export function ConsentList({ agreed, onChange, error }: ConsentListProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Field label={t('account.register.consent')} hint={t('account.register.checkNext')} error={error}>
+    <Field label={t('child.register.consent')} hint={t('child.register.checkNext')} error={error}>
       <Card style={styles.card}>
         {CONSENT_STATEMENTS.map((statement, index) => {
-          const label = t(`account.consent.${statement}`);
+          const label = t(`child.consent.${statement}`);
           const checked = agreed.includes(statement);
           const flip = (): void =>
             onChange(checked ? agreed.filter((one) => one !== statement) : [...agreed, statement]);

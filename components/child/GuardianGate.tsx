@@ -8,9 +8,10 @@ import { DeleteAccountPanel } from '@/components/settings/DeleteAccountPanel';
 import { SignOutRow } from '@/components/settings/SignOutRow';
 import { CodeField } from '@/components/space/CodeField';
 import { Button, Medallion, Row, RowGroup } from '@/components/ui';
-import { useChildLinkWrites } from '@/hooks/useChildLinks';
+import { useAccount } from '@/contexts/AccountContext';
 import { useCodeEntry } from '@/hooks/useCodeEntry';
 import { useAccountState } from '@/hooks/useHousehold';
+import { acceptLinkCode } from '@/lib/api/child-links';
 
 export function GuardianGate({ children }: { children: ReactNode }): ReactNode {
   const alone = useAccountState(({ household: { user } }) => user.kind === 'child' && user.guardianIds.length === 0);
@@ -19,7 +20,8 @@ export function GuardianGate({ children }: { children: ReactNode }): ReactNode {
 
 function WithoutGuardian(): ReactNode {
   const { t } = useTranslation();
-  const entry = useCodeEntry(useChildLinkWrites().accept);
+  const account = useAccount();
+  const entry = useCodeEntry((code) => acceptLinkCode(account, code));
   const [deleting, setDeleting] = useState(false);
   if (deleting) {
     return (
@@ -37,10 +39,10 @@ function WithoutGuardian(): ReactNode {
     <AuthPage
       picture={<Medallion icon={HeartHandshake} />}
       title={t('auth.guardian.title')}
-      line={t('account.alone.line')}
+      line={t('child.alone.line')}
     >
-      <CodeField label={t('account.code.label')} entry={entry} hint={t('account.alone.message')} />
-      <Button label={t('account.code.action')} busy={entry.busy} onPress={entry.submit} />
+      <CodeField label={t('child.code.label')} entry={entry} hint={t('child.alone.message')} />
+      <Button label={t('child.code.action')} busy={entry.busy} onPress={entry.submit} />
       <RowGroup>
         <SignOutRow />
         <Row icon={UserX} tone="danger" label={t('account.deletion.title')} onPress={() => setDeleting(true)} />

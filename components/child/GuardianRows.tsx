@@ -12,13 +12,13 @@ export function GuardianRows(): ReactNode {
   const { user, spaces } = useHousehold();
   const names = new Map(spaces.flatMap(({ members }) => members).map((one) => [one.userId, one.displayName]));
   return (
-    <RowGroup label={t('account.guardians.title')}>
+    <RowGroup label={t('child.guardians.title')}>
       {user.guardianIds.flatMap((id) =>
         names.has(id) ? <Row key={id} icon={HeartHandshake} label={names.get(id)!} /> : [],
       )}
       <Row
         icon={UserPlus}
-        label={t('account.guardians.add')}
+        label={t('child.guardians.add')}
         disabled={useOffline()}
         onPress={() => router.navigate('/settings/guardian/join')}
       />

@@ -12,9 +12,9 @@ export function LinkCode({ link: { code, expiresAt }, fresh }: { link: ChildLink
     <CodeDisplay
       code={code}
       fresh={fresh}
-      label={t('account.code.label')}
-      note={t('account.code.terms', { until })}
-      shareText={t('account.code.message', { code, until })}
+      label={t('child.code.label')}
+      note={t('child.code.terms', { until })}
+      shareText={t('child.code.message', { code, until })}
     />
   );
 }

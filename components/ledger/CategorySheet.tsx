@@ -1,8 +1,8 @@
 // Adds or renames a category, archives it, or brings it back.
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { categoryInput, type Category, type MoneyFlow } from '@core/ledger';
 import { isApiError } from '@core/api-error';
+import { categoryInput, type Category, type MoneyFlow } from '@core/ledger';
 import { OfflineNote } from '@/components/shell/OfflineNote';
 import { Button, Field, SheetPage, TextField, type SheetHandle } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
@@ -40,8 +40,7 @@ export function CategorySheet({ original, kind }: { original?: Category; kind: M
       ref={sheet}
       title={t(original ? 'ledger.categories.edit' : 'ledger.categories.new')}
       dirty={dirty}
-      onSave={() => save.run(archived)}
-      saving={save.busy}
+      save={{ ...save, run: () => save.run(archived) }}
     >
       <OfflineNote />
       {!original && <FlowSwitch value={values.kind} onChange={(flow) => change({ kind: flow })} />}

@@ -6,15 +6,16 @@ import { writtenIn } from '@core/ledger';
 import { Button, useTextRoom } from '@/components/ui';
 import { GAP } from '@/constants';
 import { useAction } from '@/hooks/useAction';
-import { useEntrySave } from '@/hooks/useEntrySave';
 import { useOffline } from '@/hooks/useHousehold';
+import { useRecordSave } from '@/hooks/useRecordSave';
 import { wonText } from '@/lib/i18n/format';
+import { saveEntry } from '@/lib/ledger/entry-writes';
 import type { LocalEntry } from '@/lib/ledger/stored-entries';
 import { MoneyRow } from './MoneyRow';
 
 function ConfirmButton({ entry, title }: { entry: LocalEntry; title: string }): ReactNode {
   const { t } = useTranslation();
-  const save = useEntrySave(entry.id, entry);
+  const save = useRecordSave({ id: entry.id, latest: entry, save: saveEntry, lostMessage: t('ledger.entry.lost') });
   const confirming = useAction(() => save({ ...writtenIn(entry), status: 'actual' }));
   return (
     <Button

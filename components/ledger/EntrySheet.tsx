@@ -2,10 +2,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ApiError } from '@core/api-error';
 import { monthOfDay } from '@core/days';
 import { ENTRY_STATUSES, entryContent, writtenIn } from '@core/ledger';
 import { typedNumber } from '@core/ledger-rules';
-import { ApiError } from '@core/api-error';
 import { OfflineNote } from '@/components/shell/OfflineNote';
 import {
   Banner,
@@ -22,32 +22,41 @@ import { useAccount } from '@/contexts/AccountContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import { useAction } from '@/hooks/useAction';
 import { useDraft } from '@/hooks/useDraft';
-import { useEntrySave } from '@/hooks/useEntrySave';
+import { useRecordSave } from '@/hooks/useRecordSave';
 import { explainError, explainFields } from '@/lib/i18n/explain';
 import { monthText } from '@/lib/i18n/format';
-import { deleteEntry } from '@/lib/ledger/entry-writes';
+import { deleteEntry, saveEntry } from '@/lib/ledger/entry-writes';
 import type { LocalEntry } from '@/lib/ledger/stored-entries';
 import { MoneyFields, NO_MONEY, type MoneyValues } from './MoneyFields';
 
 type EntryValues = MoneyValues & Pick<LocalEntry, 'date' | 'memo' | 'status'>;
 
-/** `original` is null for a new entry, and `date` is the day that the form opens on. */
-export function EntrySheet({ original, date }: { original: LocalEntry | null; date: string }): ReactNode {
+interface EntrySheetProps {
+  /** The entry's last known version; null for a new one. */
+  original: LocalEntry | null;
+  /** It was deleted while the form was open. */
+  deleted?: boolean;
+  /** The day that the form opens on. */
+  date: string;
+}
+
+export function EntrySheet({ original, deleted, date }: EntrySheetProps): ReactNode {
   const { t } = useTranslation();
   const sheet = useRef<SheetHandle>(null);
   const account = useAccount();
   const toast = useShowToast();
-  const { id, values, change, dirty } = useDraft<EntryValues>(
+  const { id, values, base, change, dirty } = useDraft<EntryValues>(
     original?.id,
     original
       ? { ...writtenIn(original), amount: String(original.amount) }
       : { ...NO_MONEY, date, memo: '', status: 'actual' },
   );
   const { amount, categoryId, memo } = values;
-  const saveContent = useEntrySave(id, original);
+  const store = useRecordSave({ id, latest: original, deleted, save: saveEntry, lostMessage: t('ledger.entry.lost') });
   const save = useAction(
     async () => {
-      await saveContent(entryContent.parse({ ...values, amount: typedNumber(amount) }, { reportInput: true }));
+      const content = entryContent.parse({ ...values, amount: typedNumber(amount) }, { reportInput: true });
+      if (!(await store(content, { ...base, amount: Number(base.amount) }))) return;
       if (monthOfDay(values.date) !== monthOfDay(date))
         toast(t('ledger.entry.elsewhere', { month: monthText(values.date) }));
       sheet.current?.leave();
@@ -56,18 +65,12 @@ export function EntrySheet({ original, date }: { original: LocalEntry | null; da
   );
 
   const refused = original?.unsent?.refusal;
-  const refusal = refused && new ApiError(refused.code, refused);
+  const refusal = refused && new ApiError(refused);
   const errors = dirty ? save.errors : { ...explainFields(refusal), ...save.errors };
   const queueable = !original || Boolean(original.unsent);
 
   return (
-    <SheetPage
-      ref={sheet}
-      title={t(original ? 'ledger.entry.edit' : 'ledger.entry.new')}
-      dirty={dirty}
-      onSave={save.run}
-      saving={save.busy}
-    >
+    <SheetPage ref={sheet} title={t(original ? 'ledger.entry.edit' : 'ledger.entry.new')} dirty={dirty} save={save}>
       <OfflineNote queued={queueable ? t('ledger.entry.offline') : undefined} />
       {refusal && (
         <Banner icon={CircleAlert} tone="danger" title={t('schedule.refused')} message={explainError(refusal)} />

@@ -42,8 +42,7 @@ export function RecurringSheet({ original }: { original?: RecurringItem }): Reac
       ref={sheet}
       title={t(original ? 'ledger.recurring.edit' : 'ledger.recurring.new')}
       dirty={dirty}
-      onSave={save.run}
-      saving={save.busy}
+      save={save}
     >
       <OfflineNote />
       <MoneyFields values={values} onChange={change} errors={save.errors} />

@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConcealedContext } from '@/contexts/ConcealedContext';
 import { useAppLock } from '@/contexts/LockContext';
-import { useSession } from '@/contexts/SessionContext';
+import { useSession } from '@/contexts/RuntimeContext';
 import { useLockView } from '@/hooks/useLock';
 import { useLockLinks } from '@/hooks/useLockLinks';
 import { feel } from '@/lib/device/haptics';

@@ -4,7 +4,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { IconShape } from '@/components/ui';
-import type { CheckMethod } from '@/lib/lock/check';
+import type { CheckMethod } from '@/lib/device/ports/lock';
 
 const ICONS: Record<CheckMethod, IconShape> = {
   faceId: ScanFace,

@@ -11,6 +11,7 @@ import { Card, EmptyNote, Tappable, Txt } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useAction } from '@/hooks/useAction';
 import { keepAnswer, useRemotePages } from '@/hooks/useRemote';
+import { postById, postsOf } from '@/lib/api/news';
 import { Writing } from './Writing';
 
 const PREVIEW_LINES = 6;
@@ -20,7 +21,7 @@ const PostCard = memo(function PostCard({ post, space }: { post: Post; space: Ho
   const account = useAccount();
   // Handed on through the cache, so that its page shows at once, and offline too.
   const open = useAction(async () => {
-    await keepAnswer(account, `/posts/${post.id}`, post);
+    await keepAnswer(account, postById(post.id), post);
     router.navigate(`/post/${post.id}`);
   });
   return (
@@ -37,7 +38,7 @@ const PostCard = memo(function PostCard({ post, space }: { post: Post; space: Ho
 
 export function NewsList({ space }: { space: HouseholdSpace }): ReactNode {
   const { t } = useTranslation();
-  const posts = useRemotePages<Post>('news', `/posts?spaceId=${space.id}`, space.id);
+  const posts = useRemotePages(postsOf(space.id));
   const write = { label: t('news.write'), onPress: () => router.navigate(`/post/new?space=${space.id}`) };
   return (
     <PagedList

@@ -11,22 +11,23 @@ import { PagedList } from '@/components/shell/PagedList';
 import { Button, Card, goBackOrHome, IconButton, PushedPage, Txt } from '@/components/ui';
 import { GAP } from '@/constants';
 import { useAccount } from '@/contexts/AccountContext';
+import type { CommentDraft } from '@/hooks/useCommentDraft';
+import { useConfirmed } from '@/hooks/useConfirmed';
 import { useOffline } from '@/hooks/useHousehold';
 import { useRemotePages } from '@/hooks/useRemote';
-import { useConfirmed } from '@/hooks/useConfirmed';
-import { useSend } from '@/hooks/useSend';
-import { CommentField, type CommentDraft } from './CommentField';
+import { commentsOn, deleteComment, deletePost } from '@/lib/api/news';
+import { CommentField } from './CommentField';
 import { Writing } from './Writing';
 
 function Eraser({ kind, id, onDone }: { kind: 'post' | 'comment'; id: string; onDone?: () => void }): ReactNode {
   const { t } = useTranslation();
-  const send = useSend();
+  const account = useAccount();
   const question = {
     title: t(`news.${kind}.ask`),
     message: t(`news.${kind}.warning`),
     confirmLabel: t('common.delete'),
   };
-  const erase = useConfirmed(question, () => send('DELETE', `/${kind}s/${id}`).then(onDone));
+  const erase = useConfirmed(question, () => (kind === 'post' ? deletePost : deleteComment)(account, id).then(onDone));
   return <IconButton icon={Trash} tone="quiet" label={t(`news.${kind}.delete`)} {...erase} />;
 }
 
@@ -55,7 +56,7 @@ export function PostThread({ post, space, draft }: PostThreadProps): ReactNode {
   const { t } = useTranslation();
   const reader = { userId: useAccount().userId, role: space.role };
   const offline = useOffline();
-  const comments = useRemotePages<Comment>('news', `/comments?postId=${post.id}`, space.id);
+  const comments = useRemotePages(commentsOn(post));
   const edit = mayEditPost(reader, post) && (
     <Button
       small
@@ -79,7 +80,7 @@ export function PostThread({ post, space, draft }: PostThreadProps): ReactNode {
                 action={mayDeletePost(reader, post) && <Eraser kind="post" id={post.id} onDone={goBackOrHome} />}
               />
             </Card>
-            {may(space.role, 'comment') && <CommentField postId={post.id} {...draft} />}
+            {may(space.role, 'comment') && <CommentField {...draft} />}
             {post.commentCount > 0 && (
               <Txt variant="label" role="heading" aria-level={2}>
                 {t('news.thread', { count: post.commentCount })}

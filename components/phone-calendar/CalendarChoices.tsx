@@ -6,8 +6,8 @@ import { useAccount } from '@/contexts/AccountContext';
 import { useConfirm } from '@/contexts/ConfirmContext';
 import { useAction } from '@/hooks/useAction';
 import { useCalendarSync } from '@/hooks/usePhoneCalendars';
-import type { Choices, PhoneCalendar } from '@/lib/phone-calendar/types';
-import { choose } from '@/lib/phone-calendar/watch';
+import type { PhoneCalendar } from '@/lib/device/ports/calendars';
+import type { Choices } from '@/lib/phone-calendar/types';
 
 export function CalendarChoices({ calendars, choices }: { calendars: PhoneCalendar[]; choices: Choices }): ReactNode {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export function CalendarChoices({ calendars, choices }: { calendars: PhoneCalend
       confirmLabel: t('phoneCalendar.imports.stop'),
     };
     if (!on && !(await confirm(question))) return;
-    await choose(account, (now) => ({
+    await account.calendarSync.choose((now) => ({
       importIds: [...now.importIds.filter((each) => each !== id), ...(on ? [id] : [])],
     }));
   });
@@ -50,7 +50,7 @@ export function CalendarChoices({ calendars, choices }: { calendars: PhoneCalend
         message: t('phoneCalendar.exports.changeMessage'),
         confirmLabel: t('phoneCalendar.exports.change'),
       }));
-    if (agreed) await choose(account, () => ({ exportId: id }));
+    if (agreed) await account.calendarSync.choose(() => ({ exportId: id }));
   });
 
   const unreadable = t('phoneCalendar.calendar.unreadable');

@@ -9,10 +9,9 @@ import { useAccount } from '@/contexts/AccountContext';
 import { useAction } from '@/hooks/useAction';
 import { useCalendarSync, usePhoneCalendars } from '@/hooks/usePhoneCalendars';
 import { phoneCalendars } from '@/lib/device/phone-calendar';
+import type { PhoneCalendars } from '@/lib/device/ports/calendars';
 import { openSystemSettings } from '@/lib/device/system-settings';
 import { anyChosen } from '@/lib/phone-calendar/choices';
-import type { PhoneCalendars } from '@/lib/phone-calendar/types';
-import { endPausedSync } from '@/lib/phone-calendar/watch';
 import { CalendarChoices } from './CalendarChoices';
 import { CalendarSyncStatus } from './CalendarSyncStatus';
 import { DeletionQuestions } from './DeletionQuestions';
@@ -27,7 +26,7 @@ function PhoneSettings({ device }: { device: PhoneCalendars }): ReactNode {
     await refetch();
     void account.sync();
   });
-  const ending = useAction(() => endPausedSync(account));
+  const ending = useAction(account.calendarSync.endPaused);
 
   if (error) return <ErrorNote error={error} onRetry={() => void refetch()} />;
   if (!data || !choices) return <LoadingNote />;

@@ -10,7 +10,6 @@ import { useCalendarSync } from '@/hooks/usePhoneCalendars';
 import { spanText } from '@/lib/i18n/format';
 import { timesIn } from '@/lib/phone-calendar/fields';
 import type { PendingDeletion, DeletionDecision } from '@/lib/phone-calendar/types';
-import { decideDeletions } from '@/lib/phone-calendar/watch';
 
 const KINDS = ['shared', 'personal', 'leftover'] as const;
 const MOST_SHOWN = 5;
@@ -24,7 +23,9 @@ function PendingDeletionCard({
 }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const answer = useAction((decision: DeletionDecision) => decideDeletions(account, pendingDeletions, decision));
+  const answer = useAction((decision: DeletionDecision) =>
+    account.calendarSync.decideDeletions(pendingDeletions, decision),
+  );
   const disabled = useOffline() || answer.busy;
   const unshown = pendingDeletions.length - MOST_SHOWN;
   return (

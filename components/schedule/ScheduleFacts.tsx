@@ -5,8 +5,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ringsAt } from '@core/days';
 import { ApiError } from '@core/api-error';
+import { ringsAt } from '@core/days';
 import { ReminderNote } from '@/components/reminders/ReminderNote';
 import { Banner, Card, ColourTag, Field, Row, RowGroup, ToggleRow, Txt } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
@@ -36,7 +36,7 @@ export function ScheduleFacts({ schedule }: { schedule: LocalSchedule }): ReactN
   const stillToRing = (ringsAt(schedule) ?? 0) > now;
   const span = spanText(schedule);
   const severalDays = dayAt(schedule, 'start') !== dayAt(schedule, 'end');
-  const refusal = unsent?.refusal && new ApiError(unsent.refusal.code, unsent.refusal);
+  const refusal = unsent?.refusal && new ApiError(unsent.refusal);
 
   return (
     <>

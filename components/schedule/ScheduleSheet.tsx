@@ -6,8 +6,8 @@ import { REMINDER_MINUTES, type ReminderMinutes, type ScheduleContent } from '@c
 import { ReminderNote } from '@/components/reminders/ReminderNote';
 import { OfflineNote } from '@/components/shell/OfflineNote';
 import { ChipGroup, Field, goBackOrHome, SheetPage, TextField, type SheetHandle } from '@/components/ui';
+import { useRuntime } from '@/contexts/RuntimeContext';
 import { useHousehold } from '@/hooks/useHousehold';
-import { askToNotify } from '@/hooks/useReminders';
 import { useScheduleDraft } from '@/hooks/useScheduleDraft';
 import { useSpaceLook } from '@/hooks/useSpaceLook';
 import type { LocalSchedule } from '@/lib/cache/schedules';
@@ -20,15 +20,18 @@ interface ScheduleSheetProps {
   initial: ScheduleContent;
   /** The schedule being edited; null for a new one. */
   original: LocalSchedule | null;
+  /** It was deleted while the form was open. */
+  deleted?: boolean;
 }
 
-export function ScheduleSheet({ initial, original }: ScheduleSheetProps): ReactNode {
+export function ScheduleSheet({ initial, original, deleted = false }: ScheduleSheetProps): ReactNode {
   const { t } = useTranslation();
   const sheet = useRef<SheetHandle>(null);
   const navigation = useNavigation();
   const household = useHousehold();
+  const { notifications } = useRuntime();
   const lookOf = useSpaceLook();
-  const { content, change, dirty, save } = useScheduleDraft(initial, original, () => sheet.current?.leave());
+  const { content, change, dirty, save } = useScheduleDraft(initial, original, deleted, () => sheet.current?.leave());
 
   const movable = !original || rightsOver(original, household).move;
   const targets = movable ? [null, ...writableSpaces(household).map(({ id }) => id)] : [content.spaceId];
@@ -36,7 +39,7 @@ export function ScheduleSheet({ initial, original }: ScheduleSheetProps): ReactN
 
   function chooseReminder(reminderMin: ReminderMinutes | null): void {
     change({ reminderMin });
-    if (reminderMin !== null) void askToNotify();
+    if (reminderMin !== null) void notifications.ask();
   }
 
   // The deleted schedule's detail lies beneath this sheet.
@@ -47,13 +50,7 @@ export function ScheduleSheet({ initial, original }: ScheduleSheetProps): ReactN
   }
 
   return (
-    <SheetPage
-      ref={sheet}
-      title={t(original ? 'schedule.form.edit' : 'schedule.form.new')}
-      dirty={dirty}
-      onSave={save.run}
-      saving={save.busy}
-    >
+    <SheetPage ref={sheet} title={t(original ? 'schedule.form.edit' : 'schedule.form.new')} dirty={dirty} save={save}>
       <OfflineNote queued={queueable ? t('schedule.form.offlineNew') : undefined} />
       <TextField
         labelHidden

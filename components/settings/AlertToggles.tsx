@@ -8,18 +8,19 @@ import { useStore } from 'zustand';
 import { alertPrefsSchema, type AlertPrefs } from '@core/account';
 import { SilenceBanner } from '@/components/reminders/NotifyBanner';
 import { RowGroup, ToggleRow } from '@/components/ui';
-import { useAccountWrites } from '@/hooks/useAccountWrites';
+import { useAccount } from '@/contexts/AccountContext';
+import { useRuntime } from '@/contexts/RuntimeContext';
 import { useAction } from '@/hooks/useAction';
 import { useHousehold, useOffline } from '@/hooks/useHousehold';
 import { useSilence } from '@/hooks/useReminders';
-import { notifyStore } from '@/lib/notifications/watch';
+import { updateAccount } from '@/lib/api/account';
 
 const ICONS = { reminders: AlarmClock, invites: MailOpen, activity: Users };
 
 export function AlertToggles(): ReactNode {
   const { t } = useTranslation();
   const silence = useSilence();
-  const permitted = useStore(notifyStore, ({ permission }) => permission === 'granted');
+  const permitted = useStore(useRuntime().notifications.state, ({ permission }) => permission === 'granted');
   return (
     <>
       {silence && !permitted && (
@@ -39,8 +40,8 @@ export function AlertToggles(): ReactNode {
 
 function AlertToggle({ kind }: { kind: keyof AlertPrefs }): ReactNode {
   const { t } = useTranslation();
-  const { setAlerts } = useAccountWrites();
-  const { run } = useAction((on: boolean) => setAlerts({ [kind]: on }));
+  const account = useAccount();
+  const { run } = useAction((on: boolean) => updateAccount(account, { prefs: { [kind]: on } }));
   return (
     <ToggleRow
       icon={ICONS[kind]}

@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import type { ProviderProof } from '@core/account';
 import { NoScreenLockNote } from '@/components/lock/NoScreenLockNote';
 import { Banner, Button, Card, Row, RowGroup, Txt } from '@/components/ui';
+import { useAccount } from '@/contexts/AccountContext';
 import { useConfirm } from '@/contexts/ConfirmContext';
-import { useAccountWrites } from '@/hooks/useAccountWrites';
+import { useRuntime } from '@/contexts/RuntimeContext';
 import { useAction } from '@/hooks/useAction';
 import { useHousehold, useOffline } from '@/hooks/useHousehold';
 import { useOwnerGate } from '@/hooks/useOwnerGate';
+import { confirmIdentity } from '@/lib/api/account';
 import { ProviderProofs } from './ProviderProofs';
 
 export function DeleteAccountPanel(): ReactNode {
@@ -40,19 +42,20 @@ function LastStep(): ReactNode {
   const { t } = useTranslation();
   const [confirm, offline] = [useConfirm(), useOffline()];
   const { identities } = useHousehold();
-  const { confirmIdentity, erase } = useAccountWrites();
+  const account = useAccount();
+  const { accounts } = useRuntime();
   const gate = useOwnerGate('deleteAccount');
 
   /** A fresh sign-in with a linked account stands for the owner check on a device that has none. */
   async function askAndErase(proof?: ProviderProof): Promise<void> {
-    if (proof) await confirmIdentity(proof);
+    if (proof) await confirmIdentity(account, proof);
     const sure = await confirm({
       title: t('account.deletion.question'),
       message: t('account.deletion.final'),
       confirmLabel: t('common.delete'),
       destructive: true,
     });
-    if (sure && (proof || (await gate.pass()))) await erase();
+    if (sure && (proof || (await gate.pass()))) await accounts.delete(account);
   }
   const { run, busy } = useAction(() => askAndErase());
 

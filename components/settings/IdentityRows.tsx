@@ -5,18 +5,19 @@ import { PROVIDERS, type LinkedIdentity } from '@core/account';
 import { localDayOf } from '@core/days';
 import { AwaitingSpaces } from '@/components/space/AwaitingSpaces';
 import { Button, Emblem, Row, RowGroup } from '@/components/ui';
+import { useAccount } from '@/contexts/AccountContext';
 import { useConfirm } from '@/contexts/ConfirmContext';
 import { useShowToast } from '@/contexts/ToastContext';
-import { useAccountWrites } from '@/hooks/useAccountWrites';
 import { useAction } from '@/hooks/useAction';
 import { useHousehold, useOffline } from '@/hooks/useHousehold';
+import { linkIdentity, unlinkIdentity } from '@/lib/api/account';
 import { dayText } from '@/lib/i18n/format';
 import { ProviderProofs } from './ProviderProofs';
 
 export function IdentityRows(): ReactNode {
   const { t } = useTranslation();
   const toast = useShowToast();
-  const { link } = useAccountWrites();
+  const account = useAccount();
   const { identities } = useHousehold();
   const offline = useOffline();
   if (identities.length === 0) return <AwaitingSpaces>{null}</AwaitingSpaces>;
@@ -34,7 +35,7 @@ export function IdentityRows(): ReactNode {
           heading={t('account.identities.another')}
           among={PROVIDERS.filter((provider) => !identities.some((linked) => linked.provider === provider))}
           onProof={async (proof) => {
-            await link(proof);
+            await linkIdentity(account, proof);
             toast(t('account.identities.linked', { provider: t(`auth.provider.${proof.provider}`) }));
           }}
         />
@@ -46,7 +47,7 @@ export function IdentityRows(): ReactNode {
 function IdentityRow({ identity, last }: { identity: LinkedIdentity; last: boolean }): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const { unlink } = useAccountWrites();
+  const account = useAccount();
   const offline = useOffline();
   const provider = t(`auth.provider.${identity.provider}`);
   const label = t('account.identities.unlink');
@@ -57,7 +58,7 @@ function IdentityRow({ identity, last }: { identity: LinkedIdentity; last: boole
       confirmLabel: label,
       destructive: true,
     });
-    if (sure) await unlink(identity.provider);
+    if (sure) await unlinkIdentity(account, identity.provider);
   });
   return (
     <Row

@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useConfirm } from '@/contexts/ConfirmContext';
+import { useRuntime } from '@/contexts/RuntimeContext';
 import { useAction } from '@/hooks/useAction';
 import { listUnsent } from '@/lib/cache/outbox';
-import { leaveAccount } from '@/lib/sync/current';
 
 export function SignOutRow(): ReactNode {
+  const { accounts } = useRuntime();
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { cache } = useAccount();
@@ -21,7 +22,7 @@ export function SignOutRow(): ReactNode {
       confirmLabel: t('settings.signOut.action'),
       destructive: count > 0,
     });
-    if (sure) await leaveAccount({ keepUnsent: false });
+    if (sure) await accounts.leave({ keepUnsent: false });
   });
   return <Row icon={LogOut} tone="danger" label={t('settings.signOut.action')} chevron={false} onPress={run} />;
 }

@@ -16,19 +16,14 @@ export function AccountReady({ children }: { children: ReactNode }): ReactNode {
     const action = { label: t('common.retry'), onPress: retry };
     return (
       <StartupPage>
-        <EmptyNote
-          icon={AppWindow}
-          title={t('schedule.sync.otherTab')}
-          message={t('schedule.sync.closeOtherTab')}
-          action={action}
-        />
+        <EmptyNote icon={AppWindow} title={t('sync.otherTab')} message={t('sync.closeOtherTab')} action={action} />
       </StartupPage>
     );
   }
   if (error instanceof FromNewerRelease) {
     return (
       <StartupPage>
-        <EmptyNote icon={CircleAlert} title={t('schedule.sync.update')} message={t('schedule.sync.newerRelease')} />
+        <EmptyNote icon={CircleAlert} title={t('sync.update')} message={t('sync.newerRelease')} />
       </StartupPage>
     );
   }

@@ -3,14 +3,15 @@ import Stack from 'expo-router/js-stack';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorNote, LoadingNote } from '@/components/ui';
-import { useSession } from '@/contexts/SessionContext';
+import { useSession, useRuntime } from '@/contexts/RuntimeContext';
 import { onWake } from '@/lib/device/wake';
-import { restoreSession } from '@/lib/session/session';
 import { followDeviceLanguage } from '@/lib/i18n/instance';
+import { withScreenBoundary } from './ScreenBoundary';
 import { StartupPage } from './StartupPage';
 import { useCardOptions } from './useCardOptions';
 
 export function RootNavigator(): ReactNode {
+  const { restore } = useRuntime().session;
   const { t } = useTranslation();
   const session = useSession();
   const card = useCardOptions();
@@ -19,16 +20,15 @@ export function RootNavigator(): ReactNode {
   if (session.status === 'loading' || session.status === 'unreadable') {
     return (
       <StartupPage>
-        {session.status === 'unreadable' ? (
-          <ErrorNote error={session.error} onRetry={restoreSession} />
-        ) : (
-          <LoadingNote />
-        )}
+        {session.status === 'unreadable' ? <ErrorNote error={session.error} onRetry={restore} /> : <LoadingNote />}
       </StartupPage>
     );
   }
   return (
-    <Stack screenOptions={{ ...card.page, animation: 'none', title: t('common.appName') }}>
+    <Stack
+      screenLayout={withScreenBoundary}
+      screenOptions={{ ...card.page, animation: 'none', title: t('common.appName') }}
+    >
       <Stack.Protected guard={session.status === 'signedIn'}>
         <Stack.Screen name="(signed-in)" />
       </Stack.Protected>

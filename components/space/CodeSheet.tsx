@@ -28,8 +28,7 @@ export function CodeSheet({ title, saveLabel, send, ...field }: CodeSheetProps):
       title={title}
       dirty={entry.code.trim() !== ''}
       saveLabel={saveLabel}
-      onSave={entry.submit}
-      saving={entry.busy}
+      save={{ ...entry, run: entry.submit }}
     >
       <CodeField autoFocus entry={entry} {...field} />
     </SheetPage>

@@ -6,25 +6,26 @@ import { memberLimitOf, type Invite } from '@core/space';
 import type { HouseholdSpace } from '@core/sync';
 import { Button, Card, ErrorNote, Field, Txt } from '@/components/ui';
 import { GAP } from '@/constants';
+import { useAccount } from '@/contexts/AccountContext';
 import { useAction } from '@/hooks/useAction';
 import { useConfirmed } from '@/hooks/useConfirmed';
 import { useOffline } from '@/hooks/useHousehold';
 import { useMinute } from '@/hooks/useNow';
 import { useRemote } from '@/hooks/useRemote';
-import { useSpaceWrites } from '@/hooks/useSpaceWrites';
+import { createInvite, openInvitesOf, revokeInvite } from '@/lib/api/invites';
 import { momentText } from '@/lib/i18n/format';
 import { CodeDisplay } from './CodeDisplay';
 import { RoleField } from './RoleField';
 
 export function InviteCard({ space }: { space: HouseholdSpace }): ReactNode {
   const { t } = useTranslation();
-  const writes = useSpaceWrites();
+  const account = useAccount();
   const offline = useOffline();
   const now = useMinute();
   const [role, setRole] = useState<Invite['role']>('editor');
   const [madeId, setMadeId] = useState<string>();
-  const create = useAction(async () => setMadeId((await writes.invite({ spaceId: space.id, role })).id));
-  const { data, error, retry } = useRemote<{ items: Invite[] }>('household', `/invites?spaceId=${space.id}`, space.id);
+  const create = useAction(async () => setMadeId((await createInvite(account, { spaceId: space.id, role })).id));
+  const { data, error, retry } = useRemote(openInvitesOf(space.id));
   // Oldest first and above the form, so that a new code appears where the person is looking.
   const open = data?.items.filter(({ expiresAt }) => Date.parse(expiresAt) > now).reverse();
   // An invite that is left over would work again once a seat is free, so it stays in sight to be revoked.
@@ -56,12 +57,12 @@ export function InviteCard({ space }: { space: HouseholdSpace }): ReactNode {
 function OpenInvite({ invite, name, fresh }: { invite: Invite; name: string; fresh: boolean }): ReactNode {
   const { t } = useTranslation();
   const { id, code, role, expiresAt } = invite;
-  const writes = useSpaceWrites();
+  const account = useAccount();
   const until = momentText(expiresAt);
   const label = t('space.invite.revoke');
   const revoke = useConfirmed(
     { title: t('space.invite.revokeTitle'), message: t('space.invite.revokeMessage', { code }), confirmLabel: label },
-    () => writes.revoke(id),
+    () => revokeInvite(account, id),
   );
   return (
     <CodeDisplay

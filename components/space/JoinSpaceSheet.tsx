@@ -1,12 +1,13 @@
 // Enter code: joins a space by its invite.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSpaceWrites } from '@/hooks/useSpaceWrites';
+import { useAccount } from '@/contexts/AccountContext';
+import { joinSpace } from '@/lib/api/invites';
 import { CodeSheet } from './CodeSheet';
 
 export function JoinSpaceSheet(): ReactNode {
   const { t } = useTranslation();
-  const { join } = useSpaceWrites();
+  const account = useAccount();
   return (
     <CodeSheet
       title={t('space.join.title')}
@@ -14,7 +15,10 @@ export function JoinSpaceSheet(): ReactNode {
       label={t('space.join.code')}
       hint={t('space.join.hint')}
       send={(code) =>
-        join(code).then(({ id, name }) => ({ confirmation: t('space.join.done', { name }), path: `/space/${id}` }))
+        joinSpace(account, code).then(({ id, name }) => ({
+          confirmation: t('space.join.done', { name }),
+          path: `/space/${id}`,
+        }))
       }
     />
   );

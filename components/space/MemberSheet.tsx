@@ -3,35 +3,35 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Invite, Member, Space } from '@core/space';
 import { Button, SheetPage, Txt, type SheetHandle } from '@/components/ui';
+import { useAccount } from '@/contexts/AccountContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import { useAction } from '@/hooks/useAction';
 import { useConfirmed } from '@/hooks/useConfirmed';
-import { useSend } from '@/hooks/useSend';
+import { changeRole, removeMember } from '@/lib/api/spaces';
 import { RoleField } from './RoleField';
 
 export function MemberSheet({ space, member }: { space: Space; member: Member }): ReactNode {
   const { t } = useTranslation();
-  const send = useSend();
+  const account = useAccount();
   const toast = useShowToast();
   const sheet = useRef<SheetHandle>(null);
   const [role, setRole] = useState<Invite['role']>(member.role === 'viewer' ? 'viewer' : 'editor');
-  const path = `/spaces/${space.id}/members/${member.userId}`;
   const names = { name: member.displayName, space: space.name };
   const adult = member.role !== 'child';
 
-  async function finish(sending: Promise<void>, confirmation?: string): Promise<void> {
+  async function finish(sending: Promise<unknown>, confirmation?: string): Promise<void> {
     await sending;
     if (confirmation) toast(confirmation);
     sheet.current?.leave();
   }
-  const save = useAction(() => finish(send('PATCH', path, { role })));
+  const save = useAction(() => finish(changeRole(account, member, role)));
   const transfer = useConfirmed(
     {
       title: t('space.transfer.title', names),
       message: t('space.transfer.message', names),
       confirmLabel: t('space.transfer.action'),
     },
-    () => finish(send('PATCH', path, { role: 'owner' }), t('space.transfer.done', names)),
+    () => finish(changeRole(account, member, 'owner'), t('space.transfer.done', names)),
   );
   const links = space.type === 'family' ? t(adult ? 'space.remove.guardian' : 'space.remove.child') : '';
   const removal = useConfirmed(
@@ -40,11 +40,11 @@ export function MemberSheet({ space, member }: { space: Space; member: Member })
       message: `${t('space.remove.message', names)} ${links}`.trim(),
       confirmLabel: t('space.remove.confirm'),
     },
-    () => finish(send('DELETE', path), t('space.remove.done', names)),
+    () => finish(removeMember(account, member), t('space.remove.done', names)),
   );
 
   return (
-    <SheetPage ref={sheet} title={t('space.member.title')} onSave={adult ? save.run : undefined} saving={save.busy}>
+    <SheetPage ref={sheet} title={t('space.member.title')} save={adult ? save : undefined}>
       <Txt variant="name">{member.displayName}</Txt>
       {adult ? (
         <RoleField label={t('space.member.role')} value={role} onChange={setRole} />

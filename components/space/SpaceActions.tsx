@@ -11,12 +11,11 @@ import { Row, RowGroup } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import { useConfirmed } from '@/hooks/useConfirmed';
-import { useSend } from '@/hooks/useSend';
+import { deleteSpace, removeMember } from '@/lib/api/spaces';
 
 export function SpaceActions({ space: { id, name, role, members } }: { space: HouseholdSpace }): ReactNode {
   const { t } = useTranslation();
-  const { userId } = useAccount();
-  const send = useSend();
+  const account = useAccount();
   const toast = useShowToast();
   const owns = may(role, 'manage');
   const way = owns ? 'delete' : 'leave';
@@ -28,7 +27,7 @@ export function SpaceActions({ space: { id, name, role, members } }: { space: Ho
     confirmLabel: t(owns ? 'common.delete' : 'space.leave.confirm'),
   };
   const exit = useConfirmed(question, async () => {
-    await send('DELETE', owns ? `/spaces/${id}` : `/spaces/${id}/members/${userId}`);
+    await (owns ? deleteSpace(account, id) : removeMember(account, { spaceId: id, userId: account.userId }));
     toast(t(`space.${way}.done`, { space: name }));
     router.dismissTo('/spaces');
   });

@@ -11,13 +11,13 @@ interface TextSheetProps {
   /** The field's name in the request. A `body` takes several lines. */
   field: 'name' | 'body';
   initial?: string;
-  onSave: (text: string) => Promise<void>;
+  onSave: (text: string) => Promise<unknown>;
 }
 
 export function TextSheet({ title, label, field, initial = '', onSave }: TextSheetProps): ReactNode {
   const sheet = useRef<SheetHandle>(null);
   const [text, setText] = useState(initial);
-  const { run, busy, errors } = useAction(
+  const save = useAction(
     async () => {
       await onSave(text);
       sheet.current?.leave();
@@ -25,13 +25,13 @@ export function TextSheet({ title, label, field, initial = '', onSave }: TextShe
     { [field]: text },
   );
   return (
-    <SheetPage ref={sheet} title={title} dirty={text.trim() !== initial} onSave={run} saving={busy}>
+    <SheetPage ref={sheet} title={title} dirty={text.trim() !== initial} save={save}>
       <TextField
         autoFocus
         multiline={field === 'body'}
         style={field === 'body' && styles.long}
         label={label}
-        error={errors[field]}
+        error={save.errors[field]}
         value={text}
         onChangeText={setText}
       />

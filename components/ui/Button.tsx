@@ -46,6 +46,7 @@ export function Button({
   const themed = { backgroundColor: fill && palette[fill], borderColor: border ? palette[border] : 'transparent' };
   return (
     <Tappable
+      guarded
       aria-label={label}
       aria-busy={busy}
       onPress={() => busy || onPress()}

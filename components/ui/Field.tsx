@@ -8,13 +8,16 @@ import {
   type ReactNode,
   type Ref,
   type RefObject,
+  createContext,
+  useContext,
 } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { CORNER, GAP, SIZE } from '@/constants';
 import { useConcealed } from '@/contexts/ConcealedContext';
+import { useTapGuard } from '@/contexts/TapGuardContext';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useSizedText, useTextRoom } from './text-size';
 import { Txt } from './Txt';
+import { useSizedText, useTextRoom } from './text-size';
 
 /** iOS has no live regions, so text that appears is read out by hand there: once, and never through the app lock. */
 export function useSpokenOnIos(message: string | undefined): void {
@@ -91,6 +94,9 @@ const CODE_KEYBOARD = {
   autoComplete: 'off',
 } as const;
 
+/** True while the form around a field is being saved. */
+export const ReadOnlyFields = createContext(false);
+
 export function TextField({
   label,
   labelHidden,
@@ -101,10 +107,12 @@ export function TextField({
   style,
   onFocus,
   onBlur,
+  onChangeText,
   ref,
   ...input
 }: TextFieldProps): ReactNode {
   const palette = usePalette();
+  const guard = useTapGuard();
   const field = useRef<TextInput>(null);
   useImperativeHandle(ref, () => field.current!, []);
   useFocusOnError(field, error);
@@ -124,6 +132,11 @@ export function TextField({
         cursorColor={palette.accent}
         maxFontSizeMultiplier={maxFontSizeMultiplier}
         keyboardAppearance={palette.scheme}
+        readOnly={useContext(ReadOnlyFields)}
+        onChangeText={(text) => {
+          guard.reset();
+          onChangeText?.(text);
+        }}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

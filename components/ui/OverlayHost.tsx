@@ -2,13 +2,14 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BAR_TEXT_SCALE, CORNER, GAP, SIZE } from '@/constants';
 import { useConcealed } from '@/contexts/ConcealedContext';
 import { useOpenQuestion, type OpenQuestion } from '@/contexts/ConfirmContext';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useToastSlot, type ShownToast } from '@/contexts/ToastContext';
+import { Backdrop } from './Backdrop';
 import { Button, IconButton } from './Button';
 import { Card } from './Card';
 import { useSpokenOnIos } from './Field';
@@ -16,8 +17,8 @@ import { Inert } from './Inert';
 import { KeyboardSafe } from './KeyboardSafe';
 import { usePillClearance } from './Pages';
 import { Tappable } from './Tappable';
-import { TextCeiling, useScrollTabIndex, useTextRoom } from './text-size';
 import { Txt } from './Txt';
+import { TextCeiling, useScrollTabIndex, useTextRoom } from './text-size';
 import { useDismissKey } from './useDismissKey';
 
 const SHOWN_MS = { plain: 5000, withRetry: 12_000 };
@@ -80,7 +81,7 @@ function ToastStrip({ toast: { message, retry }, dismiss }: { toast: ShownToast;
 
 function QuestionCard({ title, message, confirmLabel, cancelLabel, destructive, answer }: OpenQuestion): ReactNode {
   const { t } = useTranslation();
-  const { backdrop, floatShadow } = usePalette();
+  const { floatShadow } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const cancel = useRef<View>(null);
   const margin = useTextRoom().cramped ? GAP.md : GAP.xl;
@@ -102,12 +103,7 @@ function QuestionCard({ title, message, confirmLabel, cancelLabel, destructive, 
         { paddingTop: top, paddingBottom: bottom, paddingHorizontal: margin },
       ]}
     >
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={refuse}
-        style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}
-      />
+      <Backdrop onPress={refuse} />
       <Card
         role="alertdialog"
         aria-modal

@@ -3,17 +3,19 @@ import { router, useIsFocused, useNavigation, type Href } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BAR_TEXT_SCALE, COLUMN, CORNER, GAP, SIZE } from '@/constants';
+import { BAR_TEXT_SCALE, COLUMN, CORNER, GAP, SIZE, OPACITY } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
+import { Backdrop } from './Backdrop';
 import { Button, IconButton } from './Button';
+import { ReadOnlyFields } from './Field';
 import { Inert } from './Inert';
 import { KeyboardSafe } from './KeyboardSafe';
 import { PageBody, type BodyProps } from './PageBody';
 import { goBackOrHome } from './Pages';
-import { TextCeiling, useTextRoom } from './text-size';
 import { Txt } from './Txt';
+import { TextCeiling, useTextRoom } from './text-size';
 import { useDiscardGuard } from './useDiscardGuard';
 
 export interface SheetHandle {
@@ -25,9 +27,9 @@ interface SheetPageProps extends BodyProps {
   title: string;
   /** Whether leaving would lose something that was typed. */
   dirty?: boolean;
-  onSave?: () => void;
+  /** How the form's saving stands. With `run`, the bar has a Save button. */
+  save?: { run?: () => void; busy: boolean; unconfirmed: boolean };
   saveLabel?: string;
-  saving?: boolean;
   saveDisabled?: boolean;
   ref?: Ref<SheetHandle>;
 }
@@ -35,19 +37,19 @@ interface SheetPageProps extends BodyProps {
 export function SheetPage({
   title,
   dirty = false,
-  onSave,
+  save,
   saveLabel,
-  saving,
   saveDisabled,
   ref,
   ...body
 }: SheetPageProps): ReactNode {
   const { t } = useTranslation();
-  const { backdrop, ground, outline, line } = usePalette();
+  const { ground, outline, line } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const navigation = useNavigation();
   const side = [styles.side, !useTextRoom().cramped && styles.balanced];
-  const liftGuard = useDiscardGuard(dirty);
+  const busy = save?.busy ?? false;
+  const liftGuard = useDiscardGuard(dirty, busy || Boolean(save?.unconfirmed));
 
   // A sheet stays on screen while it slides away, and a second tap then must not close the screen beneath.
   const close = (next?: Href): void => {
@@ -65,12 +67,7 @@ export function SheetPage({
 
   return (
     <Inert when={!useIsFocused()}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={() => close()}
-        style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}
-      />
+      <Backdrop onPress={() => close()} />
       <KeyboardSafe style={[styles.passThrough, { paddingTop: top + GAP.lg }]}>
         <View
           role="dialog"
@@ -88,19 +85,24 @@ export function SheetPage({
                 {title}
               </Txt>
               <View style={[side, styles.end]}>
-                {onSave && (
+                {save?.run && (
                   <Button
                     small
                     label={saveLabel ?? t('common.save')}
-                    busy={saving}
+                    busy={busy}
                     disabled={saveDisabled}
-                    onPress={onSave}
+                    onPress={save.run}
                   />
                 )}
               </View>
             </View>
           </TextCeiling>
-          <PageBody clearance={bottom} gap={GAP.lg} {...body} />
+          {/* What was entered during a save would go with the sheet, so the form takes nothing until the answer. */}
+          <ReadOnlyFields value={busy}>
+            <View collapsable={false} style={[styles.body, busy && styles.waiting]}>
+              <PageBody clearance={bottom} gap={GAP.lg} {...body} />
+            </View>
+          </ReadOnlyFields>
         </View>
       </KeyboardSafe>
     </Inert>
@@ -110,6 +112,8 @@ export function SheetPage({
 const styles = StyleSheet.create({
   passThrough: { pointerEvents: 'box-none' },
   panel: { ...COLUMN, flex: 1, borderTopLeftRadius: CORNER.sheet, borderTopRightRadius: CORNER.sheet },
+  body: { flex: 1 },
+  waiting: { opacity: OPACITY.pressed, pointerEvents: 'none' },
   grabber: { alignSelf: 'center', width: SIZE.chip, height: GAP.xs, marginTop: GAP.sm, borderRadius: CORNER.round },
   bar: { flexDirection: 'row', alignItems: 'center', gap: GAP.xs, paddingHorizontal: GAP.lg, paddingVertical: GAP.xs },
   side: { flexGrow: 1, alignItems: 'flex-start' },

@@ -74,12 +74,18 @@ export function PendingNote({ source: { error, retry }, compact }: PendingNotePr
   return error ? <ErrorNote compact={compact} error={error} onRetry={retry} /> : <LoadingNote />;
 }
 
+interface BoundaryProps {
+  children: ReactNode;
+  /** What to draw in their place, if not the error with Retry. */
+  fallback?: (retry: () => void) => ReactNode;
+}
+
 interface BoundaryState {
   fault: { error: unknown } | null;
 }
 
 /** Keeps a fault in one section from taking down the screen. React itself logs what it caught. */
-export class SectionBoundary extends Component<{ children: ReactNode }, BoundaryState> {
+export class SectionBoundary extends Component<BoundaryProps, BoundaryState> {
   override state: BoundaryState = { fault: null };
 
   static getDerivedStateFromError(error: unknown): BoundaryState {
@@ -89,7 +95,8 @@ export class SectionBoundary extends Component<{ children: ReactNode }, Boundary
   override render(): ReactNode {
     const { fault } = this.state;
     if (!fault) return this.props.children;
-    return <ErrorNote compact error={fault.error} onRetry={() => this.setState({ fault: null })} />;
+    const retry = (): void => this.setState({ fault: null });
+    return this.props.fallback?.(retry) ?? <ErrorNote compact error={fault.error} onRetry={retry} />;
   }
 }
 

@@ -10,18 +10,22 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { OPACITY } from '@/constants';
+import { useTapGuard } from '@/contexts/TapGuardContext';
 import { feel } from '@/lib/device/haptics';
 
 const CHOICES = ['radio', 'checkbox', 'switch', 'tab'];
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   onPress: () => void;
+  /** A double tap on it counts once, whatever is under the finger by then. */
+  guarded?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
   ref?: Ref<View>;
 }
 
-export function Tappable({ role = 'button', onPress, disabled, style, ...rest }: TappableProps): ReactNode {
+export function Tappable({ role = 'button', onPress, guarded, disabled, style, ...rest }: TappableProps): ReactNode {
+  const guard = useTapGuard();
   // react-native-web presses only buttons on the space bar.
   const onKeyDown = (event: KeyboardEvent): void => {
     if (event.key !== ' ' || role === 'button' || disabled) return;
@@ -32,7 +36,8 @@ export function Tappable({ role = 'button', onPress, disabled, style, ...rest }:
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => {
+      onPress={(press) => {
+        if (!guard.accepts(press, guarded)) return;
         if (CHOICES.includes(role)) feel('choice');
         onPress();
       }}

@@ -21,14 +21,31 @@ export function useDiscardQuestion(): () => Promise<boolean> {
     });
 }
 
-/** Returns a function that lifts the guard, for leaving after a save. */
-export function useDiscardGuard(dirty: boolean): () => void {
+/** `maybeSaved` while a save has had no answer. Returns a function that lifts the guard, for leaving after a save. */
+export function useDiscardGuard(dirty: boolean, maybeSaved = false): () => void {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
   const mayDiscard = useDiscardQuestion();
   const navigation = useNavigation();
   const lifted = useRef(false);
+  // The question about an unanswered save is out of date once the answer comes.
+  const asking = useRef<AbortController>(undefined);
+  useEffect(() => () => asking.current?.abort(), [maybeSaved]);
+
+  function mayLeave(): Promise<boolean> {
+    if (!maybeSaved) return mayDiscard();
+    asking.current = new AbortController();
+    const question = {
+      title: t('sync.unconfirmed.title'),
+      message: t('sync.unconfirmed.message'),
+      confirmLabel: t('sync.unconfirmed.confirm'),
+      cancelLabel: t('sync.unconfirmed.cancel'),
+    };
+    return confirm(question, asking.current.signal);
+  }
 
   usePreventRemove(dirty, async ({ data }) => {
-    if (!lifted.current && !(await mayDiscard())) return;
+    if (!lifted.current && !(await mayLeave())) return;
     lifted.current = true;
     navigation.dispatch(data.action);
   });

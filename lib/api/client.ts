@@ -1,8 +1,11 @@
 // One HTTP call to the backend. It gives the answer, or throws an ApiError or a NetworkError.
-import { ApiError, API_ERRORS, type ApiErrorBody } from '@core/api-error';
+import { ApiError, type ApiErrorBody, isApiError } from '@core/api-error';
+import { PROTOCOL, PROTOCOL_HEADER } from '@core/protocol';
 import { serverAddress } from '../device/server-address';
 
 export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+export type ApiCall = <Answer = void>(method: Method, path: string, body?: unknown) => Promise<Answer>;
 
 const TIMEOUT_MS = 15_000;
 
@@ -19,7 +22,7 @@ export async function callApi<Answer = void>(
   body?: unknown,
   sessionToken?: string,
 ): Promise<Answer> {
-  const headers: Record<string, string> = { accept: 'application/json' };
+  const headers: Record<string, string> = { accept: 'application/json', [PROTOCOL_HEADER]: String(PROTOCOL) };
   if (body !== undefined) headers['content-type'] = 'application/json';
   if (sessionToken) headers.authorization = `Bearer ${sessionToken}`;
   const deadline = new AbortController();
@@ -36,7 +39,13 @@ export async function callApi<Answer = void>(
     clearTimeout(timer);
   }
   if (response.ok) return answer as Answer;
-  const refusal = answer as ApiErrorBody | null;
+  const error = answer as Partial<ApiErrorBody> | null;
   // An error in any other shape is a proxy's or a captive portal's, not ours.
-  throw refusal && refusal.code in API_ERRORS ? new ApiError(refusal.code, refusal) : new NetworkError(answer);
+  if (typeof error?.code !== 'string' || typeof error.message !== 'string') throw new NetworkError(answer);
+  throw new ApiError(error as ApiErrorBody, response.status);
+}
+
+/** The request failed in a way that does not say whether it was carried out. */
+export function isUnconfirmed(error: unknown): boolean {
+  return error instanceof NetworkError || (isApiError(error) && error.status >= 500);
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { PROVIDERS, type Provider, type ProviderProof, type SignInOptions } from '@core/account';
 import { LIMITS } from '@core/limits';
 import { lineOf } from '@core/text';
-import { callApi } from '../api/client';
+import { getLocalProof, getSignInOptions } from '../api/sign-in';
 import { askProvider, deviceProviders } from '../device/sign-in';
 
 /** In local mode a name stands for the social account. */
@@ -11,7 +11,7 @@ export const localIdentityInput = z.object({ name: lineOf(LIMITS.displayName) })
 
 /** How this server lets people in, narrowed to what this device can do. */
 export async function fetchSignInOptions(): Promise<SignInOptions> {
-  const { local, providers } = await callApi<SignInOptions>('GET', '/auth/options');
+  const { local, providers } = await getSignInOptions();
   return { local, providers: local ? [...PROVIDERS] : deviceProviders().filter((own) => providers.includes(own)) };
 }
 
@@ -19,6 +19,5 @@ export async function fetchSignInOptions(): Promise<SignInOptions> {
 export async function obtainProof(provider: Provider, localName?: string): Promise<ProviderProof | null> {
   if (localName === undefined) return askProvider(provider);
   const subject = localIdentityInput.parse({ name: localName }).name.normalize('NFKC').toLowerCase();
-  const { token } = await callApi<{ token: string }>('POST', '/local/token', { provider, subject });
-  return { provider, token };
+  return getLocalProof(provider, subject);
 }

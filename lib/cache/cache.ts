@@ -1,22 +1,9 @@
 // The device's cache: one connection, used in turns so that no query falls inside another's transaction.
+import { FromNewerRelease, type Connection } from '../device/ports/database';
 import { createMutex } from '../util/mutex';
-import { FromNewerRelease, type Connection, type SqlValue } from '../device/ports/database';
 import { readDocument, writeDocument } from './documents';
 import { CACHE_MIGRATIONS } from './migrations';
-
-export interface Sql {
-  /** Whose cache this is. */
-  userId: string;
-  run(source: string, ...values: SqlValue[]): Promise<unknown>;
-  all<Row>(source: string, ...values: SqlValue[]): Promise<Row[]>;
-}
-
-export interface Cache extends Sql {
-  /** Inside `work`, use only the `sql` that it is given: the cache itself is waiting for it to end. */
-  transaction(work: (sql: Sql) => Promise<void>): Promise<void>;
-  /** Empties the cache and refuses all further use, so that a late answer cannot fill it again. */
-  wipe(options: { keepUnsent: boolean }): Promise<void>;
-}
+import type { Cache, Sql } from './types';
 
 export interface CacheFile {
   /** The cache of one account. Whatever another account left is dropped, apart from its unsent items, kept unseen. */

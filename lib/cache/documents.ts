@@ -1,5 +1,5 @@
 // Whole values kept by key: the household, the sync's position, and the last answer of each list that was opened.
-import type { Sql } from './cache';
+import type { Sql } from './types';
 
 export async function readDocument<Value>(sql: Sql, key: string): Promise<Value | null> {
   const [row] = await sql.all<{ json: string }>('SELECT json FROM documents WHERE key = ?', key);

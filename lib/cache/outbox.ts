@@ -1,6 +1,6 @@
 // Records made on this device that the server has not yet confirmed. They outlive a restart and a lost session.
 import type { ApiErrorBody } from '@core/api-error';
-import type { Sql } from './cache';
+import type { Sql } from './types';
 
 export type OutboxKind = 'schedule' | 'entry';
 

@@ -1,8 +1,9 @@
 // Schedules in the cache. Reading some days costs what those days hold, whatever the size of the history.
 import { DAY_MS, groupByDay, MINUTE_MS } from '@core/days';
-import type { Tombstone, Schedule } from '@core/schedule';
-import type { Sql } from './cache';
+import type { Tombstone } from '@core/fields';
+import type { Schedule } from '@core/schedule';
 import { selectWithUnsent, type Local } from './outbox';
+import type { Sql } from './types';
 
 export type LocalSchedule = Local<Schedule>;
 
@@ -54,4 +55,10 @@ export function schedulesNear(sql: Sql, first: string, last: string): Promise<Lo
 
 export async function schedulesByDay(sql: Sql, days: readonly string[]): Promise<Record<string, LocalSchedule[]>> {
   return groupByDay(await schedulesNear(sql, days[0]!, days[days.length - 1]!), days);
+}
+
+/** The links go too: a link with no schedule means that somebody deleted it, and its phone event would follow. */
+export async function dropSchedules(sql: Sql): Promise<void> {
+  await sql.run('DELETE FROM schedules');
+  await sql.run('DELETE FROM phone_links');
 }

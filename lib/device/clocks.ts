@@ -1,5 +1,5 @@
 // The device's two clocks.
-import type { Stamp } from '../lock/absence';
+import type { Stamp } from './ports/lock';
 
 export function readClocks(): Stamp {
   return { wall: Date.now(), monotonic: performance.now() };

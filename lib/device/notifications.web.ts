@@ -44,7 +44,7 @@ function post(notification: LocalNotification): void {
   });
 }
 
-export const notifier: Notifier = {
+const notifier: Notifier = {
   async permission() {
     if (!supported()) return 'unsupported';
     return Notification.permission === 'default' ? 'unasked' : Notification.permission;
@@ -65,3 +65,6 @@ export const notifier: Notifier = {
     return () => tapListeners.delete(listener);
   },
 };
+
+/** A page has one set of timers, and a browser no channels. */
+export const createNotifier = (): Notifier => notifier;

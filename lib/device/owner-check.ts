@@ -8,7 +8,7 @@ import {
   supportedAuthenticationTypesAsync,
 } from 'expo-local-authentication';
 import { Platform } from 'react-native';
-import type { CheckFailure, CheckMethod, CheckOutcome } from '../lock/check';
+import type { CheckFailure, CheckMethod, CheckOutcome } from './ports/lock';
 
 export interface PromptText {
   reason: string;

@@ -1,6 +1,6 @@
 // The browser's owner check: WebAuthn on the computer's own authenticator, with user verification required.
-import type { CheckMethod, CheckOutcome } from '../lock/check';
 import type { PromptText } from './owner-check';
+import type { CheckMethod, CheckOutcome } from './ports/lock';
 
 const CREDENTIAL_KEY = 'owner-credential';
 const FLAGS_BYTE = 32;

@@ -4,7 +4,7 @@ import { getEventAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 import { DAY_MS, localDayOf, localMidnight, shiftDay } from '@core/days';
 import type { ScheduleTimes } from '@core/schedule';
-import type { EventContent, PhoneCalendars, PhoneEvent } from '../phone-calendar/types';
+import type { EventContent, PhoneCalendars, PhoneEvent } from './ports/calendars';
 import { isBehindSystem, systemZone } from './zone';
 
 type NativeEvent = Calendar.ExpoCalendarEvent | Awaited<ReturnType<typeof getEventAsync>>;

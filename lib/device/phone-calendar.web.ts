@@ -1,4 +1,4 @@
 // A browser has no phone calendars.
-import type { PhoneCalendars } from '../phone-calendar/types';
+import type { PhoneCalendars } from './ports/calendars';
 
 export const phoneCalendars: PhoneCalendars | null = null;

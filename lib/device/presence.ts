@@ -1,6 +1,6 @@
 // Whether the app is in front, partly hidden or in the background.
 import { AppState, Platform, type AppStateStatus } from 'react-native';
-import type { Presence } from '../lock/machine';
+import type { Presence } from './ports/lock';
 
 let ownDialogs = 0;
 

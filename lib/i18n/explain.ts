@@ -1,15 +1,15 @@
 // Turns a failure into words that say what happened and what to do, in the app's language.
 import { ZodError } from 'zod';
+import { isApiError, isKnownCode } from '@core/api-error';
 import { LIMITS } from '@core/limits';
 import { problemOf, type FieldProblem } from '@core/problems';
-import { isApiError } from '@core/api-error';
 import { NetworkError } from '../api/client';
 import { groupedDigits } from './format';
 import { i18n } from './instance';
 
 export function explainProblem({ field, problem, limit = 0 }: FieldProblem): string {
   const shown = field.endsWith('Year') ? String(limit) : groupedDigits(limit);
-  return i18n.t(`errors.problem.${problem}`, { limit: shown });
+  return i18n.t([`errors.problem.${problem}`, 'errors.problem.invalid'], { limit: shown });
 }
 
 /** The message for each refused field, from a failed parse in the form or from the server's refusal. */
@@ -26,6 +26,7 @@ export function explainFields(error: unknown): Record<string, string> {
 export function explainError(error: unknown): string {
   if (error instanceof NetworkError) return i18n.t('errors.unreachable');
   if (!isApiError(error)) return i18n.t('errors.unknown');
+  if (!isKnownCode(error.code)) return error.message;
   return i18n.t(`errors.api.${error.code}`, { members: LIMITS.membersPerSpace, spaces: LIMITS.spacesPerPerson });
 }
 

@@ -2,7 +2,6 @@
 import { localDayOf } from '@core/days';
 import type { CategoryInput, RecurringInput } from '@core/ledger';
 import { writeDocument } from '../cache/documents';
-import { deleteOnServer } from '../sync/record-writes';
 import type { Account } from '../sync/types';
 import { CATEGORIES, readList, RECURRING, type LedgerList } from './lists';
 
@@ -14,15 +13,17 @@ async function writeItem<Item extends { id: string }>(
   body: object | null,
 ): Promise<void> {
   const path = `${list.path}/${id}?today=${localDayOf(Date.now())}`;
-  await account.write(async () => {
-    const answer = await (body ? account.request<Item>('PUT', path, body) : deleteOnServer(account, path));
+  const method = body ? 'PUT' : 'DELETE';
+  async function sendAndKeep(): Promise<void> {
+    const answer = await account.request<Item | undefined>(method, path, body ?? undefined);
     const kept = await readList(account.cache, list);
     if (!kept) return;
     const items = new Map(kept.items.map((item) => [item.id, item]));
     if (answer) items.set(id, answer);
     else items.delete(id);
     await writeDocument(account.cache, list.key, { ...kept, items: [...items.values()] });
-  });
+  }
+  await account.write({ key: `${method} ${id}`, input: body, send: () => account.exclusive(id, sendAndKeep) });
   account.invalidate('ledger');
   void account.sync();
 }

@@ -1,13 +1,14 @@
 // The ledger's lists in the cache. Each remembers the stamp that it was fetched at, so an unchanged one costs no request.
+import { isApiError } from '@core/api-error';
 import { localDayOf, monthOfDay } from '@core/days';
 import type { Category, LedgerEntry, RecurringItem } from '@core/ledger';
-import type { Sql } from '../cache/cache';
 import { readDocument, writeDocument } from '../cache/documents';
+import type { Sql } from '../cache/types';
+import { i18n } from '../i18n/instance';
 import { readPosition } from '../sync/pull';
 import type { Account } from '../sync/types';
 import { createMutex, type Mutex } from '../util/mutex';
-import { i18n } from '../i18n/instance';
-import { replaceMonth } from './stored-entries';
+import { replaceMonth, findEntry, type LocalEntry } from './stored-entries';
 
 export interface LedgerList<Item> {
   /** Names its document. */
@@ -87,4 +88,15 @@ export async function reconcileLedger(account: Account): Promise<void> {
   if (account.state.getState().household.user.kind === 'child') return;
   const month = monthOfDay(localDayOf(Date.now()));
   await Promise.all([reconcileList(account, CATEGORIES), reconcileList(account, monthList(month))]);
+}
+
+/** A link can name an entry of a month that is not cached, so a miss is checked with the server. */
+export async function findOrFetchEntry(account: Account, id: string): Promise<LocalEntry | null> {
+  try {
+    const path = `/ledger/entries/${encodeURIComponent(id)}`;
+    return (await findEntry(account.cache, id)) ?? (await account.request<LedgerEntry>('GET', path));
+  } catch (error) {
+    if (isApiError(error, 'not_found', 'not_allowed', 'invalid_input')) return null;
+    throw error;
+  }
 }

@@ -1,9 +1,9 @@
 // Ledger entries in the cache, by month. One that is also queued is seen once, as it was queued.
 import { monthOfDay } from '@core/days';
+import type { Tombstone } from '@core/fields';
 import type { LedgerEntry } from '@core/ledger';
-import type { Tombstone } from '@core/schedule';
-import type { Sql } from '../cache/cache';
 import { selectWithUnsent, type Local } from '../cache/outbox';
+import type { Sql } from '../cache/types';
 
 export type LocalEntry = Local<LedgerEntry>;
 

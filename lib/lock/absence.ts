@@ -1,12 +1,5 @@
 // How long the person has been away, judged by two clocks so that neither can be used to cheat the lock.
-
-/** One reading of both clocks, in milliseconds. */
-export interface Stamp {
-  /** Runs on in sleep, but anyone holding the phone can set it. */
-  wall: number;
-  /** Cannot be set, but stops in sleep. */
-  monotonic: number;
-}
+import type { Stamp } from '../device/ports/lock';
 
 /** A network time correction may nudge the wall clock back by this much. */
 const CLOCK_DRIFT_MS = 2_000;

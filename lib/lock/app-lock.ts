@@ -1,8 +1,8 @@
 // The lock of one signed-in session: its runtime, its settings, and the guard on changing them.
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { CheckMethod, CheckOutcome, Presence } from '../device/ports/lock';
 import { coalesced, createMutex } from '../util/mutex';
-import type { CheckMethod, CheckOutcome, CheckPurpose } from './check';
-import type { Presence } from './machine';
+import type { CheckPurpose } from './check';
 import {
   accountWantsLock,
   decidePreference,

@@ -1,9 +1,9 @@
 // The lock's rules as one pure function of state, event and time. runtime.ts connects it to a device.
-import { hasRunOut, type Stamp } from './absence';
-import type { CheckFailure, CheckOutcome, CheckPurpose, PromptPurpose } from './check';
+import type { Stamp, CheckFailure, CheckOutcome, Presence } from '../device/ports/lock';
+import { hasRunOut } from './absence';
+import type { CheckPurpose, PromptPurpose } from './check';
 
 /** `inactive` is still on screen: under the app switcher, a system panel or the owner prompt. */
-export type Presence = 'active' | 'inactive' | 'background';
 
 /** `covered` hides the app with no check owed; `locked` owes one. */
 export type LockView = 'loading' | 'open' | 'covered' | 'locked';

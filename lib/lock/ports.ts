@@ -3,9 +3,10 @@ import { NetworkError } from '../api/client';
 import { readClocks } from '../device/clocks';
 import { askOwner, dismissOwnerPrompt, forgetOwnerCredential, ownerCheckMethod } from '../device/owner-check';
 import { preferences } from '../device/preferences';
-import { rememberLock, sessionStore } from '../session/session';
-import { currentAccount } from '../sync/current';
 import { i18n } from '../i18n/instance';
+import type { Session } from '../session/session';
+import type { Account } from '../sync/types';
+import { withTimeout } from '../util/timeout';
 import type { LockPorts } from './app-lock';
 
 /** Storage that stays silent counts as unreadable, so that the owner gets a prompt and not a blank screen. */
@@ -15,14 +16,12 @@ export function reportLockFault(error: unknown): void {
   console.warn('App lock:', error);
 }
 
-function withTimeout<Result>(work: Promise<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('Storage did not answer')), STORAGE_TIMEOUT_MS);
-    work.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
+interface LockSurroundings {
+  session: Session;
+  currentAccount(): Promise<Account | null>;
 }
 
-export function lockPortsFor(token: string, userId: string): LockPorts {
+export function lockPortsFor({ session, currentAccount }: LockSurroundings, token: string, userId: string): LockPorts {
   const key = `lock.${userId}`;
 
   async function accountFlag(): Promise<boolean> {
@@ -59,14 +58,14 @@ export function lockPortsFor(token: string, userId: string): LockPorts {
     dismiss: dismissOwnerPrompt,
     method: ownerCheckMethod,
     forgetCredential: forgetOwnerCredential,
-    read: () => withTimeout(preferences.read(key)),
+    read: () => withTimeout(preferences.read(key), STORAGE_TIMEOUT_MS),
     write: (text) => preferences.write(key, text),
     sessionCopy() {
-      const { record } = sessionStore.getState();
+      const { record } = session.state.getState();
       // Once this session has ended, nothing may treat it as freshly signed in or unlocked.
       return record?.token === token ? record.lockEnabled : true;
     },
-    writeSessionCopy: (enabled) => rememberLock(token, enabled),
+    writeSessionCopy: (enabled) => session.rememberLock(token, enabled),
     accountFlag,
     tellAccount,
     report: reportLockFault,

@@ -1,6 +1,6 @@
 // The lock's stored preference, and the rule that turns its three copies into one answer.
 import { z } from 'zod';
-import type { CheckMethod } from './check';
+import type { CheckMethod } from '../device/ports/lock';
 
 export const LOCK_DELAYS = [0, 30, 60, 300] as const;
 

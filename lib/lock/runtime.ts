@@ -1,8 +1,8 @@
 // Runs the state machine: opens and dismisses the device's prompt, and gives each caller the answer to its own check.
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Stamp } from './absence';
-import type { CheckOutcome, CheckPurpose, PromptPurpose } from './check';
-import { launchState, nextLockState, type LockEvent, type LockState, type Presence, type Prompt } from './machine';
+import type { Stamp, CheckOutcome, Presence } from '../device/ports/lock';
+import type { CheckPurpose, PromptPurpose } from './check';
+import { launchState, nextLockState, type LockEvent, type LockState, type Prompt } from './machine';
 
 export interface PromptPorts {
   now(): Stamp;

@@ -3,10 +3,11 @@ import { currentPresence, onPresence } from '../device/presence';
 import { setScreenPrivacy } from '../device/screen-privacy';
 import type { Account } from '../sync/types';
 import type { AppLock } from './app-lock';
-import { allowsText, emitNotificationTextChange } from './notification-text';
+import { allowsText } from './notification-text';
 import { reportLockFault } from './ports';
 
-export function watchDevice(lock: AppLock): () => void {
+/** `onTextChange` is called when notifications may show more, or must show less. */
+export function watchDevice(lock: AppLock, onTextChange: () => void): () => void {
   const protect = (on: boolean): void => void setScreenPrivacy(on).catch(reportLockFault);
   const stops = [
     onPresence((presence) => {
@@ -20,7 +21,7 @@ export function watchDevice(lock: AppLock): () => void {
     }),
     lock.preference.subscribe((preference, before) => {
       if (preference.enabled !== before.enabled) protect(preference.enabled);
-      if (allowsText(preference) !== allowsText(before)) emitNotificationTextChange();
+      if (allowsText(preference) !== allowsText(before)) onTextChange();
     }),
   ];
   lock.send({ type: 'moved', presence: currentPresence() });

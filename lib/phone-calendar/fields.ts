@@ -4,7 +4,8 @@ import type { Schedule, ScheduleTimes } from '@core/schedule';
 import { shortenTo, tidyLine, tidyParagraphs } from '@core/text';
 import en from '@/locales/en/phoneCalendar';
 import ko from '@/locales/ko/phoneCalendar';
-import type { Fields, Marker, PhoneEvent, SeenEvent } from './types';
+import type { PhoneEvent } from '../device/ports/calendars';
+import type { Fields, Marker, SeenEvent } from './types';
 
 export const FIELD_NAMES = ['title', 'when', 'memo'] as const;
 

@@ -1,5 +1,5 @@
 // The links between schedules and phone events. They live and die with the cached schedules, in the same transactions.
-import type { Sql } from '../cache/cache';
+import type { Sql } from '../cache/types';
 import { timesIn } from './fields';
 import type { Link } from './types';
 

@@ -2,8 +2,9 @@
 import { DAY_MS } from '@core/days';
 import type { Household } from '@core/sync';
 import type { LocalSchedule } from '../cache/schedules';
+import type { PhoneCalendar } from '../device/ports/calendars';
 import { fieldsOf, sameFields, timesIn } from './fields';
-import type { Choices, Fields, Link, PhoneCalendar, SeenEvent, DeletionDecision } from './types';
+import type { Choices, Fields, Link, SeenEvent, DeletionDecision } from './types';
 
 export const [BACK_MS, AHEAD_MS] = [30 * DAY_MS, 365 * DAY_MS];
 

@@ -2,12 +2,13 @@
 import { DAY_MS, localDayOf } from '@core/days';
 import { IMPORTS_PER_BATCH } from '@core/imports';
 import { schedulesNear, selectSchedules } from '../cache/schedules';
+import type { PhoneCalendars } from '../device/ports/calendars';
 import type { Account } from '../sync/types';
 import { seeEvent, tagOf } from './fields';
 import { readLinks } from './links';
 import { matchEvents, type MatchedSnapshot } from './match';
 import { AHEAD_MS, BACK_MS, isLeaving, isResting, type Snapshot } from './snapshot';
-import type { Choices, Link, PhoneCalendars, DeletionDecision } from './types';
+import type { Choices, Link, DeletionDecision } from './types';
 
 export interface SyncParts extends Choices {
   account: Account;

@@ -4,8 +4,8 @@ import { IMPORTS_PER_BATCH, importItem, type ImportItem, type ImportAnswer } fro
 import { LIMITS } from '@core/limits';
 import type { Schedule, ScheduleContent } from '@core/schedule';
 import { storeSchedules } from '../cache/schedules';
-import type { Account } from '../sync/types';
 import { i18n } from '../i18n/instance';
+import type { Account } from '../sync/types';
 import { likenessOf, timesIn } from './fields';
 import { writeLinks } from './links';
 import { linkOf } from './merge';
@@ -101,7 +101,7 @@ export async function upload(
   for (const batch of inBatches(uploads.filter((each) => !invalid.has(each)))) {
     const intents = batch.flatMap(({ link }): Link[] => (link ? [{ ...link, pending: true }] : []));
     await writeLinks(account.cache, intents);
-    await account.write(async () => {
+    await account.exclusive('imports', async () => {
       const body = { items: batch.map(({ item }) => item) };
       const { items } = await account.request<{ items: ImportAnswer[] }>('POST', '/imports', body);
       refused.push(...batch.flatMap(({ item }, index) => (items[index]!.refusal ? item.id : [])));

@@ -1,8 +1,8 @@
 // Reminders that rang belong in the Inbox. The system does not tell a closed app of them, so the cache lists what was
 // set: an entry whose time has come has rung, and stays until the server has it.
-import type { LocalNotification } from '../device/ports/notifier';
-import type { Cache, Sql } from '../cache/cache';
 import { readDocument, writeDocument } from '../cache/documents';
+import type { Cache, Sql } from '../cache/types';
+import type { LocalNotification } from '../device/ports/notifier';
 import type { Account } from '../sync/types';
 
 const KEY = 'armed-reminders';

@@ -1,8 +1,8 @@
 // Which reminders ring next. The cost is that of the answer, whatever the size of the history.
 import { DAY_MS, ringsAt } from '@core/days';
 import type { Schedule } from '@core/schedule';
-import type { Sql } from '../cache/cache';
 import { selectSchedules } from '../cache/schedules';
+import type { Sql } from '../cache/types';
 
 /** iOS holds 64 pending notifications and drops the rest. */
 export const MOST_PENDING = 60;

@@ -6,12 +6,12 @@ import { counted } from './wording';
 export function homeLine(now: number, today: readonly Schedule[] | undefined): string {
   const hour = new Date(now).getHours();
   const part = hour < 5 || hour >= 18 ? 'evening' : hour < 12 ? 'morning' : 'afternoon';
-  const greeting = i18n.t(`schedule.home.${part}`);
+  const greeting = i18n.t(`calendar.home.${part}`);
   if (!today) return greeting;
   const open = today.filter(({ done }) => !done).length;
-  const rest = i18n.t(today.length > 0 ? 'schedule.home.allDone' : 'schedule.home.clear');
-  return i18n.t('schedule.home.line', {
+  const rest = i18n.t(today.length > 0 ? 'calendar.home.allDone' : 'calendar.home.clear');
+  return i18n.t('calendar.home.line', {
     greeting,
-    left: open > 0 ? i18n.t('schedule.home.left', counted(open)) : rest,
+    left: open > 0 ? i18n.t('calendar.home.left', counted(open)) : rest,
   });
 }

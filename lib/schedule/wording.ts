@@ -4,7 +4,7 @@ import { i18n } from '../i18n/instance';
 
 /** The options for a phrase that counts in words up to nine, as handwriting would. */
 export function counted(count: number): { count: number; number: string } {
-  return { count, number: i18n.t('schedule.numbers').split(' ')[count - 1] ?? String(count) };
+  return { count, number: i18n.t('calendar.numbers').split(' ')[count - 1] ?? String(count) };
 }
 
 /** 30 min. */

@@ -1,10 +1,11 @@
 // Saving, ticking and deleting schedules. A new personal schedule is queued, so it needs no connection; the rest ask
 // the server at once and throw when it refuses or cannot be reached.
-import { contentOf, sameContent, type Tombstone, type Schedule, type ScheduleContent } from '@core/schedule';
-import { findUnsent, type Unsent } from '../cache/outbox';
+import type { Tombstone } from '@core/fields';
+import { contentOf, sameContent, type Schedule, type ScheduleContent } from '@core/schedule';
+import { findUnsent } from '../cache/outbox';
 import { findSchedule, storeSchedules } from '../cache/schedules';
 import { recordWrites, type Edit, type Queued } from '../sync/record-writes';
-import type { Account } from '../sync/types';
+import type { Account, OutboxSender } from '../sync/types';
 
 export type ScheduleEdit = Edit<Schedule, ScheduleContent>;
 
@@ -13,19 +14,32 @@ interface QueuedSchedule extends Queued<Schedule> {
   ticked?: true;
 }
 
-const { queue, writeNow, versionOf, erase, send } = recordWrites<QueuedSchedule>({
+const NEW_SCHEDULE = {
+  done: false,
+  doneBy: null,
+  externalEventId: null,
+  externalCalendarId: null,
+  readOnly: false,
+  deleted: false,
+} as const;
+
+const schedules = recordWrites<QueuedSchedule, ScheduleContent>({
   outbox: 'schedule',
   subject: 'schedules',
   path: '/schedules',
+  fields: [['spaceId'], ['title'], ['start', 'end', 'allDay'], ['reminderMin'], ['memo']],
   find: findSchedule,
   store: storeSchedules,
   same: sameContent,
+  toQueued: ({ userId }, edit, queued) =>
+    edit.spaceId === null ? { ...NEW_SCHEDULE, ownerId: userId, ...queued, ...edit } : null,
+  async put(account, edit, queued) {
+    const body = { ...contentOf(edit), updatedAt: edit.updatedAt, baseUpdatedAt: edit.base };
+    const stored = await account.request<Schedule | Tombstone>('PUT', `/schedules/${edit.id}`, body);
+    const tickIsOwed = queued?.ticked && !stored.deleted && stored.done !== queued.done;
+    return tickIsOwed ? putDone(account, edit.id, queued.done) : stored;
+  },
 });
-
-async function put(account: Account, id: string, body: object, queued?: QueuedSchedule): Promise<Schedule | Tombstone> {
-  const stored = await account.request<Schedule | Tombstone>('PUT', `/schedules/${id}`, body);
-  return queued?.ticked && !stored.deleted && stored.done !== queued.done ? putDone(account, id, queued.done) : stored;
-}
 
 function putDone(account: Account, id: string, done: boolean): Promise<Schedule> {
   return account.request('PUT', `/schedules/${id}/done`, { done });
@@ -33,41 +47,28 @@ function putDone(account: Account, id: string, done: boolean): Promise<Schedule>
 
 /** Before a move to a space. Left in the queue, the personal version would undo a move whose answer was lost. */
 function flush(account: Account, id: string): Promise<void> {
-  return account.write(async () => {
+  return account.exclusive(id, async () => {
     const item = await findUnsent<QueuedSchedule>(account.cache, id);
     if (!item || item.refusal) return;
-    await sendQueuedSchedule(account, item);
+    await schedules.send(account, item);
     account.invalidate('schedules', 'outbox');
   });
 }
 
 /** Gives false when a later change by someone else won; the server has then put this one in the Inbox. */
 export async function saveSchedule(account: Account, edit: ScheduleEdit): Promise<boolean> {
-  const { id, content, original } = edit;
-  if (content.spaceId !== null && original?.unsent) await flush(account, id);
-  const queued = (await findUnsent<QueuedSchedule>(account.cache, id))?.body;
-  const { base, updatedAt } = await versionOf(account, edit, queued);
-  if (content.spaceId === null && (queued || !original)) {
-    const blank = { ownerId: account.userId, done: false, doneBy: null, readOnly: false, deleted: false } as const;
-    const unlinked = { externalEventId: null, externalCalendarId: null };
-    await queue(account, { id, ...blank, ...unlinked, ...queued, ...content, updatedAt, base });
-    return true;
-  }
-  const body = { ...content, updatedAt, baseUpdatedAt: base };
-  const winner = await writeNow(account, id, () => put(account, id, body, queued));
-  return !winner.deleted && sameContent(winner, content);
+  if (edit.content.spaceId !== null && edit.original?.unsent) await flush(account, edit.id);
+  return schedules.save(account, edit);
 }
 
 export async function tickSchedule(account: Account, id: string, done: boolean): Promise<void> {
   const queued = await findUnsent<Schedule>(account.cache, id);
-  if (queued) await queue(account, { ...queued.body, done, doneBy: done ? account.userId : null, ticked: true });
-  else await writeNow(account, id, () => putDone(account, id, done));
+  if (queued)
+    await schedules.queue(account, { ...queued.body, done, doneBy: done ? account.userId : null, ticked: true });
+  else
+    await schedules.writeNow(account, id, { key: `tick ${id}`, input: done, send: () => putDone(account, id, done) });
 }
 
-export const deleteSchedule = erase;
+export const deleteSchedule = schedules.erase;
 
-export function sendQueuedSchedule(account: Account, item: Unsent<QueuedSchedule>): Promise<void> {
-  const { id, body } = item;
-  const written = { ...contentOf(body), updatedAt: body.updatedAt, baseUpdatedAt: body.base };
-  return send(account, item, () => put(account, id, written, body));
-}
+export const scheduleSender: OutboxSender = schedules;

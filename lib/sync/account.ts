@@ -3,24 +3,30 @@ import { createStore } from 'zustand/vanilla';
 import type { User } from '@core/account';
 import { isApiError } from '@core/api-error';
 import type { Household } from '@core/sync';
-import { NetworkError, type Method } from '../api/client';
-import type { Cache } from '../cache/cache';
+import { NetworkError, type Method, type ApiCall } from '../api/client';
+import { createFence } from '../api/fence';
+import { createWriter } from '../api/writer';
 import { readDocument } from '../cache/documents';
+import type { Cache } from '../cache/types';
 import { coalesced } from '../util/mutex';
-import { createFence } from './fence';
+import { withTimeout } from '../util/timeout';
 import { pullChanges, readPosition } from './pull';
-import { sendOutbox } from './send';
-import type { Account, AccountState, ApiCall, Subject, SyncStep } from './types';
+import { sendOutbox, type OutboxSenders } from './send';
+import type { Account, AccountState, Subject, SyncStep } from './types';
+
+/** How long a confirmed write waits to be shown before its form closes anyway. */
+const REFRESH_TIMEOUT_MS = 3000;
 
 export interface AccountParts {
   user: User;
   cache: Cache;
   call: ApiCall;
+  senders: OutboxSenders;
   /** The server no longer accepts the session. */
   onSignedOut(): void;
 }
 
-export async function buildAccount({ user, cache, call, onSignedOut }: AccountParts): Promise<Account> {
+export async function buildAccount({ user, cache, call, senders, onSignedOut }: AccountParts): Promise<Account> {
   const [household, position] = await Promise.all([readDocument<Household>(cache, 'household'), readPosition(cache)]);
   const prefs = { reminders: true, invites: true, activity: true };
   const state = createStore<AccountState>(() => ({
@@ -31,9 +37,8 @@ export async function buildAccount({ user, cache, call, onSignedOut }: AccountPa
     failure: null,
   }));
   const listeners = new Set<(subject: Subject) => void>();
-  // A list, since the screens and the background task may each add the same step and take it away again.
-  const steps: SyncStep[] = [];
-  const fence = createFence();
+  const steps = new Set<SyncStep>();
+  const pull = coalesced(() => pullChanges(account));
 
   async function request<Answer>(method: Method, path: string, body?: unknown): Promise<Answer> {
     try {
@@ -42,20 +47,22 @@ export async function buildAccount({ user, cache, call, onSignedOut }: AccountPa
       return answer;
     } catch (error) {
       state.setState({ offline: error instanceof NetworkError });
-      if (isApiError(error, 'signed_out')) onSignedOut();
+      if (isApiError(error) && error.status === 401) onSignedOut();
+      // What is gone already counts as deleted, as after a lost answer.
+      if (method === 'DELETE' && isApiError(error, 'not_found')) return undefined as Answer;
       throw error;
     }
   }
 
   async function fetchChanges(): Promise<void> {
-    await pullChanges(account, fence);
-    for (const step of new Set(steps)) await step(account);
+    await pull();
+    for (const step of steps) await step(account);
   }
 
   async function syncOnce(): Promise<void> {
     let failure: unknown = null;
     // An item that the server fails on must not keep everyone else's changes from arriving.
-    await sendOutbox(account).catch((error: unknown) => (failure = error));
+    await sendOutbox(account, senders).catch((error: unknown) => (failure = error));
     if (!(failure instanceof NetworkError)) await fetchChanges().catch((error: unknown) => (failure = error));
     state.setState({ failure });
   }
@@ -65,12 +72,14 @@ export async function buildAccount({ user, cache, call, onSignedOut }: AccountPa
     cache,
     state,
     request,
-    write: fence.write,
-    quiet: fence.quiet,
+    write: createWriter(),
+    ...createFence(),
+    // A failure is left to a whole sync, which reports it and tries again.
+    refresh: () => withTimeout(pull(), REFRESH_TIMEOUT_MS).catch(() => void account.sync()),
     sync: coalesced(syncOnce),
     afterFetch(step) {
-      steps.push(step);
-      return () => steps.splice(steps.indexOf(step), 1);
+      steps.add(step);
+      return () => steps.delete(step);
     },
     invalidate: (...subjects) => subjects.forEach((subject) => listeners.forEach((listener) => listener(subject))),
     onChange(listener) {

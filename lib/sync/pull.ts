@@ -1,10 +1,8 @@
 // Fetches what changed on the server since the stored cursor, and stores each page together with its new cursor.
 import { TOPICS, type Changes, type Household } from '@core/sync';
-import type { Sql } from '../cache/cache';
 import { readDocument, writeDocument } from '../cache/documents';
-import { storeSchedules } from '../cache/schedules';
-import { dropAllLinks } from '../phone-calendar/links';
-import type { Fence } from './fence';
+import { dropSchedules, storeSchedules } from '../cache/schedules';
+import type { Sql } from '../cache/types';
 import type { Account, Subject } from './types';
 
 export interface Position extends Pick<Changes, 'cursor' | 'stamps' | 'spaceIds' | 'unread'> {
@@ -18,12 +16,6 @@ export function readPosition(sql: Sql): Promise<Position | null> {
 async function dropSpace(sql: Sql, spaceId: string): Promise<void> {
   await sql.run('DELETE FROM schedules WHERE spaceId = ?', spaceId);
   await sql.run('DELETE FROM documents WHERE spaceId = ?', spaceId);
-}
-
-/** The links go too: a link with no schedule means that somebody deleted it, and its phone event would follow. */
-async function dropSchedules(sql: Sql): Promise<void> {
-  await sql.run('DELETE FROM schedules');
-  await dropAllLinks(sql);
 }
 
 async function storePage(
@@ -56,10 +48,10 @@ async function storePage(
   account.invalidate(...changed);
 }
 
-export async function pullChanges(account: Account, fence: Fence): Promise<void> {
+export async function pullChanges(account: Account): Promise<void> {
   for (;;) {
     const before = await readPosition(account.cache);
-    const overtaken = await fence.quiet();
+    const overtaken = await account.quiet();
     const since = before ? `?since=${encodeURIComponent(before.cursor)}` : '';
     const page = await account.request<Changes>('GET', `/schedules${since}`);
     // The household comes with the page, so that a schedule is never shown before its space's name and colour.

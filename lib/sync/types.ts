@@ -1,15 +1,13 @@
 // The signed-in account on this device: its cache, its line to the server and what it knows so far.
 import type { StoreApi } from 'zustand/vanilla';
 import type { Household, Topic } from '@core/sync';
-import type { Method } from '../api/client';
-import type { Cache } from '../cache/cache';
-import type { Mutex } from '../util/mutex';
-import type { Fence } from './fence';
+import type { Fence } from '../api/fence';
+import type { Api } from '../api/types';
+import type { Unsent } from '../cache/outbox';
+import type { Cache } from '../cache/types';
 
 /** What a change concerns: one of the server's topics, the cached schedules, or the queue of unsent items. */
 export type Subject = Topic | 'schedules' | 'outbox';
-
-export type ApiCall = <Answer = void>(method: Method, path: string, body?: unknown) => Promise<Answer>;
 
 export interface AccountState {
   household: Household;
@@ -23,16 +21,19 @@ export interface AccountState {
   failure: unknown;
 }
 
+/** How the queued items of one kind are sent. */
+export interface OutboxSender {
+  subject: Subject;
+  /** Sends one item, then stores the answer and marks the item sent in one transaction. */
+  send(account: Account, item: Unsent<never>): Promise<void>;
+}
+
 export type SyncStep = (account: Account) => Promise<void>;
 
-export interface Account {
+export interface Account extends Api, Fence {
   userId: string;
   cache: Cache;
   state: StoreApi<AccountState>;
-  request: ApiCall;
-  /** Wraps a request that changes cached records together with the storing of its answer, so that no fetch undoes it. */
-  write: Mutex;
-  quiet: Fence['quiet'];
   /** Sends what is queued and fetches what changed. It never rejects: a failure is kept in `state`. */
   sync(): Promise<void>;
   /** Adds a step to each sync, run once the changes are stored. If it throws, the sync has failed and is tried again. */

@@ -26,6 +26,7 @@ export default {
     invite_invalid: 'Invite no longer valid',
     link_code_invalid: 'Link code no longer valid',
     too_large: 'That is too much to send at once.',
+    upgrade_required: 'Update the app to continue. Nothing on this device is lost.',
     too_many_tries: 'Too many tries. Wait a few minutes, then try again.',
     server_error: 'The server ran into a problem. Please try again.',
     unavailable: 'The service is unavailable just now. Please try again.',

@@ -1,5 +1,7 @@
 import account from './account';
 import auth from './auth';
+import calendar from './calendar';
+import child from './child';
 import common from './common';
 import errors from './errors';
 import inbox from './inbox';
@@ -11,10 +13,13 @@ import reminders from './reminders';
 import schedule from './schedule';
 import settings from './settings';
 import space from './space';
+import sync from './sync';
 
 export default {
   account,
   auth,
+  calendar,
+  child,
   common,
   errors,
   inbox,
@@ -26,4 +31,5 @@ export default {
   schedule,
   settings,
   space,
+  sync,
 };

@@ -28,6 +28,7 @@ export default {
     invite_invalid: '더 이상 유효하지 않은 초대예요',
     link_code_invalid: '더 이상 유효하지 않은 연결 코드예요',
     too_large: '한 번에 보내기에는 내용이 너무 많아요.',
+    upgrade_required: '계속하려면 앱을 업데이트해 주세요. 이 기기에 있는 내용은 그대로 남아 있어요.',
     too_many_tries: '너무 여러 번 시도했어요. 몇 분 뒤에 다시 해 주세요.',
     server_error: '서버에 문제가 생겼어요. 다시 시도해 주세요.',
     unavailable: '지금은 서비스를 이용할 수 없어요. 잠시 후 다시 시도해 주세요.',

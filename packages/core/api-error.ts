@@ -26,6 +26,7 @@ export const API_ERRORS = {
   invite_invalid: [410, 'Invite no longer valid'],
   link_code_invalid: [410, 'Link code no longer valid'],
   too_large: [413, 'The request is larger than 1 MB'],
+  upgrade_required: [426, 'This app is too old for the server; update it'],
   too_many_tries: [429, 'Too many tries; wait a few minutes'],
   server_error: [500, 'The server failed'],
   unavailable: [503, 'The service is unavailable; try again'],
@@ -34,25 +35,39 @@ export const API_ERRORS = {
 export type ApiErrorCode = keyof typeof API_ERRORS;
 
 export interface ApiErrorBody extends Partial<FieldProblem> {
-  code: ApiErrorCode;
+  /** One of the codes above, or one that only a newer server knows. */
+  code: string;
   message: string;
 }
 
-/** Thrown by the server to refuse a request, and by the app's client on receiving that refusal. */
+type Detail = Partial<Omit<ApiErrorBody, 'code'>>;
+
+export function isKnownCode(code: string): code is ApiErrorCode {
+  return Object.hasOwn(API_ERRORS, code);
+}
+
+/** Thrown by the server to refuse a request, and by the app's client on receiving that answer. */
 export class ApiError extends Error {
+  readonly code: string;
   readonly status: number;
   readonly body: ApiErrorBody;
 
-  constructor(
-    readonly code: ApiErrorCode,
-    detail: Partial<Omit<ApiErrorBody, 'code'>> = {},
-  ) {
-    super(detail.message ?? API_ERRORS[code][1]);
-    this.status = API_ERRORS[code][0];
-    this.body = { ...detail, code, message: this.message };
+  constructor(code: ApiErrorCode, detail?: Detail);
+  /** An error as it was received. Without a `status`, an unknown code counts as bad input. */
+  constructor(received: ApiErrorBody, status?: number);
+  constructor(source: ApiErrorCode | ApiErrorBody, more?: Detail | number) {
+    const detail = typeof more === 'object' ? more : {};
+    const body =
+      typeof source === 'string'
+        ? { ...detail, code: source, message: detail.message ?? API_ERRORS[source][1] }
+        : source;
+    super(body.message);
+    this.code = body.code;
+    this.status = typeof more === 'number' ? more : isKnownCode(body.code) ? API_ERRORS[body.code][0] : 400;
+    this.body = body;
   }
 }
 
 export function isApiError(error: unknown, ...codes: ApiErrorCode[]): error is ApiError {
-  return error instanceof ApiError && (codes.length === 0 || codes.includes(error.code));
+  return error instanceof ApiError && (codes.length === 0 || codes.some((code) => code === error.code));
 }

@@ -48,3 +48,7 @@ export function pageOf<Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodNumber> }> {
   return listOf(item).extend({ next: z.number().nullable() });
 }
+
+/** What is left of a record that was deleted or moved out of the reader's sight. */
+export const tombstoneSchema = z.object({ id: z.string(), deleted: z.literal(true) });
+export type Tombstone = z.infer<typeof tombstoneSchema>;

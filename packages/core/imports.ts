@@ -1,7 +1,7 @@
 // What a phone tells the server about the events that it imports.
 import { z } from 'zod';
-import { instantField, uuidField } from './fields';
-import { tombstoneSchema, scheduleInput, scheduleSchema } from './schedule';
+import { instantField, uuidField, tombstoneSchema } from './fields';
+import { scheduleInput, scheduleSchema } from './schedule';
 import { lineOf } from './text';
 
 export const IMPORTS_PER_BATCH = 200;

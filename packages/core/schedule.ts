@@ -33,10 +33,6 @@ export const scheduleSchema = z.object({
 });
 export type Schedule = z.infer<typeof scheduleSchema>;
 
-/** What is left of a schedule that was deleted or moved out of the reader's sight. */
-export const tombstoneSchema = z.object({ id: z.string(), deleted: z.literal(true) });
-export type Tombstone = z.infer<typeof tombstoneSchema>;
-
 export type ScheduleTimes = Pick<Schedule, 'start' | 'end' | 'allDay'>;
 
 const writtenFields = {

@@ -35,7 +35,7 @@ export const memberSchema = z.object({
 });
 export type Member = z.infer<typeof memberSchema>;
 
-/** With an `id` made by the client, sending the same request twice makes one space. */
+/** With an `id` made by the client, a second request corrects the space and makes no other. */
 export const spaceInput = z.object({
   id: uuidField.optional(),
   type: z.enum(SPACE_TYPES),
@@ -49,7 +49,12 @@ export const renameInput = spaceInput.pick({ name: true });
 export const roleInput = z.object({ role: roleField.exclude(['child']) });
 export type RoleInput = z.infer<typeof roleInput>;
 
-export const inviteInput = z.object({ spaceId: uuidField, role: roleField.extract(['editor', 'viewer']) });
+/** With an `id` made by the client, sending the same request twice makes one invite. */
+export const inviteInput = z.object({
+  id: uuidField.optional(),
+  spaceId: uuidField,
+  role: roleField.extract(['editor', 'viewer']),
+});
 export type InviteInput = z.infer<typeof inviteInput>;
 
 export const inviteSchema = z.object({
@@ -64,6 +69,10 @@ export const inviteSchema = z.object({
 export type Invite = z.infer<typeof inviteSchema>;
 
 export const codeInput = z.object({ code: typedCode });
+
+/** With an `id` made by the client, sending the same request twice gives the space both times. */
+export const redeemInput = codeInput.extend({ id: uuidField.optional() });
+export type RedeemInput = z.infer<typeof redeemInput>;
 
 export function memberLimitOf(type: SpaceType): number {
   return type === 'couple' ? LIMITS.membersPerCouple : LIMITS.membersPerSpace;

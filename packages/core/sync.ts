@@ -1,8 +1,8 @@
 // What a device and the server exchange to stay in sync.
 import { z } from 'zod';
 import { alertPrefsSchema, identitySchema, userSchema } from './account';
-import { uuidField } from './fields';
-import { tombstoneSchema, scheduleSchema } from './schedule';
+import { uuidField, tombstoneSchema } from './fields';
+import { scheduleSchema } from './schedule';
 import { memberSchema, spaceSchema } from './space';
 
 /** `GET /me`: the person and everything that frames their schedules. Only active members are listed. */

@@ -1,9 +1,7 @@
 // React Native's resolver, except that react-native-worklets gets its plain files: the `.native` ones need a phone.
 const resolveNative = require('@react-native/jest-preset/jest/resolver');
-const { isUnused } = require('../../scripts/unused-modules.cjs');
 
 module.exports = (request, options) => {
-  if (isUnused(options.basedir, request, true)) return require.resolve('metro-runtime/src/modules/empty-module.js');
   const inWorklets = `${options.basedir} ${request}`.includes('react-native-worklets');
   const extensions = options.extensions?.filter((extension) => !(inWorklets && extension.includes('native')));
   return resolveNative(request, { ...options, extensions });

@@ -42,7 +42,7 @@ const usageTextsIn = (file: string) =>
 beforeAll(() => {
   project = fs.mkdtempSync(path.join(os.tmpdir(), 'family-calendar-prebuild-'));
   for (const entry of ['app.config.ts', 'package.json', 'assets']) {
-    fs.cpSync(path.join(ROOT, entry), path.join(project, entry), { recursive: true });
+    fs.cpSync(path.join(ROOT, 'apps/mobile', entry), path.join(project, entry), { recursive: true });
   }
   fs.symlinkSync(path.join(ROOT, 'node_modules'), path.join(project, 'node_modules'));
   execFileSync(process.execPath, [path.join(ROOT, 'node_modules/expo/bin/cli'), 'prebuild', '--no-install'], {

@@ -49,18 +49,20 @@ import {
   unlock,
   unlockedPhone,
 } from './lock-setup';
+import { useOwnerCheck } from '@/hooks/useOwnerCheck';
+import { useShowToast } from '@/contexts/ToastContext';
 
 const BEHIND = { includeHiddenElements: true };
 const accountFlag = async (person: Person) => (await person.call('GET', '/me')).user.lockEnabled;
 const signInAgain = async (person: Person) => {
-  await app.module('@/lib/session/session').beginSession(await makePerson('Mina', person.subject));
+  await app.runtime.session.begin(await makePerson('Mina', person.subject));
   await settle();
 };
 
 /** Stands where the consent and deletion screens use the owner check. */
 function Probe() {
-  const checkOwner = app.module('@/hooks/useOwnerCheck').useOwnerCheck();
-  const notice = app.module('@/contexts/ToastContext').useShowToast();
+  const checkOwner = useOwnerCheck();
+  const notice = useShowToast();
   const [log, setLog] = useState<string[]>([]);
   const attempt = (step: string) => async () => {
     const result = await checkOwner(step);

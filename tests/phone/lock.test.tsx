@@ -485,7 +485,7 @@ describe('storage', () => {
     await app.launch();
     const again = await makePerson('Mina', mina.subject);
     const mounted = await everSeen(onScreen.mounted, async () => {
-      await app.module('@/lib/session/session').beginSession(again);
+      await app.runtime.session.begin(again);
       await settle();
     });
     expect(mounted).not.toContain(SECRET);

@@ -17,6 +17,7 @@ import {
   sqlite,
 } from './harness';
 import { server } from './harness/server';
+import { listUnsent } from '@/lib/cache/outbox';
 
 jest.mock('better-sqlite3', () => globalThis.host.require('better-sqlite3'));
 jest.mock('pg', () => globalThis.host.require('pg'));
@@ -77,8 +78,8 @@ describe.each(RELEASES)('the phone of release %s', (release) => {
     expect(memos.filter(Boolean).sort()).toEqual(['Unsent 점심', '병원']);
     expect(await onServer('/inbox')).toContainEqual(expect.objectContaining({ kind: 'reminder', title: 'Vitamins' }));
 
-    const account = await app.module('@/lib/sync/current').currentAccount();
-    expect(await app.module('@/lib/cache/outbox').listUnsent(account.cache)).toMatchObject([
+    const account = await app.runtime.accounts.current();
+    expect(await listUnsent(account.cache)).toMatchObject([
       { body: { memo: 'Refused' }, refusal: { field: 'categoryId' } },
     ]);
   });

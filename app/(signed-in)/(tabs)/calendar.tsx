@@ -31,11 +31,11 @@ export default function CalendarRoute(): ReactNode {
   return (
     <TabPage
       title={t('common.tabs.calendar')}
-      line={plans ? t('schedule.calendar.plans', counted(plans)) : plans === 0 ? t('schedule.calendar.noPlans') : ' '}
+      line={plans ? t('calendar.plans', counted(plans)) : plans === 0 ? t('calendar.noPlans') : ' '}
       actions={
         <SegmentedSwitch
-          label={t('schedule.calendar.view')}
-          options={SPANS.map((value) => ({ value, label: t(`schedule.calendar.${value}`) }))}
+          label={t('calendar.view')}
+          options={SPANS.map((value) => ({ value, label: t(`calendar.${value}`) }))}
           value={span}
           onChange={setSpan}
         />
@@ -43,9 +43,9 @@ export default function CalendarRoute(): ReactNode {
       toolbar={
         <ChipGroup
           scroll
-          label={t('schedule.calendar.filter')}
+          label={t('calendar.filter')}
           options={[
-            { value: undefined, label: t('schedule.calendar.all') },
+            { value: undefined, label: t('calendar.all') },
             ...filters.map((value) => ({ value, ...lookOf(value) })),
           ]}
           value={only}

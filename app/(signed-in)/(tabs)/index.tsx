@@ -34,7 +34,7 @@ export default function HomeRoute(): ReactNode {
         <IconButton
           raised
           icon={Settings}
-          label={t('schedule.home.settings')}
+          label={t('calendar.home.settings')}
           onPress={() => router.push('/settings')}
         />
       }
@@ -44,11 +44,11 @@ export default function HomeRoute(): ReactNode {
         title={t('common.today')}
         day={today}
         source={source}
-        empty={t('schedule.home.emptyToday')}
+        empty={t('calendar.home.emptyToday')}
         addPath="/schedule/new"
       />
       {source.data && (
-        <DayCard title={t('common.tomorrow')} day={tomorrow} source={source} empty={t('schedule.home.emptyTomorrow')} />
+        <DayCard title={t('common.tomorrow')} day={tomorrow} source={source} empty={t('calendar.home.emptyTomorrow')} />
       )}
       <LedgerNetCard />
       <LockOffer />

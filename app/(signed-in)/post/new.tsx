@@ -2,22 +2,22 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { postInput } from '@core/news';
 import { TextSheet } from '@/components/space/TextSheet';
-import { useSend } from '@/hooks/useSend';
+import { useAccount } from '@/contexts/AccountContext';
+import { addPost } from '@/lib/api/news';
 import { freshId } from '@/lib/device/ids';
 
 export default function NewPostRoute(): ReactNode {
   const { t } = useTranslation();
-  const send = useSend();
-  const spaceId = useLocalSearchParams<{ space?: string }>().space;
+  const account = useAccount();
+  const spaceId = useLocalSearchParams<{ space: string }>().space;
   const [id] = useState(freshId);
   return (
     <TextSheet
       title={t('news.add')}
       label={t('news.post.label')}
       field="body"
-      onSave={(body) => send('POST', '/posts', postInput.parse({ id, spaceId, body }))}
+      onSave={(body) => addPost(account, { id, spaceId, body })}
     />
   );
 }

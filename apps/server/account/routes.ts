@@ -2,8 +2,8 @@
 import { accountPatch, userSchema, type AccountPatch, type User } from '@core/account';
 import { householdSchema, type Household } from '@core/sync';
 import type { Api, Context } from '../context';
+import { flag } from '../database/flag';
 import { inSnapshot, type Db } from '../database/store';
-import { flag } from '../database/tables';
 import { transact, type Write } from '../database/write';
 import { noContent } from '../http/input';
 import { membersOf, spacesOf } from '../spaces/access';

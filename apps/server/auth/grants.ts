@@ -4,8 +4,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { decodeJwt, SignJWT } from 'jose';
 import { z } from 'zod';
 import type { ProviderProof } from '@core/account';
-import type { Context } from '../context';
-import { transact } from '../database/write';
+import { transact, type WriteContext } from '../database/write';
 import { LOCAL_SUBJECT } from '../local/issuer';
 import type { Identity } from './providers';
 
@@ -54,11 +53,7 @@ function appleKeyFrom(pem: string): KeyObject {
   }
 }
 
-export function createGrants(
-  context: Pick<Context, 'store' | 'now'>,
-  { apple, kakao }: GrantSettings,
-  log: FastifyBaseLogger,
-): Grants {
+export function createGrants(context: WriteContext, { apple, kakao }: GrantSettings, log: FastifyBaseLogger): Grants {
   const appleKey = apple && appleKeyFrom(apple.privateKey);
   const underWay = new Set<Promise<void>>();
 

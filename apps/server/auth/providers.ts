@@ -2,7 +2,6 @@
 import { createRemoteJWKSet, decodeJwt, errors, jwtVerify, type JWTPayload, type JWTVerifyGetKey } from 'jose';
 import type { Provider, ProviderProof } from '@core/account';
 import { ApiError } from '@core/api-error';
-import type { Context } from '../context';
 
 export interface Issuer {
   provider: Provider;
@@ -64,7 +63,10 @@ async function checkedClaims(issuers: Issuer[], token: string, now: number): Pro
 }
 
 /** Whom the provider vouches for. This may use the network, so call it before a write, not inside one. */
-export async function verifyProof({ issuers, now }: Context, proof: ProviderProof): Promise<Identity> {
+export async function verifyProof(
+  { issuers, now }: { issuers: readonly Issuer[]; now: () => number },
+  proof: ProviderProof,
+): Promise<Identity> {
   const { provider, token, nonce } = proof;
   const candidates = issuers.filter((issuer) => issuer.provider === provider);
   if (candidates.length === 0) throw new ApiError('provider_not_configured');

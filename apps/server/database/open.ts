@@ -3,12 +3,9 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import type { FastifyBaseLogger } from 'fastify';
 import { Migrator } from 'kysely';
-import * as first from './migrations/001-first';
-import * as quotes from './migrations/002-quotes';
+import { MIGRATIONS } from './migrations';
 import { openSqlite } from './sqlite';
 import type { Store } from './store';
-
-const MIGRATIONS = { '001-first': first, '002-quotes': quotes };
 
 export interface DatabaseSettings {
   /** `postgres://…` or `:memory:`. Without it, the SQLite file in `dataDir`. */

@@ -1,8 +1,13 @@
 // The one way to change the database: a transaction that also raises stamps and wakes devices.
 import { createHash } from 'node:crypto';
 import type { Topic } from '@core/sync';
-import type { Context } from '../context';
-import type { Db, Signal } from './store';
+import type { Db, Signal, Store } from './store';
+
+export interface WriteContext {
+  store: Store;
+  /** Milliseconds since 1970. Nothing on the server reads the date in any other way. */
+  now: () => number;
+}
 
 export interface Write {
   /** The transaction. Any other handle would hang on SQLite. */
@@ -22,7 +27,7 @@ export interface Write {
  * run a second time, so it must touch nothing but `write`. Throwing undoes it.
  */
 export function transact<Result>(
-  { store, now }: Pick<Context, 'store' | 'now'>,
+  { store, now }: WriteContext,
   work: (write: Write) => Promise<Result>,
 ): Promise<Result> {
   return store.commit(async (db) => {
@@ -65,4 +70,10 @@ export async function isReplay(write: Write, userId: string, parts: readonly unk
     .onConflict((conflict) => conflict.doNothing())
     .executeTakeFirstOrThrow();
   return !numInsertedOrUpdatedRows;
+}
+
+/** Whether `isReplay` has remembered these `parts` for this person. */
+export async function wasSeen({ db }: Write, userId: string, parts: readonly unknown[]): Promise<boolean> {
+  const seen = db.selectFrom('seen_writes').select('digest').where('userId', '=', userId);
+  return (await seen.where('digest', '=', digestOf(JSON.stringify(parts))).executeTakeFirst()) !== undefined;
 }

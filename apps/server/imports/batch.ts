@@ -1,8 +1,9 @@
 // Carries out a batch of imports, item by item. An item is refused before it writes anything, so the rest go on.
-import { importItem, type ImportItem, type ImportAnswer } from '@core/imports';
 import { isApiError, ApiError } from '@core/api-error';
-import type { Tombstone, Schedule } from '@core/schedule';
-import { flag } from '../database/tables';
+import type { Tombstone } from '@core/fields';
+import { importItem, type ImportItem, type ImportAnswer } from '@core/imports';
+import type { Schedule } from '@core/schedule';
+import { flag } from '../database/flag';
 import type { Write } from '../database/write';
 import { apiErrorFor } from '../http/input';
 import { emptyRow } from '../schedules/actions';

@@ -1,19 +1,31 @@
 // Making, listing and revoking invites, and joining with one.
 import { randomUUID } from 'node:crypto';
-import { LIMITS } from '@core/limits';
 import { ApiError } from '@core/api-error';
-import type { Invite, InviteInput, Space } from '@core/space';
+import { LIMITS } from '@core/limits';
+import type { Invite, InviteInput, Space, RedeemInput } from '@core/space';
 import { issueCode } from '../codes/issue';
 import type { Db } from '../database/store';
-import type { Write } from '../database/write';
+import { type Write, isReplay, wasSeen } from '../database/write';
+import { idInUse } from '../http/input';
 import { aboutSpace, addToInboxes } from '../inbox/add';
-import { requireRole } from '../spaces/access';
+import { requireRole, spaceSeenBy } from '../spaces/access';
 import { addMember } from '../spaces/joining';
 
-export async function createInvite(write: Write, userId: string, { spaceId, role }: InviteInput): Promise<Invite> {
+function findInvite(db: Db, id: string): Promise<Invite | undefined> {
+  return db.selectFrom('invites').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export async function createInvite(
+  write: Write,
+  userId: string,
+  { id = randomUUID(), spaceId, role }: InviteInput,
+): Promise<Invite> {
   await requireRole(write.db, userId, spaceId, 'manage');
+  const made = await findInvite(write.db, id);
+  if (made?.createdBy === userId && made.spaceId === spaceId && made.role === role) return made;
+  if (made) throw idInUse();
   const issued = await issueCode(write, 'invites', LIMITS.inviteHours);
-  const invite: Invite = { ...issued, id: randomUUID(), spaceId, role, createdBy: userId, state: 'open' };
+  const invite: Invite = { ...issued, id, spaceId, role, createdBy: userId, state: 'open' };
   await write.db.insertInto('invites').values(invite).execute();
   write.stamp('household', [userId]);
   return invite;
@@ -34,7 +46,7 @@ export async function openInvites(db: Db, userId: string, spaceId: string, at: s
 
 /** Revoking again changes nothing. A used invite is refused, since the owner must not think that nobody got in. */
 export async function revokeInvite(write: Write, userId: string, id: string): Promise<void> {
-  const invite = await write.db.selectFrom('invites').selectAll().where('id', '=', id).executeTakeFirst();
+  const invite = await findInvite(write.db, id);
   if (!invite) throw new ApiError('not_found');
   await requireRole(write.db, userId, invite.spaceId, 'manage');
   if (invite.state === 'used') throw new ApiError('invite_used');
@@ -43,17 +55,23 @@ export async function revokeInvite(write: Write, userId: string, id: string): Pr
 }
 
 /** Finds nothing for a code that is unknown, used, revoked or expired. A refusal leaves the code unused. */
-export async function redeemInvite(write: Write, userId: string, code: string): Promise<Space | undefined> {
+export async function redeemInvite(
+  write: Write,
+  userId: string,
+  { id, code }: RedeemInput,
+): Promise<Space | undefined> {
   const invite = await write.db
     .selectFrom('invites')
     .innerJoin('spaces', 'spaces.id', 'invites.spaceId')
-    .select(['invites.id', 'spaceId', 'role', 'createdBy', 'type'])
+    .select(['invites.id', 'spaceId', 'role', 'createdBy', 'type', 'state', 'expiresAt'])
     .where('code', '=', code)
-    .where('state', '=', 'open')
-    .where('expiresAt', '>', write.at)
     .where('deletedAt', 'is', null)
     .executeTakeFirst();
   if (!invite) return undefined;
+  const request = ['join', invite.id, id];
+  if (id && (await wasSeen(write, userId, request))) return spaceSeenBy(write.db, userId, invite.spaceId);
+  if (invite.state !== 'open' || invite.expiresAt <= write.at) return undefined;
+  if (id) await isReplay(write, userId, request);
 
   const { spaceId, type, role, createdBy } = invite;
   const space = await addMember(write, userId, { id: spaceId, type }, role);

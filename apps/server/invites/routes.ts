@@ -1,6 +1,6 @@
 // Invite codes.
 import { listOf } from '@core/fields';
-import { codeInput, inviteInput, inviteSchema, spaceSchema } from '@core/space';
+import { redeemInput, inviteInput, inviteSchema, spaceSchema } from '@core/space';
 import { limitGuesses } from '../codes/guesses';
 import type { Api, Context } from '../context';
 import { transact } from '../database/write';
@@ -36,10 +36,10 @@ export function inviteRoutes(app: Api, context: Context): void {
 
   app.post(
     '/invites/redeem',
-    { config: { access: 'adult' }, schema: { body: codeInput, response: { 200: spaceSchema } } },
+    { config: { access: 'adult' }, schema: { body: redeemInput, response: { 200: spaceSchema } } },
     ({ caller, body, ip }) =>
       limitGuesses(context, { account: caller.id, address: ip }, 'invite_invalid', (write) =>
-        redeemInvite(write, caller.id, body.code),
+        redeemInvite(write, caller.id, body),
       ),
   );
 }

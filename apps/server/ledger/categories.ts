@@ -1,9 +1,9 @@
 // A person's categories, and the everyday ones that they start with.
 import { randomUUID } from 'node:crypto';
-import type { Category, CategoryInput, EntryContent, MoneyFlow } from '@core/ledger';
 import { ApiError } from '@core/api-error';
+import type { Category, CategoryInput, EntryContent, MoneyFlow } from '@core/ledger';
+import { flag } from '../database/flag';
 import type { Db } from '../database/store';
-import { flag } from '../database/tables';
 import { isReplay, type Write } from '../database/write';
 import { findOwn, requireOwn, type Row } from './owner';
 

@@ -1,9 +1,9 @@
 // Reading, saving and deleting ledger entries.
 import { lastDayOf } from '@core/days';
+import type { Tombstone } from '@core/fields';
 import { sameEntry, writtenIn, type EntryContent, type EntryInput, type LedgerEntry } from '@core/ledger';
-import type { Tombstone } from '@core/schedule';
+import { flag } from '../database/flag';
 import type { Db } from '../database/store';
-import { flag } from '../database/tables';
 import { isReplay, type Write } from '../database/write';
 import { addToInboxes } from '../inbox/add';
 import { resolveConflict, noLaterThan } from '../schedules/conflict';

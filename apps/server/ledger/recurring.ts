@@ -2,8 +2,8 @@
 import { dayInMonth, monthOfDay, shiftMonth } from '@core/days';
 import { sameEntry, type RecurringInput, type RecurringItem } from '@core/ledger';
 import { monthsBefore, recursIn } from '@core/ledger-rules';
+import { flag } from '../database/flag';
 import type { Db } from '../database/store';
-import { flag } from '../database/tables';
 import type { Write } from '../database/write';
 import { nextVersion } from '../schedules/rows';
 import { checkFiling } from './categories';

@@ -1,6 +1,7 @@
 // The ledger: categories, entries, recurring items and a month's totals, for their adult owner alone.
 import { z } from 'zod';
-import { dayField, listOf, monthField, uuidField } from '@core/fields';
+import { ApiError } from '@core/api-error';
+import { dayField, listOf, monthField, uuidField, tombstoneSchema } from '@core/fields';
 import {
   categoryInput,
   categorySchema,
@@ -12,8 +13,6 @@ import {
   type LedgerEntry,
 } from '@core/ledger';
 import { totalsOf } from '@core/ledger-rules';
-import { ApiError } from '@core/api-error';
-import { tombstoneSchema } from '@core/schedule';
 import type { Api, Context } from '../context';
 import { transact, type Write } from '../database/write';
 import { idParams, noContent } from '../http/input';

@@ -53,7 +53,7 @@ export async function createSampleHousehold(write: Write, input: SampleInput): P
     spaceIds.set(space.type, id);
     for (const [guest, role] of space.guests) {
       const { code } = await createInvite(write, mum, { spaceId: id, role });
-      await redeemInvite(write, people[guest]!, code);
+      await redeemInvite(write, people[guest]!, { code });
     }
   }
 

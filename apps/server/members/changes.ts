@@ -2,7 +2,7 @@
 import { ApiError } from '@core/api-error';
 import type { Member, Role, RoleInput } from '@core/space';
 import { revokeChildLinks } from '../children/revoke';
-import type { Write } from '../database/write';
+import { type Write, isReplay, wasSeen } from '../database/write';
 import { aboutSpace, addToInboxes } from '../inbox/add';
 import { membersOf, requireRole, spaceSeenBy } from '../spaces/access';
 import { endMembership } from './ending';
@@ -24,9 +24,13 @@ export async function changeRole(
   userId: string,
   role: RoleInput['role'],
 ): Promise<Member> {
-  const space = await requireRole(write.db, ownerId, spaceId, 'manage');
+  await requireRole(write.db, ownerId, spaceId, 'read');
   const members = await membersOf(write.db, [spaceId]);
   const member = members.find((one) => one.userId === userId);
+  const transfer = ['transfer', spaceId, userId];
+  // Sent again after a lost answer, by someone who is no longer the owner.
+  if (role === 'owner' && member?.role === role && (await wasSeen(write, ownerId, transfer))) return member;
+  const space = await requireRole(write.db, ownerId, spaceId, 'manage');
   if (!member) throw new ApiError('not_found');
   if (member.role === role) return member;
   if (member.role === 'owner') throw new ApiError('transfer_first');
@@ -34,6 +38,7 @@ export async function changeRole(
 
   const memberIds = members.map((one) => one.userId);
   if (role === 'owner') {
+    await isReplay(write, ownerId, transfer);
     await setRole(write, spaceId, ownerId, 'editor');
     await write.db.updateTable('spaces').set({ ownerId: userId }).where('id', '=', spaceId).execute();
     const otherIds = memberIds.filter((id) => id !== ownerId && id !== userId);

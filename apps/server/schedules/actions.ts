@@ -1,7 +1,7 @@
 // Ticking and deleting a schedule.
 import { ApiError } from '@core/api-error';
 import type { Schedule } from '@core/schedule';
-import { flag } from '../database/tables';
+import { flag } from '../database/flag';
 import type { Write } from '../database/write';
 import { addToInboxes } from '../inbox/add';
 import { advanceFeed, leaveFeed } from '../sync/feeds';

@@ -1,7 +1,8 @@
 // Creates or edits a schedule.
 import { ApiError } from '@core/api-error';
-import { contentOf, sameContent, type Tombstone, type Schedule, type ScheduleInput } from '@core/schedule';
-import { flag } from '../database/tables';
+import type { Tombstone } from '@core/fields';
+import { contentOf, sameContent, type Schedule, type ScheduleInput } from '@core/schedule';
+import { flag } from '../database/flag';
 import { isReplay, type Write } from '../database/write';
 import { addToInboxes } from '../inbox/add';
 import { requireRole } from '../spaces/access';

@@ -1,7 +1,7 @@
 // Making a space and adding a member to one.
 import { randomUUID } from 'node:crypto';
-import { LIMITS } from '@core/limits';
 import { ApiError } from '@core/api-error';
+import { LIMITS } from '@core/limits';
 import { memberLimitOf, SPACE_COLOUR_COUNT, type Role, type Space, type SpaceInput } from '@core/space';
 import type { Write } from '../database/write';
 import { idInUse } from '../http/input';
@@ -53,7 +53,13 @@ export async function createSpace(
 ): Promise<Space> {
   const { db } = write;
   const made = await spaceSeenBy(db, ownerId, id);
-  if (made?.ownerId === ownerId) return made;
+  if (made?.ownerId === ownerId) {
+    // The form may have been corrected since the try whose answer was lost. Once others have joined, it is too late.
+    if ((await memberIdsOf(db, id)).length > 1) return made;
+    await db.updateTable('spaces').set({ type, name }).where('id', '=', id).execute();
+    write.stamp('household', [ownerId]);
+    return { ...made, type, name };
+  }
   // Spaces and people both name feeds, so a space may not borrow a person's id either.
   const taken = await db
     .selectFrom('spaces')

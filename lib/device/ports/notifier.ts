@@ -36,3 +36,6 @@ export interface Notifier {
   /** Tells of each tap once, also of the one that launched the app. */
   onTap(listener: (path: string) => void): () => void;
 }
+
+/** What the system's settings call a channel, in the app's language. */
+export type ChannelName = (channel: LocalNotification['channel']) => string;

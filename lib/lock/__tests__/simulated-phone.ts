@@ -1,9 +1,10 @@
 // A phone for the property test. It runs the real lock, and keeps its own account of when a check is owed.
 import assert from 'node:assert/strict';
 import { createAppLock, type AppLock, type LockChange, type LockPorts } from '../app-lock';
-import type { CheckOutcome, PromptPurpose } from '../check';
-import { followHeldLink, heldLink, openWhenUnlocked } from '../links';
-import { viewOf, type Presence } from '../machine';
+import type { CheckOutcome, Presence } from '../../device/ports/lock';
+import type { PromptPurpose } from '../check';
+import { createHeldLinks } from '../links';
+import { viewOf } from '../machine';
 
 export type StorageFault = 'none' | 'unreadable' | 'corrupt' | 'unwritable';
 
@@ -25,6 +26,7 @@ const exceeds = ({ awake, asleep, shifted }: Span, ms: number) =>
   awake >= ms || awake + asleep + shifted >= ms || awake + asleep + shifted < 0 || asleep + shifted < -2000;
 
 export class SimulatedPhone {
+  private heldLinks = createHeldLinks();
   lock!: AppLock;
   fault: StorageFault = 'none';
   online = true;
@@ -52,7 +54,7 @@ export class SimulatedPhone {
   constructor(on: boolean, delaySeconds: number) {
     this.on = this.copy = this.accountFlag = on;
     this.stored = JSON.stringify({ enabled: on, delaySeconds, showText: false, offered: true, unsent: false });
-    heldLink.setState(null, true);
+    this.heldLinks = createHeldLinks();
     this.launch();
   }
 
@@ -203,7 +205,7 @@ export class SimulatedPhone {
 
   openLink() {
     this.pendingLink = `/link/${++this.links}`;
-    openWhenUnlocked(this.pendingLink);
+    this.heldLinks.open(this.pendingLink);
   }
 
   /** Runs on every change of the lock's state, so that not even a passing frame goes unseen. */
@@ -211,7 +213,7 @@ export class SimulatedPhone {
     if (this.view === 'open' && this.owed) this.faults.push('content is shown while a check is owed');
     if (this.view === 'open' && this.on && this.presence === 'background')
       this.faults.push('no cover in the background');
-    followHeldLink(this.view, (path) => {
+    this.heldLinks.follow(this.view, (path) => {
       if (this.owed) this.faults.push('a link was followed while a check is owed');
       if (path !== this.pendingLink) this.faults.push('a link was followed twice, or out of turn');
       this.pendingLink = undefined;

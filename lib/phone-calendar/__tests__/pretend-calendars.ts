@@ -1,5 +1,5 @@
 // Calendars in memory, behind the interface that the sync uses.
-import type { PhoneCalendars, PhoneEvent } from '../types';
+import type { PhoneCalendars, PhoneEvent } from '../../device/ports/calendars';
 
 export function pretendCalendars(...ids: string[]) {
   let lastId = 0;

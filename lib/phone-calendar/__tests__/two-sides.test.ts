@@ -8,7 +8,8 @@ import { NetworkError } from '../../api/client';
 import { FAULTS, signIn, simulatedDevice } from '../../sync/__tests__/simulated-device';
 import { fieldsOf, seeEvent } from '../fields';
 import { syncCalendars } from '../sync';
-import type { Choices, PhoneCalendars, DeletionDecision } from '../types';
+import type { PhoneCalendars } from '../../device/ports/calendars';
+import type { Choices, DeletionDecision } from '../types';
 import { pretendCalendars } from './pretend-calendars';
 
 let mockServer: RunningServer;

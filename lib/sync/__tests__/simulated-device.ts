@@ -10,6 +10,7 @@ import { reconcileReminders } from '../../reminders/pending';
 import { coalesced } from '../../util/mutex';
 import { buildAccount } from '../account';
 import type { Account } from '../types';
+import { SENDERS } from '../../runtime/senders';
 
 export const FAULTS = ['loseRequest', 'loseAnswer', 'repeat'] as const;
 
@@ -80,7 +81,7 @@ export async function simulatedDevice({ user, sessionToken }: SignedIn, send?: S
       return answer;
     });
     const cache = await (await prepareCacheFile(connection)).openFor(user.id);
-    const account = await buildAccount({ user, cache, call, onSignedOut() {} });
+    const account = await buildAccount({ user, cache, call, senders: SENDERS, onSignedOut() {} });
     const reconcile = coalesced(() => reconcileReminders(account, notifier as Notifier, true));
     account.onChange((subject) => subject === 'schedules' && own === running && (lastReconcile = reconcile()));
     lastReconcile = reconcile();

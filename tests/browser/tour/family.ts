@@ -4,8 +4,8 @@ import { addAuthenticator } from '../harness/authenticator';
 import type { Tour } from '../harness/tour';
 
 export async function show({ world, profile, page, say, inspect, visit }: Tour) {
-  const { account, auth, common, schedule, settings, space } = say;
-  await button(page, schedule.home.settings).click();
+  const { account, auth, common, calendar, settings, space } = say;
+  await button(page, calendar.home.settings).click();
   await visit('settings-accounts', account.identities.title, common.back);
   await visit('settings-notifications', settings.alerts.title, common.back);
   await visit('settings-delete', account.deletion.title, common.back);
@@ -17,16 +17,16 @@ export async function show({ world, profile, page, say, inspect, visit }: Tour) 
     .first()
     .click();
   await page.goto(`${page.url()}?tab=members`);
-  await button(page, account.children.register).click();
-  await field(page, account.register.name).fill('Hana');
+  await button(page, say.child.children.register).click();
+  await field(page, say.child.register.name).fill('Hana');
   await field(page, auth.profile.birthYear).fill('2018');
   await inspect('child-new');
   for (const box of await sheet(page).getByRole('checkbox').all()) await box.click();
-  await button(page, account.register.action).click();
-  await expect(button(page, account.register.done)).toBeVisible();
+  await button(page, say.child.register.action).click();
+  await expect(button(page, say.child.register.done)).toBeVisible();
   await inspect('child-code');
-  await button(page, account.register.done).click();
-  await button(page, account.children.register).scrollIntoViewIfNeeded();
+  await button(page, say.child.register.done).click();
+  await button(page, say.child.children.register).scrollIntoViewIfNeeded();
   await inspect('child-links');
 
   await page.goto('/settings');
@@ -37,17 +37,17 @@ export async function show({ world, profile, page, say, inspect, visit }: Tour) 
   await field(page, auth.profile.birthYear).fill('2018');
   await button(page, auth.profile.action).click();
   const links = world.server.db.selectFrom('child_links').select('code').where('state', '=', 'pending');
-  await field(page, account.code.label).fill((await links.executeTakeFirstOrThrow()).code);
+  await field(page, say.child.code.label).fill((await links.executeTakeFirstOrThrow()).code);
   await inspect('child-sign-in');
-  await button(page, account.code.action).click();
-  await button(page, schedule.home.settings).click();
+  await button(page, say.child.code.action).click();
+  await button(page, calendar.home.settings).click();
   await inspect('child-settings');
-  await visit('child-guardian', account.guardians.add, common.close);
+  await visit('child-guardian', say.child.guardians.add, common.close);
 
   await world.server.db.updateTable('child_links').set({ state: 'revoked' }).execute();
   await world.server.db.updateTable('users').set('householdStamp', -1).execute();
   await page.reload();
-  await expect(button(page, account.code.action)).toBeVisible();
+  await expect(button(page, say.child.code.action)).toBeVisible();
   await inspect('child-unlinked');
   await visit('child-delete', account.deletion.title, common.back);
 }

@@ -6,7 +6,7 @@ import type { Tour } from '../harness/tour';
 export const startsSignedOut = true;
 
 export async function show({ profile, page, say, inspect, visit }: Tour) {
-  const { auth, common, ledger, lock, schedule, settings } = say;
+  const { auth, common, ledger, lock, calendar, sync, schedule, settings } = say;
   await addAuthenticator(await profile.context.newCDPSession(page));
   await inspect('sign-in');
   await field(page, auth.local.name).fill('Mina');
@@ -31,7 +31,7 @@ export async function show({ profile, page, say, inspect, visit }: Tour) {
   await button(page, common.back).click();
 
   await profile.context.setOffline(true);
-  await expect(banner(page, schedule.sync.readOnly)).toBeVisible();
+  await expect(banner(page, sync.readOnly)).toBeVisible();
   await button(page, common.previousMonth).click();
   await expect(button(page, common.retry)).toBeVisible();
   await inspect('offline-ledger');
@@ -43,15 +43,15 @@ export async function show({ profile, page, say, inspect, visit }: Tour) {
   await expect(sheet(page)).toHaveCount(0);
   await inspect('offline-calendar');
   await openTab(page, common.tabs.home);
-  await button(page, schedule.home.settings).click();
+  await button(page, calendar.home.settings).click();
   await visit('sign-out', settings.signOut.action, common.cancel);
   await button(page, common.back).click();
 
   await page.route('**/schedules/*', (route) => route.fulfill({ status: 403, json: { code: 'not_allowed' } }));
   await profile.context.setOffline(false);
-  await expect(button(page, schedule.sync.review)).toBeVisible();
+  await expect(button(page, sync.review)).toBeVisible();
   await inspect('refused-home');
-  await button(page, schedule.sync.review).click();
+  await button(page, sync.review).click();
   await expect(page.getByRole('status')).toHaveText([new RegExp(`^${schedule.refused}`)]);
   await inspect('refused-schedule');
 }

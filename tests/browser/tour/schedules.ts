@@ -22,7 +22,7 @@ export async function show({ profile, page, say: { common, schedule }, inspect, 
   await button(page, common.save).click();
   await expect(sheet(page)).toHaveCount(0);
   await button(page, common.back).click();
-  await chip(page, schedule.calendar.week).click();
+  await chip(page, calendar.week).click();
   await page.getByRole('radio', { checked: true }).last().scrollIntoViewIfNeeded();
   await inspect('week');
 

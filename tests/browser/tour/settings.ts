@@ -4,15 +4,15 @@ import { addAuthenticator } from '../harness/authenticator';
 import type { Tour } from '../harness/tour';
 
 export async function show({ profile, page, say, inspect, visit }: Tour) {
-  const { common, lock, schedule, settings } = say;
-  await button(page, schedule.home.settings).click();
+  const { common, lock, calendar, sync, settings } = say;
+  await button(page, calendar.home.settings).click();
   await inspect('settings');
   await visit('settings-calendar', settings.calendar, common.back);
   await visit('settings-no-screen-lock', new RegExp(`^${settings.lock}`), common.back);
 
   const second = await profile.context.newPage();
   await second.goto('/');
-  await expect(second.getByText(schedule.sync.otherTab)).toBeVisible();
+  await expect(second.getByText(sync.otherTab)).toBeVisible();
   await expectToFit(second);
   await expectAccessible(second);
   await second.close();

@@ -15,12 +15,13 @@ import { dropTimers } from './clock';
 import type { Person } from './people';
 import { appProcess, nextTurn } from './process';
 import { settle } from './settle';
-
-// `launch` takes the place of the router's own entry.
-jest.doMock('expo-router/entry', () => ({}));
+import { startRuntime } from '@/apps/mobile/start';
+import { RuntimeProvider } from '@/contexts/RuntimeContext';
+import type { Runtime } from '@/lib/runtime/runtime';
 
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
+let runtime: Runtime;
 let view: ReturnType<typeof render> | undefined;
 
 interface Launch {
@@ -56,9 +57,8 @@ function routeFiles(extra: Record<string, ComponentType>) {
 }
 
 function startProcess() {
-  host.forgetAppModules();
   appProcess.start();
-  require('@/index');
+  runtime = startRuntime();
 }
 
 export const app = {
@@ -66,7 +66,7 @@ export const app = {
   async signInAs(person: Person) {
     await app.kill();
     startProcess();
-    await require('@/lib/session/session').beginSession(person);
+    await runtime.session.begin(person);
     await app.kill();
   },
 
@@ -77,7 +77,8 @@ export const app = {
     appState.set('active');
     startProcess();
     // `renderRouter` would install fake timers of its own, so its root is rendered here.
-    view = render(createElement(ExpoRoot, { context: routeFiles(routes) }), { wrapper: CrashWatch });
+    const children = createElement(ExpoRoot, { context: routeFiles(routes) });
+    view = render(createElement(RuntimeProvider, { runtime, children }), { wrapper: CrashWatch });
     if (wait) await settle();
   },
 
@@ -139,8 +140,10 @@ export const app = {
     return store.getRouteInfo().pathname;
   },
 
-  /** A module of the running process. An `import` at the top of a test file would be a copy that the app never sees. */
-  module: (path: string) => require(path),
+  /** The parts of the running process. */
+  get runtime() {
+    return runtime;
+  },
 };
 
 // Outside `act`, React schedules its work as it does on a phone, and `settle` waits for it.

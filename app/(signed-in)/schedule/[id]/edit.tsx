@@ -1,13 +1,13 @@
 // Edits a schedule.
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScheduleSheet } from '@/components/schedule/ScheduleSheet';
 import { ScheduleStandIn } from '@/components/schedule/ScheduleStandIn';
 import { EmptyNote, SheetPage } from '@/components/ui';
 import { useHousehold } from '@/hooks/useHousehold';
+import { useLastSeen } from '@/hooks/useLastSeen';
 import { useSchedule } from '@/hooks/useSchedules';
-import type { LocalSchedule } from '@/lib/cache/schedules';
 import { rightsOver } from '@/lib/schedule/rights';
 
 export default function EditScheduleRoute(): ReactNode {
@@ -15,10 +15,12 @@ export default function EditScheduleRoute(): ReactNode {
   const source = useSchedule(useLocalSearchParams<{ id: string }>().id);
   const household = useHousehold();
   // Once open, the form stays with its text, even if the schedule is deleted or the role changes meanwhile.
-  const [opened, setOpened] = useState<LocalSchedule>();
-  if (!opened && source.data && rightsOver(source.data, household).edit) setOpened(source.data);
+  const latest = useLastSeen(source.data && rightsOver(source.data, household).edit && source.data);
 
-  if (opened) return <ScheduleSheet original={opened} initial={opened} />;
+  if (latest) {
+    const deleted = source.data === null && rightsOver(latest, household).edit;
+    return <ScheduleSheet original={latest} initial={latest} deleted={deleted} />;
+  }
   return (
     <SheetPage title={t('schedule.form.edit')}>
       {source.data ? <EmptyNote message={t('schedule.detail.cannotEdit')} /> : <ScheduleStandIn source={source} />}

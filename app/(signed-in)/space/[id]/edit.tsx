@@ -1,17 +1,17 @@
 // Renames a space.
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { renameInput } from '@core/space';
 import { TextSheet } from '@/components/space/TextSheet';
 import { EmptyNote, SheetPage } from '@/components/ui';
+import { useAccount } from '@/contexts/AccountContext';
 import { useFirstSeen } from '@/hooks/useFirstSeen';
 import { useSpace } from '@/hooks/useHousehold';
-import { useSend } from '@/hooks/useSend';
+import { renameSpace } from '@/lib/api/spaces';
 
 export default function RenameSpaceRoute(): ReactNode {
   const { t } = useTranslation();
-  const send = useSend();
+  const account = useAccount();
   const space = useSpace(useLocalSearchParams<{ id: string }>().id);
   const opened = useFirstSeen(space?.role === 'owner' && space);
   if (!opened)
@@ -26,7 +26,7 @@ export default function RenameSpaceRoute(): ReactNode {
       label={t('space.form.name')}
       field="name"
       initial={opened.name}
-      onSave={(name) => send('PATCH', `/spaces/${opened.id}`, renameInput.parse({ name }))}
+      onSave={(name) => renameSpace(account, opened.id, name)}
     />
   );
 }

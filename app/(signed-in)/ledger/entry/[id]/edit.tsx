@@ -12,7 +12,7 @@ function Editor(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <OnceFound title={t('ledger.entry.edit')} source={useEntry(id)}>
-      {(entry) => <EntrySheet original={entry} date={entry.date} />}
+      {(entry, deleted) => <EntrySheet original={entry} deleted={deleted} date={entry.date} />}
     </OnceFound>
   );
 }

@@ -1,0 +1,14 @@
+// The bundle's entry: the screens, and the task that the system runs without them.
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { RuntimeProvider } from '@/contexts/RuntimeContext';
+import { Routes } from './Routes';
+import { startRuntime } from './start';
+
+const runtime = startRuntime();
+
+registerRootComponent(() => (
+  <RuntimeProvider runtime={runtime}>
+    <Routes />
+  </RuntimeProvider>
+));

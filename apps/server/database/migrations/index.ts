@@ -1,0 +1,8 @@
+// The database's format. Each migration runs once, in the order of its name. Never change a released one.
+import * as first from './001-first';
+import * as quotes from './002-quotes';
+
+export const MIGRATIONS = {
+  '001-first': first,
+  '002-quotes': quotes,
+};
