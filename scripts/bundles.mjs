@@ -7,6 +7,10 @@ import { ROOT, step } from './step.mjs';
 export const SERVER_BUNDLE = path.join(ROOT, 'dist', 'server.mjs');
 
 const MOBILE = path.join(ROOT, 'apps', 'mobile');
+// app.config.ts insists on an address, but no export uses it: a browser talks to the server that served it, and a phone
+// reads the one that its native build embeds.
+const UNUSED_ADDRESS = { API_URL: 'https://calendar.example.org', EXPO_NO_DOTENV: '1' };
+
 const WEB_STAMP = path.join(ROOT, 'dist', 'web.sha256');
 const WEB_INPUTS = [
   ...['app', 'components', 'constants', 'contexts', 'hooks', 'lib', 'locales', 'packages', 'public'],
@@ -40,8 +44,7 @@ export async function buildWeb() {
   await step('Building the browser app', 'expo export --platform web --output-dir ../../dist/web --max-workers 2', {
     cwd: MOBILE,
     quiet: true,
-    // The browser app talks to the server that served it.
-    env: { API_URL: '', EXPO_NO_DOTENV: '1' },
+    env: UNUSED_ADDRESS,
   });
   writeFileSync(WEB_STAMP, fingerprint);
 }
@@ -68,5 +71,10 @@ export function buildPhones() {
   const command = 'expo export --platform ios --platform android --output-dir ../../dist/phones --max-workers 2';
   // Hermes ships no compiler for Linux on Arm.
   const flags = process.platform === 'linux' && process.arch === 'arm64' ? ' --no-bytecode' : '';
-  return step('Bundling for iOS and Android', command + flags, { cwd: MOBILE, quiet: true, yielding: true });
+  return step('Bundling for iOS and Android', command + flags, {
+    cwd: MOBILE,
+    env: UNUSED_ADDRESS,
+    quiet: true,
+    yielding: true,
+  });
 }
