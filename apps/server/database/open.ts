@@ -1,5 +1,5 @@
 // Opens the database that the settings name and brings its schema up to date.
-import { mkdirSync } from 'node:fs';
+import { chmodSync, existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { FastifyBaseLogger } from 'fastify';
 import { Migrator } from 'kysely';
@@ -17,6 +17,12 @@ export function sqlitePath(dataDir = 'data'): string {
   return join(dataDir, 'calendar.sqlite');
 }
 
+/** SQLite gives a new journal the database's own mode, so only those that a crash left need mending. */
+function keepPrivate(path: string): void {
+  if (!existsSync(path)) writeFileSync(path, '', { mode: 0o600, flag: 'a' });
+  for (const file of [path, `${path}-wal`, `${path}-shm`].filter(existsSync)) chmodSync(file, 0o600);
+}
+
 async function connect({ databaseUrl, dataDir }: DatabaseSettings, log: FastifyBaseLogger): Promise<Store> {
   if (databaseUrl === ':memory:') return openSqlite(databaseUrl);
   if (databaseUrl) {
@@ -25,6 +31,7 @@ async function connect({ databaseUrl, dataDir }: DatabaseSettings, log: FastifyB
   }
   const path = sqlitePath(dataDir);
   mkdirSync(join(path, '..'), { recursive: true, mode: 0o700 });
+  keepPrivate(path);
   return openSqlite(path);
 }
 
