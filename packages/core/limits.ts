@@ -13,6 +13,24 @@ export const LIMITS = {
   spacesPerPerson: 50,
   membersPerSpace: 100,
   membersPerCouple: 2,
+  /** Unused, unexpired invites of one space. Its pending link codes have the same limit. */
+  openCodesPerSpace: 100,
+  categoriesPerPerson: 200,
+  recurringPerPerson: 200,
+  /** How far from this month a recurring item makes entries, in either direction. */
+  recurringYears: 10,
+  entriesPerMonth: 3000,
+  sessionsPerPerson: 50,
+  socketsPerSession: 8,
+  /** Older items are dropped. */
+  inboxItemsPerPerson: 100_000,
+  /** The schedules, posts, comments and ledger entries that one person has made. */
+  storedMegabytes: 100,
+  /** A caller may make this many requests at once, and earns them back at `requestsPerSecond`. */
+  requestBurst: 15_000,
+  requestsPerSecond: 20,
+  /** For this long, a write that is sent again is known as a repeat. */
+  replayDays: 90,
   requestBytes: 1024 * 1024,
   inviteHours: 72,
   linkCodeHours: 24,
