@@ -8,8 +8,9 @@ import { LIMITS } from '@core/limits';
 import { GAP } from '@/constants';
 import { useConcealed } from '@/contexts/ConcealedContext';
 import { usePalette } from '@/contexts/ThemeContext';
+import { useConventions } from '@/hooks/useConventions';
 import { InlinePicker, openPickerDialog, type PickerMode } from '@/lib/device/date-picker';
-import { clockText, dayText } from '@/lib/i18n/format';
+import { clockValue, clockValueText, dayText } from '@/lib/i18n/format';
 import { DateTimeLayout, ValuePill, type DateTimeRowProps } from './DateTimeLayout';
 import { Tappable } from './Tappable';
 
@@ -30,16 +31,21 @@ function pickerValues(
 }
 
 export function DateTimeRow({ label, day, time, onDayChange, onTimeChange, error }: DateTimeRowProps): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { hour12, firstWeekday } = useConventions();
   const { accent, scheme } = usePalette();
   const [mode, setMode] = useState<PickerMode | null>(null);
   const concealed = useConcealed();
   if (mode && (concealed || (mode === 'time' && time === undefined))) setMode(null);
 
   const pick = (picked: Date): void =>
-    mode === 'time' ? onTimeChange?.(clockText(picked)) : onDayChange(localDayOf(picked));
+    mode === 'time' ? onTimeChange?.(clockValue(picked)) : onDayChange(localDayOf(picked));
   const onPick = useEffectEvent(pick);
-  const shownValues = useEffectEvent((open: PickerMode) => pickerValues(open, day, time));
+  const shownValues = useEffectEvent((open: PickerMode) => ({
+    ...pickerValues(open, day, time),
+    hour12,
+    firstWeekday,
+  }));
   useEffect(() => {
     if (!mode || Platform.OS !== 'android') return;
     return openPickerDialog({
@@ -64,14 +70,13 @@ export function DateTimeRow({ label, day, time, onDayChange, onTimeChange, error
     </Tappable>
   );
 
+  // It is given no locale, since only the system's own carries the person's choice of clock and first weekday.
   const unfolded = mode && Platform.OS === 'ios' && (
     <InlinePicker
       key={mode}
       mode={mode}
       display={mode === 'date' ? 'inline' : 'spinner'}
       {...pickerValues(mode, day, time)}
-      // A British locale gives the wheel the 24-hour clock that the rest of the app shows.
-      locale={mode === 'time' ? 'en-GB' : i18n.language}
       accentColor={accent}
       themeVariant={scheme}
       onValueChange={(_event, picked) => pick(picked)}
@@ -82,7 +87,7 @@ export function DateTimeRow({ label, day, time, onDayChange, onTimeChange, error
   return (
     <DateTimeLayout label={label} error={error} below={unfolded}>
       {pill('date', dayText(day, 'short'))}
-      {time !== undefined && pill('time', time)}
+      {time !== undefined && pill('time', clockValueText(time))}
     </DateTimeLayout>
   );
 }

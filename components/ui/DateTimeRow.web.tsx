@@ -7,7 +7,7 @@ import { dayField } from '@core/fields';
 import { LIMITS } from '@core/limits';
 import { CORNER, GAP, SIZE } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
-import { dayText } from '@/lib/i18n/format';
+import { clockValueText, dayText } from '@/lib/i18n/format';
 import { DateTimeLayout, ValuePill, type DateTimeRowProps } from './DateTimeLayout';
 import { useSizedText } from './text-size';
 
@@ -28,7 +28,7 @@ function InputPill({ type, label, value, onChange }: InputPillProps): ReactNode 
   const borderColor = isWhole(typed ?? value) ? hand : danger;
   return (
     <View>
-      <ValuePill text={type === 'date' ? dayText(value, 'short') : value} active={typed !== null} />
+      <ValuePill text={type === 'date' ? dayText(value, 'short') : clockValueText(value)} active={typed !== null} />
       <input
         type={type}
         aria-label={label}

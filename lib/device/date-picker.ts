@@ -1,13 +1,14 @@
 // The phone's own date and time pickers: a view on iOS, a dialog on Android.
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { DateTimePickerAndroid, type AndroidNativeProps } from '@react-native-community/datetimepicker';
 import { AppState } from 'react-native';
+import type { RegionSettings } from './ports/region';
 import { expectFocusLoss } from './presence';
 
 export { default as InlinePicker } from '@react-native-community/datetimepicker';
 
 export type PickerMode = 'date' | 'time';
 
-interface DialogOptions {
+interface DialogOptions extends Pick<RegionSettings, 'hour12' | 'firstWeekday'> {
   mode: PickerMode;
   value: Date;
   minimumDate?: Date;
@@ -20,7 +21,7 @@ interface DialogOptions {
  * Opens Android's dialog and returns a function that dismisses it. The dialog is a window above the app, which no
  * cover can hide, so it also goes whenever the app leaves the foreground.
  */
-export function openPickerDialog({ onPick, onClose, ...shown }: DialogOptions): () => void {
+export function openPickerDialog({ onPick, onClose, hour12, firstWeekday, ...shown }: DialogOptions): () => void {
   let open = true;
   const focusDue = expectFocusLoss();
   const closed = (): void => {
@@ -37,7 +38,8 @@ export function openPickerDialog({ onPick, onClose, ...shown }: DialogOptions): 
   const watcher = AppState.addEventListener('change', (state) => state !== 'active' && dismiss());
   DateTimePickerAndroid.open({
     ...shown,
-    is24Hour: true,
+    is24Hour: !hour12,
+    firstDayOfWeek: firstWeekday as AndroidNativeProps['firstDayOfWeek'],
     onValueChange: (_event, picked) => {
       if (open) onPick(picked);
       closed();

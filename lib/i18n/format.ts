@@ -1,9 +1,10 @@
-// Days, times and won as a person reads them, in the app's language. No Intl: Hermes has only part of it, and slowly.
-import { localDayOf, shiftDay } from '@core/days';
+// Days, times and won as a person reads them, in the app's language and the device's conventions.
+// No Intl: Hermes has only part of it, and slowly.
+import { HOUR_MS, localDayOf, monthOfDay, shiftDay } from '@core/days';
 import type { ScheduleTimes } from '@core/schedule';
 import en from '@/locales/en/common';
 import ko from '@/locales/ko/common';
-import { i18n } from './instance';
+import { conventions, i18n } from './instance';
 
 type Instant = string | number | Date;
 
@@ -12,7 +13,7 @@ function tablesOf(common: typeof en): typeof en & { names: Record<NameList, stri
   return { ...common, names: Object.fromEntries(lists) };
 }
 
-const NAME_LISTS = ['months', 'monthsShort', 'weekdays', 'weekdaysShort', 'weekdaysNarrow'] as const;
+const NAME_LISTS = ['months', 'monthsShort', 'weekdays', 'weekdaysShort', 'weekdaysNarrow', 'halves'] as const;
 type NameList = (typeof NAME_LISTS)[number];
 const TABLES = { en: tablesOf(en), ko: tablesOf(ko) };
 
@@ -24,6 +25,15 @@ function fill(pattern: string, values: Record<string, string | number | undefine
   return pattern.replace(/{{(\w+)}}/g, (_match, name: string) => String(values[name]));
 }
 
+function dayPatterns(): typeof en.dates.dayFirst {
+  return spoken().dates[conventions.getState().monthFirst ? 'monthFirst' : 'dayFirst'];
+}
+
+function withOtherYear(text: string, day: string): string {
+  const year = Number(day.slice(0, 4));
+  return year === new Date().getFullYear() ? text : fill(dayPatterns().withYear, { text, year });
+}
+
 /**
  * `long` Wednesday 6 January · `short` Wed 6 Jan · `date` 6 Jan · `inMonth` Wednesday 6.
  * The year is added when it is not this one, except to `inMonth`.
@@ -31,13 +41,12 @@ function fill(pattern: string, values: Record<string, string | number | undefine
 export function dayText(day: string, style: 'long' | 'short' | 'date' | 'inMonth' = 'long'): string {
   const { dates, names } = spoken();
   const brief = style === 'short' || style === 'date';
-  const text = fill(dates[style], {
+  const text = fill(style === 'inMonth' ? dates.inMonth : dayPatterns()[style], {
     weekday: (brief ? names.weekdaysShort : names.weekdays)[new Date(day).getUTCDay()],
     month: (brief ? names.monthsShort : names.months)[Number(day.slice(5, 7)) - 1],
     day: Number(day.slice(8, 10)),
   });
-  const year = Number(day.slice(0, 4));
-  return style === 'inMonth' || year === new Date().getFullYear() ? text : fill(dates.withYear, { text, year });
+  return style === 'inMonth' ? text : withOtherYear(text, day);
 }
 
 /** Today, Tomorrow, Yesterday, or Wed 6 Jan. */
@@ -54,17 +63,24 @@ export function monthNameText(month: string): string {
 
 /** January 2027, from a month or a day. */
 export function monthText(month: string): string {
-  return fill(spoken().dates.withYear, { text: monthNameText(month), year: month.slice(0, 4) });
+  return fill(spoken().dates.month, { month: monthNameText(month), year: month.slice(0, 4) });
 }
 
-/** S M T, or Sun Mon Tue. */
+/** S M T, or Sun Mon Tue. Always from Sunday, so that a weekday's number finds its name. */
 export function weekdayNames(length: 'weekdaysNarrow' | 'weekdaysShort'): readonly string[] {
   return spoken().names[length];
 }
 
-/** 3 Jan – 9 Jan. */
+/** 3 – 9 Jan, or 31 Jan – 6 Feb. */
 export function dayRangeText(first: string, last: string): string {
-  return `${dayText(first, 'date')} – ${dayText(last, 'date')}`;
+  if (first === last) return dayText(first, 'date');
+  if (monthOfDay(first) !== monthOfDay(last)) return `${dayText(first, 'date')} – ${dayText(last, 'date')}`;
+  const text = fill(dayPatterns().range, {
+    month: spoken().names.monthsShort[Number(first.slice(5, 7)) - 1],
+    first: Number(first.slice(8, 10)),
+    last: Number(last.slice(8, 10)),
+  });
+  return withOtherYear(text, first);
 }
 
 /** A range that is too long for one line, broken at its dash and not inside a date. */
@@ -72,10 +88,48 @@ export function onTwoLines(range: string): string {
   return range.replace(' – ', ' –\n');
 }
 
-/** The local time on a 24-hour clock: 08:30. */
-export function clockText(instant: Instant): string {
+/** `brief` leaves out the minutes of a whole hour, where the language and the clock allow it: 7 AM. */
+type ClockStyle = 'full' | 'brief';
+
+function twoDigits(whole: number): string {
+  return whole < 10 ? `0${whole}` : String(whole);
+}
+
+/** The local time as `HH:mm`, for inputs and sums. People are shown `clockText`. */
+export function clockValue(instant: Instant): string {
   const date = new Date(instant);
-  return `${String(date.getHours()).padStart(2, '0')}:${String(date.getMinutes()).padStart(2, '0')}`;
+  return `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
+}
+
+function halfOf(clock: string): string {
+  return spoken().names.halves[clock < '12' ? 0 : 1]!;
+}
+
+function onTwelveHours(clock: string, style: ClockStyle): string {
+  const hour = Number(clock.slice(0, 2)) % 12 || 12;
+  return style === 'brief' && clock.endsWith('00') ? fill(spoken().dates.wholeHour, { hour }) : hour + clock.slice(2);
+}
+
+/** An `HH:mm` on the device's clock: 15:00, 3:00 PM or 오후 3:00. */
+export function clockValueText(clock: string, style: ClockStyle = 'full'): string {
+  if (!conventions.getState().hour12) return clock;
+  return fill(spoken().dates.withHalf, { time: onTwelveHours(clock, style), half: halfOf(clock) });
+}
+
+/** The local time on the device's clock. */
+export function clockText(instant: Instant, style: ClockStyle = 'full'): string {
+  return clockValueText(clockValue(instant), style);
+}
+
+/** Two times with no days: 16:30 – 18:00, 4:30 – 6 PM, 10 PM – 7 AM or 오후 4:30 – 6:00. One time if they are the same. */
+export function timeRangeText(start: string, end: string, style: ClockStyle = 'brief'): string {
+  if (start === end) return clockText(start, style);
+  const [startMs, endMs] = [Date.parse(start), Date.parse(end)];
+  const [from, to] = [clockValue(startMs), clockValue(endMs)];
+  const oneHalf = conventions.getState().hour12 && halfOf(from) === halfOf(to) && endMs - startMs < 12 * HOUR_MS;
+  if (!oneHalf) return `${clockValueText(from, style)} – ${clockValueText(to, style)}`;
+  const time = `${onTwelveHours(from, style)} – ${onTwelveHours(to, style)}`;
+  return fill(spoken().dates.withHalf, { time, half: halfOf(from) });
 }
 
 /** Wed 6 Jan, 15:00; or, given `today`, Today, 15:00. */
@@ -91,9 +145,9 @@ export function spanText({ start, end, allDay }: ScheduleTimes): string {
     const days = start === end ? dayText(start, 'short') : `${dayText(start, 'short')} – ${dayText(end, 'short')}`;
     return fill(spoken().dates.withTime, { day: days, time: spoken().allDay });
   }
-  if (start === end) return momentText(start);
-  const sameDay = localDayOf(new Date(start)) === localDayOf(new Date(end));
-  return `${momentText(start)} – ${sameDay ? clockText(end) : momentText(end)}`;
+  const day = localDayOf(new Date(start));
+  if (day !== localDayOf(new Date(end))) return `${momentText(start)} – ${momentText(end)}`;
+  return fill(spoken().dates.withTime, { day: dayText(day, 'short'), time: timeRangeText(start, end, 'full') });
 }
 
 /** 1,234,567. */
@@ -101,8 +155,8 @@ export function groupedDigits(whole: number): string {
   return String(whole).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
-/** ₩2,500,000 and −₩84,000; with `signed`, +₩2,500,000. */
+/** ₩2,500,000 and −₩84,000; with `signed`, +₩2,500,000. In Korean, 2,500,000원. */
 export function wonText(amount: number, { signed = false } = {}): string {
   const plus = signed && amount > 0 ? '+' : '';
-  return `${amount < 0 ? '−' : plus}₩${groupedDigits(Math.abs(amount))}`;
+  return (amount < 0 ? '−' : plus) + fill(spoken().won, { digits: groupedDigits(Math.abs(amount)) });
 }

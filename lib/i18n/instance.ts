@@ -1,9 +1,11 @@
-// The i18next instance. Screens use it through `useTranslation`; code with no screen imports `words`.
+// The i18next instance and the conventions in force. Screens use them through `useTranslation` and `useConventions`.
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import en from '@/locales/en';
 import ko from '@/locales/ko';
-import { deviceLanguage } from '../device/language';
+import { deviceConventions, deviceLanguage, type Conventions } from '../device/language';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -21,7 +23,18 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-/** Follows a change of the system's language. */
+/** The device's, from the moment that the runtime starts. */
+export const conventions = createStore<Conventions>(() => ({
+  region: null,
+  hour12: false,
+  firstWeekday: 1,
+  monthFirst: false,
+}));
+
+/** Follows the system's language and region settings. Any change is announced as `languageChanged`, so all text is redone. */
 export async function followDeviceLanguage(): Promise<void> {
-  if (i18n.language !== deviceLanguage()) await i18n.changeLanguage(deviceLanguage());
+  const [language, found] = [deviceLanguage(), deviceConventions()];
+  if (language === i18n.language && shallow(found, conventions.getState())) return;
+  conventions.setState(found);
+  await i18n.changeLanguage(language);
 }

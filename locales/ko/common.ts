@@ -1,5 +1,13 @@
 import type en from '../en/common';
 
+const inEveryRegion = {
+  long: '{{month}} {{day}}일 {{weekday}}',
+  short: '{{month}} {{day}}일 ({{weekday}})',
+  date: '{{month}} {{day}}일',
+  range: '{{month}} {{first}}일 – {{last}}일',
+  withYear: '{{year}}년 {{text}}',
+};
+
 export default {
   appName: '가족 달력',
   save: '저장',
@@ -46,11 +54,14 @@ export default {
     weekdays: '일요일 월요일 화요일 수요일 목요일 금요일 토요일',
     weekdaysShort: '일 월 화 수 목 금 토',
     weekdaysNarrow: '일 월 화 수 목 금 토',
-    long: '{{month}} {{day}}일 {{weekday}}',
-    short: '{{month}} {{day}}일 ({{weekday}})',
-    date: '{{month}} {{day}}일',
+    halves: '오전 오후',
     inMonth: '{{day}}일 {{weekday}}',
-    withYear: '{{year}}년 {{text}}',
+    month: '{{year}}년 {{month}}',
     withTime: '{{day}} {{time}}',
+    withHalf: '{{half}} {{time}}',
+    wholeHour: '{{hour}}:00',
+    dayFirst: inEveryRegion,
+    monthFirst: inEveryRegion,
   },
+  won: '{{digits}}원',
 } satisfies typeof en;

@@ -7,6 +7,8 @@ export interface ProfileOptions {
   /** The screen to open at. */
   path?: string;
   language?: 'en' | 'ko';
+  /** The browser's language tag; by default en-GB, or ko-KR for Korean. */
+  locale?: string;
   scheme?: 'light' | 'dark';
   zone?: string;
   viewport?: { width: number; height: number };
@@ -38,7 +40,7 @@ export function contextOptions(url: string, account?: Account, options: ProfileO
     ...(account && {
       storageState: { cookies: [], origins: [{ origin: url, localStorage: [sessionEntry(account)] }] },
     }),
-    locale: options.language === 'ko' ? 'ko-KR' : 'en-GB',
+    locale: options.locale ?? (options.language === 'ko' ? 'ko-KR' : 'en-GB'),
     colorScheme: options.scheme ?? 'light',
     timezoneId: options.zone ?? 'Asia/Seoul',
     viewport: options.viewport ?? { width: 390, height: 844 },
