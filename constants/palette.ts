@@ -25,7 +25,18 @@ const light = {
   cardShadow: '0 1px 3px rgba(107, 66, 38, 0.10)',
   floatShadow: '0 6px 18px rgba(107, 66, 38, 0.24)',
   personal: '#3D5F9E',
-  spaces: ['#3F6C2D', '#8A4468', '#7A5C17', '#1F6B6B', '#5B4B9E'],
+  spaces: [
+    '#3F6C2D',
+    '#8A4468',
+    '#7A5C17',
+    '#1F6B6B',
+    '#5B4B9E',
+    '#AB420A',
+    '#3B4252',
+    '#9226A3',
+    '#B81D55',
+    '#5E2A18',
+  ],
 };
 
 export type Colours = typeof light;
@@ -51,7 +62,18 @@ const dark: Colours = {
   cardShadow: '0 1px 3px rgba(4, 5, 8, 0.30)',
   floatShadow: '0 6px 18px rgba(4, 5, 8, 0.55)',
   personal: '#85A4D6',
-  spaces: ['#8BC470', '#D79BBA', '#D9B776', '#74C2BE', '#B2A4E6'],
+  spaces: [
+    '#8BC470',
+    '#D79BBA',
+    '#D9B776',
+    '#74C2BE',
+    '#B2A4E6',
+    '#F5944A',
+    '#CDD5E0',
+    '#E283F2',
+    '#FF7592',
+    '#B8937C',
+  ],
 };
 
 export const PALETTES = { light, dark };

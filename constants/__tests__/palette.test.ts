@@ -39,7 +39,7 @@ describe.each(['light', 'dark'] as const)('%s', (scheme) => {
     expect(owners.filter((colour) => contrast(colour, p.card, tintOf(colour)) < 4.5)).toEqual([]);
   });
 
-  test('Personal and the first five spaces each have a colour of their own', () => {
+  test('Personal and each colour that the server hands to a space are all different', () => {
     const spaces = Array.from({ length: SPACE_COLOUR_COUNT }, (_, colour) => ({ colour }));
     expect(new Set([null, ...spaces].map((space) => colourOf(p, space))).size).toBe(SPACE_COLOUR_COUNT + 1);
   });
