@@ -27,7 +27,8 @@ export function explainError(error: unknown): string {
   if (error instanceof NetworkError) return i18n.t('errors.unreachable');
   if (!isApiError(error)) return i18n.t('errors.unknown');
   if (!isKnownCode(error.code)) return error.message;
-  return i18n.t(`errors.api.${error.code}`, { members: LIMITS.membersPerSpace, spaces: LIMITS.spacesPerPerson });
+  const limits = Object.entries(LIMITS).map(([name, limit]) => [name, groupedDigits(limit)]);
+  return i18n.t(`errors.api.${error.code}`, { replace: Object.fromEntries(limits) });
 }
 
 /** The server's answer about what was sent, to show beside it. A failure that was no such answer is thrown on, for Retry. */

@@ -18,6 +18,12 @@ export default {
     cancel: 'Stay',
   },
   fault: { title: 'This screen ran into a problem', message: 'Everything that was saved is safe.' },
+  slowed: 'The server asked this device to slow down. Nothing is lost, and syncing will resume by itself.',
+  otherDatabase: {
+    title: 'The server has different data',
+    message:
+      'It doesn’t hold your account. Everything on this device is kept. Tell whoever runs the server, or sign out in Settings to start afresh.',
+  },
   restore: {
     title: 'This was deleted',
     message: 'It was deleted while you were editing. Saving will bring it back.',

@@ -23,11 +23,17 @@ export const API_ERRORS = {
   provider_linked: [409, 'Another account of that provider is already linked'],
   last_identity: [409, 'At least one social account must stay linked'],
   name_taken: [409, 'That name is already in use'],
+  too_many_invites: [409, 'This space has reached its limit of open codes'],
+  too_many_categories: [409, 'This ledger has reached its limit of categories'],
+  too_many_recurring: [409, 'This ledger has reached its limit of recurring items'],
+  too_many_entries: [409, 'This month has reached its limit of entries'],
+  storage_full: [409, 'This account has reached its limit of stored data'],
   invite_invalid: [410, 'Invite no longer valid'],
   link_code_invalid: [410, 'Link code no longer valid'],
   too_large: [413, 'The request is larger than 1 MB'],
   upgrade_required: [426, 'This app is too old for the server; update it'],
   too_many_tries: [429, 'Too many tries; wait a few minutes'],
+  rate_limited: [429, 'Too many requests; wait a moment'],
   server_error: [500, 'The server failed'],
   unavailable: [503, 'The service is unavailable; try again'],
 } as const satisfies Record<string, readonly [number, string]>;
@@ -38,6 +44,8 @@ export interface ApiErrorBody extends Partial<FieldProblem> {
   /** One of the codes above, or one that only a newer server knows. */
   code: string;
   message: string;
+  /** On a 401: which database does not know the session. */
+  databaseId?: string;
 }
 
 type Detail = Partial<Omit<ApiErrorBody, 'code'>>;
