@@ -17,7 +17,7 @@ import { momentText } from '@/lib/i18n/format';
 import { describeInboxItem } from '@/lib/inbox/wording';
 
 const ICONS = { reminder: Bell, invite: UserPlus, change: RefreshCw };
-const ACTIVITY_ICONS = { schedule: CalendarDays, post: MessageCircle, space: Users, entry: RefreshCw };
+const ACTIVITY_ICONS = { schedule: CalendarDays, post: MessageCircle, space: Users, entry: RefreshCw, none: RefreshCw };
 
 interface InboxRowProps {
   item: InboxItem;

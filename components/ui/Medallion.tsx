@@ -1,7 +1,7 @@
 // Round emblems: a large icon on a disc, and the small disc that leads a row.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { initialsOf } from '@core/names';
 import { CORNER, SIZE, tintOf } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
 import { Glyph, type IconShape } from './Glyph';
@@ -16,15 +16,15 @@ export function Medallion({ icon }: { icon: IconShape }): ReactNode {
   );
 }
 
-/** An icon, or the first character of a name, on a tint of `colour`. */
+/** An icon, or a name's initials, on a tint of `colour`. */
 export function Emblem({ of, colour }: { of: IconShape | string; colour?: string }): ReactNode {
   const { wood } = usePalette();
   const ink = colour ?? wood;
   return (
     <View aria-hidden style={[styles.disc, styles.small, { backgroundColor: tintOf(ink) }]}>
       {typeof of === 'string' ? (
-        <Txt variant="strong" colour={ink} maxFontSizeMultiplier={1}>
-          {firstCharacter(of)}
+        <Txt variant="caption" colour={ink} maxFontSizeMultiplier={1} style={styles.initials}>
+          {initialsOf(of)}
         </Txt>
       ) : (
         <Glyph icon={of} colour={ink} />
@@ -33,12 +33,9 @@ export function Emblem({ of, colour }: { of: IconShape | string; colour?: string
   );
 }
 
-function firstCharacter(name: string): string {
-  return splitGraphemes(name).next().value?.toUpperCase() ?? '';
-}
-
 const styles = StyleSheet.create({
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: CORNER.round },
   large: { width: SIZE.medallion, height: SIZE.medallion, borderWidth: SIZE.border },
+  initials: { fontWeight: '700' },
   small: { width: SIZE.avatar, height: SIZE.avatar },
 });

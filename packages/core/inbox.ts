@@ -1,8 +1,8 @@
 // Inbox items are stored as facts, so that each reader's app can word them in its own language.
 import { z } from 'zod';
 import { instantField, uuidField } from './fields';
-import { roleField } from './space';
 import { scheduleSchema } from './schedule';
+import { roleField } from './space';
 
 export const INBOX_KINDS = {
   reminder_rang: 'reminder',
@@ -26,12 +26,23 @@ export const INBOX_KINDS = {
   space_deleted: 'change',
   child_linked: 'change',
   child_unlinked: 'change',
+  child_removed: 'change',
+  guardian_added: 'change',
+  server_restored: 'change',
 } as const;
 export type InboxEvent = keyof typeof INBOX_KINDS;
 
+const timesSchema = scheduleSchema.pick({ start: true, end: true, allDay: true });
+
 export const inboxDetailSchema = z.object({
   /** The schedule's times, for every schedule event. */
-  times: scheduleSchema.pick({ start: true, end: true, allDay: true }).optional(),
+  times: timesSchema.optional(),
+  /** Its times before a move. */
+  formerTimes: timesSchema.optional(),
+  /** The original date of the one occurrence that the item is about. */
+  occurrence: z.string().optional(),
+  /** The item is about a whole series, or all of it from `times` on. */
+  series: z.boolean().optional(),
   /** The rest of what a losing edit wrote. */
   written: scheduleSchema.pick({ memo: true, reminderMin: true }).optional(),
   /** What a losing edit of a ledger entry wrote; only ever in its owner's Inbox. */
@@ -39,6 +50,8 @@ export const inboxDetailSchema = z.object({
   role: roleField.optional(),
   /** What a renamed space was called. */
   formerName: z.string().optional(),
+  /** The instant to which a restored backup took the server back. */
+  restoredTo: z.string().optional(),
 });
 export type InboxDetail = z.infer<typeof inboxDetailSchema>;
 
@@ -58,7 +71,8 @@ export const inboxItemSchema = z.object({
   actorName: z.string().nullable(),
   spaceId: z.string().nullable(),
   detail: inboxDetailSchema,
-  targetType: z.enum(['schedule', 'space', 'post', 'entry']),
+  /** With `none` there is nothing to open, and `targetId` is empty. */
+  targetType: z.enum(['schedule', 'space', 'post', 'entry', 'none']),
   targetId: z.string(),
   createdAt: z.string(),
   read: z.boolean(),
