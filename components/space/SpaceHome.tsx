@@ -21,7 +21,9 @@ export function SpaceHome({ space, asked }: { space: HouseholdSpace; asked?: str
   const { t } = useTranslation();
   const { id, role } = space;
   const tab = TABS.find((name) => name === asked) ?? 'schedule';
-  const [day, setDay] = useState(useLocalDay());
+  const today = useLocalDay();
+  // Until another day is chosen, it follows midnight.
+  const [day = today, setDay] = useState<string>();
   const offline = useOffline();
   const mayAdd = may(role, 'editSchedules');
   const adding = {

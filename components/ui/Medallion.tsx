@@ -23,7 +23,7 @@ export function Emblem({ of, colour }: { of: IconShape | string; colour?: string
   return (
     <View aria-hidden style={[styles.disc, styles.small, { backgroundColor: tintOf(ink) }]}>
       {typeof of === 'string' ? (
-        <Txt variant="caption" colour={ink} maxFontSizeMultiplier={1} style={styles.initials}>
+        <Txt variant="label" colour={ink} maxFontSizeMultiplier={1}>
           {initialsOf(of)}
         </Txt>
       ) : (
@@ -36,6 +36,5 @@ export function Emblem({ of, colour }: { of: IconShape | string; colour?: string
 const styles = StyleSheet.create({
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: CORNER.round },
   large: { width: SIZE.medallion, height: SIZE.medallion, borderWidth: SIZE.border },
-  initials: { fontWeight: '700' },
   small: { width: SIZE.avatar, height: SIZE.avatar },
 });

@@ -11,7 +11,7 @@ export type SpaceType = (typeof SPACE_TYPES)[number];
 export const roleField = z.enum(['owner', 'editor', 'viewer', 'child']);
 export type Role = z.infer<typeof roleField>;
 
-export const SPACE_COLOUR_COUNT = 5;
+export const SPACE_COLOUR_COUNT = 10;
 
 /** A space as one member sees it: `role` and `colour` (an index into the palette) are that member's own. */
 export const spaceSchema = z.object({
