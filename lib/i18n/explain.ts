@@ -4,6 +4,7 @@ import { isApiError, isKnownCode } from '@core/api-error';
 import { LIMITS } from '@core/limits';
 import { problemOf, type FieldProblem } from '@core/problems';
 import { NetworkError } from '../api/client';
+import { ProviderError } from '../device/provider-error';
 import { groupedDigits } from './format';
 import { i18n } from './instance';
 
@@ -24,6 +25,9 @@ export function explainFields(error: unknown): Record<string, string> {
 }
 
 export function explainError(error: unknown): string {
+  if (error instanceof ProviderError) {
+    return i18n.t('errors.provider', { provider: i18n.t(`auth.provider.${error.provider}`), code: error.code });
+  }
   if (error instanceof NetworkError) return i18n.t('errors.unreachable');
   if (!isApiError(error)) return i18n.t('errors.unknown');
   if (!isKnownCode(error.code)) return error.message;

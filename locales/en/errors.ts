@@ -1,6 +1,7 @@
 export default {
   unknown: 'Something went wrong. Please try again.',
   unreachable: 'Can’t reach the server. Check your connection and try again.',
+  provider: '{{provider}} sign-in failed ({{code}}). If it happens again, give that code to whoever set up this app.',
   api: {
     invalid_input: 'Something in the form isn’t valid. Check it and try again.',
     bad_provider_token: 'That sign-in couldn’t be confirmed. Please sign in again.',

@@ -3,6 +3,7 @@ import type en from '../en/errors';
 export default {
   unknown: '문제가 생겼어요. 다시 시도해 주세요.',
   unreachable: '서버에 연결할 수 없어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
+  provider: '{{provider}} 로그인에 실패했어요({{code}}). 계속 안 되면 앱을 설정한 사람에게 이 코드를 알려 주세요.',
   api: {
     invalid_input: '입력한 내용을 확인하고 다시 시도해 주세요.',
     bad_provider_token: '로그인을 확인하지 못했어요. 다시 로그인해 주세요.',

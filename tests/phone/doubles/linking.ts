@@ -11,7 +11,7 @@ export const linking = {
   /** The path of the link that launched the app. */
   launchPath: null as string | null,
   /** Hands a link to the running app. */
-  open: (path: string) => opened.emit({ url: createURL(path) }),
+  open: (path: string) => opened.emit({ url: path.includes('://') ? path : createURL(path) }),
 };
 
 beforeEach(() => {
