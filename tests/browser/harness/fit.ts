@@ -27,6 +27,8 @@ function findMisfits(): string[] {
   }
 
   for (const element of shown('#root [dir="auto"]:not(input, textarea)')) {
+    // A day of the month holds only a title's first letters.
+    if (element.closest('[data-testid="month-titles"]')) continue;
     const text = element.textContent;
     const clips = getComputedStyle(element).overflowX !== 'visible';
     const tooTall = element.scrollHeight > element.clientHeight + parseFloat(getComputedStyle(element).fontSize) / 2;
