@@ -10,6 +10,7 @@ export default {
     not_allowed: 'Your role doesn’t allow this.',
     link_code_required: 'Ask a guardian for a link code.',
     guardian_unknown: 'That code isn’t from an adult in one of your spaces. Show it to your guardian.',
+    confirmation_required: 'Sign in again with a linked account first.',
     not_found: 'This is gone, or is no longer shared with you.',
     profile_required: 'Enter your name and birth year to continue.',
     couple_full: 'This couple space already has two members.',

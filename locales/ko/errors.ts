@@ -12,6 +12,7 @@ export default {
     not_allowed: '지금 역할로는 할 수 없어요.',
     link_code_required: '보호자에게 연결 코드를 요청해 주세요.',
     guardian_unknown: '함께하는 공간의 어른이 만든 코드가 아니에요. 보호자에게 보여 주세요.',
+    confirmation_required: '먼저 연결된 계정으로 다시 로그인해 주세요.',
     not_found: '삭제되었거나 더 이상 공유되지 않아요.',
     profile_required: '이름과 태어난 해를 입력해 주세요.',
     couple_full: '이 커플 공간에는 이미 두 명이 있어요.',

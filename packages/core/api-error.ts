@@ -9,6 +9,7 @@ export const API_ERRORS = {
   not_allowed: [403, 'Your role does not allow this'],
   link_code_required: [403, 'Ask a guardian for a link code'],
   guardian_unknown: [403, 'That code is not from an adult in one of your spaces'],
+  confirmation_required: [403, 'Sign in again with a linked account first'],
   not_found: [404, 'Not found'],
   profile_required: [409, 'A new account needs a display name and birth year'],
   couple_full: [409, 'A couple space already has two members'],
@@ -46,6 +47,8 @@ export interface ApiErrorBody extends Partial<FieldProblem> {
   message: string;
   /** On a 401: which database does not know the session. */
   databaseId?: string;
+  /** On a 401: the session ended because its account was deleted. */
+  reason?: 'account_deleted';
 }
 
 type Detail = Partial<Omit<ApiErrorBody, 'code'>>;
