@@ -1,7 +1,11 @@
 // The one way to change the database: a transaction that also raises stamps and wakes devices.
 import { createHash } from 'node:crypto';
+import { DAY_MS } from '@core/days';
+import { LIMITS } from '@core/limits';
 import type { Topic } from '@core/sync';
+import { prepared } from './prepared';
 import type { Db, Signal, Store } from './store';
+import type { Tables } from './tables';
 
 export interface WriteContext {
   store: Store;
@@ -62,14 +66,27 @@ export function digestOf(text: string): string {
   return createHash('sha256').update(text).digest('base64url');
 }
 
-/** Remembers a request by its `parts`, and says whether this person has sent it before. */
-export async function isReplay(write: Write, userId: string, parts: readonly unknown[]): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await write.db
+const remember = prepared((db, row: Tables['seen_writes']) =>
+  db
     .insertInto('seen_writes')
-    .values({ userId, digest: digestOf(JSON.stringify(parts)) })
+    .values(row)
     .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  return !numInsertedOrUpdatedRows;
+    .returning('userId'),
+);
+
+/**
+ * Remembers a request by its `parts`, and says whether this person has sent it before. It is forgotten after
+ * `LIMITS.replayDays` unless it is `lasting`.
+ */
+export async function isReplay(
+  write: Write,
+  userId: string,
+  parts: readonly unknown[],
+  { lasting = false } = {},
+): Promise<boolean> {
+  const expiresAt = lasting ? null : new Date(Date.parse(write.at) + LIMITS.replayDays * DAY_MS).toISOString();
+  const added = await remember(write.db, { userId, digest: digestOf(JSON.stringify(parts)), expiresAt });
+  return added.length === 0;
 }
 
 /** Whether `isReplay` has remembered these `parts` for this person. */
