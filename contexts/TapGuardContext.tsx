@@ -8,7 +8,7 @@ const SAME_SPOT_POINTS = 14;
 export interface TapGuard {
   /** Whether to act on a press. With `guarded`, a further one on the same spot is dropped for a moment. */
   accepts(press: GestureResponderEvent | undefined, guarded?: boolean): boolean;
-  /** The person has typed, gone back or been shown a failure, so their next tap is meant. */
+  /** The person has typed or been shown a failure, so their next tap is meant. */
   reset(): void;
 }
 

@@ -5,7 +5,6 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConcealed } from '@/contexts/ConcealedContext';
 import { useConfirm } from '@/contexts/ConfirmContext';
-import { useTapGuard } from '@/contexts/TapGuardContext';
 import { guardBrowserExits } from '@/lib/device/browser-exits';
 
 /** The question alone, for a form that goes away without its route being left. */
@@ -28,14 +27,12 @@ export function useDiscardGuard(dirty: boolean, maybeSaved = false): () => void 
   const confirm = useConfirm();
   const mayDiscard = useDiscardQuestion();
   const navigation = useNavigation();
-  const tapGuard = useTapGuard();
   const lifted = useRef(false);
   // The question about an unanswered save is out of date once the answer comes.
   const asking = useRef<AbortController>(undefined);
   useEffect(() => () => asking.current?.abort(), [maybeSaved]);
 
   function mayLeave(): Promise<boolean> {
-    tapGuard.reset();
     if (!maybeSaved) return mayDiscard();
     asking.current = new AbortController();
     const question = {
