@@ -2,7 +2,7 @@
 const { availableParallelism } = require('node:os');
 
 const aliases = { '^@core/(.*)$': '<rootDir>/packages/core/$1', '^@/(.*)$': '<rootDir>/$1' };
-const esmOnly = 'jose|uuid|@mj-studio/js-util';
+const esmOnly = 'jose|uuid|@mj-studio/js-util|@hyunbinseo/holidays-kr';
 const outsideProject = ['/node_modules/', '<rootDir>/dist/'];
 
 const common = {

@@ -4,6 +4,7 @@ import calendar from './calendar';
 import child from './child';
 import common from './common';
 import errors from './errors';
+import holidays from './holidays';
 import inbox from './inbox';
 import ledger from './ledger';
 import lock from './lock';
@@ -11,6 +12,7 @@ import news from './news';
 import phoneCalendar from './phoneCalendar';
 import reminders from './reminders';
 import schedule from './schedule';
+import search from './search';
 import settings from './settings';
 import space from './space';
 import sync from './sync';
@@ -22,6 +24,7 @@ export default {
   child,
   common,
   errors,
+  holidays,
   inbox,
   ledger,
   lock,
@@ -29,6 +32,7 @@ export default {
   phoneCalendar,
   reminders,
   schedule,
+  search,
   settings,
   space,
   sync,
