@@ -9,7 +9,7 @@ interface TextSheetProps {
   title: string;
   label: string;
   /** The field's name in the request. A `body` takes several lines. */
-  field: 'name' | 'body';
+  field: 'name' | 'displayName' | 'body';
   initial?: string;
   onSave: (text: string) => Promise<unknown>;
 }

@@ -34,6 +34,8 @@ interface ChildLinksTable {
   childUserId: string | null;
   state: 'pending' | 'linked' | 'revoked' | 'expired';
   locationEnabled: Generated<0>;
+  /** An editor made it, so its code works only for a child who is in the space already. */
+  membersOnly: Generated<Flag>;
 }
 
 interface PostsTable {
