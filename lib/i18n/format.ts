@@ -56,9 +56,9 @@ export function nearDayText(day: string, today: string = localDayOf(Date.now()))
   return day === shiftDay(today, -1) ? spoken().yesterday : dayText(day, 'short');
 }
 
-/** January, from a month or a day. */
-export function monthNameText(month: string): string {
-  return spoken().names.months[Number(month.slice(5, 7)) - 1]!;
+/** January or Jan, from a month or a day. */
+export function monthNameText(month: string, length: 'long' | 'short' = 'long'): string {
+  return spoken().names[length === 'long' ? 'months' : 'monthsShort'][Number(month.slice(5, 7)) - 1]!;
 }
 
 /** January 2027, from a month or a day. */
