@@ -4,6 +4,7 @@ import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import { childRoutes } from './children/routes';
 import type { Api, Context } from './context';
+import { holidayRoutes } from './holidays/routes';
 import { importRoutes } from './imports/routes';
 import { inboxRoutes } from './inbox/routes';
 import { inviteRoutes } from './invites/routes';
@@ -39,5 +40,6 @@ export function addRoutes(app: Api, context: Context, localIssuer: LocalIssuer |
   childRoutes(app, context);
   ledgerRoutes(app, context);
   importRoutes(app, context);
+  holidayRoutes(app, context);
   liveRoutes(app, context);
 }

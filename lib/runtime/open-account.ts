@@ -2,6 +2,7 @@
 import { Platform } from 'react-native';
 import type { LiveHello } from '@core/sync';
 import { freshId } from '../device/ids';
+import { keepHolidays } from '../holidays/kept';
 import { reconcileLedger } from '../ledger/lists';
 import { createCalendarSync, type CalendarSync } from '../phone-calendar/calendar-sync';
 import { socketGateway } from '../push/socket-gateway';
@@ -36,8 +37,9 @@ export async function openAccount(
     const platform = Platform.OS as LiveHello['platform'];
     const stops = [
       notifications.watchAccount(account),
-      // The background task has no use for the ledger.
+      // The background task has no use for the ledger or the holidays.
       account.afterFetch(reconcileLedger),
+      account.afterFetch(keepHolidays),
       calendarSync.watch(),
       keepReconciled(account, socketGateway({ sessionToken, pushToken: freshId(), platform })),
     ];

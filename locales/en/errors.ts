@@ -31,6 +31,7 @@ export default {
     too_many_entries: 'A month holds up to {{entriesPerMonth}} entries.',
     storage_full:
       'Your account has used its {{storedMegabytes}} MB. Delete what you no longer need, then try again in a minute.',
+    too_many_comments: 'This post can’t take any more comments.',
     invite_invalid: 'Invite no longer valid',
     link_code_invalid: 'Link code no longer valid',
     too_large: 'That is too much to send at once.',

@@ -32,6 +32,7 @@ export default {
     too_many_recurring: '고정 항목은 {{recurringPerPerson}}개까지 만들 수 있어요. 먼저 하나를 삭제해 주세요.',
     too_many_entries: '한 달에 {{entriesPerMonth}}건까지 적을 수 있어요.',
     storage_full: '저장 공간 {{storedMegabytes}}MB를 모두 썼어요. 필요 없는 것을 지우고 1분 뒤에 다시 시도해 주세요.',
+    too_many_comments: '이 소식에는 댓글을 더 달 수 없어요.',
     invite_invalid: '더 이상 유효하지 않은 초대예요',
     link_code_invalid: '더 이상 유효하지 않은 연결 코드예요',
     too_large: '한 번에 보내기에는 내용이 너무 많아요.',

@@ -29,6 +29,7 @@ export const API_ERRORS = {
   too_many_recurring: [409, 'This ledger has reached its limit of recurring items'],
   too_many_entries: [409, 'This month has reached its limit of entries'],
   storage_full: [409, 'This account has reached its limit of stored data'],
+  too_many_comments: [409, 'This post has reached its limit of comments'],
   invite_invalid: [410, 'Invite no longer valid'],
   link_code_invalid: [410, 'Link code no longer valid'],
   too_large: [413, 'The request is larger than 1 MB'],

@@ -92,6 +92,7 @@ const TABLE: Record<string, [string, ((scene: any) => object)?]> = {
   'GET /comments': [MEMBERS, ({ made }) => ({ postId: made.posts.id })],
   'POST /comments': [ADULT_MEMBERS, ({ made }) => ({ postId: made.posts.id, body: 'Hello' })],
   'DELETE /comments/{id}': [OWNER],
+  'GET /holidays': [SIGNED_IN],
   'GET /inbox': [SIGNED_IN],
   'POST /inbox/read': [SIGNED_IN, () => ({ upTo: 100 })],
   'POST /inbox/reminders': [SIGNED_IN, () => ({ items: [] })],
