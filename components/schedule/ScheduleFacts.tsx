@@ -19,6 +19,7 @@ import { explainError, explainFields } from '@/lib/i18n/explain';
 import { onTwoLines, spanText } from '@/lib/i18n/format';
 import { dayAt } from '@/lib/schedule/draft-times';
 import { reminderPhrase } from '@/lib/schedule/wording';
+import { MemoText } from './MemoText';
 
 export function ScheduleFacts({ schedule }: { schedule: LocalSchedule }): ReactNode {
   const { t } = useTranslation();
@@ -77,7 +78,7 @@ export function ScheduleFacts({ schedule }: { schedule: LocalSchedule }): ReactN
       {schedule.memo !== '' && (
         <Field label={t('schedule.form.memo')}>
           <Card>
-            <Txt selectable>{schedule.memo}</Txt>
+            <MemoText memo={schedule.memo} />
           </Card>
         </Field>
       )}
