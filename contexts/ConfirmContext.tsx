@@ -1,4 +1,4 @@
-// The one yes-or-no question on screen. `OverlayHost` draws it.
+// The one question on screen. `OverlayHost` draws it.
 import { createContext, useCallback, useContext, useRef, useState, type ReactNode } from 'react';
 
 export interface Question {
@@ -7,6 +7,16 @@ export interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** The ways to say yes, of which the first is preselected. */
+  choices?: readonly QuestionChoice[];
+}
+
+export interface QuestionChoice {
+  label: string;
+  /** What choosing it brings about, shown while it is selected. */
+  warning?: string;
+  /** Called when the person confirms with this one selected. */
+  onChosen(): void;
 }
 
 export interface OpenQuestion extends Question {

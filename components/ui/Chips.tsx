@@ -1,12 +1,12 @@
-// Choosing one of a few: a row of chips, or a segmented switch.
+// Choosing among a few: a row of chips, a segmented switch, or a list of radio buttons.
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { BAR_TEXT_SCALE, CORNER, GAP, SIZE, TYPE_SCALE } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
 import { ColourDot } from './ColourTag';
 import { Tappable, type TappableProps } from './Tappable';
-import { useTextRoom } from './text-size';
 import { Txt } from './Txt';
+import { useTextRoom } from './text-size';
 
 interface Choice<Value> {
   value: Value;
@@ -72,6 +72,64 @@ export function ChipGroup<Value>(props: ChoiceProps<Value> & { scroll?: boolean 
     >
       {group}
     </ScrollView>
+  );
+}
+
+interface MultiChipGroupProps<Value> extends Pick<ChoiceProps<Value>, 'label' | 'options'> {
+  /** The first chip, which stands for choosing none of the others. */
+  noneLabel: string;
+  values: readonly Value[];
+  onChange: (values: Value[]) => void;
+}
+
+export function MultiChipGroup<Value>({
+  label,
+  noneLabel,
+  options,
+  values,
+  onChange,
+}: MultiChipGroupProps<Value>): ReactNode {
+  const toggle = (value: Value): void =>
+    onChange(values.includes(value) ? values.filter((other) => other !== value) : [...values, value]);
+  return (
+    <View role="group" aria-label={label} style={[styles.row, styles.wrap]}>
+      <Chip role="checkbox" label={noneLabel} chosen={values.length === 0} onPress={() => onChange([])} />
+      {options.map(({ value, ...look }) => (
+        <Chip
+          key={String(value)}
+          role="checkbox"
+          {...look}
+          chosen={values.includes(value)}
+          onPress={() => toggle(value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function RadioList<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
+  const { wood, quiet } = usePalette();
+  return (
+    <View role="radiogroup" aria-label={label}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Tappable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={chosen}
+            aria-label={option.label}
+            onPress={() => onChange(option.value)}
+            style={styles.option}
+          >
+            <View style={[styles.ring, { borderColor: chosen ? wood : quiet }]}>
+              {chosen && <View style={[styles.pip, { backgroundColor: wood }]} />}
+            </View>
+            <Txt style={styles.label}>{option.label}</Txt>
+          </Tappable>
+        );
+      })}
+    </View>
   );
 }
 
@@ -143,6 +201,9 @@ const styles = StyleSheet.create({
     borderWidth: SIZE.border,
   },
   label: { flexShrink: 1 },
+  option: { minHeight: SIZE.touch, flexDirection: 'row', alignItems: 'center', gap: GAP.md },
+  ring: { width: SIZE.tick, height: SIZE.tick, padding: GAP.xs, borderRadius: CORNER.round, borderWidth: SIZE.stroke },
+  pip: { flex: 1, borderRadius: CORNER.round },
   segments: { flexDirection: 'row', paddingHorizontal: GAP.xs },
   track: {
     position: 'absolute',

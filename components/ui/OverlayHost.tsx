@@ -12,7 +12,8 @@ import { useToastSlot, type ShownToast } from '@/contexts/ToastContext';
 import { Backdrop } from './Backdrop';
 import { Button, IconButton } from './Button';
 import { Card } from './Card';
-import { useSpokenOnIos } from './Field';
+import { RadioList } from './Chips';
+import { FieldError, useSpokenOnIos } from './Field';
 import { Inert } from './Inert';
 import { KeyboardSafe } from './KeyboardSafe';
 import { usePillClearance } from './Pages';
@@ -79,14 +80,28 @@ function ToastStrip({ toast: { message, retry }, dismiss }: { toast: ShownToast;
   );
 }
 
-function QuestionCard({ title, message, confirmLabel, cancelLabel, destructive, answer }: OpenQuestion): ReactNode {
+function QuestionCard({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  destructive,
+  choices,
+  answer,
+}: OpenQuestion): ReactNode {
   const { t } = useTranslation();
   const { floatShadow } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const cancel = useRef<View>(null);
   const margin = useTextRoom().cramped ? GAP.md : GAP.xl;
   const [asker] = useState(() => (Platform.OS === 'web' ? (document.activeElement as HTMLElement | null) : null));
+  const [selected, setSelected] = useState<string>();
+  const choice = choices?.find(({ label }) => label === selected) ?? choices?.[0];
   const refuse = (): void => answer(false);
+  const agree = (): void => {
+    choice?.onChosen();
+    answer(true);
+  };
   useDismissKey(true, refuse);
   useSpokenOnIos(title);
   useEffect(() => {
@@ -121,14 +136,29 @@ function QuestionCard({ title, message, confirmLabel, cancelLabel, destructive, 
               {message}
             </Txt>
           )}
+          {choices && (
+            <RadioList
+              label={title}
+              options={choices.map(({ label }) => ({ value: label, label }))}
+              value={choice?.label}
+              onChange={setSelected}
+            />
+          )}
+          <FieldError message={choice?.warning} />
         </ScrollView>
         <Button
           kind={destructive ? 'destructive' : 'primary'}
           label={confirmLabel}
-          onPress={() => answer(true)}
+          onPress={agree}
           style={styles.first}
         />
-        <Button ref={cancel} kind="secondary" label={cancelLabel ?? t('common.cancel')} onPress={refuse} />
+        <Button
+          ref={cancel}
+          guarded={false}
+          kind="secondary"
+          label={cancelLabel ?? t('common.cancel')}
+          onPress={refuse}
+        />
       </Card>
     </View>
   );

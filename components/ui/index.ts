@@ -2,7 +2,7 @@
 export { Banner, type OfferedAction } from './Banner';
 export { Button, IconButton } from './Button';
 export { Card } from './Card';
-export { ChipGroup, SegmentedSwitch } from './Chips';
+export { ChipGroup, MultiChipGroup, SegmentedSwitch } from './Chips';
 export { ColourDot, ColourTag } from './ColourTag';
 export { DateTimeRow } from './DateTimeRow';
 export { DeleteButton } from './DeleteButton';
