@@ -22,15 +22,18 @@ export function useRemindersOn(): boolean {
 export function useSilence(): Silence | null {
   const { state, ask, reconcile } = useRuntime().notifications;
   const { t } = useTranslation();
-  const { permission, failure } = useStore(state);
+  const { permission, channelMuted, failure } = useStore(state);
   if (permission === 'unsupported') return { message: t('reminders.silent.unsupported') };
   if (permission === 'unasked') {
     return { message: t('reminders.silent.unasked'), action: { label: t('reminders.allow'), onPress: ask } };
   }
-  if (permission === 'denied') {
+  if (permission === 'denied' || channelMuted) {
     if (!openSystemSettings) return { message: t('reminders.silent.blocked') };
     const action = { label: t('common.openSettings'), onPress: openSystemSettings };
-    return { message: t('reminders.silent.denied'), action };
+    return {
+      message: t(permission === 'denied' ? 'reminders.silent.denied' : 'reminders.silent.channelMuted'),
+      action,
+    };
   }
   if (!failure) return null;
   return {

@@ -23,6 +23,7 @@ export function AlertToggles(): ReactNode {
   const permitted = useStore(useRuntime().notifications.state, ({ permission }) => permission === 'granted');
   return (
     <>
+      {silence && permitted && <SilenceBanner {...silence} />}
       {silence && !permitted && (
         <SilenceBanner
           action={silence.action}

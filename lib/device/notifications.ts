@@ -47,20 +47,26 @@ export function createNotifier(nameOf: ChannelName): Notifier {
       await nameChannels();
       await Notifications.requestPermissionsAsync();
     },
+    // Android plays no sound below the default importance, and an app cannot raise what the person has lowered.
+    async isMuted(id) {
+      const channel = Platform.OS === 'android' ? await Notifications.getNotificationChannelAsync(id) : null;
+      return channel !== null && channel.importance < Notifications.AndroidImportance.DEFAULT;
+    },
     pending: async () => notificationsIn(await Notifications.getAllScheduledNotificationsAsync()),
     isArmed: (id) => Platform.OS !== 'android' || setSinceStart.has(id),
     shown: async () =>
       notificationsIn((await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request)),
     async post(notification) {
       await nameChannels();
-      const { id, title, body, at, channel: channelId } = notification;
+      const { id, title, body, at, channel: channelId, timeSensitive } = notification;
+      const interruptionLevel = timeSensitive ? 'timeSensitive' : 'active';
       const type = Notifications.SchedulableTriggerInputTypes.DATE;
       // iOS rejects a date that has passed, and Android drops it. Showing at once leaves Android's alarm of that id set.
       const due = at <= Date.now();
       if (due) await Notifications.cancelScheduledNotificationAsync(id);
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, sound: true, data: { notice: notification } },
+        content: { title, body, sound: true, interruptionLevel, data: { notice: notification } },
         trigger: due ? { channelId } : { type, date: at, channelId },
       });
       setSinceStart.add(id);

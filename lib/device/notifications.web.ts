@@ -50,6 +50,7 @@ const notifier: Notifier = {
     return Notification.permission === 'default' ? 'unasked' : Notification.permission;
   },
   ask: async () => void (await Notification.requestPermission()),
+  isMuted: async () => false,
   pending: async () => [...waiting.values()].map(({ notification }) => notification),
   isArmed: () => true,
   shown: async () => [...onScreen.values()].map(({ notification }) => notification),

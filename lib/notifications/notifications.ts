@@ -11,11 +11,13 @@ import { reportRung } from '../reminders/rung';
 import type { Session } from '../session/session';
 import type { Account } from '../sync/types';
 import { coalesced } from '../util/mutex';
-import { reconcileTray } from './tray';
+import { reconcileTray, SIGNED_OUT_ID } from './tray';
 
 export interface NotifyState {
   /** Null until it has been read. */
   permission: NotifyPermission | null;
+  /** Android's Reminders channel is silenced or blocked. */
+  channelMuted: boolean;
   /** Why the reminders could not be set, or null. */
   failure: unknown;
 }
@@ -28,6 +30,8 @@ export interface Notifications {
   ask(): Promise<void>;
   /** Raises notifications for new Inbox items, and reports the reminders that rang. */
   afterFetch(account: Account): Promise<void>;
+  /** Says that reminders have stopped. It never rejects, and does not wait for the account. */
+  saySignedOut(): Promise<void>;
   /** For as long as the app runs, whoever is signed in. */
   watchDevice(): () => void;
   watchAccount(account: Account): () => void;
@@ -39,6 +43,8 @@ interface NotificationParts {
   currentAccount(): Promise<Account | null>;
   /** Whether the lock allows titles and names. */
   mayShowText(): Promise<boolean>;
+  /** A sign-out has not reached the server yet. */
+  signOutPending?(): Promise<boolean>;
   /** Goes to the screen of a notification that was tapped. */
   open(path: string): void;
 }
@@ -48,20 +54,21 @@ export function createNotifications({
   session,
   currentAccount,
   mayShowText,
+  signOutPending,
   open,
 }: NotificationParts): Notifications {
-  const state = createStore<NotifyState>(() => ({ permission: null, failure: null }));
+  const state = createStore<NotifyState>(() => ({ permission: null, channelMuted: false, failure: null }));
 
   const reconcile = coalesced(async (): Promise<void> => {
     try {
-      state.setState({ permission: await notifier.permission() });
+      state.setState({ permission: await notifier.permission(), channelMuted: await notifier.isMuted('reminders') });
       const account = await currentAccount();
       // A keychain that cannot be read just now is no sign-out.
       if (!account && session.state.getState().status !== 'signedOut') return;
       const revealing = await mayShowText();
       await reconcileTray(account, notifier, revealing);
       await reconcileReminders(account, notifier, revealing);
-      await wantBackgroundWork(account !== null);
+      await wantBackgroundWork(account !== null || Boolean(await signOutPending?.()));
       state.setState({ failure: null });
     } catch (failure) {
       state.setState({ failure });
@@ -83,6 +90,24 @@ export function createNotifications({
       void reconcile();
     }
     await reportRung(account);
+  }
+
+  async function saySignedOut(): Promise<void> {
+    try {
+      if ((await notifier.permission()) !== 'granted') return;
+      const text = { title: i18n.t('reminders.signedOut.title'), body: i18n.t('reminders.signedOut.body') };
+      await notifier.post({
+        ...text,
+        id: SIGNED_OUT_ID,
+        channel: 'reminders',
+        at: Date.now(),
+        path: '/',
+        userId: '',
+        revealing: false,
+      });
+    } catch (failure) {
+      state.setState({ failure });
+    }
   }
 
   function watchDevice(): () => void {
@@ -115,5 +140,5 @@ export function createNotifications({
     return () => stops.forEach((stop) => stop());
   }
 
-  return { state, reconcile, ask, afterFetch, watchDevice, watchAccount };
+  return { state, reconcile, ask, afterFetch, saySignedOut, watchDevice, watchAccount };
 }

@@ -1,8 +1,11 @@
 // Takes out of the tray whatever is no longer true, no longer this person's, or says more than the lock allows.
 import { findSchedule } from '../cache/schedules';
+import type { LocalNotification, Notifier } from '../device/ports/notifier';
 import { dueAt } from '../reminders/upcoming';
 import type { Account } from '../sync/types';
-import type { LocalNotification, Notifier } from '../device/ports/notifier';
+
+/** The notice that reminders have stopped, which stays until someone signs in. */
+export const SIGNED_OUT_ID = 'signed-out';
 
 async function stillStands(
   account: Account,
@@ -17,7 +20,9 @@ async function stillStands(
 
 export async function reconcileTray(account: Account | null, notifier: Notifier, revealing: boolean): Promise<void> {
   for (const notification of await notifier.shown()) {
-    const stays = account && (revealing || !notification.revealing) && (await stillStands(account, notification));
+    const stays = account
+      ? (revealing || !notification.revealing) && (await stillStands(account, notification))
+      : notification.id === SIGNED_OUT_ID;
     if (!stays) await notifier.dismiss(notification.id);
   }
 }

@@ -1,8 +1,8 @@
 // Makes the device's pending reminders equal the wanted ones, writing only what differs.
 import { HOUR_MS } from '@core/days';
 import type { Schedule } from '@core/schedule';
-import type { LocalNotification, Notifier } from '../device/ports/notifier';
 import { findSchedule } from '../cache/schedules';
+import type { LocalNotification, Notifier } from '../device/ports/notifier';
 import type { Account } from '../sync/types';
 import { recordArmed } from './rung';
 import { dueAt, upcomingReminders } from './upcoming';
@@ -14,7 +14,7 @@ const LONGEST_DELAY_MS = HOUR_MS;
 /** iOS cuts a time to whole seconds. One this close counts as due, or it could be set again just after it rang. */
 const EARLIEST_MS = 1000;
 
-const COMPARED = ['id', 'at', 'title', 'body', 'userId'] as const;
+const COMPARED = ['id', 'at', 'title', 'body', 'userId', 'timeSensitive'] as const;
 
 async function wantedNotifications(
   account: Account,

@@ -33,6 +33,7 @@ export function reminderNotification(
     path: `/schedule/${id}`,
     userId: household.user.id,
     revealing,
+    timeSensitive: true,
     scheduleId: id,
   };
 }

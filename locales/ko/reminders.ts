@@ -4,6 +4,10 @@ export default {
   channel: { reminders: '일정 알림', updates: '초대와 활동' },
   notice: { hiddenTitle: '일정 알림', hidden: '다가오는 일정이 있어요: {{when}}' },
   alert: { hiddenTitle: '알림함에 새 소식이 있어요', hidden: '{{time}}에 도착했어요. 앱 잠금을 풀고 확인해 주세요.' },
+  signedOut: {
+    title: '일정 알림이 멈췄어요',
+    body: '이 기기에서 로그아웃됐어요. 알림을 다시 받으려면 앱을 열고 로그인해 주세요.',
+  },
   note: {
     today: '오늘 {{time}}에 울려요',
     tomorrow: '내일 {{time}}에 울려요',
@@ -15,6 +19,7 @@ export default {
     off: '일정 알림을 꺼 두어서 울리지 않아요.',
     unasked: '알림을 허용해야 일정 알림이 울려요.',
     denied: '이 앱의 알림이 꺼져 있어서 일정 알림이 울리지 않아요.',
+    channelMuted: '휴대폰 설정에서 ‘일정 알림’이 무음이거나 꺼져 있어서 울리지 않아요.',
     blocked: '브라우저가 알림을 차단해서 울리지 않아요. 사이트 설정에서 알림을 허용해 주세요.',
     unsupported: '이 브라우저는 알림을 지원하지 않아서 여기서는 울리지 않아요.',
     failed: '이 기기에 일정 알림을 설정하지 못했어요.',

@@ -12,6 +12,8 @@ export interface LocalNotification {
   userId: string;
   /** Its text holds a title or a name. */
   revealing: boolean;
+  /** It is shown although a Focus is on, which on iOS holds other notifications back. */
+  timeSensitive?: boolean;
   /** It leaves the tray when this schedule or space leaves the device. */
   scheduleId?: string;
   spaceId?: string;
@@ -23,6 +25,8 @@ export type NotifyPermission = 'granted' | 'unasked' | 'denied' | 'unsupported';
 export interface Notifier {
   permission(): Promise<NotifyPermission>;
   ask(): Promise<void>;
+  /** Whether the person has silenced or blocked this channel alone in the system's settings. */
+  isMuted(channel: LocalNotification['channel']): Promise<boolean>;
   pending(): Promise<LocalNotification[]>;
   /** Whether a pending notice is sure to ring. One that is not must be handed in again. */
   isArmed(id: string): boolean;

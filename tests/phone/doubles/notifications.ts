@@ -9,10 +9,15 @@ interface LocalNotification {
   data: Record<string, unknown>;
   at: number;
   channelId?: string;
+  /** Only iOS has one. */
+  interruptionLevel?: string;
   /** Still listed, but its alarm is gone. */
   dropped?: true;
 }
 type Permission = 'granted' | 'denied' | 'undetermined';
+
+export const IMPORTANCE = { UNKNOWN: 0, UNSPECIFIED: 1, NONE: 2, MIN: 3, LOW: 4, DEFAULT: 5, HIGH: 6, MAX: 7 };
+const INTERRUPTION_LEVELS = [undefined, 'passive', 'active', 'timeSensitive', 'critical'];
 
 const ios = host.platform === 'ios';
 const received = nativeEvent<object>();
@@ -31,6 +36,8 @@ const fresh = () => ({
   /** What the person answers when the system asks. */
   answer: 'granted' as Permission,
   asked: 0,
+  /** A Focus is on, which on iOS lets only time-sensitive notifications through. */
+  focus: false,
   /** Calls that schedule, cancel or dismiss. */
   writes: 0,
 });
@@ -81,15 +88,29 @@ function show(notice: LocalNotification) {
 
 // In front, a notification is the app's to show; otherwise the app does not hear of it.
 function deliver(notice: LocalNotification) {
-  if (notifications.permission !== 'granted') return;
+  if (
+    notifications.permission !== 'granted' ||
+    notifications.channels.get(notice.channelId!)?.importance === IMPORTANCE.NONE
+  )
+    return;
+  if (ios && notifications.focus && notice.interruptionLevel !== 'timeSensitive') return;
   if (!appProcess.alive || appState.current !== 'active') return show(notice);
   received.emit(delivered(notice));
   void handler?.handleNotification(delivered(notice)).then(({ shouldShowList }) => shouldShowList && show(notice));
 }
 
 function schedule({ identifier: id, content, trigger }: any) {
-  const { title, body, data } = JSON.parse(JSON.stringify(content));
-  const notice = { id, title, body, data, at: trigger?.date ?? Date.now(), channelId: trigger?.channelId };
+  const { title, body, data, interruptionLevel } = JSON.parse(JSON.stringify(content));
+  if (ios && !INTERRUPTION_LEVELS.includes(interruptionLevel)) throw new Error('Not a case of InterruptionLevelEnum');
+  const notice = {
+    id,
+    title,
+    body,
+    data,
+    at: trigger?.date ?? Date.now(),
+    channelId: trigger?.channelId,
+    ...(ios && { interruptionLevel }),
+  };
   notifications.writes += 1;
   if (trigger?.type !== 'date') return deliver(notice);
   const past = notice.at <= Date.now();
@@ -106,6 +127,12 @@ function permission() {
   return { status, granted: state === 'granted', canAskAgain: state !== 'denied' };
 }
 
+// Setting a channel that exists renames it, but never raises its importance.
+function setChannel(id: string, { name, importance }: { name: string; importance: number }) {
+  const held = notifications.channels.get(id)?.importance ?? importance;
+  if (!ios) notifications.channels.set(id, { name, importance: Math.min(held, importance) });
+}
+
 function remove(list: 'pending' | 'tray') {
   return native((id: string) => {
     notifications.writes += 1;
@@ -115,15 +142,14 @@ function remove(list: 'pending' | 'tray') {
 
 jest.doMock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },
-  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+  AndroidImportance: IMPORTANCE,
   scheduleNotificationAsync: native(schedule),
   cancelScheduledNotificationAsync: remove('pending'),
   dismissNotificationAsync: remove('tray'),
   getAllScheduledNotificationsAsync: native(() => notifications.pending.map(request)),
   getPresentedNotificationsAsync: native(() => notifications.tray.map(delivered)),
-  setNotificationChannelAsync: native(
-    (id: string, channel: any) => void (ios || notifications.channels.set(id, channel)),
-  ),
+  setNotificationChannelAsync: native(setChannel),
+  getNotificationChannelAsync: native((id: string) => notifications.channels.get(id) ?? null),
   getPermissionsAsync: native(permission),
   requestPermissionsAsync: native(() => {
     // Android shows its question only once the app has a channel.
