@@ -1,12 +1,14 @@
 // The database's format. Each migration runs once, in the order of its name. Never change a released one.
 import * as first from './001-first';
 import * as quotes from './002-quotes';
+import * as sessions from './003-sessions';
 import * as inbox from './004-inbox';
 import * as limits from './007-limits';
 
 export const MIGRATIONS = {
   '001-first': first,
   '002-quotes': quotes,
+  '003-sessions': sessions,
   '004-inbox': inbox,
   '007-limits': limits,
 };
