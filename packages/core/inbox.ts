@@ -1,6 +1,6 @@
 // Inbox items are stored as facts, so that each reader's app can word them in its own language.
 import { z } from 'zod';
-import { instantField, uuidField } from './fields';
+import { dayField, instantField, uuidField } from './fields';
 import { scheduleSchema } from './schedule';
 import { roleField } from './space';
 
@@ -69,6 +69,7 @@ export const inboxItemSchema = z.object({
   title: z.string(),
   /** Who did it; null when nobody did, or that account is deleted. */
   actorName: z.string().nullable(),
+  /** The item goes when its reader loses this space. The notice of that loss belongs to none. */
   spaceId: z.string().nullable(),
   detail: inboxDetailSchema,
   /** With `none` there is nothing to open, and `targetId` is empty. */
@@ -76,15 +77,20 @@ export const inboxItemSchema = z.object({
   targetId: z.string(),
   createdAt: z.string(),
   read: z.boolean(),
+  /** In a folded list: the item is the newest of a run of additions and stands for them all. */
+  run: z.object({ id: z.number(), count: z.number() }).optional(),
 });
 export type InboxItem = z.infer<typeof inboxItemSchema>;
 
-/** `POST /inbox/read`: one item, or every item up to a `seq`. */
-export const markReadInput = z.union([z.object({ id: uuidField }), z.object({ upTo: z.int32().min(0) })]);
+/** `POST /inbox/read`: one item, or every item up to a `seq`, of one run if that is given. */
+export const markReadInput = z.union([
+  z.object({ id: uuidField }),
+  z.object({ upTo: z.int32().min(0), run: z.int32().min(0).optional() }),
+]);
 export type MarkReadInput = z.infer<typeof markReadInput>;
 
 /** `POST /inbox/reminders`: reminders that rang on a device. Each is kept once, however many devices report it. */
 export const rungInput = z.object({
-  items: z.array(z.object({ scheduleId: uuidField, rangAt: instantField })).max(200),
+  items: z.array(z.object({ scheduleId: uuidField, date: dayField.nullish(), rangAt: instantField })).max(200),
 });
 export type RungInput = z.infer<typeof rungInput>;
