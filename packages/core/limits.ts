@@ -15,6 +15,7 @@ export const LIMITS = {
   membersPerCouple: 2,
   /** Unused, unexpired invites of one space. Its pending link codes have the same limit. */
   openCodesPerSpace: 100,
+  commentsPerPost: 1000,
   categoriesPerPerson: 200,
   recurringPerPerson: 200,
   /** How far from this month a recurring item makes entries, in either direction. */
