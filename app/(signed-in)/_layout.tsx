@@ -6,6 +6,7 @@ import { CalendarSyncBanner } from '@/components/phone-calendar/CalendarSyncBann
 import { AccountReady } from '@/components/shell/AccountReady';
 import { withScreenBoundary } from '@/components/shell/ScreenBoundary';
 import { SyncBanner } from '@/components/shell/SyncBanner';
+import { oneScreenPerRecord } from '@/components/shell/stack-router';
 import { useCardOptions } from '@/components/shell/useCardOptions';
 import { BannerSlot } from '@/components/ui';
 
@@ -27,6 +28,7 @@ export default function SignedInLayout(): ReactNode {
       <GuardianGate>
         <BannerSlot value={banner}>
           <Stack
+            UNSTABLE_router={oneScreenPerRecord}
             screenLayout={withScreenBoundary}
             screenOptions={({ route }) => (SHEET_ROUTE.test(route.name) ? sheet : page)}
           />
