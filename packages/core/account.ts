@@ -28,7 +28,11 @@ export type AlertPrefs = z.infer<typeof alertPrefsSchema>;
 
 export const birthYearField = wholeNumber(LIMITS.firstYear, LIMITS.lastYear);
 
-export const profileInput = z.object({ displayName: lineOf(LIMITS.displayName), birthYear: birthYearField });
+export const profileInput = z.object({
+  displayName: lineOf(LIMITS.displayName),
+  birthYear: birthYearField,
+  birthdayPassed: z.boolean().optional().describe('Needed in the year of the 14th birthday: whether that day has come'),
+});
 export type ProfileInput = z.infer<typeof profileInput>;
 
 /** What a provider's sign-in hands back. Apple's `authorizationCode` lets the server revoke it later. */
@@ -57,6 +61,30 @@ export type AccountPatch = z.infer<typeof accountPatch>;
 export const signInOptionsSchema = z.object({ local: z.boolean(), providers: z.array(providerField) });
 export type SignInOptions = z.infer<typeof signInOptionsSchema>;
 
-export function needsGuardian(birthYear: number, thisYear: number): boolean {
-  return thisYear - birthYear < LIMITS.adultAge;
+/** A session ends after this long unused. */
+export const SESSION_IDLE_DAYS = 180;
+
+/** `GET /auth/sessions`: a device that is signed in. */
+export const deviceSessionSchema = z.object({
+  id: z.string(),
+  current: z.boolean(),
+  platform: z.string().nullable().describe('ios, android or web; null if it has never opened /live'),
+  provider: providerField.nullable().describe('Whose sign-in opened it; null if that was not recorded'),
+  createdAt: z.string(),
+  lastUsedAt: z.string().describe('True to the hour'),
+});
+export type DeviceSession = z.infer<typeof deviceSessionSchema>;
+
+/** Whether unlinking `provider` ends the session. One whose provider is not known ends with any. */
+export function endsWithProvider(session: Pick<DeviceSession, 'provider'>, provider: Provider): boolean {
+  return session.provider === provider || session.provider === null;
+}
+
+/** In the year of the 14th birthday, the birth year alone does not say whether a guardian is needed. */
+export function birthdayDecides(birthYear: number, thisYear: number): boolean {
+  return thisYear - birthYear === LIMITS.adultAge;
+}
+
+export function needsGuardian(birthYear: number, thisYear: number, birthdayPassed = false): boolean {
+  return birthdayDecides(birthYear, thisYear) ? !birthdayPassed : thisYear - birthYear < LIMITS.adultAge;
 }

@@ -1,6 +1,8 @@
 // The signed-in person: their household, name and preferences, and the end of their account.
 import { accountPatch, userSchema, type AccountPatch, type User } from '@core/account';
 import { householdSchema, type Household } from '@core/sync';
+import { rememberDeletion } from '../auth/ending';
+import type { Caller } from '../auth/sessions';
 import type { Api, Context } from '../context';
 import { flag } from '../database/flag';
 import { inSnapshot, type Db } from '../database/store';
@@ -8,6 +10,8 @@ import { transact, type Write } from '../database/write';
 import { noContent } from '../http/input';
 import { membersOf, spacesOf } from '../spaces/access';
 import { eraseAccount } from './deletion';
+import { setDeviceLock } from './lock';
+import { renameUser } from './rename';
 import { guardedSpaceIds, identitiesOf, readUser } from './users';
 
 async function readHousehold(db: Db, userId: string): Promise<Household> {
@@ -31,23 +35,11 @@ async function readHousehold(db: Db, userId: string): Promise<Household> {
 
 async function patchAccount(
   write: Write,
-  userId: string,
+  { id: userId, sessionId }: Caller,
   { displayName, lockEnabled, prefs = {} }: AccountPatch,
 ): Promise<User> {
-  const user = write.db.updateTable('users').where('id', '=', userId);
-  if (lockEnabled !== undefined) await user.set({ lockEnabled: flag(lockEnabled) }).execute();
-  if (displayName !== undefined) {
-    await user.set({ displayName }).execute();
-    const spaces = await spacesOf(write.db, userId);
-    const members = await membersOf(
-      write.db,
-      spaces.map((space) => space.id),
-    );
-    write.stamp(
-      'household',
-      members.map((member) => member.userId),
-    );
-  }
+  if (lockEnabled !== undefined) await setDeviceLock(write, userId, sessionId, lockEnabled);
+  if (displayName !== undefined) await renameUser(write, userId, displayName);
   const toggles = Object.entries(prefs).map(([kind, on]) => [kind, flag(on)] as const);
   if (toggles.length > 0) {
     await write.db.updateTable('alert_prefs').set(Object.fromEntries(toggles)).where('userId', '=', userId).execute();
@@ -64,14 +56,18 @@ export function accountRoutes(app: Api, context: Context): void {
   app.patch(
     '/me',
     { config: { access: 'account' }, schema: { body: accountPatch, response: { 200: userSchema } } },
-    ({ caller, body }) => transact(context, (write) => patchAccount(write, caller.id, body)),
+    ({ caller, body }) => transact(context, (write) => patchAccount(write, caller, body)),
   );
 
   app.delete(
     '/account',
     { config: { access: 'account' }, schema: { response: noContent } },
     async ({ caller }, reply) => {
-      context.grants.release(await transact(context, (write) => eraseAccount(write, caller.id)));
+      const identities = await transact(context, async (write) => {
+        await rememberDeletion(write, caller.id);
+        return eraseAccount(write, caller.id);
+      });
+      context.grants.release(identities);
       return reply.code(204).send();
     },
   );

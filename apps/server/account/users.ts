@@ -1,8 +1,8 @@
 // Making and reading people.
 import { randomUUID } from 'node:crypto';
-import type { ProfileInput, User } from '@core/account';
-import { failing } from '@core/problems';
+import type { User } from '@core/account';
 import { ApiError } from '@core/api-error';
+import { failing } from '@core/problems';
 import type { Identity } from '../auth/providers';
 import type { Db } from '../database/store';
 import type { Tables } from '../database/tables';
@@ -22,7 +22,7 @@ export function requireYearIn(field: string, year: number, first: number, last: 
 export async function createUser(
   write: Write,
   identity: Identity,
-  person: ProfileInput & Pick<User, 'kind'>,
+  person: Pick<User, 'displayName' | 'birthYear' | 'kind'>,
 ): Promise<string> {
   const userId = randomUUID();
   await write.db

@@ -4,7 +4,8 @@ import { ApiError } from '@core/api-error';
 import { guardiansOf } from '../account/users';
 import type { Api, Context } from '../context';
 import type { Db } from '../database/store';
-import { callerWith, type Caller } from './sessions';
+import { endedByDeletion } from './ending';
+import { findCaller, recordUse, sessionExists, type Caller } from './sessions';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -20,15 +21,21 @@ declare module 'fastify' {
   }
 }
 
-export function guardRoutes(app: Api, { store }: Context): void {
+export function guardRoutes(app: Api, context: Context): void {
+  const { store } = context;
   app.decorateRequest('caller');
   app.addHook('onRequest', async (request) => {
     const { access } = request.routeOptions.config;
     if (access === 'public' || request.is404) return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const caller = token && (await callerWith(store.db, token));
-    if (!caller) throw new ApiError('signed_out');
+    if (!token) throw new ApiError('signed_out');
+    const caller = await findCaller(context, token);
+    if (!caller) {
+      throw new ApiError('signed_out', (await endedByDeletion(store.db, token)) ? { reason: 'account_deleted' } : {});
+    }
     request.caller = caller;
+    // A database that cannot be written to can still be read.
+    await recordUse(context, caller).catch((err: unknown) => request.log.warn({ err }, 'A use was not recorded'));
 
     if (caller.kind === 'adult' || access === 'account') return;
     if (access === 'adult') throw new ApiError('not_allowed');
@@ -40,6 +47,5 @@ export function guardRoutes(app: Api, { store }: Context): void {
 
 /** An account can be deleted after its request was let in, and the request then trips over a row that is gone. */
 export async function lostItsSession(db: Db, { caller }: FastifyRequest): Promise<boolean> {
-  if (!caller) return false;
-  return !(await db.selectFrom('sessions').select('id').where('id', '=', caller.sessionId).executeTakeFirst());
+  return Boolean(caller) && !(await sessionExists(db, caller));
 }

@@ -1,15 +1,24 @@
-// Signing in and out, and linking social accounts.
+// Signing in and out, linking social accounts, and the account's other devices.
 import { z } from 'zod';
-import { loginInput, proofInput, providerField, PROVIDERS, signedInSchema, signInOptionsSchema } from '@core/account';
+import {
+  deviceSessionSchema,
+  loginInput,
+  proofInput,
+  providerField,
+  PROVIDERS,
+  signedInSchema,
+  signInOptionsSchema,
+} from '@core/account';
 import { ApiError } from '@core/api-error';
-import { userIdOf } from '../account/users';
+import { listOf } from '@core/fields';
 import type { Api, Context } from '../context';
 import { transact } from '../database/write';
 import { noContent } from '../http/input';
-import { linkIdentity, unlinkIdentity } from './linking';
+import { endSessions } from './ending';
+import { confirmSession, linkIdentity, unlinkIdentity } from './linking';
 import { verifyProof } from './providers';
-import { closeSession } from './sessions';
-import { signIn } from './sign-in';
+import { listSessions, openSession, originOf } from './sessions';
+import { findOrCreateUser } from './sign-in';
 
 export function authRoutes(app: Api, context: Context, local: boolean): void {
   const providers = PROVIDERS.filter((provider) => context.issuers.some((issuer) => issuer.provider === provider));
@@ -25,7 +34,9 @@ export function authRoutes(app: Api, context: Context, local: boolean): void {
     { config: { access: 'public' }, schema: { body: loginInput, response: { 200: signedInSchema } } },
     async ({ body }) => {
       const identity = await verifyProof(context, body);
-      const signedIn = await transact(context, (write) => signIn(write, identity, body.profile));
+      const signedIn = await transact(context, async (write) =>
+        openSession(write, await findOrCreateUser(write, identity, body.profile), originOf(context, identity)),
+      );
       context.grants.keep(identity, body);
       return signedIn;
     },
@@ -33,19 +44,17 @@ export function authRoutes(app: Api, context: Context, local: boolean): void {
 
   app.post('/auth/link', { schema: { body: proofInput, response: noContent } }, async ({ caller, body }, reply) => {
     const identity = await verifyProof(context, body);
-    await transact(context, (write) => linkIdentity(write, caller.id, identity));
+    await transact(context, (write) => linkIdentity(write, caller, identity));
     context.grants.keep(identity, body);
     return reply.code(204).send();
   });
 
-  // A device that has no screen lock checks its owner by a fresh sign-in, which must be this account's.
   app.post(
     '/auth/confirm',
     { config: { access: 'account' }, schema: { body: proofInput, response: noContent } },
     async ({ caller, body }, reply) => {
-      if ((await userIdOf(context.store.db, await verifyProof(context, body))) !== caller.id) {
-        throw new ApiError('bad_provider_token', { message: 'That social account is not linked to this account' });
-      }
+      const identity = await verifyProof(context, body);
+      await transact(context, (write) => confirmSession(write, caller, identity));
       return reply.code(204).send();
     },
   );
@@ -54,7 +63,7 @@ export function authRoutes(app: Api, context: Context, local: boolean): void {
     '/auth/link/:provider',
     { schema: { params: z.object({ provider: providerField }), response: noContent } },
     async ({ caller, params }, reply) => {
-      context.grants.release(await transact(context, (write) => unlinkIdentity(write, caller.id, params.provider)));
+      context.grants.release(await transact(context, (write) => unlinkIdentity(write, caller, params.provider)));
       return reply.code(204).send();
     },
   );
@@ -63,7 +72,32 @@ export function authRoutes(app: Api, context: Context, local: boolean): void {
     '/auth/logout',
     { config: { access: 'account' }, schema: { response: noContent } },
     async ({ caller }, reply) => {
-      await transact(context, (write) => closeSession(write, caller));
+      await transact(context, (write) => endSessions(write, caller.id, ({ id }) => id === caller.sessionId));
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    '/auth/sessions',
+    { config: { access: 'account' }, schema: { response: { 200: listOf(deviceSessionSchema) } } },
+    async ({ caller }) => ({ items: await listSessions(context, caller) }),
+  );
+
+  app.delete(
+    '/auth/sessions',
+    { config: { access: 'account' }, schema: { response: noContent } },
+    async ({ caller }, reply) => {
+      await transact(context, (write) => endSessions(write, caller.id, ({ id }) => id !== caller.sessionId));
+      return reply.code(204).send();
+    },
+  );
+
+  app.delete(
+    '/auth/sessions/:id',
+    { config: { access: 'account' }, schema: { params: deviceSessionSchema.pick({ id: true }), response: noContent } },
+    async ({ caller, params }, reply) => {
+      const ended = await transact(context, (write) => endSessions(write, caller.id, ({ id }) => id === params.id));
+      if (ended === 0) throw new ApiError('not_found');
       return reply.code(204).send();
     },
   );

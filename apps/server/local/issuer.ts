@@ -9,6 +9,10 @@ export const LOCAL_SUBJECT = 'local·';
 const NAME = 'local';
 const ALGORITHM = 'ES256';
 
+export function inLocalMode(issuers: readonly Issuer[]): boolean {
+  return issuers.some(({ subjectPrefix }) => subjectPrefix === LOCAL_SUBJECT);
+}
+
 export interface LocalIssuer {
   issuers: Issuer[];
   sign(claims: { provider: Provider; subject: string; nonce?: string }): Promise<string>;

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { sql } from 'kysely';
 import { LIVE_SIGNED_OUT } from '@core/sync';
-import { refused, statusesOf, type Client } from '../../__tests__/client';
+import { Client, refused, statusesOf } from '../../__tests__/client';
 import { serverForTests } from '../../__tests__/harness';
 import { linkChild, proofOf } from '../../children/__tests__/linking';
 
@@ -44,11 +44,16 @@ test('a linked account signs in to the same person, and one that is not free is 
 
 test('the last social account stays, even when both are unlinked at once', async () => {
   const mum = await visitor.signIn();
-  await link(mum, randomUUID());
-  const answers = await Promise.all(['kakao', 'google'].map((one) => mum.send('DELETE', `/auth/link/${one}`)));
+  await link(mum, 'tablet');
+  const { sessionToken } = await visitor.ok('POST', '/auth/login', await proofOf(mum, 'tablet', 'google'));
+  const tablet = new Client(visitor.port, sessionToken);
+  const answers = await Promise.all([
+    mum.send('DELETE', '/auth/link/kakao'),
+    tablet.send('DELETE', '/auth/link/google'),
+  ]);
   expect(statusesOf(answers)).toEqual([204, 409]);
   expect(answers).toContainEqual(refused(409, 'last_identity'));
-  expect((await mum.ok('GET', '/me')).identities).toHaveLength(1);
+  expect((await (answers[0].status === 409 ? mum : tablet).ok('GET', '/me')).identities).toHaveLength(1);
 });
 
 test('after deletion no table holds anything of the person, and what they shared stays with no author', async () => {

@@ -136,7 +136,7 @@ test('no provider hears of a local identity', async () => {
   const { token } = await mum.ok('POST', '/local/token', { provider: 'apple', subject: randomUUID() });
   await mum.ok('POST', '/auth/link', { provider: 'apple', token, authorizationCode: 'code' });
   await mum.ok('DELETE', '/auth/link/kakao');
-  await mum.ok('DELETE', '/account');
+  await (await signInWith({ provider: 'apple', token })).ok('DELETE', '/account');
   await running.close();
   expect(calls).toEqual([]);
 });

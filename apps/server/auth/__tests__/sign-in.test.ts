@@ -12,7 +12,9 @@ async function proof(fields = {}) {
   return { provider: 'apple', token };
 }
 const login = (body: object) => visitor.send('POST', '/auth/login', body);
-const bornIn = (birthYear: number) => ({ profile: { displayName: '  민지 ', birthYear } });
+const bornIn = (birthYear: number, birthdayPassed?: boolean) => ({
+  profile: { displayName: '  민지 ', birthYear, birthdayPassed },
+});
 const everyone = () => server.db.selectFrom('users').select('id').execute();
 
 test('a new person gives a profile once, and starts with nothing', async () => {
@@ -31,14 +33,21 @@ test('a new person gives a profile once, and starts with nothing', async () => {
   });
 });
 
-test('under 14 is sent to a guardian with nothing stored, and 14 gets in', async () => {
+test('C31: under 14 is sent to a guardian with nothing stored, and 14 gets in from the birthday on', async () => {
   const [body, before] = [await proof(), await everyone()];
   expect(await login({ ...body, ...bornIn(2014) })).toEqual(refused(403, 'link_code_required'));
   expect(await login({ ...body, ...bornIn(2028) })).toEqual(
     refused(400, 'invalid_input', { field: 'profile.birthYear', limit: 2027 }),
   );
+  expect(await login({ ...body, ...bornIn(2013) })).toEqual(
+    refused(400, 'invalid_input', { field: 'profile.birthdayPassed' }),
+  );
+  for (const profile of [bornIn(2013, false), bornIn(2014, true)]) {
+    expect(await login({ ...body, ...profile })).toEqual(refused(403, 'link_code_required'));
+  }
   expect(await everyone()).toEqual(before);
-  expect((await login({ ...body, ...bornIn(2013) })).status).toBe(200);
+  expect((await login({ ...body, ...bornIn(2013, true) })).status).toBe(200);
+  expect((await login({ ...(await proof()), ...bornIn(2012, false) })).status).toBe(200);
 });
 
 test('simultaneous first sign-ins make one account', async () => {

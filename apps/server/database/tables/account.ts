@@ -12,6 +12,24 @@ interface UsersTable extends Omit<User, 'guardianIds' | 'lockEnabled'>, Record<`
   lastInboxSeq: Generated<number>;
 }
 
+interface SessionsTable {
+  /** The hash of the session token. */
+  id: string;
+  userId: string;
+  createdAt: string;
+  /** Whose sign-in opened it. Null for one from before this was recorded. */
+  provider: Provider | null;
+  /** It was opened in local mode, and holds in no other. */
+  localMode: Flag;
+  /** When it last proved one of the account's social accounts. */
+  confirmedAt: string;
+  /** True to the hour. */
+  lastUsedAt: string;
+  expiresAt: string;
+  /** Whether its device has the app lock on. Null until the device has said. */
+  lockEnabled: Flag | null;
+}
+
 export interface AccountTables {
   users: UsersTable;
   identities: {
@@ -21,8 +39,9 @@ export interface AccountTables {
     linkedAt: string;
     refreshToken: string | null;
   };
-  /** `id` is the hash of the session token. */
-  sessions: { id: string; userId: string; createdAt: string };
+  sessions: SessionsTable;
+  /** The sessions of deleted accounts, tied to nobody, so that their devices can be told why they have ended. */
+  deleted_sessions: Pick<SessionsTable, 'id' | 'expiresAt'>;
   push_tokens: { token: string; sessionId: string; userId: string; platform: string; updatedAt: string };
   alert_prefs: { userId: string; reminders: Generated<Flag>; invites: Generated<Flag>; activity: Generated<Flag> };
 }
