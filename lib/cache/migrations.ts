@@ -31,4 +31,26 @@ export const CACHE_MIGRATIONS: readonly string[] = [
      removed INTEGER NOT NULL,
      refusal TEXT
    );`,
+  // Repeats. Release 0.2.0 skipped the exceptions and own reminders of a server that already had them, so the cursor
+  // goes back to revision 0 of each feed. Unlike no cursor at all, that also brings every deletion.
+  `CREATE TABLE exceptions (
+     scheduleId TEXT NOT NULL,
+     date TEXT NOT NULL,
+     spaceId TEXT,
+     startMs REAL,
+     endMs REAL,
+     irregular INTEGER NOT NULL,
+     json TEXT NOT NULL,
+     PRIMARY KEY (scheduleId, date)
+   );
+   CREATE INDEX exceptions_moved ON exceptions (endMs, startMs) WHERE endMs IS NOT NULL;
+   CREATE INDEX exceptions_irregular ON exceptions (scheduleId) WHERE irregular = 1;
+   CREATE TABLE own_reminders (scheduleId TEXT PRIMARY KEY, minutes INTEGER);
+   CREATE INDEX series_by_end ON schedules (endMs, startMs) WHERE span = -1;
+   UPDATE schedules SET json = json_insert(json, '$.repeat', NULL, '$.assigneeIds', json_array());
+   UPDATE outbox SET json = json_insert(json, '$.repeat', NULL, '$.assigneeIds', json_array()) WHERE kind = 'schedule';
+   UPDATE documents SET json = json_set(json, '$.cursor', (
+     SELECT group_concat(iif(place.key = 0, value, substr(value, 1, instr(value, '.')) || '0'), '_')
+     FROM json_each('["' || replace(documents.json ->> 'cursor', '_', '","') || '"]') AS place
+   )) WHERE key = 'position';`,
 ];

@@ -46,23 +46,28 @@ export async function findUnsent<Body>(sql: Sql, id: string): Promise<Unsent<Bod
 
 /**
  * The records that a `SELECT json …` finds, with every unsent one of their kind laid over them. The caller narrows the
- * result. The outbox is read first: an item confirmed between the two reads is then seen twice, never missed.
+ * result. One statement reads both, so an item that is being confirmed is neither missed nor seen twice.
  */
-export async function selectWithUnsent<Stored extends { id: string }>(
+export async function selectWithUnsent<Stored extends object>(
   sql: Sql,
   kind: OutboxKind,
   source: string,
   ...values: (string | number)[]
 ): Promise<Local<Stored>[]> {
-  const queued = await listUnsent<Stored>(sql, kind);
-  const [found] = await sql.all<{ list: string | null }>(
-    `SELECT group_concat(json) AS list FROM (${source})`,
+  const [found] = await sql.all<{ stored: string | null; queued: string }>(
+    `SELECT (SELECT group_concat(json) FROM (${source})) AS stored,
+       (SELECT json_group_array(json_array(id, json(json), removed, json(refusal)))
+        FROM outbox WHERE userId = ? AND kind = ?) AS queued`,
     ...values,
+    sql.userId,
+    kind,
   );
-  const overlaid = new Set(queued.map(({ id }) => id));
+  const stored = JSON.parse(`[${found!.stored ?? ''}]`) as Local<Stored & { id?: string }>[];
+  const queued = JSON.parse(found!.queued) as [id: string, body: Stored, removed: number, ApiErrorBody | null][];
+  const overlaid = new Set<unknown>(queued.map(([id]) => id));
   return [
-    ...(JSON.parse(`[${found?.list ?? ''}]`) as Local<Stored>[]).filter(({ id }) => !overlaid.has(id)),
-    ...queued.filter(({ removed }) => !removed).map(({ body, refusal }) => ({ ...body, unsent: { refusal } })),
+    ...stored.filter(({ id }) => !overlaid.has(id)),
+    ...queued.filter(([, , removed]) => !removed).map(([, body, , refusal]) => ({ ...body, unsent: { refusal } })),
   ];
 }
 

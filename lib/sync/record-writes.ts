@@ -32,7 +32,8 @@ export type Outgoing<Content> = Queued<Content & Versioned>;
 export interface RecordKind<Stored, Content> {
   outbox: OutboxKind;
   subject: Subject;
-  path: string;
+  /** The collection's address, or how to make one record's. */
+  path: string | ((id: string) => string);
   /** The fields of its content. Those in one group change together. */
   fields: readonly (readonly (keyof Content)[])[];
   find(sql: Sql, id: string): Promise<Stored | null>;
@@ -46,6 +47,8 @@ export interface RecordKind<Stored, Content> {
 export interface RecordWrites<Stored, Content> {
   subject: Subject;
   queue(account: Account, record: Stored, removed?: boolean): Promise<void>;
+  /** Changes a record that is still queued, with no other change in between. Gives false if it is not queued. */
+  amend(account: Account, id: string, change: (queued: Stored) => Stored): Promise<boolean>;
   /** Asks the server, keeps its answer, and takes any queued version off the queue. */
   writeNow<Input>(account: Account, id: string, write: Write<Input, Stored | Tombstone>): Promise<Stored | Tombstone>;
   /** Gives false when a later change to the same field won; the server has then put this one in the Inbox. */
@@ -63,6 +66,8 @@ function notBefore(savedAt: string, earlier?: Versioned | null): string {
 export function recordWrites<Stored extends Outgoing<Content> & { deleted: false }, Content extends object>(
   kind: RecordKind<Stored, Content>,
 ): RecordWrites<Stored, Content> {
+  const pathOf = (id: string): string => (typeof kind.path === 'string' ? `${kind.path}/${id}` : kind.path(id));
+
   function keepAnswer(account: Account, answer: Stored | Tombstone, sent?: Unsent): Promise<void> {
     return account.cache.transaction(async (sql) => {
       await kind.store(sql, [answer]);
@@ -71,12 +76,12 @@ export function recordWrites<Stored extends Outgoing<Content> & { deleted: false
   }
 
   async function remove(account: Account, id: string): Promise<Tombstone> {
-    await account.request('DELETE', `${kind.path}/${id}`);
+    await account.request('DELETE', pathOf(id));
     return { id, deleted: true };
   }
 
   function fetchLatest(account: Account, id: string): Promise<Stored | null> {
-    return account.request<Stored>('GET', `${kind.path}/${id}`).catch((error: unknown) => {
+    return account.request<Stored>('GET', pathOf(id)).catch((error: unknown) => {
       if (isApiError(error, 'not_found')) return null;
       throw error;
     });
@@ -102,13 +107,28 @@ export function recordWrites<Stored extends Outgoing<Content> & { deleted: false
     return { ...outgoing({ ...edit, content }), base: (conflicts ? original : latest).updatedAt };
   }
 
+  function announceQueued(account: Account): void {
+    account.invalidate(kind.subject, 'outbox');
+    void account.sync();
+  }
+
   const writes: RecordWrites<Stored, Content> = {
     subject: kind.subject,
 
     async queue(account, record, removed = false) {
       await enqueue(account.cache, kind.outbox, record, removed);
-      account.invalidate(kind.subject, 'outbox');
-      void account.sync();
+      announceQueued(account);
+    },
+
+    async amend(account, id, change) {
+      let isQueued = false;
+      await account.cache.transaction(async (sql) => {
+        const item = await findUnsent<Stored>(sql, id);
+        if (item) await enqueue(sql, kind.outbox, change(item.body), item.removed);
+        isQueued = Boolean(item);
+      });
+      if (isQueued) announceQueued(account);
+      return isQueued;
     },
 
     writeNow: (account, id, write) =>

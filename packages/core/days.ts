@@ -5,7 +5,7 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-function utcDay(ms: number): string {
+export function utcDay(ms: number): string {
   return new Date(ms).toISOString().slice(0, 10);
 }
 
@@ -24,6 +24,15 @@ export function shiftDay(day: string, by: number): string {
 
 export function daysApart(from: string, to: string): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+export function yearOfDay(day: string): number {
+  return Number(day.slice(0, 4));
+}
+
+/** 0 is Sunday. */
+export function weekdayOf(day: string): number {
+  return new Date(day).getUTCDay();
 }
 
 export function monthOfDay(day: string): string {
@@ -48,14 +57,14 @@ export function daysFrom(first: string, count: number): string[] {
   return Array.from({ length: count }, (_, offset) => shiftDay(first, offset));
 }
 
-/** The Sunday-to-Saturday week that holds the day. */
-export function weekAround(day: string): string[] {
-  return daysFrom(shiftDay(day, -new Date(day).getUTCDay()), 7);
+/** The week that holds the day. A `firstWeekday` of 0 is Sunday. */
+export function weekAround(day: string, firstWeekday = 0): string[] {
+  return daysFrom(shiftDay(day, -((weekdayOf(day) + 7 - firstWeekday) % 7)), 7);
 }
 
 /** The whole weeks that cover the month. */
-export function weeksCovering(month: string): string[] {
-  const first = weekAround(`${month}-01`)[0]!;
+export function weeksCovering(month: string, firstWeekday = 0): string[] {
+  const first = weekAround(`${month}-01`, firstWeekday)[0]!;
   return daysFrom(first, Math.ceil((daysApart(first, lastDayOf(month)) + 1) / 7) * 7);
 }
 
@@ -64,9 +73,17 @@ export function startsAt(schedule: Pick<Schedule, 'start' | 'allDay'>): number {
   return schedule.allDay ? localMidnight(schedule.start).getTime() : Date.parse(schedule.start);
 }
 
-/** When the reminder rings, counted in real minutes before the start; null when there is none. */
+export const ALL_DAY_RING_HOUR = 9;
+
+/**
+ * When the reminder rings; null when there is none. It counts real minutes before the start or, for an all-day schedule,
+ * whole days before local 09:00.
+ */
 export function ringsAt(schedule: Pick<Schedule, 'start' | 'allDay' | 'reminderMin'>): number | null {
-  return schedule.reminderMin === null ? null : startsAt(schedule) - schedule.reminderMin * MINUTE_MS;
+  if (schedule.reminderMin === null) return null;
+  const lead = schedule.reminderMin * MINUTE_MS;
+  if (!schedule.allDay) return Date.parse(schedule.start) - lead;
+  return localMidnight(shiftDay(schedule.start, -Math.floor(lead / DAY_MS))).setHours(ALL_DAY_RING_HOUR);
 }
 
 /**

@@ -1,5 +1,6 @@
 // Why a field was refused, in a form that the server can send and the app can translate.
 import type { z } from 'zod';
+import { ApiError } from './api-error';
 
 const WORDING = {
   required: 'is required',
@@ -10,6 +11,15 @@ const WORDING = {
   bad_characters: 'holds characters that cannot be stored',
   bad_date: 'is not a date from 1900 to 2200',
   before_start: 'is before the start',
+  bad_rule: 'is not a supported repeat rule',
+  interval_too_large: 'has an interval of more than {limit}',
+  too_many_times: 'repeats more than {limit} times',
+  no_dates: 'yields no date',
+  too_many_series: 'would make more than {limit} running series',
+  bad_zone: 'is not an IANA time zone',
+  no_occurrence: 'is not a date of this series',
+  not_member: 'names someone who is not in the space',
+  window_too_long: 'is more than {limit} years after the start',
   invalid: 'is not valid',
 } as const;
 
@@ -31,4 +41,14 @@ export function problemOf(issue: z.core.$ZodIssue): FieldProblem {
   // An issue holds its input only when parsed with `reportInput`.
   const missing = issue.code === 'invalid_type' && 'input' in issue && issue.input === undefined;
   return { field: issue.path.join('.'), problem: missing ? 'required' : 'invalid', ...own };
+}
+
+/** The refusal of a field for a reason that no schema can see. */
+export function invalidField(field: string, problem: Problem, limit?: number): ApiError {
+  return new ApiError('invalid_input', {
+    field,
+    problem,
+    limit,
+    message: `${field} ${failing(problem, limit).message}`,
+  });
 }

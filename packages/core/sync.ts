@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { alertPrefsSchema, identitySchema, userSchema } from './account';
 import { uuidField, tombstoneSchema } from './fields';
-import { scheduleSchema } from './schedule';
+import { exceptionSchema, ownReminderSchema, scheduleSchema } from './schedule';
 import { memberSchema, spaceSchema } from './space';
 
 /** `GET /me`: the person and everything that frames their schedules. Only active members are listed. */
@@ -12,7 +12,13 @@ export const householdSchema = z.object({
   prefs: alertPrefsSchema,
   /** The spaces in which this person is a child's guardian; left out when there are none. */
   childSpaceIds: z.array(z.string()).optional(),
-  spaces: z.array(spaceSchema.extend({ members: z.array(memberSchema) })),
+  spaces: z.array(
+    spaceSchema.extend({
+      members: z.array(memberSchema),
+      /** Only the person's own reminders ring for this space; left out when false. */
+      muted: z.boolean().optional(),
+    }),
+  ),
 });
 export type Household = z.infer<typeof householdSchema>;
 export type HouseholdSpace = Household['spaces'][number];
@@ -23,6 +29,9 @@ export type Topic = (typeof TOPICS)[number];
 /** `GET /schedules?since=`. */
 export const changesSchema = z.object({
   items: z.array(z.discriminatedUnion('deleted', [scheduleSchema, tombstoneSchema])),
+  /** These two are left out when empty. */
+  exceptions: z.array(exceptionSchema).optional(),
+  ownReminders: z.array(ownReminderSchema).optional(),
   cursor: z.string(),
   more: z.boolean(),
   spaceIds: z.array(z.string()),
@@ -32,8 +41,15 @@ export const changesSchema = z.object({
   unread: z.boolean(),
   /** The cursor is ahead of the server, as after a restored backup: drop every schedule and take these instead. */
   reset: z.boolean().optional(),
+  /** Names the database, so that a device can tell when it meets another. */
+  databaseId: z.string().optional(),
 });
 export type Changes = z.infer<typeof changesSchema>;
+export type ScheduleChanges = Partial<Pick<Changes, 'items' | 'exceptions' | 'ownReminders'>>;
+
+export function holdsChanges({ items, exceptions, ownReminders }: ScheduleChanges): boolean {
+  return [items, exceptions, ownReminders].some((list) => list?.length);
+}
 
 /** The first frame that a device sends on the `/live` WebSocket. It also stores the device's PushToken. */
 export const liveHello = z.object({

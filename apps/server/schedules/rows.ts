@@ -20,6 +20,8 @@ export function scheduleOf(row: ScheduleRow): Schedule {
     allDay: row.allDay === 1,
     reminderMin: row.reminderMin,
     memo: row.memo,
+    repeat: null,
+    assigneeIds: [],
     done: row.done === 1,
     doneBy: row.doneBy,
     externalEventId: row.externalEventId,

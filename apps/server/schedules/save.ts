@@ -66,7 +66,7 @@ async function missedAMove(write: Write, { id, userId, input }: Edit, row: Sched
 async function settleEdit(write: Write, edit: Edit, row: ScheduleRow): Promise<void> {
   const { id, userId, input } = edit;
   const lose = (winnerId: string | null): Promise<void> =>
-    addToInboxes(write, [userId], aboutSchedule('edit_lost', id, input, winnerId));
+    addToInboxes(write, [userId], aboutSchedule('edit_lost', id, contentOf(input), winnerId));
   if (await missedAMove(write, edit, row)) return lose(row.ownerId);
 
   if (!(await canSee(write.db, userId, row))) throw new ApiError('not_found');

@@ -38,8 +38,12 @@ test("C4: a day's reminder across the clock change rings 24 real hours earlier",
   const schedule = timed('2027-03-14T09:00', '2027-03-14T10:00');
   expect(days.ringsAt({ ...schedule, reminderMin: 1440 })).toBe(Date.parse('2027-03-13T08:00-05:00'));
   expect(days.ringsAt({ ...schedule, reminderMin: null })).toBeNull();
-  expect(days.ringsAt({ allDay: true, start: '2027-03-15', reminderMin: 10 })).toBe(
-    Date.parse('2027-03-14T23:50-04:00'),
+  // An all-day one keeps to 09:00 on either side of the change.
+  const allDay = ([0, 10, 1440] as const).map((reminderMin) =>
+    days.ringsAt({ allDay: true, start: '2027-03-14', reminderMin }),
+  );
+  expect(allDay).toEqual(
+    ['2027-03-14T09:00-04:00', '2027-03-14T09:00-04:00', '2027-03-13T09:00-05:00'].map(Date.parse),
   );
 });
 
