@@ -78,5 +78,5 @@ export async function createSampleHousehold(write: Write, input: SampleInput): P
       await addComment(write, people[comment.by]!, { postId, body: comment[language] });
   }
   await fillSampleLedger(write, mum, input);
-  return openSession(write, mum);
+  return openSession(write, mum, { provider: 'kakao', localMode: true });
 }

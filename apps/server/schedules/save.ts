@@ -28,9 +28,10 @@ export async function storeEdit(
   const feedId = input.spaceId ?? userId;
   const formerReaderIds = current && row && row.feedId !== feedId ? await leaveFeed(write, row) : undefined;
   const { rev, readerIds } = await advanceFeed(write, { feedId, spaceId: input.spaceId });
+  const { repeat, assigneeIds, ...plain } = contentOf(input);
   const version = {
     ...columns,
-    ...contentOf(input),
+    ...plain,
     allDay: flag(input.allDay),
     updatedAt: nextVersion(row, noLaterThan(write.at, input.updatedAt)),
     updatedBy: current && sameContent(current, input) ? row?.updatedBy : userId,
@@ -94,7 +95,8 @@ export async function saveSchedule(
   id: string,
   input: ScheduleInput,
 ): Promise<Schedule | Tombstone> {
-  const parts = ['schedule', id, contentOf(input), input.updatedAt, input.baseUpdatedAt ?? null];
+  const { repeat, assigneeIds, ...plain } = contentOf(input);
+  const parts = ['schedule', id, plain, input.updatedAt, input.baseUpdatedAt ?? null];
   if (!(await isReplay(write, userId, parts))) {
     if (input.spaceId) await requireRole(write.db, userId, input.spaceId, 'editSchedules');
     const row = await findRow(write.db, id);
