@@ -1,8 +1,8 @@
 // How pages and sheets are presented. Both are drawn by the JS stack, so they stay under the lock's cover.
 import type { StackCardStyleInterpolator, StackNavigationOptions } from 'expo-router/js-stack';
-import { useReducedMotion } from 'react-native-reanimated';
 import { GAP } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
+import { useReducedMotion } from '@/lib/device/motion';
 
 // The card holds the backdrop too, so it fades in as it rises a little.
 const rise: StackCardStyleInterpolator = ({ current: { progress } }) => ({
