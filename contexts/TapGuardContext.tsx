@@ -18,8 +18,9 @@ function createTapGuard(): TapGuard {
     accepts(press, guarded) {
       // A key or a screen reader presses no spot.
       const { pageX: x, pageY: y } = press?.nativeEvent ?? {};
-      if (!x || !y) return true;
-      const at = performance.now();
+      if (!press || !x || !y) return true;
+      // When the finger touched, since the first tap's work may delay the handling of the second.
+      const at = press.nativeEvent.timestamp ?? press.timeStamp;
       if (last && at - last.at < DOUBLE_TAP_MS && Math.hypot(x - last.x, y - last.y) < SAME_SPOT_POINTS) return false;
       last = guarded ? { x, y, at } : undefined;
       return true;

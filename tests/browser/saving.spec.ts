@@ -1,6 +1,6 @@
 // Saving through lost answers, slow answers, double taps and other people's changes.
 import { randomUUID } from 'node:crypto';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import {
   addSchedule,
   button,
@@ -21,6 +21,7 @@ import {
 } from './harness';
 import { holdAnswer, loseAnswer } from './harness/network';
 import { agree } from './harness/steps';
+import { doubleTap } from './harness/taps';
 
 const failure = (page: Page) => page.getByRole('alert').filter({ hasText: 'Can’t reach the server' });
 const question = (page: Page) => page.getByRole('alertdialog');
@@ -29,29 +30,6 @@ const eventsOf = async (person: Account) => (await listed(person, '/inbox')).map
 
 async function retry(page: Page) {
   await button(failure(page), 'Retry').click();
-}
-
-/** Two taps on one spot, `apartMs` apart by the page's clock, with the first one's effect drawn in between. */
-async function doubleTap(target: Locator, apartMs: number, firstTapShows: () => Promise<void>) {
-  const page = target.page();
-  await target.hover();
-  const { x, y, width, height } = (await target.boundingBox())!;
-  const began = await page.evaluate(() => performance.now());
-  const tapAt = async (time: number) => {
-    // However slow the machine is, the app reads this time during the tap.
-    await page.evaluate((fixed) => {
-      const { now } = performance;
-      const during = () => {
-        performance.now = () => fixed;
-        setTimeout(() => (performance.now = now));
-      };
-      addEventListener('click', during, { capture: true, once: true });
-    }, time);
-    await page.mouse.click(x + width / 2, y + height / 2);
-  };
-  await tapAt(began - 1000);
-  await firstTapShows();
-  await tapAt(began - 1000 + apartMs);
 }
 
 test('C32 and C38: a comment is never overwritten by the next, nor lost to a notification', async ({ world }) => {

@@ -6,7 +6,7 @@ test('C37: a second touch on the same spot makes no second invite, and a later o
   await app.launch({ as: mina, link: `/space/${space.id}?tab=members` });
   async function touchAfter(ms: number) {
     await clock.advance(ms);
-    fireEvent.press(await control('Create invite'), { nativeEvent: { pageX: 200, pageY: 400 } });
+    fireEvent.press(await control('Create invite'), { nativeEvent: { pageX: 200, pageY: 400, timestamp: Date.now() } });
     await settle();
     return (await mina.call('GET', `/invites?spaceId=${space.id}`)).items.length;
   }
