@@ -53,7 +53,9 @@ export function useCategoryNames(): (id: string) => string {
 }
 
 export function useRecurringItems(): Remote<RecurringItem[]> {
-  return useItems(RECURRING);
+  const { data, ...source } = useItems(RECURRING);
+  // A list that version 0.2.0 cached has no memos.
+  return { ...source, data: useMemo(() => data?.map((item) => ({ ...item, memo: item.memo ?? '' })), [data]) };
 }
 
 export interface LedgerMonth {

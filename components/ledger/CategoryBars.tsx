@@ -13,6 +13,13 @@ const DIGIT_WIDTH = 0.6 * TYPE_SCALE.control.fontSize;
 // With less than this for the margins, a name and a bar, the bar takes a line of its own.
 const ROOM_BESIDE_SUM = 5 * SIZE.touch + GAP.lg;
 const SHORTEST_BAR_PERCENT = 2;
+const NAME_SHARE = 0.28;
+const MARGINS = 4 * GAP.lg;
+
+/** Roughly: a Latin letter is half as wide as it is tall, and Hangul is square. */
+function widthOf(name: string): number {
+  return (name.replace(/[^ -ɏ]/gu, '..').length * TYPE_SCALE.control.fontSize) / 2;
+}
 
 export function CategoryBars({ totals, nameOf }: { totals: MonthTotals; nameOf: (id: string) => string }): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +28,10 @@ export function CategoryBars({ totals, nameOf }: { totals: MonthTotals; nameOf: 
   const largest = totals.byCategory[0]?.amount;
   if (!largest) return null;
   const sumWidth = groupedDigits(largest).length * DIGIT_WIDTH;
-  const stacked = width / scale < sumWidth + ROOM_BESIDE_SUM;
+  const nameRoom = (NAME_SHARE * (Math.min(width, SIZE.content) - MARGINS)) / scale;
+  // A name is never cut, since two may differ only at the end.
+  const longName = totals.byCategory.some(({ categoryId }) => widthOf(nameOf(categoryId)) > nameRoom);
+  const stacked = longName || width / scale < sumWidth + ROOM_BESIDE_SUM;
 
   return (
     <Card title={t('ledger.chart.title')} role="region" aria-label={t('ledger.chart.title')}>
@@ -40,7 +50,7 @@ export function CategoryBars({ totals, nameOf }: { totals: MonthTotals; nameOf: 
         return (
           <View key={categoryId} accessible role="img" aria-label={spoken} style={styles.item}>
             <View style={[styles.line, stacked && styles.wrapping]}>
-              <Txt variant="control" numberOfLines={2} style={stacked ? styles.whole : styles.name}>
+              <Txt variant="control" style={stacked ? styles.whole : styles.name}>
                 {name}
               </Txt>
               {!stacked && bar}
@@ -62,6 +72,6 @@ const styles = StyleSheet.create({
   wrapping: { flexWrap: 'wrap' },
   whole: { flexShrink: 1 },
   fill: { flex: 1 },
-  name: { width: '28%' },
+  name: { width: `${100 * NAME_SHARE}%` },
   sum: { marginLeft: 'auto', textAlign: 'right', fontWeight: '600' },
 });

@@ -8,9 +8,10 @@ import { GAP } from '@/constants';
 import { useAction } from '@/hooks/useAction';
 import { useOffline } from '@/hooks/useHousehold';
 import { useRecordSave } from '@/hooks/useRecordSave';
-import { wonText } from '@/lib/i18n/format';
+import { dayText, wonText } from '@/lib/i18n/format';
 import { saveEntry } from '@/lib/ledger/entry-writes';
 import type { LocalEntry } from '@/lib/ledger/stored-entries';
+import { titleOf } from '@/lib/ledger/wording';
 import { MoneyRow } from './MoneyRow';
 
 function ConfirmButton({ entry, title }: { entry: LocalEntry; title: string }): ReactNode {
@@ -33,17 +34,20 @@ function ConfirmButton({ entry, title }: { entry: LocalEntry; title: string }): 
 export const EntryRow = memo(function EntryRow({
   entry,
   category,
+  dated,
 }: {
   entry: LocalEntry;
   category: string;
+  /** Says its day, since it is listed outside it. */
+  dated: boolean;
 }): ReactNode {
   const { t } = useTranslation();
   const { id, type, amount, memo: note, unsent } = entry;
   const { cramped } = useTextRoom();
   const planned = entry.status === 'planned';
-  const title = note.split('\n')[0] || category;
+  const title = titleOf(entry, category);
   const lines = [
-    note && category,
+    [dated && dayText(entry.date, 'short'), note && category].filter(Boolean).join(' · '),
     planned && t(`ledger.entry.planned.${type}`, { amount: wonText(amount) }),
     unsent && !unsent.refusal && t('schedule.unsent'),
   ];

@@ -79,6 +79,7 @@ export function EntrySheet({ original, deleted, date }: EntrySheetProps): ReactN
       <RowGroup>
         <DateTimeRow
           label={t('ledger.entry.when')}
+          dateLabel={t('ledger.entry.whenSpoken')}
           day={values.date}
           onDayChange={(day) => change({ date: day })}
           error={errors.date}

@@ -2,10 +2,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { monthOfDay } from '@core/days';
 import { Card, SectionBoundary, Tappable, Txt } from '@/components/ui';
-import { CORNER, GAP } from '@/constants';
+import { CORNER, GAP, SIZE } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useIsChild } from '@/hooks/useHousehold';
 import { useLedgerMonth } from '@/hooks/useLedger';
@@ -26,16 +26,16 @@ function NetOfThisMonth(): ReactNode {
   return (
     <Tappable
       aria-label={[title, line, figure].filter(Boolean).join(', ')}
-      onPress={() => router.navigate({ pathname: '/ledger', params: { month } })}
+      onPress={() => router.navigate('/ledger')}
       style={styles.target}
     >
       <Card style={styles.card}>
-        <View style={styles.words}>
-          <Txt variant="heading">{title}</Txt>
-          <Txt variant="quiet">{line}</Txt>
-        </View>
+        <Txt variant="control" tone="quiet" style={styles.words}>
+          {title}
+        </Txt>
+        {net === undefined && !waiting && <Txt variant="quiet">{line}</Txt>}
         {net !== undefined && (
-          <Txt variant="figure" tone={netTone(net)}>
+          <Txt variant="sum" tone={netTone(net)}>
             {figure}
           </Txt>
         )}
@@ -56,6 +56,14 @@ export function LedgerNetCard(): ReactNode {
 
 const styles = StyleSheet.create({
   target: { borderRadius: CORNER.lg },
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: GAP.xs },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    rowGap: 0,
+    minHeight: SIZE.touch,
+    paddingVertical: GAP.sm,
+  },
   words: { flexGrow: 1, flexShrink: 1 },
 });

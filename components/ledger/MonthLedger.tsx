@@ -4,25 +4,23 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, EmptyNote, ErrorNote, PageList } from '@/components/ui';
+import { EmptyNote, ErrorNote, PageList } from '@/components/ui';
 import { GAP } from '@/constants';
 import { useOffline } from '@/hooks/useHousehold';
 import { useCategoryNames, useLedgerMonth } from '@/hooks/useLedger';
-import { dayText } from '@/lib/i18n/format';
-import type { LocalEntry } from '@/lib/ledger/stored-entries';
+import { useLocalDay } from '@/hooks/useNow';
+import { blocksOf, type EntryBlock } from '@/lib/ledger/blocks';
 import { CategoryBars } from './CategoryBars';
-import { EntryRow } from './EntryRow';
+import { EntryCard } from './EntryCard';
 import { MonthTotalsCard } from './MonthTotalsCard';
 
-const DAYS_FIRST_DRAWN = 6;
+// Enough to fill a screen under the totals; the rest follow as the list is scrolled.
+const ROWS_FIRST_DRAWN = 10;
+const SCREENS_KEPT = 5;
 
-function daysOf(entries: readonly LocalEntry[] = []): [string, LocalEntry[]][] {
-  const days = new Map<string, LocalEntry[]>();
-  for (const entry of entries) {
-    if (!days.has(entry.date)) days.set(entry.date, []);
-    days.get(entry.date)!.push(entry);
-  }
-  return [...days];
+function blocksFirstDrawn(blocks: readonly EntryBlock[]): number {
+  let rows = 0;
+  return blocks.findIndex(({ entries }) => (rows += entries.length) >= ROWS_FIRST_DRAWN) + 1 || ROWS_FIRST_DRAWN;
 }
 
 export function MonthLedger({ month, onChoose }: { month: string; onChoose: (month: string) => void }): ReactNode {
@@ -30,19 +28,23 @@ export function MonthLedger({ month, onChoose }: { month: string; onChoose: (mon
   const source = useLedgerMonth(month);
   const { data, error, retry } = source;
   const nameOf = useCategoryNames();
-  const days = useMemo(() => daysOf(data?.entries), [data]);
+  const today = useLocalDay();
+  const blocks = useMemo(() => blocksOf(data?.entries ?? [], today), [data, today]);
+  const screenful = blocksFirstDrawn(blocks);
   // Offline, the banner already says why what is shown may be old.
   const outdated = !useOffline() && data && Boolean(error);
   const add = (): void => router.push({ pathname: '/ledger/entry/new', params: { month } });
 
   return (
     <PageList
-      data={days}
-      keyExtractor={([day]) => day}
-      initialNumToRender={DAYS_FIRST_DRAWN}
-      contentContainerStyle={styles.spaced}
+      data={blocks}
+      renderItem={({ item }) => <EntryCard block={item} nameOf={nameOf} />}
+      initialNumToRender={screenful}
+      maxToRenderPerBatch={screenful}
+      windowSize={SCREENS_KEPT}
+      contentContainerStyle={styles.joined}
       ListHeaderComponent={
-        <View style={styles.spaced}>
+        <View style={styles.head}>
           <MonthTotalsCard month={month} onChoose={onChoose} source={source} />
           {outdated && <ErrorNote compact error={error} onRetry={retry} />}
           {data && <CategoryBars totals={data.totals} nameOf={nameOf} />}
@@ -57,15 +59,8 @@ export function MonthLedger({ month, onChoose }: { month: string; onChoose: (mon
           />
         )
       }
-      renderItem={({ item: [day, entries] }) => (
-        <Card title={dayText(day, 'inMonth')} role="region" aria-label={dayText(day)}>
-          {entries.map((entry) => (
-            <EntryRow key={entry.id} entry={entry} category={nameOf(entry.categoryId)} />
-          ))}
-        </Card>
-      )}
     />
   );
 }
 
-const styles = StyleSheet.create({ spaced: { gap: GAP.md } });
+const styles = StyleSheet.create({ joined: { gap: 0 }, head: { gap: GAP.md, paddingBottom: GAP.md - GAP.hair } });

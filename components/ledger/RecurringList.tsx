@@ -8,6 +8,7 @@ import { EmptyNote, PendingNote, RowGroup } from '@/components/ui';
 import { GAP } from '@/constants';
 import { useCategoryNames, useRecurringItems } from '@/hooks/useLedger';
 import { dayText, monthText } from '@/lib/i18n/format';
+import { titleOf } from '@/lib/ledger/wording';
 import { MoneyRow } from './MoneyRow';
 
 export function addRecurring(): void {
@@ -26,16 +27,18 @@ export function RecurringList(): ReactNode {
   return (
     <RowGroup hint={t('ledger.recurring.hint')}>
       {source.data.map((item) => {
-        const { id, categoryId, nextDue, endMonth } = item;
+        const { id, categoryId, memo, nextDue, overdueOn, endMonth } = item;
         const facts = [
+          memo && nameOf(categoryId),
           nextDue ? t('ledger.recurring.nextDue', { day: dayText(nextDue, 'short') }) : t('ledger.recurring.ended'),
           nextDue && endMonth && t('ledger.recurring.until', { month: monthText(endMonth) }),
         ];
         return (
           <View key={id} style={styles.item}>
             <MoneyRow
-              title={nameOf(categoryId)}
+              title={titleOf(item, nameOf(categoryId))}
               lines={facts.flatMap((fact) => fact || [])}
+              warning={overdueOn ? t('ledger.recurring.overdue', { day: dayText(overdueOn) }) : undefined}
               sum={item}
               path={`/ledger/recurring/${id}/edit`}
             />

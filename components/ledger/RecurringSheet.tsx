@@ -14,7 +14,7 @@ import { deleteRecurring, saveRecurring } from '@/lib/ledger/list-writes';
 import { EndMonthField } from './EndMonthField';
 import { MoneyFields, NO_MONEY, type MoneyValues } from './MoneyFields';
 
-type RecurringValues = MoneyValues & Pick<RecurringItem, 'startMonth' | 'endMonth'> & { dayOfMonth: string };
+type RecurringValues = MoneyValues & Pick<RecurringItem, 'memo' | 'startMonth' | 'endMonth'> & { dayOfMonth: string };
 
 export function RecurringSheet({ original }: { original?: RecurringItem }): ReactNode {
   const { t } = useTranslation();
@@ -25,16 +25,16 @@ export function RecurringSheet({ original }: { original?: RecurringItem }): Reac
     original?.id,
     original
       ? { ...original, amount: String(original.amount), dayOfMonth: String(original.dayOfMonth) }
-      : { ...NO_MONEY, dayOfMonth: '', startMonth: current, endMonth: null },
+      : { ...NO_MONEY, memo: '', dayOfMonth: '', startMonth: current, endMonth: null },
   );
-  const { amount, categoryId, dayOfMonth, endMonth } = values;
+  const { amount, categoryId, memo, dayOfMonth, endMonth } = values;
   const save = useAction(
     async () => {
       const numbers = { amount: typedNumber(amount), dayOfMonth: typedNumber(dayOfMonth) };
       await saveRecurring(account, id, recurringInput.parse({ ...values, ...numbers }, { reportInput: true }));
       sheet.current?.leave();
     },
-    { amount, categoryId, dayOfMonth, endMonth },
+    { amount, categoryId, memo, dayOfMonth, endMonth },
   );
 
   return (
@@ -54,6 +54,14 @@ export function RecurringSheet({ original }: { original?: RecurringItem }): Reac
         value={dayOfMonth}
         onChangeText={(typed) => change({ dayOfMonth: typed })}
         error={save.errors.dayOfMonth}
+      />
+      <TextField
+        label={t('schedule.form.memo')}
+        placeholder={t('ledger.recurring.memoHint')}
+        returnKeyType="done"
+        value={memo}
+        onChangeText={(typed) => change({ memo: typed })}
+        error={save.errors.memo}
       />
       <EndMonthField
         value={endMonth}

@@ -8,6 +8,8 @@ import { Txt } from './Txt';
 
 export interface DateTimeRowProps {
   label: string;
+  /** What a screen reader calls the date, if not "<label> date". */
+  dateLabel?: string;
   /** `YYYY-MM-DD`. */
   day: string;
   onDayChange: (day: string) => void;

@@ -30,7 +30,15 @@ function pickerValues(
   };
 }
 
-export function DateTimeRow({ label, day, time, onDayChange, onTimeChange, error }: DateTimeRowProps): ReactNode {
+export function DateTimeRow({
+  label,
+  dateLabel,
+  day,
+  time,
+  onDayChange,
+  onTimeChange,
+  error,
+}: DateTimeRowProps): ReactNode {
   const { t } = useTranslation();
   const { hour12, firstWeekday } = useConventions();
   const { accent, scheme } = usePalette();
@@ -58,7 +66,7 @@ export function DateTimeRow({ label, day, time, onDayChange, onTimeChange, error
 
   const pill = (own: PickerMode, text: string): ReactNode => (
     <Tappable
-      aria-label={t(own === 'date' ? 'common.dateOf' : 'common.timeOf', { label })}
+      aria-label={own === 'date' ? (dateLabel ?? t('common.dateOf', { label })) : t('common.timeOf', { label })}
       aria-valuetext={text}
       aria-expanded={mode === own}
       onPress={() => {

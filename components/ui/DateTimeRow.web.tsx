@@ -61,11 +61,19 @@ function InputPill({ type, label, value, onChange }: InputPillProps): ReactNode 
   );
 }
 
-export function DateTimeRow({ label, day, time, onDayChange, onTimeChange, error }: DateTimeRowProps): ReactNode {
+export function DateTimeRow({
+  label,
+  dateLabel,
+  day,
+  time,
+  onDayChange,
+  onTimeChange,
+  error,
+}: DateTimeRowProps): ReactNode {
   const { t } = useTranslation();
   return (
     <DateTimeLayout label={label} error={error}>
-      <InputPill type="date" label={t('common.dateOf', { label })} value={day} onChange={onDayChange} />
+      <InputPill type="date" label={dateLabel ?? t('common.dateOf', { label })} value={day} onChange={onDayChange} />
       {time !== undefined && (
         <InputPill type="time" label={t('common.timeOf', { label })} value={time} onChange={onTimeChange} />
       )}

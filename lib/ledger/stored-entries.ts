@@ -28,6 +28,7 @@ export async function findEntry(sql: Sql, id: string): Promise<LocalEntry | null
 /** The latest day first, and within a day the latest written. */
 export async function entriesOfMonth(sql: Sql, month: string): Promise<LocalEntry[]> {
   const found = await selectWithUnsent<LedgerEntry>(sql, 'entry', 'SELECT json FROM entries WHERE month = ?', month);
-  const order = ({ date, updatedAt, id }: LocalEntry): string => date + updatedAt + id;
-  return found.filter(({ date }) => monthOfDay(date) === month).sort((a, b) => (order(a) < order(b) ? 1 : -1));
+  const isEarlier = (a: LocalEntry, b: LocalEntry): boolean =>
+    a.date !== b.date ? a.date < b.date : a.updatedAt !== b.updatedAt ? a.updatedAt < b.updatedAt : a.id < b.id;
+  return found.filter(({ date }) => monthOfDay(date) === month).sort((a, b) => (isEarlier(a, b) ? 1 : -1));
 }

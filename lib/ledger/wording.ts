@@ -8,6 +8,11 @@ export function flowText({ type, amount }: Pick<EntryContent, 'type' | 'amount'>
   return wonText(type === 'income' ? amount : -amount, { signed: true });
 }
 
+/** The memo's first line, or else the category's name. */
+export function titleOf({ memo }: Pick<EntryContent, 'memo'>, category: string): string {
+  return memo.split('\n')[0] || category;
+}
+
 /** The day of the month that is closest to today. */
 export function dayNearest(today: string, month: string): string {
   if (month === monthOfDay(today)) return today;

@@ -1,6 +1,6 @@
-// The ledger's arithmetic: a month's totals, the months that a recurring item covers, and reading a typed number.
+// The ledger's rules: a month's totals, names that clash, the months of a recurring item, and reading a typed number.
 import { shiftMonth } from './days';
-import type { EntryContent, MoneyFlow, MonthTotals, RecurringInput } from './ledger';
+import type { Category, EntryContent, MoneyFlow, MonthTotals, RecurringInput } from './ledger';
 
 /** Planned entries are summed apart, and count towards nothing else. */
 export function totalsOf(entries: readonly EntryContent[]): MonthTotals {
@@ -23,6 +23,13 @@ export function totalsOf(entries: readonly EntryContent[]): MonthTotals {
       .map(([categoryId, amount]) => ({ categoryId, amount }))
       .sort((a, b) => b.amount - a.amount || (a.categoryId < b.categoryId ? -1 : 1)),
   };
+}
+
+type Named = Pick<Category, 'kind' | 'name'>;
+
+/** The categories of the same kind, archived or not, that a person could not tell from this one. */
+export function namesakes<Item extends Named>(categories: readonly Item[], { kind, name }: Named): Item[] {
+  return categories.filter((other) => other.kind === kind && other.name.toLowerCase() === name.toLowerCase());
 }
 
 export function recursIn(item: Pick<RecurringInput, 'startMonth' | 'endMonth' | 'active'>, month: string): boolean {

@@ -72,12 +72,15 @@ export const recurringSchema = z.object({
   type: flowField,
   amount: z.number(),
   categoryId: z.string(),
+  memo: z.string(),
   dayOfMonth: z.number(),
   startMonth: z.string(),
   endMonth: z.string().nullable(),
   active: z.boolean(),
   /** The first day, from today on, that it has still to be paid; null once it has ended. */
   nextDue: z.string().nullable(),
+  /** The latest day before today whose entry is still only planned, or null. */
+  overdueOn: z.string().nullable(),
 });
 export type RecurringItem = z.infer<typeof recurringSchema>;
 
@@ -87,6 +90,7 @@ export const recurringInput = z
     type: flowField.default('expense'),
     amount: amountField,
     categoryId: uuidField,
+    memo: paragraphsOf(LIMITS.title).optional().describe('Names its entries. When absent, the stored one stays'),
     dayOfMonth: wholeNumber(1, 31),
     startMonth: monthField,
     endMonth: monthField.nullable().default(null),

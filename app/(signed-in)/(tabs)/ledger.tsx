@@ -13,8 +13,10 @@ import { useLocalDay } from '@/hooks/useNow';
 
 export default function LedgerRoute(): ReactNode {
   const { t } = useTranslation();
-  const today = useLocalDay();
-  const shown = monthField.safeParse(useLocalSearchParams().month).data ?? monthOfDay(today);
+  const current = monthOfDay(useLocalDay());
+  const shown = monthField.safeParse(useLocalSearchParams().month).data ?? current;
+  // This month is left out of the route, so that the screen moves on with it overnight.
+  const choose = (month: string): void => router.setParams({ month: month === current ? undefined : month });
   return (
     <AdultsOnly>
       <TabPage
@@ -38,7 +40,7 @@ export default function LedgerRoute(): ReactNode {
           </>
         }
       >
-        <MonthLedger month={shown} onChoose={(month) => router.setParams({ month })} />
+        <MonthLedger month={shown} onChoose={choose} />
       </TabPage>
     </AdultsOnly>
   );

@@ -2,6 +2,8 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@core/api-error';
 import type { Category, CategoryInput, EntryContent, MoneyFlow } from '@core/ledger';
+import { namesakes } from '@core/ledger-rules';
+import { LIMITS } from '@core/limits';
 import { flag } from '../database/flag';
 import type { Db } from '../database/store';
 import { isReplay, type Write } from '../database/write';
@@ -28,11 +30,6 @@ function rowsOf(db: Db, userId: string): Promise<Row<'categories'>[]> {
   return db.selectFrom('categories').selectAll().where('userId', '=', userId).orderBy('position').execute();
 }
 
-/** Those of the same kind, archived or not, that a person could not tell from this one. */
-function namesakes(rows: Row<'categories'>[], { kind, name }: Pick<Category, 'kind' | 'name'>): Row<'categories'>[] {
-  return rows.filter((row) => row.kind === kind && row.name.toLowerCase() === name.toLowerCase());
-}
-
 async function isUsed(db: Db, id: string): Promise<boolean> {
   const usedIn = (table: 'ledger_entries' | 'recurring_items'): Promise<unknown> =>
     db.selectFrom(table).select('id').where('categoryId', '=', id).limit(1).executeTakeFirst();
@@ -45,7 +42,7 @@ function invalid(field: string, message: string): ApiError {
 
 /** In the order that they were made. The first listing adds the starters; no device has a list yet, so none is told. */
 export async function listCategories(write: Write, userId: string, language: 'en' | 'ko'): Promise<Category[]> {
-  if (!(await isReplay(write, userId, ['starter categories']))) {
+  if (!(await isReplay(write, userId, ['starter categories'], { lasting: true }))) {
     const own = await rowsOf(write.db, userId);
     const starters = Object.values(STARTERS)
       .map(({ kind, [language]: name }, index, all) => ({ kind, name, position: index - all.length }))
@@ -62,6 +59,8 @@ export async function saveCategory(write: Write, userId: string, id: string, inp
   // An earlier release stored namesakes, and each may keep its name.
   const twins = namesakes(rows, input);
   if (twins.length > 0 && !twins.some((twin) => twin.id === id)) throw new ApiError('name_taken');
+  const limit = LIMITS.categoriesPerPerson;
+  if (!before && rows.length >= limit) throw new ApiError('too_many_categories', { limit });
   if (before && before.kind !== input.kind && (await isUsed(write.db, id))) {
     throw invalid('kind', 'kind cannot change once the category has been used');
   }

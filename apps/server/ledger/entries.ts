@@ -1,7 +1,9 @@
 // Reading, saving and deleting ledger entries.
-import { lastDayOf } from '@core/days';
+import { ApiError } from '@core/api-error';
+import { lastDayOf, monthOfDay } from '@core/days';
 import type { Tombstone } from '@core/fields';
 import { sameEntry, writtenIn, type EntryContent, type EntryInput, type LedgerEntry } from '@core/ledger';
+import { LIMITS } from '@core/limits';
 import { flag } from '../database/flag';
 import type { Db } from '../database/store';
 import { isReplay, type Write } from '../database/write';
@@ -17,17 +19,26 @@ export function entryOf(row: EntryRow): LedgerEntry {
   return { ...row, deleted: false };
 }
 
-export async function entriesIn(db: Db, userId: string, month: string): Promise<LedgerEntry[]> {
-  const rows = await db
+/** A deleted entry has no date, and so is in no month. */
+function inMonth(db: Db, userId: string, month: string) {
+  return db
     .selectFrom('ledger_entries')
-    .selectAll()
     .where('userId', '=', userId)
     .where('date', '>=', `${month}-01`)
-    .where('date', '<=', lastDayOf(month))
-    .where('deleted', '=', 0)
-    .orderBy('date', 'desc')
-    .execute();
-  return rows.map(entryOf);
+    .where('date', '<=', lastDayOf(month));
+}
+
+export async function entriesIn(db: Db, userId: string, month: string): Promise<LedgerEntry[]> {
+  return (await inMonth(db, userId, month).selectAll().orderBy('date', 'desc').execute()).map(entryOf);
+}
+
+export async function requireRoomIn(db: Db, userId: string, month: string): Promise<void> {
+  const limit = LIMITS.entriesPerMonth;
+  const lastAllowed = inMonth(db, userId, month)
+    .select('date')
+    .limit(1)
+    .offset(limit - 1);
+  if (await lastAllowed.executeTakeFirst()) throw new ApiError('too_many_entries', { limit });
 }
 
 async function addLossToInbox(write: Write, { id, userId }: EntryRow, lost: EntryContent): Promise<void> {
@@ -76,6 +87,9 @@ export async function saveEntry(
   if (repeated || (row && !(await prevails(write, row, { ...input, updatedAt })))) {
     return row && !row.deleted ? entryOf(row) : { id, deleted: true };
   }
+
+  const month = monthOfDay(input.date);
+  if (!row || monthOfDay(row.date) !== month) await requireRoomIn(db, userId, month);
 
   const version = {
     ...writtenIn(input),

@@ -1,69 +1,72 @@
-// Recurring items: listing them with their next due day, and what changing one does to its entries.
-import { dayInMonth, monthOfDay, shiftMonth } from '@core/days';
+// Recurring items: listing and saving them, and what changing one does to its entries.
+import { ApiError } from '@core/api-error';
+import { dayInMonth, monthOfDay } from '@core/days';
 import { sameEntry, type RecurringInput, type RecurringItem } from '@core/ledger';
 import { monthsBefore, recursIn } from '@core/ledger-rules';
+import { LIMITS } from '@core/limits';
 import { flag } from '../database/flag';
 import type { Db } from '../database/store';
 import type { Write } from '../database/write';
 import { nextVersion } from '../schedules/rows';
 import { checkFiling } from './categories';
+import { withDueDays } from './due-days';
+import { requireRoomIn } from './entries';
 import { findOwn, requireOwn } from './owner';
-import { claimMonths, planMonths, repeatOf, repeatsOf, type Repeat } from './planning';
+import { claimMonths, planMonths, planningSpan, termsOf, recurringOf, type Terms } from './planning';
 
-/** The months that the item has claimed from `first` on, each with its entry if that is still planned. */
-function claimsFrom(db: Db, item: Repeat, first: string) {
+/** The overdue first, then the soonest, and those that have ended last. */
+export async function listRecurring(write: Write, userId: string, today: string): Promise<RecurringItem[]> {
+  const items = await recurringOf(write.db, userId);
+  await planMonths(write, items, today);
+  const order = ({ overdueOn, nextDue, id }: RecurringItem): string => `${overdueOn ?? nextDue ?? 'ended'}${id}`;
+  return (await withDueDays(write.db, items, today)).sort((a, b) => (order(a) < order(b) ? -1 : 1));
+}
+
+/** Each with the month that it was made for, which is not that of its date once it has been re-dated. */
+function plannedEntriesOf(db: Db, item: Terms) {
   return db
     .selectFrom('recurring_months')
-    .leftJoin('ledger_entries', (join) =>
-      join.onRef('ledger_entries.id', '=', 'entryId').on('status', '=', 'planned').on('deleted', '=', 0),
-    )
-    .select(['month', 'ledger_entries.id', 'date'])
+    .innerJoin('ledger_entries', 'ledger_entries.id', 'entryId')
+    .selectAll('ledger_entries')
+    .select('month')
     .where('recurring_months.recurringId', '=', item.id)
-    .where('month', '>=', first)
+    .where('status', '=', 'planned')
+    .where('deleted', '=', 0)
     .execute();
 }
 
-async function withNextDue(db: Db, item: Repeat, today: string): Promise<RecurringItem> {
-  const current = monthOfDay(today);
-  const claims = await claimsFrom(db, item, current);
-  let free = item.startMonth > current ? item.startMonth : current;
-  while (claims.some(({ month }) => month === free)) free = shiftMonth(free, 1);
-  const days = [...claims.map(({ date }) => date), recursIn(item, free) ? dayInMonth(free, item.dayOfMonth) : null];
-  return { ...item, nextDue: days.filter((day) => day !== null && day >= today).sort()[0] ?? null };
-}
-
-/** The soonest first, and those that have ended last. */
-export async function listRecurring(write: Write, userId: string, today: string): Promise<RecurringItem[]> {
-  const items = await repeatsOf(write.db, userId);
-  await planMonths(write, items, today);
-  const listed = [];
-  for (const item of items) listed.push(await withNextDue(write.db, item, today));
-  const order = ({ nextDue, id }: RecurringItem): string => `${nextDue ?? 'ended'}${id}`;
-  return listed.sort((a, b) => (order(a) < order(b) ? -1 : 1));
-}
-
 /**
- * Earlier months are closed on the old terms. Planned entries from this month on take whatever changed, and keep the
- * rest as the person left it. One that is no longer covered gives its month back, in case the item is extended.
+ * Earlier months are closed on the old terms. Planned entries dated from this month on take whatever changed, and keep
+ * the rest as the person left it. One that is no longer covered goes if it is dated from this month on or after the
+ * item's end, and gives its month back in case the item is extended.
  */
-async function carryChange(write: Write, before: Repeat, after: Repeat, today: string): Promise<void> {
+async function carryChange(write: Write, before: Terms, after: Terms, today: string): Promise<void> {
   const { db } = write;
   const current = monthOfDay(today);
-  await claimMonths(write, before, monthsBefore(current, before.startMonth));
+  const earlier = monthsBefore(current, planningSpan(today)[0]).filter((month) => month >= before.startMonth);
+  await claimMonths(
+    write,
+    earlier.map((month) => ({ item: before, month })),
+  );
 
-  for (const { month, id } of await claimsFrom(db, before, current)) {
-    if (!id) continue;
-    if (!recursIn(after, month)) {
-      await db.deleteFrom('ledger_entries').where('id', '=', id).execute();
-      await db.deleteFrom('recurring_months').where('recurringId', '=', before.id).where('month', '=', month).execute();
+  const withdrawn: string[] = [];
+  for (const entry of await plannedEntriesOf(db, before)) {
+    const { id, month } = entry;
+    const dated = monthOfDay(entry.date);
+    const pastTheEnd = after.endMonth !== null && dated > after.endMonth && month > after.endMonth;
+    if (pastTheEnd || (dated >= current && !recursIn(after, month))) {
+      withdrawn.push(id);
       continue;
     }
-    const entry = await requireOwn(db, 'ledger_entries', before.userId, id);
-    const source = (...terms: (keyof Repeat)[]): Repeat | typeof entry =>
+    if (dated < current) continue;
+    const source = (...terms: (keyof Terms)[]): Terms | typeof entry =>
       terms.some((term) => before[term] !== after[term]) ? after : entry;
     const { type, categoryId } = source('type', 'categoryId');
-    const date = before.dayOfMonth === after.dayOfMonth ? entry.date : dayInMonth(month, after.dayOfMonth);
-    const change = { type, categoryId, date, amount: source('amount').amount };
+    const keepsDate = before.dayOfMonth === after.dayOfMonth || month < current;
+    const date = keepsDate ? entry.date : dayInMonth(month, after.dayOfMonth);
+    // Words that were written for this one entry are never replaced.
+    const memo = entry.memo === before.memo ? after.memo : entry.memo;
+    const change = { type, categoryId, date, amount: source('amount').amount, memo };
     if (sameEntry(entry, { ...entry, ...change })) continue;
     await db
       .updateTable('ledger_entries')
@@ -71,20 +74,42 @@ async function carryChange(write: Write, before: Repeat, after: Repeat, today: s
       .where('id', '=', id)
       .execute();
   }
+  if (withdrawn.length === 0) return;
+  await db.deleteFrom('ledger_entries').where('id', 'in', withdrawn).execute();
+  await db
+    .deleteFrom('recurring_months')
+    .where('recurringId', '=', before.id)
+    .where('entryId', 'in', withdrawn)
+    .execute();
+}
+
+/** An item that an earlier release stored may keep a start that is further back. */
+async function checkLimits(db: Db, { userId, startMonth }: Terms, today: string, before?: Terms): Promise<void> {
+  if (before?.startMonth === startMonth) return;
+  const [first] = planningSpan(today);
+  if (startMonth < first) {
+    const message = `startMonth must be ${first} or later`;
+    throw new ApiError('invalid_input', { field: 'startMonth', problem: 'invalid', message });
+  }
+  const limit = LIMITS.recurringPerPerson;
+  if (!before && (await recurringOf(db, userId)).length >= limit) throw new ApiError('too_many_recurring', { limit });
+  await requireRoomIn(db, userId, startMonth);
 }
 
 export async function saveRecurring(
   write: Write,
-  { id, userId }: Pick<Repeat, 'id' | 'userId'>,
+  { id, userId }: Pick<Terms, 'id' | 'userId'>,
   input: RecurringInput,
   today: string,
 ): Promise<RecurringItem> {
-  const before = await findOwn(write.db, 'recurring_items', userId, id);
+  const row = await findOwn(write.db, 'recurring_items', userId, id);
+  const before = row && termsOf(row);
+  const item = { ...input, memo: input.memo ?? before?.memo ?? '', id, userId };
   await checkFiling(write.db, userId, input, before);
-  const item = { ...input, id, userId };
-  if (before) await carryChange(write, repeatOf(before), item, today);
+  await checkLimits(write.db, item, today, before);
+  if (before) await carryChange(write, before, item, today);
 
-  const terms = { ...input, active: flag(input.active) };
+  const terms = { ...input, memo: item.memo, active: flag(input.active) };
   await write.db
     .insertInto('recurring_items')
     .values({ ...terms, id, userId })
@@ -92,12 +117,12 @@ export async function saveRecurring(
     .execute();
   await planMonths(write, [item], today);
   write.stamp('ledger', [userId]);
-  return withNextDue(write.db, item, today);
+  return (await withDueDays(write.db, [item], today))[0]!;
 }
 
-/** Confirmed entries, and planned ones of earlier months, stay. */
+/** Confirmed entries, and planned ones dated in earlier months, stay. */
 export async function eraseRecurring(write: Write, userId: string, id: string, today: string): Promise<void> {
-  const item = repeatOf(await requireOwn(write.db, 'recurring_items', userId, id));
+  const item = termsOf(await requireOwn(write.db, 'recurring_items', userId, id));
   await carryChange(write, item, { ...item, active: false }, today);
   await write.db.deleteFrom('recurring_items').where('id', '=', id).execute();
   write.stamp('ledger', [userId]);

@@ -1,6 +1,7 @@
 // The ledger: categories, entries, recurring items and a month's totals, for their adult owner alone.
 import { z } from 'zod';
 import { ApiError } from '@core/api-error';
+import { HOUR_MS } from '@core/days';
 import { dayField, listOf, monthField, uuidField, tombstoneSchema } from '@core/fields';
 import {
   categoryInput,
@@ -19,7 +20,7 @@ import { idParams, noContent } from '../http/input';
 import { eraseCategory, listCategories, saveCategory } from './categories';
 import { entriesIn, entryOf, eraseEntry, saveEntry } from './entries';
 import { refuseOtherUsers, requireOwn } from './owner';
-import { planMonths, repeatsOf } from './planning';
+import { planMonths, recurringOf } from './planning';
 import { eraseRecurring, listRecurring, saveRecurring } from './recurring';
 
 const ownerOnly = { config: { access: 'adult' }, preValidation: refuseOtherUsers } as const;
@@ -31,14 +32,21 @@ const languageQuery = ownQuery.extend({
   language: z.enum(['en', 'ko']).optional().describe('Of the starter categories; by default, from Accept-Language'),
 });
 
+/** The world's zones run from this far behind UTC to this far ahead. */
+const ZONE_HOURS = { west: -12, east: 14 };
+
+/** A device whose clock is wrong gets the nearest day that it is somewhere. */
 function todayOf(write: Write, query: z.infer<typeof datedQuery>): string {
-  return query.today ?? write.at.slice(0, 10);
+  const dayAt = (offsetHours: number): string =>
+    new Date(Date.parse(write.at) + offsetHours * HOUR_MS).toISOString().slice(0, 10);
+  const [earliest, latest, claimed] = [dayAt(ZONE_HOURS.west), dayAt(ZONE_HOURS.east), query.today ?? dayAt(0)];
+  return claimed < earliest ? earliest : claimed > latest ? latest : claimed;
 }
 
 export function ledgerRoutes(app: Api, context: Context): void {
   const openMonth = (userId: string, query: z.infer<typeof monthQuery>): Promise<LedgerEntry[]> =>
     transact(context, async (write) => {
-      await planMonths(write, await repeatsOf(write.db, userId), todayOf(write, query), query.month);
+      await planMonths(write, await recurringOf(write.db, userId), todayOf(write, query), query.month);
       return entriesIn(write.db, userId, query.month);
     });
   const one = { params: idParams, querystring: ownQuery };

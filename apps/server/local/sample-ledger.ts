@@ -42,5 +42,6 @@ export async function fillSampleLedger(
     }
   }
   const rent = { ...filedUnder('housing'), amount: 700_000, dayOfMonth: 25, startMonth: current, endMonth: null };
-  await saveRecurring(write, { id: randomUUID(), userId }, { ...rent, active: true }, today);
+  const memo = { en: 'Rent', ko: '월세' }[language];
+  await saveRecurring(write, { id: randomUUID(), userId }, { ...rent, memo, active: true }, today);
 }

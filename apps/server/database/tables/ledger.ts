@@ -9,6 +9,7 @@ interface RecurringItemsTable {
   type: MoneyFlow;
   amount: number;
   categoryId: string;
+  memo: Generated<string>;
   dayOfMonth: number;
   startMonth: string;
   endMonth: string | null;
