@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { mayDeleteComment, mayDeletePost, mayEditPost, type Comment, type Post } from '@core/news';
+import { mayDeleteWriting, mayEditPost, type Comment, type Post } from '@core/news';
 import { may } from '@core/roles';
 import type { HouseholdSpace } from '@core/sync';
 import { PagedList } from '@/components/shell/PagedList';
@@ -38,7 +38,7 @@ const CommentCard = memo(function CommentCard({
   comment: Comment;
   space: HouseholdSpace;
 }): ReactNode {
-  const erasable = mayDeleteComment({ userId: useAccount().userId, role: space.role }, comment);
+  const erasable = mayDeleteWriting({ userId: useAccount().userId, role: space.role }, comment);
   return (
     <Card>
       <Writing of={comment} space={space} action={erasable && <Eraser kind="comment" id={comment.id} />} />
@@ -77,7 +77,7 @@ export function PostThread({ post, space, draft }: PostThreadProps): ReactNode {
               <Writing
                 of={post}
                 space={space}
-                action={mayDeletePost(reader, post) && <Eraser kind="post" id={post.id} onDone={goBackOrHome} />}
+                action={mayDeleteWriting(reader, post) && <Eraser kind="post" id={post.id} onDone={goBackOrHome} />}
               />
             </Card>
             {may(space.role, 'comment') && <CommentField {...draft} />}

@@ -21,6 +21,10 @@ export const childLinkInput = z.object({
 });
 export type ChildLinkInput = z.infer<typeof childLinkInput>;
 
+/** `PATCH /child-links/{id}`. */
+export const childDetailsInput = childLinkInput.pick({ childName: true, birthYear: true });
+export type ChildDetails = z.infer<typeof childDetailsInput>;
+
 export const childLinkSchema = z.object({
   id: z.string(),
   spaceId: z.string(),
@@ -37,10 +41,15 @@ export const childLinkSchema = z.object({
 });
 export type ChildLink = z.infer<typeof childLinkSchema>;
 
+/** Its code still works. */
+export function isWaiting({ state, expiresAt }: ChildLink, now: number): boolean {
+  return state === 'pending' && Date.parse(expiresAt) > now;
+}
+
 /** `POST /child-links/redeem`, for a child who may have no account yet. */
 export const linkCodeInput = proofInput.extend(codeInput.shape);
 
-/** The first birth year that still needs a guardian. */
+/** The first birth year that can still need a guardian: that of someone who turns 14 this year. */
 export function firstChildYear(thisYear: number): number {
-  return thisYear - LIMITS.adultAge + 1;
+  return thisYear - LIMITS.adultAge;
 }

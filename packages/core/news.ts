@@ -53,10 +53,7 @@ export function mayEditPost({ userId, role }: Reader, { authorId }: Authored): b
   return authorId === userId && may(role, 'post');
 }
 
-export function mayDeletePost(reader: Reader, post: Authored): boolean {
-  return mayEditPost(reader, post) || may(reader.role, 'manage');
-}
-
-export function mayDeleteComment({ userId, role }: Reader, { authorId }: Authored): boolean {
+/** Whatever their role has become, people can take back their own post or comment. */
+export function mayDeleteWriting({ userId, role }: Reader, { authorId }: Authored): boolean {
   return authorId === userId || may(role, 'manage');
 }

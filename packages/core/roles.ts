@@ -8,6 +8,7 @@ const ALLOWED = {
   post: ['owner', 'editor'],
   comment: ['owner', 'editor', 'viewer'],
   leave: ['owner', 'editor', 'viewer'],
+  becomeGuardian: ['owner', 'editor'],
   manage: ['owner'],
 } as const satisfies Record<string, readonly Role[]>;
 

@@ -1,24 +1,29 @@
-// Deletes an account at once. What it shared stays in its spaces with no author; the foreign keys take most of the rest.
+// Ends an account at once, and begins the deletion of what it stored. What it shared stays in its spaces with no author.
 import { ApiError } from '@core/api-error';
 import type { EndedIdentity } from '../auth/grants';
-import { retractLinkItems } from '../children/inbox-items';
-import { revokeChildLinks } from '../children/revoke';
+import { releaseGuardian } from '../children/revoke';
+import { beginDeletion } from '../database/steps';
 import type { Write } from '../database/write';
+import { ACCOUNT_DELETION } from '../erasure/deletions';
+import { retractQuotes } from '../inbox/quotes';
 import { endMembership } from '../members/ending';
 import { spacesOf } from '../spaces/access';
 import { guardedSpaceIds, identitiesOf, readUser } from './users';
 
-/** One that was moved out of a space leaves an empty row, so that a member's device that is behind still drops it. */
-async function erasePersonalSchedules({ db }: Write, userId: string): Promise<void> {
-  await db.deleteFrom('schedule_exits').where('feedId', '=', userId).execute();
-  await db
-    .updateTable('schedules')
-    .set({ title: '', memo: '', start: '', end: '', externalEventId: null, externalCalendarId: null })
-    .set({ deleted: 1, rev: null, feedId: '' })
-    .where('feedId', '=', userId)
-    .where((eb) => eb.exists(eb.selectFrom('schedule_exits').select('rev').whereRef('scheduleId', '=', 'schedules.id')))
+/** Inboxes that named this person, and devices that keep a copy of them, now say "Former member". */
+async function forgetName(write: Write, userId: string): Promise<void> {
+  await write.db.updateTable('users').set({ displayName: '' }).where('id', '=', userId).execute();
+  await write.db.deleteFrom('child_links').where('childUserId', '=', userId).execute();
+  await retractQuotes(write, userId);
+  const acquaintances = await write.db
+    .selectFrom('memberships as own')
+    .innerJoin('memberships as other', 'other.spaceId', 'own.spaceId')
+    .select('other.userId')
+    .where('own.userId', '=', userId)
     .execute();
-  await db.deleteFrom('schedules').where('feedId', '=', userId).execute();
+  const readerIds = acquaintances.map((reader) => reader.userId);
+  write.stamp('inbox', readerIds);
+  write.stamp('news', readerIds);
 }
 
 /** Gives the identities that went with it. */
@@ -31,24 +36,14 @@ export async function eraseAccount(write: Write, userId: string): Promise<EndedI
   if ((await guardedSpaceIds(db, userId)).length > 0) throw new ApiError('unlink_children_first');
 
   for (const { id: spaceId } of spaces) {
-    await revokeChildLinks(write, { spaceId, guardianId: userId }, userId);
+    await releaseGuardian(write, spaceId, userId, userId);
     await endMembership(write, spaceId, userId, userId);
   }
-  if (user.kind === 'child') await retractLinkItems(write, userId);
-  // Inboxes that named this person, and devices that keep a copy of them, now say "Former member".
-  const readers = await db
-    .selectFrom('inbox_items')
-    .select('userId')
-    .distinct()
-    .where('actorId', '=', userId)
-    .execute();
-  const readerIds = readers.map((reader) => reader.userId);
-  write.stamp('inbox', readerIds);
-  write.stamp('news', readerIds);
-
+  await forgetName(write, userId);
   const identities = await identitiesOf(db, userId);
-  await erasePersonalSchedules(write, userId);
-  await db.deleteFrom('users').where('id', '=', userId).execute();
+  await db.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await db.deleteFrom('identities').where('userId', '=', userId).execute();
+  await beginDeletion(write, ACCOUNT_DELETION, userId);
   write.revoked(userId);
   return identities;
 }

@@ -1,47 +1,43 @@
-// Tells a space that a child was linked or unlinked, and takes that back when the child's account is deleted.
-import type { InboxDetail } from '@core/inbox';
+// What a child's links put in the Inboxes of their space and their guardians.
+import type { InboxEvent } from '@core/inbox';
 import type { Write } from '../database/write';
-import { aboutSpace, addToInboxes } from '../inbox/add';
+import { aboutSpace, addToInboxes, type NewInboxItem } from '../inbox/add';
 import { memberIdsOf } from '../spaces/access';
-import type { LinkRow } from './links';
+import type { UsedLink } from './links';
 
-/** These items carry the child's name as their title, so each is marked with whose name that is. */
-function markOf(childId: string): InboxDetail & { childId: string } {
-  return { childId };
+function aboutChild(event: InboxEvent, { spaceId, childName, childUserId }: UsedLink, actorId: string): NewInboxItem {
+  return { ...aboutSpace(event, { id: spaceId, name: childName }, actorId), quotedId: childUserId };
 }
 
-export async function addLinkToInboxes(
+/** Tells the members, but for the actor and those who have `heard` in another way. */
+export async function tellSpace(
   write: Write,
   event: 'child_linked' | 'child_unlinked',
-  { spaceId, childName }: LinkRow,
-  childId: string,
+  link: UsedLink,
   actorId: string,
+  heard: readonly string[] = [],
 ): Promise<void> {
-  const memberIds = await memberIdsOf(write.db, spaceId);
+  const memberIds = await memberIdsOf(write.db, link.spaceId);
   write.stamp('household', memberIds);
-  await addToInboxes(
-    write,
-    memberIds.filter((id) => id !== actorId),
-    aboutSpace(event, { id: spaceId, name: childName }, actorId, markOf(childId)),
-  );
+  const readerIds = memberIds.filter((id) => id !== actorId && !heard.includes(id));
+  await addToInboxes(write, readerIds, aboutChild(event, link, actorId));
 }
 
-/** Clears the child's name from the Inbox of everyone who was ever in a space with them. */
-export async function retractLinkItems(write: Write, childId: string): Promise<void> {
-  const { db } = write;
-  const readers = db
-    .selectFrom('memberships as own')
-    .innerJoin('memberships as other', 'other.spaceId', 'own.spaceId')
-    .select('other.userId')
-    .where('own.userId', '=', childId);
-  const removed = await db
-    .deleteFrom('inbox_items')
-    .where('userId', 'in', readers)
-    .where('detail', '=', JSON.stringify(markOf(childId)))
-    .returning('userId')
-    .execute();
-  write.stamp(
-    'inbox',
-    removed.map((item) => item.userId),
-  );
+/** A guardian who is not in the link's space learns who did it, and nothing of the space. */
+export async function tellGuardians(
+  write: Write,
+  event: 'guardian_added' | 'child_removed',
+  link: UsedLink,
+  actorId: string,
+  guardianIds: readonly string[],
+): Promise<void> {
+  const memberIds = await memberIdsOf(write.db, link.spaceId);
+  const item = aboutChild(event, link, actorId);
+  for (const id of guardianIds) {
+    await addToInboxes(
+      write,
+      [id],
+      memberIds.includes(id) ? item : { ...item, spaceId: null, targetType: 'none', targetId: '' },
+    );
+  }
 }

@@ -1,21 +1,29 @@
 // Registering a child, and reading the links of a space.
 import { randomUUID } from 'node:crypto';
 import type { Selectable } from 'kysely';
+import { ApiError } from '@core/api-error';
 import { firstChildYear, type ChildLink, type ChildLinkInput } from '@core/child';
 import { LIMITS } from '@core/limits';
-import { ApiError } from '@core/api-error';
 import { may } from '@core/roles';
 import { requireYearIn } from '../account/users';
-import { issueCode } from '../codes/issue';
+import { issueCode, requireRoomForCode } from '../codes/issue';
+import { flag } from '../database/flag';
 import type { Db } from '../database/store';
 import type { Tables } from '../database/tables';
 import type { Write } from '../database/write';
 import { idInUse } from '../http/input';
-import { requireRole } from '../spaces/access';
+import { memberIdsOf, membersOf, requireRole } from '../spaces/access';
 
 export type LinkRow = Selectable<Tables['child_links']>;
 
-export const STANDING = ['pending', 'linked'] as const;
+/** A link whose code a child has entered. */
+export type UsedLink = LinkRow & { childUserId: string };
+
+const STANDING = ['pending', 'linked'] as const;
+
+export function isUsed(link: LinkRow): link is UsedLink {
+  return link.childUserId !== null;
+}
 
 export function childLinkOf(row: LinkRow, at: string): ChildLink {
   const lapsed = row.state === 'pending' && row.expiresAt <= at;
@@ -38,19 +46,43 @@ export function standingLinks(db: Db, spaceId: string): Promise<LinkRow[]> {
     .execute();
 }
 
-/** The owner sees every link of the space, and any other member their own. */
+/** A member sees their own links. The owner also sees other people's codes, and the links of the children who are here. */
 export async function linksSeenBy(db: Db, userId: string, spaceId: string): Promise<LinkRow[]> {
   const { role } = await requireRole(db, userId, spaceId, 'read');
-  return (await standingLinks(db, spaceId)).filter((link) => may(role, 'manage') || link.guardianId === userId);
+  const memberIds = await memberIdsOf(db, spaceId);
+  const concernsSpace = (link: LinkRow): boolean => !isUsed(link) || memberIds.includes(link.childUserId);
+  return (await standingLinks(db, spaceId)).filter(
+    (link) => link.guardianId === userId || (may(role, 'manage') && concernsSpace(link)),
+  );
+}
+
+/** The children of whom this person is a guardian, whether or not either is still in the link's space. */
+export function linksOfGuardian(db: Db, guardianId: string): Promise<LinkRow[]> {
+  return db
+    .selectFrom('child_links')
+    .selectAll()
+    .where('guardianId', '=', guardianId)
+    .where('state', '=', 'linked')
+    .orderBy('consentAt')
+    .orderBy('id')
+    .execute();
+}
+
+export function requireChildYear(birthYear: number, at: string): void {
+  const thisYear = Number(at.slice(0, 4));
+  requireYearIn('birthYear', birthYear, firstChildYear(thisYear), thisYear);
 }
 
 export async function registerChild(write: Write, guardianId: string, input: ChildLinkInput): Promise<LinkRow> {
   const { db, at } = write;
   const { id = randomUUID(), spaceId, ...consent } = input;
-  const space = await requireRole(db, guardianId, spaceId, 'manage');
+  const space = await requireRole(db, guardianId, spaceId, 'becomeGuardian');
+  const membersOnly = !may(space.role, 'manage');
+  if (membersOnly && !(await membersOf(db, [spaceId])).some(({ role }) => role === 'child')) {
+    throw new ApiError('not_allowed', { message: "Only the space's owner registers a new child" });
+  }
   if (space.type !== 'family') throw new ApiError('not_allowed', { message: 'Only a family space can hold a child' });
-  const thisYear = Number(at.slice(0, 4));
-  requireYearIn('birthYear', consent.birthYear, firstChildYear(thisYear), thisYear);
+  requireChildYear(consent.birthYear, at);
 
   const earlier = await findLink(db, id);
   if (earlier) {
@@ -58,13 +90,22 @@ export async function registerChild(write: Write, guardianId: string, input: Chi
     // The form may have been corrected since the try whose answer was lost.
     await db.updateTable('child_links').set(consent).where('id', '=', id).where('state', '=', 'pending').execute();
   } else {
-    if ((await standingLinks(db, spaceId)).length >= LIMITS.membersPerSpace) throw new ApiError('space_full');
+    requireRoomForCode((await standingLinks(db, spaceId)).filter((link) => !isUsed(link)).length);
     const issued = await issueCode(write, 'child_links', LIMITS.linkCodeHours);
     await db
       .insertInto('child_links')
-      .values({ ...consent, ...issued, id, spaceId, guardianId, consentAt: at, state: 'pending' })
+      .values({
+        ...consent,
+        ...issued,
+        id,
+        spaceId,
+        guardianId,
+        consentAt: at,
+        state: 'pending',
+        membersOnly: flag(membersOnly),
+      })
       .execute();
   }
-  write.stamp('household', [guardianId]);
+  write.stamp('household', [guardianId, space.ownerId]);
   return (await findLink(db, id))!;
 }

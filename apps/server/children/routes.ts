@@ -1,17 +1,18 @@
 // Child links.
 import { z } from 'zod';
 import { signedInSchema, userSchema } from '@core/account';
-import { childLinkInput, childLinkSchema, linkCodeInput } from '@core/child';
+import { childDetailsInput, childLinkInput, childLinkSchema, linkCodeInput } from '@core/child';
 import { listOf, uuidField } from '@core/fields';
 import { codeInput } from '@core/space';
 import { readUser, userIdOf } from '../account/users';
 import { verifyProof } from '../auth/providers';
-import { openSession } from '../auth/sessions';
+import { openSession, originOf } from '../auth/sessions';
 import { limitGuesses } from '../codes/guesses';
 import type { Api, Context } from '../context';
 import { transact } from '../database/write';
 import { idParams, noContent } from '../http/input';
-import { childLinkOf, linksSeenBy, registerChild } from './links';
+import { correctChild } from './details';
+import { childLinkOf, linksOfGuardian, linksSeenBy, registerChild } from './links';
 import { redeemLinkCode } from './redeem';
 import { revokeOwnLink } from './revoke';
 
@@ -29,12 +30,23 @@ export function childRoutes(app: Api, context: Context): void {
     '/child-links',
     {
       config: { access: 'adult' },
-      schema: { querystring: z.object({ spaceId: uuidField }), response: { 200: listOf(childLinkSchema) } },
+      schema: { querystring: z.object({ spaceId: uuidField.optional() }), response: { 200: listOf(childLinkSchema) } },
     },
     async ({ caller, query }) => {
       const at = new Date(context.now()).toISOString();
-      return { items: (await linksSeenBy(db, caller.id, query.spaceId)).map((link) => childLinkOf(link, at)) };
+      const links = await (query.spaceId ? linksSeenBy(db, caller.id, query.spaceId) : linksOfGuardian(db, caller.id));
+      return { items: links.map((link) => childLinkOf(link, at)) };
     },
+  );
+
+  app.patch(
+    '/child-links/:id',
+    {
+      config: { access: 'adult' },
+      schema: { params: idParams, body: childDetailsInput, response: { 200: childLinkSchema } },
+    },
+    ({ caller, params, body }) =>
+      transact(context, async (write) => childLinkOf(await correctChild(write, caller.id, params.id, body), write.at)),
   );
 
   app.post(
@@ -54,7 +66,7 @@ export function childRoutes(app: Api, context: Context): void {
       const account = (await userIdOf(db, identity)) ?? `${identity.provider} ${identity.providerSubject}`;
       const signedIn = await limitGuesses(context, { account, address: ip }, 'link_code_invalid', async (write) => {
         const childId = await redeemLinkCode(write, (await userIdOf(write.db, identity)) ?? identity, body.code);
-        return childId === undefined ? undefined : openSession(write, childId);
+        return childId === undefined ? undefined : openSession(write, childId, originOf(context, identity));
       });
       context.grants.keep(identity, body);
       return signedIn;

@@ -1,8 +1,15 @@
 // Makes invite and link codes.
 import { randomInt } from 'node:crypto';
+import { ApiError } from '@core/api-error';
 import { CODE_ALPHABET, CODE_LENGTH } from '@core/codes';
 import { HOUR_MS } from '@core/days';
+import { LIMITS } from '@core/limits';
 import type { Write } from '../database/write';
+
+/** `open` is how many codes of one kind a space has waiting. */
+export function requireRoomForCode(open: number): void {
+  if (open >= LIMITS.openCodesPerSpace) throw new ApiError('too_many_invites', { limit: LIMITS.openCodesPerSpace });
+}
 
 /** A code that the table has never held, and when it stops working. */
 export async function issueCode(

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { INBOX_KINDS, type InboxDetail, type InboxEvent, type InboxItem } from '@core/inbox';
 import type { Space } from '@core/space';
 import type { Write } from '../database/write';
+import { extendRuns } from './runs';
 
 export interface NewInboxItem extends Pick<
   InboxItem,
@@ -22,6 +23,11 @@ export function aboutSpace(
   return { event, title: name, spaceId: id, actorId, targetType: 'space', targetId: id, detail };
 }
 
+/** Tells someone that they have lost a space. It names nobody in it, and stays when the space's items go. */
+export function lossNotice(event: InboxEvent, { id, name }: Pick<Space, 'id' | 'name'>): NewInboxItem {
+  return { event, title: name, spaceId: null, actorId: null, targetType: 'space', targetId: id, detail: {} };
+}
+
 export async function addToInboxes(write: Write, userIds: readonly string[], item: NewInboxItem): Promise<void> {
   if (userIds.length === 0) return;
   const readers = await write.db
@@ -30,10 +36,18 @@ export async function addToInboxes(write: Write, userIds: readonly string[], ite
     .where('id', 'in', userIds)
     .returning(['id as userId', 'lastInboxSeq as seq'])
     .execute();
+  const { event, actorId, spaceId } = item;
+  const runs =
+    event === 'schedule_added' && actorId && spaceId ? await extendRuns(write, { actorId, spaceId }, userIds) : null;
   const shared = { createdAt: write.at, ...item, kind: INBOX_KINDS[item.event], detail: JSON.stringify(item.detail) };
   await write.db
     .insertInto('inbox_items')
-    .values(readers.map((reader) => ({ ...shared, ...reader, id: randomUUID() })))
+    .values(
+      readers.map(({ userId, seq }) => {
+        const place = runs?.get(userId) ?? { runSeq: runs && seq, runSize: 1 };
+        return { ...shared, ...place, userId, seq, id: randomUUID() };
+      }),
+    )
     .execute();
   write.stamp('inbox', userIds);
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '@core/api-error';
 import { LIMITS } from '@core/limits';
 import type { Invite, InviteInput, Space, RedeemInput } from '@core/space';
-import { issueCode } from '../codes/issue';
+import { issueCode, requireRoomForCode } from '../codes/issue';
 import type { Db } from '../database/store';
 import { type Write, isReplay, wasSeen } from '../database/write';
 import { idInUse } from '../http/input';
@@ -24,6 +24,7 @@ export async function createInvite(
   const made = await findInvite(write.db, id);
   if (made?.createdBy === userId && made.spaceId === spaceId && made.role === role) return made;
   if (made) throw idInUse();
+  requireRoomForCode((await openInvites(write.db, userId, spaceId, write.at)).length);
   const issued = await issueCode(write, 'invites', LIMITS.inviteHours);
   const invite: Invite = { ...issued, id, spaceId, role, createdBy: userId, state: 'open' };
   await write.db.insertInto('invites').values(invite).execute();

@@ -1,7 +1,7 @@
 // Changing a member's role, transferring ownership, removing a member and leaving.
 import { ApiError } from '@core/api-error';
 import type { Member, Role, RoleInput } from '@core/space';
-import { revokeChildLinks } from '../children/revoke';
+import { releaseChild, releaseGuardian } from '../children/revoke';
 import { type Write, isReplay, wasSeen } from '../database/write';
 import { aboutSpace, addToInboxes } from '../inbox/add';
 import { membersOf, requireRole, spaceSeenBy } from '../spaces/access';
@@ -50,13 +50,12 @@ export async function changeRole(
   return { ...member, role };
 }
 
-/** The links that they hold as a guardian, or that hold them as a child, end with their membership. */
+/** Removing oneself is leaving. */
 export async function removeMember(write: Write, actorId: string, spaceId: string, userId: string): Promise<void> {
-  const leaving = actorId === userId;
-  await requireRole(write.db, actorId, spaceId, leaving ? 'leave' : 'manage');
+  await requireRole(write.db, actorId, spaceId, actorId === userId ? 'leave' : 'manage');
   const membership = await spaceSeenBy(write.db, userId, spaceId);
   if (!membership) throw new ApiError('not_found');
-  const whose = membership.role === 'child' ? { childId: userId } : { guardianId: userId };
-  await revokeChildLinks(write, { spaceId, ...whose }, actorId);
+  const release = membership.role === 'child' ? releaseChild : releaseGuardian;
+  await release(write, spaceId, userId, actorId);
   await endMembership(write, spaceId, userId, actorId);
 }

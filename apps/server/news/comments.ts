@@ -1,13 +1,14 @@
 // Writing and deleting a comment.
 import { randomUUID } from 'node:crypto';
-import { mayDeleteComment, type Comment, type CommentInput } from '@core/news';
 import { ApiError } from '@core/api-error';
+import { LIMITS } from '@core/limits';
+import { mayDeleteWriting, type Comment, type CommentInput } from '@core/news';
 import type { Db } from '../database/store';
 import { isReplay, type Write } from '../database/write';
 import { idInUse } from '../http/input';
-import { requote, unquote } from './quotes';
-import { requirePost } from './rows';
+import { requote, unquote } from '../inbox/quotes';
 import { addNewsToInboxes } from './inbox-items';
+import { requirePost } from './rows';
 
 function findComment(db: Db, id: string): Promise<Comment | undefined> {
   return db.selectFrom('comments').selectAll().where('id', '=', id).executeTakeFirst();
@@ -33,12 +34,14 @@ export async function addComment(
   if (sent) {
     if (sent.authorId !== authorId || sent.postId !== postId) throw idInUse();
     await db.updateTable('comments').set({ body }).where('id', '=', id).execute();
-    await requote(write, post.spaceId, id, body);
+    await requote(write, id, body);
     await addNewsToInboxes(write, post);
     return { ...sent, body };
   }
   // A late retry must not bring back a comment that has since been deleted.
   if (await isReplay(write, authorId, ['comment', id])) throw new ApiError('not_found');
+  if (post.commentCount >= LIMITS.commentsPerPost)
+    throw new ApiError('too_many_comments', { limit: LIMITS.commentsPerPost });
 
   const voices = await db
     .selectFrom('comments')
@@ -59,7 +62,7 @@ export async function deleteComment(write: Write, userId: string, id: string): P
   const comment = await findComment(write.db, id);
   if (!comment) throw new ApiError('not_found');
   const { post, reader } = await requirePost(write.db, userId, comment.postId);
-  if (!mayDeleteComment(reader, comment)) throw new ApiError('not_allowed');
+  if (!mayDeleteWriting(reader, comment)) throw new ApiError('not_allowed');
   await unquote(write, [id]);
   await write.db.deleteFrom('comments').where('id', '=', id).execute();
   await countComment(write.db, post.id, -1);

@@ -3,8 +3,8 @@ import type { InboxEvent } from '@core/inbox';
 import type { Post } from '@core/news';
 import type { Write } from '../database/write';
 import { addToInboxes } from '../inbox/add';
+import { quoteOf } from '../inbox/quotes';
 import { memberIdsOf } from '../spaces/access';
-import { quoteOf } from './quotes';
 
 interface Telling {
   event: InboxEvent;

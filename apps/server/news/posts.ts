@@ -1,13 +1,13 @@
 // Writing, editing and deleting a post.
 import { randomUUID } from 'node:crypto';
-import { mayDeletePost, mayEditPost, type Post, type PostInput } from '@core/news';
 import { ApiError } from '@core/api-error';
+import { mayDeleteWriting, mayEditPost, type Post, type PostInput } from '@core/news';
 import type { Write } from '../database/write';
 import { idInUse } from '../http/input';
+import { requote, unquote } from '../inbox/quotes';
 import { requireRole } from '../spaces/access';
-import { requote, unquoteThreads } from './quotes';
-import { requirePost } from './rows';
 import { addNewsToInboxes } from './inbox-items';
+import { requirePost } from './rows';
 
 export async function editPost(write: Write, userId: string, id: string, body: string): Promise<Post> {
   const { post, reader } = await requirePost(write.db, userId, id);
@@ -15,7 +15,7 @@ export async function editPost(write: Write, userId: string, id: string, body: s
   if (body === post.body) return post;
   const edit = { body, editedAt: write.at };
   await write.db.updateTable('posts').set(edit).where('id', '=', id).execute();
-  await requote(write, post.spaceId, id, body);
+  await requote(write, id, body);
   await addNewsToInboxes(write, post);
   return { ...post, ...edit };
 }
@@ -45,9 +45,10 @@ export async function addPost(
 /** The text and the comments go. The row stays, so that a late retry cannot bring the post back. */
 export async function deletePost(write: Write, userId: string, id: string): Promise<void> {
   const { post, reader } = await requirePost(write.db, userId, id);
-  if (!mayDeletePost(reader, post)) throw new ApiError('not_allowed');
-  await unquoteThreads(write, 'id', id);
+  if (!mayDeleteWriting(reader, post)) throw new ApiError('not_allowed');
+  await unquote(write, [id]);
+  await unquote(write, write.db.selectFrom('comments').select('id').where('postId', '=', id));
   await write.db.deleteFrom('comments').where('postId', '=', id).execute();
   await write.db.updateTable('posts').set({ body: '', commentCount: 0, deleted: 1 }).where('id', '=', id).execute();
-  await addNewsToInboxes(write, post, { event: 'post_deleted', actorId: userId, text: post.body, to: [post.authorId] });
+  await addNewsToInboxes(write, post, { event: 'post_deleted', actorId: userId, text: '', to: [post.authorId] });
 }

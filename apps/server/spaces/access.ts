@@ -3,6 +3,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import { ApiError } from '@core/api-error';
 import { may, type SpaceAction } from '@core/roles';
 import type { Member, Space } from '@core/space';
+import { prepared } from '../database/prepared';
 import type { Db } from '../database/store';
 import type { Tables } from '../database/tables';
 
@@ -26,8 +27,12 @@ export function spacesOf(db: Db, userId: string): Promise<Space[]> {
   return spaceViews(db, userId).orderBy('slot').execute();
 }
 
-export function spaceSeenBy(db: Db, userId: string, spaceId: string): Promise<Space | undefined> {
-  return spaceViews(db, userId).where('memberships.spaceId', '=', spaceId).executeTakeFirst();
+const seenSpace = prepared((db, { userId, spaceId }: { userId: string; spaceId: string }) =>
+  spaceViews(db, userId).where('memberships.spaceId', '=', spaceId),
+);
+
+export async function spaceSeenBy(db: Db, userId: string, spaceId: string): Promise<Space | undefined> {
+  return (await seenSpace(db, { userId, spaceId }))[0];
 }
 
 /** An outsider gets 404, as if the space did not exist; a member whose role falls short gets 403. */
@@ -53,12 +58,10 @@ export async function membersOf(db: Db, spaceIds: readonly string[]): Promise<Me
     .execute();
 }
 
+const activeMembers = prepared((db, { spaceId }: { spaceId: string }) =>
+  db.selectFrom('memberships').select('userId').where('spaceId', '=', spaceId).where('status', '=', 'active'),
+);
+
 export async function memberIdsOf(db: Db, spaceId: string): Promise<string[]> {
-  const rows = await db
-    .selectFrom('memberships')
-    .select('userId')
-    .where('spaceId', '=', spaceId)
-    .where('status', '=', 'active')
-    .execute();
-  return rows.map((row) => row.userId);
+  return (await activeMembers(db, { spaceId })).map((row) => row.userId);
 }

@@ -33,8 +33,10 @@ export async function addMember(
     .updateTable('users')
     .set((eb) => ({ lastSlot: eb('lastSlot', '+', 1) }))
     .where('id', '=', userId)
+    // An account that is being deleted has an empty name. A request that was under way must not give it a seat.
+    .where('displayName', '<>', '')
     .returning('lastSlot')
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(() => new ApiError('signed_out'));
   const membership = { role, status: 'active', joinedAt: write.at, colour: leastUsedColour(joined) } as const;
   await db
     .insertInto('memberships')

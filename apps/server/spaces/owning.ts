@@ -1,9 +1,10 @@
 // Renaming and deleting a space.
 import type { Space } from '@core/space';
-import { revokeChildLinks } from '../children/revoke';
+import { releaseSpace } from '../children/revoke';
+import { beginDeletion } from '../database/steps';
 import type { Write } from '../database/write';
-import { aboutSpace, addToInboxes } from '../inbox/add';
-import { unquoteThreads } from '../news/quotes';
+import { SPACE_DELETION } from '../erasure/deletions';
+import { aboutSpace, addToInboxes, lossNotice } from '../inbox/add';
 import { memberIdsOf, requireRole } from './access';
 
 export async function renameSpace(write: Write, ownerId: string, id: string, name: string): Promise<Space> {
@@ -17,25 +18,17 @@ export async function renameSpace(write: Write, ownerId: string, id: string, nam
   return { ...space, name };
 }
 
-/** Its content is erased. Schedules leave blank rows, since other feeds may still owe a device word of their move here. */
-export async function deleteSpace(write: Write, ownerId: string, id: string): Promise<void> {
+/** Ends everyone's access, and begins the deletion of its content. */
+export async function closeSpace(write: Write, ownerId: string, id: string): Promise<void> {
   const { db } = write;
   const space = await requireRole(db, ownerId, id, 'manage');
   const memberIds = await memberIdsOf(db, id);
-  await revokeChildLinks(write, { spaceId: id }, ownerId);
-  await db.deleteFrom('invites').where('spaceId', '=', id).execute();
-  await unquoteThreads(write, 'spaceId', id);
-  await db.deleteFrom('posts').where('spaceId', '=', id).execute();
-  await db
-    .updateTable('schedules')
-    .set({ title: '', memo: '', start: '', end: '', deleted: 1, rev: null })
-    .where('feedId', '=', id)
-    .execute();
+  await releaseSpace(write, id, ownerId);
   await db.updateTable('memberships').set({ status: 'removed' }).where('spaceId', '=', id).execute();
   await db.updateTable('spaces').set({ name: '', ownerId: null, deletedAt: write.at }).where('id', '=', id).execute();
+  await beginDeletion(write, SPACE_DELETION, id);
 
-  write.stamp('household', memberIds);
-  write.stamp('news', memberIds);
+  for (const topic of ['household', 'news', 'inbox'] as const) write.stamp(topic, memberIds);
   const otherIds = memberIds.filter((userId) => userId !== ownerId);
-  await addToInboxes(write, otherIds, aboutSpace('space_deleted', space, ownerId));
+  await addToInboxes(write, otherIds, lossNotice('space_deleted', space));
 }

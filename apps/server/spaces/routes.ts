@@ -2,11 +2,13 @@
 import { listOf } from '@core/fields';
 import { renameInput, spaceInput, spaceSchema } from '@core/space';
 import type { Api, Context } from '../context';
+import { continueDeletion } from '../database/steps';
 import { transact } from '../database/write';
+import { SPACE_DELETION } from '../erasure/deletions';
 import { idParams, noContent } from '../http/input';
 import { spacesOf } from './access';
 import { createSpace } from './joining';
-import { deleteSpace, renameSpace } from './owning';
+import { closeSpace, renameSpace } from './owning';
 
 export function spaceRoutes(app: Api, context: Context): void {
   const { db } = context.store;
@@ -31,7 +33,8 @@ export function spaceRoutes(app: Api, context: Context): void {
     '/spaces/:id',
     { schema: { params: idParams, response: noContent } },
     async ({ caller, params }, reply) => {
-      await transact(context, (write) => deleteSpace(write, caller.id, params.id));
+      await transact(context, (write) => closeSpace(write, caller.id, params.id));
+      await continueDeletion(context, SPACE_DELETION, params.id);
       return reply.code(204).send();
     },
   );

@@ -24,3 +24,8 @@ export async function linkChild(guardian: Client, spaceId: string, fields = {}) 
   const child = Object.assign(new Client(guardian.port, body.sessionToken, guardian.now), { id: body.user.id });
   return { link, child, subject };
 }
+
+export const unlink = (who: Client, link: { id: string }) => who.send('POST', `/child-links/${link.id}/revoke`);
+export const accept = (child: Client, code: string) => child.send('POST', '/child-links/accept', { code });
+export const linksIn = async (who: Client, spaceId: string) =>
+  (await who.ok('GET', `/child-links?spaceId=${spaceId}`)).items;

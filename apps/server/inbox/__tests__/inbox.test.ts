@@ -1,6 +1,7 @@
 // Paging the Inbox, marking it read, and reminders that rang.
 import { randomUUID } from 'node:crypto';
 import { serverForTests } from '../../__tests__/harness';
+import { RUN_GAP_MS } from '../runs';
 
 const server = serverForTests();
 const seqsOf = (page: any) => page.items.map((item: any) => item.seq);
@@ -49,4 +50,34 @@ test('a reminder is kept once, and only for a schedule that its reporter can see
       createdAt: rangAt,
     },
   ]);
+});
+
+test('a run of additions is one item of the folded list, however long it is and whatever comes between', async () => {
+  const { mum, dad, spaceId } = await server.family();
+  const aunt = await server.visitor.signIn('Aunt');
+  await mum.bringIn(aunt, spaceId);
+  const folded = async () => (await mum.ok('GET', '/inbox?fold=true&after=2')).items;
+  for (let n = 1; n <= 35; n++) {
+    await dad.add({ spaceId, title: `Chore ${n}` });
+    if (n % 15 === 0) await aunt.add({ spaceId, title: `Visit ${n}` });
+    server.pass(RUN_GAP_MS - 1);
+  }
+  server.pass(1);
+  await dad.add({ spaceId, title: 'Later' });
+  const items = await folded();
+  expect(items.map(({ title, run }: any) => [title, run?.count])).toEqual([
+    ['Later', undefined],
+    ['Chore 35', 35],
+    ['Visit 30', undefined],
+    ['Visit 15', undefined],
+  ]);
+
+  const { run, seq } = items[1];
+  const path = `/inbox?spaceId=${spaceId}&run=${run.id}`;
+  const first = await mum.ok('GET', path);
+  const listed = [...first.items, ...(await mum.ok('GET', `${path}&before=${first.next}`)).items];
+  expect(listed.map(({ title }) => title)).toEqual(Array.from({ length: 35 }, (_, index) => `Chore ${35 - index}`));
+  await mum.ok('POST', '/inbox/read', { run: run.id, upTo: seq });
+  expect((await folded()).map(({ read }: any) => read)).toEqual([false, true, false, false]);
+  expect((await mum.ok('GET', path)).items.filter(({ read }: any) => !read)).toEqual([]);
 });

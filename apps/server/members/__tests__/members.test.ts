@@ -44,8 +44,9 @@ test('an invite dies when it is revoked, and with its space', async () => {
 
   expect((await dad.send('DELETE', `/spaces/${spaceId}`)).status).toBe(403);
   await mum.ok('PATCH', `/spaces/${spaceId}`, { name: 'Home' });
+  expect(await dad.eventsOf(spaceId)).toEqual(['you_joined', 'space_renamed']);
   await mum.ok('DELETE', `/spaces/${spaceId}`);
   expect(await guest.redeem(code)).toEqual(refused(410, 'invite_invalid'));
   expect((await dad.sync()).spaceIds).toEqual([]);
-  expect(await dad.eventsOf(spaceId)).toEqual(['you_joined', 'space_renamed', 'space_deleted']);
+  expect(await dad.eventsOf(spaceId)).toEqual(['space_deleted']);
 });

@@ -53,7 +53,7 @@ test('Inboxes follow an edit, and keep nothing of what is deleted', async () => 
   await mum.ok('PATCH', `/posts/${post.id}`, { body: 'The new code is 5678' });
   expect(await titles(dad)).toEqual(['The new code is 5678']);
   expect(await stampOf(dad)).not.toBe(before);
-  expect(await titles(aunt)).toEqual(['']);
+  expect(await titles(aunt)).toEqual([]);
 
   await dad.ok('DELETE', `/comments/${rude.id}`);
   expect(await titles(mum)).toEqual(['', 'Kind']);
