@@ -1,12 +1,11 @@
 // Reads from the server that are kept in the cache: the last answer shows at once, and stays readable offline.
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { isApiError } from '@core/api-error';
 import type { Page } from '@core/fields';
 import { useAccount } from '@/contexts/AccountContext';
 import type { Query } from '@/lib/api/types';
-import { dropDocument, readDocument, writeDocument } from '@/lib/cache/documents';
-import type { Account } from '@/lib/sync/types';
+import { readDocument } from '@/lib/cache/documents';
+import { fetchAndKeep, isWithdrawn } from '@/lib/sync/answers';
 
 export interface Remote<Data> {
   /** Undefined while loading, and when it failed with nothing kept. */
@@ -18,31 +17,6 @@ export interface Remote<Data> {
 export interface RemotePages<Item> extends Remote<Item[]> {
   loadingMore: boolean;
   loadMore(): void;
-}
-
-function isWithdrawn(error: unknown): boolean {
-  return isApiError(error, 'not_found', 'not_allowed');
-}
-
-/** Keeps `answer` as the query's last answer. */
-export async function keepAnswer<Data>(account: Account, { path, spaceId }: Query<Data>, answer: Data): Promise<void> {
-  // One record, such as a post opened by a link, names its own space.
-  const home = spaceId ?? (answer as { spaceId?: string }).spaceId;
-  // An answer that arrives after its space was lost must not bring the space's data back.
-  const held = !home || account.state.getState().household.spaces.some(({ id }) => id === home);
-  if (held) await writeDocument(account.cache, path, answer, home);
-}
-
-async function fetchAndKeep<Data>(account: Account, query: Query<Data>): Promise<Data> {
-  const { path } = query;
-  try {
-    const answer = await account.request<Data>('GET', path);
-    await keepAnswer(account, query, answer);
-    return answer;
-  } catch (error) {
-    if (isWithdrawn(error)) await dropDocument(account.cache, path);
-    throw error;
-  }
 }
 
 function useKept<Data>(path: string): Data | undefined {
@@ -62,19 +36,20 @@ export function useRemote<Data>(query: Query<Data>): Remote<Data> {
   return { data: isWithdrawn(error) ? undefined : (data ?? kept), error, retry: () => void refetch() };
 }
 
-/** The same for a list that is paged by `before`. Its first page is kept. */
-export function useRemotePages<Item>(query: Query<Page<Item>>): RemotePages<Item> {
+/** The same for a list that is paged by `before`. Its first page is kept, unless each sync keeps it as `syncedAs`. */
+export function useRemotePages<Item>(query: Query<Page<Item>>, syncedAs?: string): RemotePages<Item> {
   const { topic, path } = query;
   const account = useAccount();
-  const kept = useKept<Page<Item>>(path);
+  const kept = useKept<Page<Item>>(syncedAs ?? path);
   const { data, error, refetch, fetchNextPage, hasNextPage, isFetchingNextPage } = useInfiniteQuery({
     queryKey: [topic, path],
     initialPageParam: null as number | null,
     getNextPageParam: (page: Page<Item>) => page.next,
-    queryFn: ({ pageParam }): Promise<Page<Item>> =>
-      pageParam === null
-        ? fetchAndKeep(account, query)
-        : account.request('GET', `${path}${path.includes('?') ? '&' : '?'}before=${pageParam}`),
+    queryFn: ({ pageParam }): Promise<Page<Item>> => {
+      if (pageParam !== null)
+        return account.request('GET', `${path}${path.includes('?') ? '&' : '?'}before=${pageParam}`);
+      return syncedAs ? account.request('GET', path) : fetchAndKeep(account, query);
+    },
   });
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? kept?.items, [data, kept]);
   return {

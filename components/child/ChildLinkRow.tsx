@@ -1,9 +1,12 @@
-// One child link: how it stands, its code while that works, and the way to end it.
+// One child link: how it stands, its code while that works, and the ways to correct and end it.
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ChildLink } from '@core/child';
-import type { HouseholdSpace } from '@core/sync';
-import { Button, Row } from '@/components/ui';
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { StyleSheet, View } from 'react-native';
+import { isWaiting, type ChildLink } from '@core/child';
+import type { Member } from '@core/space';
+import { Button, IconButton, Row } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useConfirmed } from '@/hooks/useConfirmed';
 import { useMinute } from '@/hooks/useNow';
@@ -12,18 +15,20 @@ import { LinkCode } from './LinkCode';
 
 interface ChildLinkRowProps {
   link: ChildLink;
-  space: HouseholdSpace;
+  /** The members of its space; none for a guardian who is no longer there. */
+  members: readonly Member[];
 }
 
-export const ChildLinkRow = memo(function ChildLinkRow({ link, space }: ChildLinkRowProps): ReactNode {
+export const ChildLinkRow = memo(function ChildLinkRow({ link, members }: ChildLinkRowProps): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const [now, own] = [useMinute(), link.guardianId === useAccount().userId];
   const name = link.childName;
   const linked = link.state === 'linked';
-  const waiting = link.state === 'pending' && Date.parse(link.expiresAt) > now;
+  const waiting = isWaiting(link, now);
   const ending = linked ? 'unlink' : waiting ? 'cancel' : 'remove';
-  const guardian = space.members.find(({ userId }) => userId === link.guardianId)?.displayName;
+  const guardian = members.find(({ userId }) => userId === link.guardianId)?.displayName ?? t('common.formerMember');
+  const outside = members.length > 0 && !members.some(({ userId }) => userId === link.childUserId);
 
   const action = t(`child.children.${ending}.action`);
   const question =
@@ -37,18 +42,32 @@ export const ChildLinkRow = memo(function ChildLinkRow({ link, space }: ChildLin
         };
   const ender = useConfirmed(question, () => revokeChildLink(account, link.id));
 
-  const guarded = own ? t('child.children.yours') : t('child.children.theirs', { guardian });
-  const end = (own || !linked) && (
-    <Button small kind="danger" label={action} aria-label={`${action}, ${name}`} {...ender} />
+  const guarded = own
+    ? t(outside ? 'child.children.outside' : 'child.children.yours')
+    : t('child.children.theirs', { guardian });
+  const buttons = (own || !linked) && (
+    <View style={styles.buttons}>
+      {linked && (
+        <IconButton
+          icon={Pencil}
+          label={`${t('common.edit')}, ${name}`}
+          disabled={ender.disabled}
+          onPress={() => router.navigate(`/child/${link.id}/edit`)}
+        />
+      )}
+      <Button small kind="danger" label={action} aria-label={`${action}, ${name}`} {...ender} />
+    </View>
   );
   return (
     <>
       <Row
         label={name}
         detail={linked ? guarded : t(waiting ? 'child.children.waiting' : 'child.children.expired')}
-        trailing={end}
+        trailing={buttons}
       />
       {waiting && <LinkCode link={link} />}
     </>
   );
 });
+
+const styles = StyleSheet.create({ buttons: { flexDirection: 'row', alignItems: 'center' } });

@@ -2,89 +2,92 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import {
-  childLinkInput,
-  CONSENT_STATEMENTS,
-  CONSENT_VERSION,
-  firstChildYear,
-  type ChildLink,
-  type ConsentStatement,
-} from '@core/child';
-import { PersonFields } from '@/components/auth/PersonFields';
+import { CONSENT_STATEMENTS, CONSENT_VERSION, isWaiting, type ChildLink, type ConsentStatement } from '@core/child';
 import { NoScreenLockNote } from '@/components/lock/NoScreenLockNote';
 import { Button, Card, goBackOrHome, SheetPage, Txt } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useAction } from '@/hooks/useAction';
+import { useDraft } from '@/hooks/useDraft';
+import { useFirstSeen } from '@/hooks/useFirstSeen';
+import { useMinute } from '@/hooks/useNow';
 import { useOwnerGate } from '@/hooks/useOwnerGate';
-import { registerChild } from '@/lib/api/child-links';
-import { readBirthYear } from '@/lib/auth/birth-year';
-import { freshId } from '@/lib/device/ids';
+import { useRemote } from '@/hooks/useRemote';
+import { childLinksOf, registerChild } from '@/lib/api/child-links';
+import { ChildFields, readChildDetails } from './ChildFields';
 import { ConsentList } from './ConsentList';
 import { LinkCode } from './LinkCode';
 
-export function RegisterChildSheet({ spaceId }: { spaceId: string }): ReactNode {
-  const [link, setLink] = useState<ChildLink>();
-  return link ? <Registered link={link} /> : <Registration spaceId={spaceId} onRegistered={setLink} />;
+interface RegisterChildProps {
+  spaceId: string;
+  /** The name of a child who is in the space already, for someone who becomes their further guardian. */
+  name?: string;
 }
 
-function Registered({ link }: { link: ChildLink }): ReactNode {
+export function RegisterChildSheet(props: RegisterChildProps): ReactNode {
+  const [link, setLink] = useState<ChildLink>();
+  return link ? <Registered made={link} /> : <Registration {...props} onRegistered={setLink} />;
+}
+
+/** The code is offered only while it works, and the child may well enter it while this is open. */
+function Registered({ made }: { made: ChildLink }): ReactNode {
   const { t } = useTranslation();
+  const listed = useRemote(childLinksOf(made.spaceId)).data?.items.find(({ id }) => id === made.id);
+  // The list may be older than the link. Once it has held the link, a list without it means that it was cancelled.
+  const link = useFirstSeen(listed) ? listed : made;
+  const now = useMinute();
+  const name = made.childName;
   return (
     <SheetPage title={t('child.code.label')}>
       <Card>
-        <Txt>{t('child.register.next', { name: link.childName })}</Txt>
-        <LinkCode fresh link={link} />
+        {link && isWaiting(link, now) ? (
+          <>
+            <Txt>{t('child.register.next', { name })}</Txt>
+            <LinkCode fresh link={link} />
+          </>
+        ) : (
+          <Txt role="alert">
+            {t(link?.state === 'linked' ? 'child.register.linked' : 'child.register.ended', { name })}
+          </Txt>
+        )}
       </Card>
       <Button kind="secondary" label={t('child.register.done')} onPress={goBackOrHome} />
     </SheetPage>
   );
 }
 
-function Registration({ spaceId, onRegistered }: { spaceId: string; onRegistered(link: ChildLink): void }): ReactNode {
+function Registration({
+  spaceId,
+  name,
+  onRegistered,
+}: RegisterChildProps & { onRegistered(link: ChildLink): void }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const gate = useOwnerGate('guardianConsent');
   // One id for the life of the form, so that a retry after a lost answer makes no second code.
-  const [id] = useState(freshId);
-  const [childName, setChildName] = useState('');
-  const [year, setYear] = useState('');
+  const draft = useDraft(undefined, { childName: name ?? '', birthYear: '' });
   const [agreed, setAgreed] = useState<ConsentStatement[]>([]);
   const [tried, setTried] = useState(false);
-  const last = new Date().getFullYear();
-  const first = firstChildYear(last);
   const consented = agreed.length === CONSENT_STATEMENTS.length;
 
-  const { run, busy, unconfirmed, errors } = useAction(
-    async () => {
-      setTried(true);
-      const read = readBirthYear(year, last);
-      const birthYear = read !== null && read >= first ? read : null;
-      const input = childLinkInput.parse({ id, spaceId, childName, birthYear, consentVersion: CONSENT_VERSION });
-      Keyboard.dismiss();
-      if (consented && (await gate.pass())) onRegistered(await registerChild(account, input));
-    },
-    { childName, birthYear: year },
-  );
+  const { run, busy, unconfirmed, errors } = useAction(async () => {
+    setTried(true);
+    const input = {
+      ...readChildDetails(draft.values),
+      id: draft.id,
+      spaceId,
+      consentVersion: CONSENT_VERSION,
+    } as const;
+    Keyboard.dismiss();
+    if (consented && (await gate.pass())) onRegistered(await registerChild(account, input));
+  }, draft.values);
 
   return (
     <SheetPage
-      title={t('child.children.register')}
-      dirty={(childName + year).trim() !== ''}
+      title={t(name ? 'child.children.join' : 'child.children.register')}
+      dirty={draft.dirty}
       save={{ busy, unconfirmed }}
     >
-      <PersonFields
-        name={{
-          label: t('child.register.name'),
-          error: errors.childName,
-          value: childName,
-          onChangeText: setChildName,
-        }}
-        year={{
-          error: errors.birthYear && t('child.register.yearError', { first, last }),
-          value: year,
-          onChangeText: setYear,
-        }}
-      />
+      <ChildFields draft={draft} errors={errors} />
       <ConsentList
         agreed={agreed}
         onChange={setAgreed}

@@ -25,8 +25,9 @@ export function InboxList(pages: RemotePages<InboxItem>): ReactNode {
   });
   const open = useCallback(
     (item: InboxItem) => {
-      if (!item.read && !offline) markRead.current({ id: item.id });
-      router.navigate(inboxTarget(item));
+      if (!item.read && !offline) markRead.current(item.run ? { run: item.run.id, upTo: item.seq } : { id: item.id });
+      const target = inboxTarget(item);
+      if (target) router.navigate(target);
     },
     [offline],
   );

@@ -1,4 +1,4 @@
-// One Inbox item: who did what, to what, and when.
+// One Inbox item, or a folded run of them: who did what, to what, and when.
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -8,16 +8,22 @@ import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Info from 'lucide-react-native/icons/info';
+import Layers from 'lucide-react-native/icons/layers';
 import type { InboxItem } from '@core/inbox';
-import { Card, ColourDot, ColourTag, Emblem, Tappable, Txt } from '@/components/ui';
+import { Card, ColourDot, ColourTag, Emblem, Tappable, Txt, type IconShape } from '@/components/ui';
 import { colourOf, CORNER, GAP, SIZE } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useSpace } from '@/hooks/useHousehold';
 import { momentText } from '@/lib/i18n/format';
 import { describeInboxItem } from '@/lib/inbox/wording';
 
-const ICONS = { reminder: Bell, invite: UserPlus, change: RefreshCw };
-const ACTIVITY_ICONS = { schedule: CalendarDays, post: MessageCircle, space: Users, entry: RefreshCw, none: RefreshCw };
+const KIND_ICONS: Partial<Record<string, IconShape>> = { reminder: Bell, invite: UserPlus, change: RefreshCw };
+const TARGET_ICONS: Partial<Record<string, IconShape>> = { schedule: CalendarDays, post: MessageCircle, space: Users };
+
+function iconOf({ run, kind, targetType }: InboxItem): IconShape {
+  return run ? Layers : (KIND_ICONS[kind] ?? TARGET_ICONS[targetType] ?? Info);
+}
 
 interface InboxRowProps {
   item: InboxItem;
@@ -36,7 +42,7 @@ export const InboxRow = memo(function InboxRow({ item, today, onOpen }: InboxRow
   return (
     <Tappable aria-label={spoken} onPress={() => onOpen(item)} style={styles.target}>
       <Card style={styles.card}>
-        <Emblem of={item.kind === 'activity' ? ACTIVITY_ICONS[item.targetType] : ICONS[item.kind]} colour={colour} />
+        <Emblem of={iconOf(item)} colour={colour} />
         <View style={styles.words}>
           <Txt variant={item.read ? 'body' : 'strong'}>{headline}</Txt>
           <Txt variant="quiet">{stacked}</Txt>

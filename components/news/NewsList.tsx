@@ -10,8 +10,9 @@ import { PagedList } from '@/components/shell/PagedList';
 import { Card, EmptyNote, Tappable, Txt } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useAction } from '@/hooks/useAction';
-import { keepAnswer, useRemotePages } from '@/hooks/useRemote';
+import { useRemotePages } from '@/hooks/useRemote';
 import { postById, postsOf } from '@/lib/api/news';
+import { keepAnswer } from '@/lib/sync/answers';
 import { Writing } from './Writing';
 
 const PREVIEW_LINES = 6;

@@ -1,6 +1,6 @@
 // Where an invite or link code is typed.
 import type { ReactNode } from 'react';
-import { TextField } from '@/components/ui';
+import { TextField, Txt } from '@/components/ui';
 import type { CodeEntry } from '@/hooks/useCodeEntry';
 
 interface CodeFieldProps {
@@ -12,14 +12,17 @@ interface CodeFieldProps {
 
 export function CodeField({ entry, ...field }: CodeFieldProps): ReactNode {
   return (
-    <TextField
-      code
-      {...field}
-      error={entry.error}
-      value={entry.code}
-      onChangeText={entry.setCode}
-      enterKeyHint="go"
-      onSubmitEditing={entry.submit}
-    />
+    <>
+      <TextField
+        code
+        {...field}
+        error={entry.error}
+        value={entry.code}
+        onChangeText={entry.setCode}
+        enterKeyHint="go"
+        onSubmitEditing={entry.submit}
+      />
+      {entry.advice && <Txt variant="quiet">{entry.advice}</Txt>}
+    </>
   );
 }

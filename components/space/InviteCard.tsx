@@ -61,7 +61,12 @@ function OpenInvite({ invite, name, fresh }: { invite: Invite; name: string; fre
   const until = momentText(expiresAt);
   const label = t('space.invite.revoke');
   const revoke = useConfirmed(
-    { title: t('space.invite.revokeTitle'), message: t('space.invite.revokeMessage', { code }), confirmLabel: label },
+    {
+      title: t('space.invite.revokeTitle'),
+      message: t('space.invite.revokeMessage', { code }),
+      confirmLabel: label,
+      cancelLabel: t('space.invite.keep'),
+    },
     () => revokeInvite(account, id),
   );
   return (

@@ -7,6 +7,8 @@ import { useAccount } from '@/contexts/AccountContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import { useAction } from '@/hooks/useAction';
 import { useConfirmed } from '@/hooks/useConfirmed';
+import { useRemote } from '@/hooks/useRemote';
+import { childLinksOf } from '@/lib/api/child-links';
 import { changeRole, removeMember } from '@/lib/api/spaces';
 import { RoleField } from './RoleField';
 
@@ -33,7 +35,14 @@ export function MemberSheet({ space, member }: { space: Space; member: Member })
     },
     () => finish(changeRole(account, member, 'owner'), t('space.transfer.done', names)),
   );
-  const links = space.type === 'family' ? t(adult ? 'space.remove.guardian' : 'space.remove.child') : '';
+  const childLinks = useRemote(childLinksOf(space.id)).data?.items;
+  const guards = (guardianId: string, childId?: string): boolean | undefined =>
+    childLinks?.some(
+      (link) => link.state === 'linked' && link.guardianId === guardianId && (!childId || link.childUserId === childId),
+    );
+  // Until the links are known, the graver warning is given.
+  const ofChild = guards(account.userId, member.userId) === false ? 'othersChild' : 'child';
+  const links = adult && guards(member.userId) === false ? '' : t(`space.remove.${adult ? 'theirChildren' : ofChild}`);
   const removal = useConfirmed(
     {
       title: t('space.remove.title', names),

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE_TYPES } from '@core/space';
 import type { HouseholdSpace } from '@core/sync';
+import { ChildrenElsewhere } from '@/components/child/ChildrenElsewhere';
 import { Button, Emblem, EmptyNote, Row, RowGroup } from '@/components/ui';
 import { colourOf, GAP } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
@@ -56,6 +57,7 @@ export function SpaceList(): ReactNode {
           )
         );
       })}
+      <ChildrenElsewhere />
       {!child && (
         <View style={styles.ways}>
           <Button

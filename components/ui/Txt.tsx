@@ -24,7 +24,7 @@ export function Txt(props: TxtProps): ReactNode {
     <Text
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       lineBreakStrategyIOS="hangul-word"
-      style={[styles.wrapping, metrics, themed, centred && styles.centred, style]}
+      style={[styles.wrapping, !face && styles.contained, metrics, themed, centred && styles.centred, style]}
       {...rest}
     />
   );
@@ -33,5 +33,7 @@ export function Txt(props: TxtProps): ReactNode {
 const styles = StyleSheet.create({
   // Korean breaks between words, and a word longer than the line breaks anywhere.
   wrapping: Platform.select({ web: { wordBreak: 'keep-all', overflowWrap: 'anywhere' } as TextStyle, default: {} }),
+  // Combining marks can be stacked to any height. Unlike `hidden`, a browser's `clip` leaves the layout as it is.
+  contained: { overflow: Platform.select({ web: 'clip' as 'hidden', default: 'hidden' as const }) },
   centred: { textAlign: 'center' },
 });

@@ -1,15 +1,15 @@
 // Turns new Inbox items into notifications. The Inbox keeps everything; the toggles only silence these.
 import type { AlertPrefs } from '@core/account';
-import type { Page } from '@core/fields';
 import type { InboxItem } from '@core/inbox';
 import { readDocument, writeDocument } from '../cache/documents';
 import { findSchedule } from '../cache/schedules';
+import type { LocalNotification, Notifier } from '../device/ports/notifier';
 import { clockText } from '../i18n/format';
-import { describeInboxItem, inboxTarget } from './wording';
+import { i18n } from '../i18n/instance';
 import { readPosition } from '../sync/pull';
 import type { Account } from '../sync/types';
-import { i18n } from '../i18n/instance';
-import type { LocalNotification } from '../device/ports/notifier';
+import { keepNewestItems, readNewestItems } from './newest';
+import { describeInboxItem, inboxTarget } from './wording';
 
 const KEY = 'alerted';
 
@@ -26,27 +26,35 @@ function isWorthAlert({ kind, read }: InboxItem, prefs: AlertPrefs): boolean {
   return !read && kind !== 'reminder' && (kind === 'invite' ? prefs.invites : prefs.activity);
 }
 
-/** The items to announce, oldest first. Each is given once; what the Inbox held at sign-in, never. */
-export async function takeNewItems({ cache, request, state }: Account): Promise<InboxItem[]> {
+/**
+ * Brings the kept page up to date, and gives the items to announce, oldest first. Each is given once; what the Inbox held
+ * at sign-in, never.
+ */
+export async function takeNewItems(account: Account): Promise<InboxItem[]> {
+  const { cache, state } = account;
   const stamp = (await readPosition(cache))!.stamps.inbox;
   const mark = await readDocument<Mark>(cache, KEY);
   if (mark?.stamp === stamp) return [];
-  const { items } = await request<Page<InboxItem>>('GET', mark ? `/inbox?after=${mark.seq}` : '/inbox');
-  await writeDocument(cache, KEY, { stamp, seq: items[0]?.seq ?? mark?.seq ?? 0 } satisfies Mark);
+  const items = await keepNewestItems(account);
+  await writeDocument(cache, KEY, { stamp, seq: Math.max(items[0]?.seq ?? 0, mark?.seq ?? 0) } satisfies Mark);
   const { prefs } = state.getState().household;
   return mark
     ? items
-        .filter((item) => isWorthAlert(item, prefs))
+        .filter((item) => item.seq > mark.seq && isWorthAlert(item, prefs))
         .slice(0, MOST_AT_ONCE)
         .reverse()
     : [];
 }
 
+/** A run has one notification, which each addition replaces. */
+function alertIdOf({ id, run }: InboxItem): string {
+  return run ? `inbox-run-${run.id}` : `inbox-${id}`;
+}
+
 export async function alertFor(account: Account, item: InboxItem, revealing: boolean): Promise<LocalNotification> {
-  const { spaces } = account.state.getState().household;
-  const space = spaces.find(({ id }) => id === item.spaceId);
-  // Tied only to what the device holds now, so that the news of a deletion or a removal stays in the tray.
-  const schedule = item.targetType === 'schedule' ? await findSchedule(account.cache, item.targetId) : null;
+  // Tied only to a schedule that the device holds now, so that the news of a deletion stays in the tray.
+  const schedule =
+    item.targetType === 'schedule' && !item.run ? await findSchedule(account.cache, item.targetId) : null;
   const { headline, detail } = describeInboxItem(item);
   const time = clockText(item.createdAt);
   const text = revealing
@@ -54,13 +62,24 @@ export async function alertFor(account: Account, item: InboxItem, revealing: boo
     : { title: i18n.t('reminders.alert.hiddenTitle'), body: i18n.t('reminders.alert.hidden', { time }) };
   return {
     ...text,
-    id: `inbox-${item.id}`,
+    id: alertIdOf(item),
     channel: 'updates',
     at: Date.now(),
-    path: inboxTarget(item),
+    path: inboxTarget(item) ?? '/inbox',
     userId: account.userId,
     revealing,
     scheduleId: schedule?.id,
-    spaceId: space?.id,
+    spaceId: item.spaceId ?? undefined,
   };
+}
+
+/** A notification goes on quoting a post or comment only while the kept page still does. */
+export async function dismissWithdrawnAlerts({ cache }: Account, notifier: Notifier): Promise<void> {
+  const quoting = (await notifier.shown()).filter(({ revealing, path }) => revealing && path.startsWith('/post/'));
+  if (quoting.length === 0) return;
+  const items = await readNewestItems(cache);
+  for (const { id, body } of quoting) {
+    const stands = items.some((item) => alertIdOf(item) === id && describeInboxItem(item).detail === body);
+    if (!stands) await notifier.dismiss(id);
+  }
 }

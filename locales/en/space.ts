@@ -10,7 +10,7 @@ export default {
   empty: {
     title: 'Better together',
     message: 'Make a space for your family, your partner or your friends, or join one with a code.',
-    child: 'Your family’s space will be here once a guardian links your account.',
+    child: 'Ask your guardian for a new link code, and enter it in Settings under Add a guardian.',
   },
   form: {
     title: 'New space',
@@ -46,6 +46,8 @@ export default {
   code: {
     share: 'Share code',
     shareFailed: 'That couldn’t be shared. Send the code yourself.',
+    notAnInvite: 'If it is a child’s link code, the child enters it after signing in on their own device.',
+    notALinkCode: 'An invite code doesn’t work here. A guardian gets a link code from Register child.',
     copied: 'Copied. Paste it into a message.',
   },
   invite: {
@@ -58,6 +60,7 @@ export default {
     message:
       'Join “{{name}}” on Family Calendar. Open Spaces, choose Enter code and type {{code}}. It works once, until {{until}}.',
     revoke: 'Revoke',
+    keep: 'Keep',
     revokeTitle: 'Revoke this invite?',
     revokeMessage: 'Nobody will be able to join with {{code}}.',
   },
@@ -76,7 +79,9 @@ export default {
     action: 'Remove from space',
     title: 'Remove {{name}}?',
     message: 'They will no longer see the schedules and news of “{{space}}”. What they added stays.',
-    child: 'Their link to this space is revoked too.',
+    child: 'Your link as their guardian ends too.',
+    othersChild: 'Their guardian is told, and stays their guardian. Their own schedules stay too.',
+    theirChildren: 'A child who has no other guardian here leaves with them.',
     guardian: 'A child who has no other guardian here is unlinked too.',
     confirm: 'Remove',
     done: '{{name}} was removed',
