@@ -2,6 +2,7 @@
 import type { BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
 import type { SessionRecord } from '@/lib/session/session';
 import type { Account } from './account';
+import { paceTaps } from './taps';
 
 export interface ProfileOptions {
   /** The screen to open at. */
@@ -106,6 +107,7 @@ export class Profile {
   static async in(context: BrowserContext): Promise<Profile> {
     await context.addInitScript(recordNotifications);
     await context.addInitScript(countOpenWork);
+    await context.addInitScript(paceTaps);
     return new Profile(context, await context.newPage());
   }
 
