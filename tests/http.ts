@@ -78,7 +78,9 @@ export async function foundSpace(owner: Call, type: string, name: string, editor
   return space;
 }
 
-/** What the server holds for this person, up to one page. */
+/** What the server holds for this person. */
 export async function heldSchedules(call: Call): Promise<Schedule[]> {
-  return (await call<Changes>('GET', '/schedules')).items.filter((item) => !item.deleted);
+  const pages = [await call<Changes>('GET', '/schedules')];
+  while (pages.at(-1)!.more) pages.push(await call<Changes>('GET', `/schedules?since=${pages.at(-1)!.cursor}`));
+  return pages.flatMap(({ items }) => items.filter((item) => !item.deleted));
 }

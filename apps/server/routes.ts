@@ -1,10 +1,10 @@
 // Every feature's routes. A new feature adds one line here.
-import { z } from 'zod';
 import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import { childRoutes } from './children/routes';
 import type { Api, Context } from './context';
 import { holidayRoutes } from './holidays/routes';
+import { healthRoutes } from './http/health';
 import { importRoutes } from './imports/routes';
 import { inboxRoutes } from './inbox/routes';
 import { inviteRoutes } from './invites/routes';
@@ -19,14 +19,7 @@ import { spaceRoutes } from './spaces/routes';
 import { syncRoutes } from './sync/routes';
 
 export function addRoutes(app: Api, context: Context, localIssuer: LocalIssuer | undefined): void {
-  app.get(
-    '/health',
-    { config: { access: 'public' }, schema: { response: { 200: z.object({ ok: z.boolean() }) } } },
-    async () => {
-      await context.store.db.selectFrom('history').select('era').execute();
-      return { ok: true };
-    },
-  );
+  healthRoutes(app, context);
   if (localIssuer) localRoutes(app, context, localIssuer);
   authRoutes(app, context, localIssuer !== undefined);
   accountRoutes(app, context);

@@ -34,6 +34,7 @@ export function settingsFrom(env: Record<string, string | undefined>): ServerOpt
     trustProxy: read('TRUST_PROXY'),
     dataDir: read('DATA_DIR'),
     databaseUrl: read('DATABASE_URL'),
+    holidaysFile: read('HOLIDAYS_FILE'),
     providers,
     grants: grantsFrom(read),
   };

@@ -9,13 +9,18 @@ import { createGrants, type GrantSettings } from './auth/grants';
 import { guardRoutes, lostItsSession } from './auth/guard';
 import { realIssuers, type ProviderSettings } from './auth/providers';
 import type { Api, Context } from './context';
-import { openStore, type DatabaseSettings } from './database/open';
-import type { Db, Store } from './database/store';
+import { openDatabase, type DatabaseSettings, type OpenDatabase } from './database/open';
+import { settleRestore } from './database/restores';
+import type { Db } from './database/store';
+import { startHousekeeping } from './housekeeping';
 import { loggedError, sendError } from './http/errors';
 import { readJsonInput } from './http/input';
 import { publishOpenApi } from './http/openapi';
 import { requireProtocol } from './http/protocol';
+import { shutDown } from './http/shutdown';
 import { serveWebBuild } from './http/web';
+import { RateLimiter, type Rate } from './limits/rate';
+import { limitRequests } from './limits/requests';
 import { acceptSockets } from './live/routes';
 import { answerOwnNamesOnly } from './local/hosts';
 import { createLocalIssuer } from './local/issuer';
@@ -34,6 +39,10 @@ export interface ServerOptions extends DatabaseSettings {
   providers?: ProviderSettings;
   grants?: GrantSettings;
   webDir?: string;
+  /** The host's own Korean holidays. */
+  holidaysFile?: string;
+  /** In place of the stated limits, so that a test can reach them. */
+  limits?: { rate?: Rate; storedMegabytes?: number };
   now?: () => number;
   /** Where log lines go; standard error by default. */
   logTo?: { write(line: string): void };
@@ -42,13 +51,23 @@ export interface ServerOptions extends DatabaseSettings {
 export interface RunningServer {
   port: number;
   db: Db;
+  isNew: boolean;
+  /** The time to which the database went back, if this start found it restored. */
+  restoredTo?: string;
+  /** Does now what the server does by itself each minute. */
+  keepHouse(): Promise<void>;
   close(): Promise<void>;
 }
 
 const LOOPBACK = '127.0.0.1';
 
-async function assemble(app: Api, store: Store, options: ServerOptions): Promise<void> {
-  const { local, lan = false, providers = {}, webDir, now = () => Date.now() } = options;
+async function assemble(
+  app: Api,
+  { store, databaseId }: OpenDatabase,
+  now: () => number,
+  options: ServerOptions,
+): Promise<void> {
+  const { local, lan = false, providers = {}, webDir, limits } = options;
   const localIssuer = local ? await createLocalIssuer(now) : undefined;
   const grants = createGrants({ store, now }, options.grants ?? {}, app.log);
   // Close hooks run last first, so this one runs while the database is still open.
@@ -57,6 +76,8 @@ async function assemble(app: Api, store: Store, options: ServerOptions): Promise
     store,
     now,
     grants,
+    holidaysFile: options.holidaysFile,
+    limiter: new RateLimiter(now, limits?.rate),
     issuers: [...realIssuers(providers), ...(localIssuer?.issuers ?? [])],
   };
 
@@ -66,7 +87,8 @@ async function assemble(app: Api, store: Store, options: ServerOptions): Promise
     const fault = !isApiError(error) && !error.statusCode && !store.isOutage(error);
     // If the session cannot be read either, the first error is the one to report.
     const overtaken = fault && (await lostItsSession(store.db, request).catch(() => false));
-    sendError(overtaken ? new ApiError('signed_out') : error, request, reply, store);
+    const signedOut = overtaken || isApiError(error, 'signed_out');
+    sendError(signedOut ? new ApiError('signed_out', { databaseId }) : error, request, reply, store);
     return reply;
   });
   app.setNotFoundHandler((request, reply) => sendError(new ApiError('not_found'), request, reply));
@@ -79,6 +101,7 @@ async function assemble(app: Api, store: Store, options: ServerOptions): Promise
   if (webDir) await serveWebBuild(app, webDir);
   requireProtocol(app);
   guardRoutes(app, context);
+  limitRequests(app, context, limits?.storedMegabytes);
   await publishOpenApi(app);
   addRoutes(app, context, localIssuer);
 }
@@ -103,14 +126,25 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     },
   }).withTypeProvider<ZodTypeProvider>();
 
-  const store = await openStore(options, app.log);
-  app.addHook('onClose', () => store.close());
+  const database = await openDatabase(options, app.log);
+  const { store, isNew } = database;
+  const { now = () => Date.now() } = options;
+  const housekeeping = startHousekeeping({ store, now }, app.log);
+  app.addHook('onClose', () => housekeeping.stop().then(store.close));
   try {
-    await assemble(app, store, options);
+    const restoredTo = await settleRestore({ store, now });
+    await assemble(app, database, now, options);
     await app.listen({ port, host: local ? (lan ? '0.0.0.0' : LOOPBACK) : host });
+    return {
+      port: (app.server.address() as AddressInfo).port,
+      db: store.db,
+      isNew,
+      restoredTo,
+      keepHouse: housekeeping.run,
+      close: () => shutDown(app),
+    };
   } catch (error) {
     await app.close();
     throw error;
   }
-  return { port: (app.server.address() as AddressInfo).port, db: store.db, close: () => app.close() };
 }

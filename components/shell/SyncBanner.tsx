@@ -8,6 +8,7 @@ import { isApiError } from '@core/api-error';
 import { Banner } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useAccountState, useOffline, useUnsent } from '@/hooks/useHousehold';
+import { OtherDatabaseError } from '@/lib/api/client';
 
 export function SyncBanner(): ReactNode {
   const { t } = useTranslation();
@@ -15,10 +16,17 @@ export function SyncBanner(): ReactNode {
   const offline = useOffline();
   const failing = useAccountState(({ failure }) => failure !== null);
   const outdated = useAccountState(({ failure }) => isApiError(failure, 'upgrade_required'));
+  const otherDatabase = useAccountState(({ failure }) => failure instanceof OtherDatabaseError);
+  const slowed = useAccountState(({ failure }) => isApiError(failure, 'rate_limited'));
   const unsent = useUnsent();
   const shown = usePathname();
   const refused = unsent.find(({ refusal }) => refusal);
 
+  if (otherDatabase) {
+    return (
+      <Banner icon={CircleAlert} title={t('sync.otherDatabase.title')} message={t('sync.otherDatabase.message')} />
+    );
+  }
   if (offline) {
     const message = unsent.length ? t('sync.waiting', { count: unsent.length }) : t('sync.readOnly');
     return <Banner icon={CloudOff} title={t('sync.offline')} message={message} />;
@@ -31,6 +39,7 @@ export function SyncBanner(): ReactNode {
     const action = { label: t('sync.review'), onPress: () => router.push(path) };
     return <Banner icon={CircleAlert} tone="danger" message={t('sync.refused')} action={action} />;
   }
+  if (slowed) return <Banner icon={CloudOff} message={t('sync.slowed')} />;
   if (!failing) return null;
   return <Banner icon={CloudOff} message={t('sync.failing')} action={{ label: t('common.retry'), onPress: sync }} />;
 }

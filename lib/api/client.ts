@@ -16,6 +16,12 @@ export class NetworkError extends Error {
   }
 }
 
+/**
+ * The server has another database than the one that this device synced with, as after a mistyped DATA_DIR. That says
+ * nothing about the session, so the device carries on as it does offline.
+ */
+export class OtherDatabaseError extends NetworkError {}
+
 export async function callApi<Answer = void>(
   method: Method,
   path: string,

@@ -1,9 +1,9 @@
 // Builds an Account from its cache and a way to call the server. Nothing here waits for the network.
 import { createStore } from 'zustand/vanilla';
 import type { User } from '@core/account';
-import { isApiError } from '@core/api-error';
+import { isApiError, type ApiError } from '@core/api-error';
 import type { Household } from '@core/sync';
-import { NetworkError, type Method, type ApiCall } from '../api/client';
+import { NetworkError, OtherDatabaseError, type Method, type ApiCall } from '../api/client';
 import { createFence } from '../api/fence';
 import { createWriter } from '../api/writer';
 import { readDocument } from '../cache/documents';
@@ -23,7 +23,7 @@ export interface AccountParts {
   call: ApiCall;
   senders: OutboxSenders;
   /** The server no longer accepts the session. */
-  onSignedOut(): void;
+  onSignedOut(error: ApiError): void;
 }
 
 export async function buildAccount({ user, cache, call, senders, onSignedOut }: AccountParts): Promise<Account> {
@@ -33,6 +33,7 @@ export async function buildAccount({ user, cache, call, senders, onSignedOut }: 
     household: household ?? { user, identities: [], prefs, spaces: [] },
     unread: position?.unread ?? false,
     loaded: position?.loaded ?? false,
+    databaseId: position?.databaseId,
     offline: false,
     failure: null,
   }));
@@ -40,14 +41,20 @@ export async function buildAccount({ user, cache, call, senders, onSignedOut }: 
   const steps = new Set<SyncStep>();
   const pull = coalesced(() => pullChanges(account));
 
+  function isFromOtherDatabase(error: unknown): boolean {
+    const [known, met] = [state.getState().databaseId, isApiError(error) && error.body.databaseId];
+    return Boolean(known && met) && known !== met;
+  }
+
   async function request<Answer>(method: Method, path: string, body?: unknown): Promise<Answer> {
     try {
       const answer = await call<Answer>(method, path, body);
       state.setState({ offline: false });
       return answer;
-    } catch (error) {
+    } catch (thrown) {
+      const error = isFromOtherDatabase(thrown) ? new OtherDatabaseError(thrown) : thrown;
       state.setState({ offline: error instanceof NetworkError });
-      if (isApiError(error) && error.status === 401) onSignedOut();
+      if (isApiError(error) && error.status === 401) onSignedOut(error);
       // What is gone already counts as deleted, as after a lost answer.
       if (method === 'DELETE' && isApiError(error, 'not_found')) return undefined as Answer;
       throw error;

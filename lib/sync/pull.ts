@@ -5,7 +5,7 @@ import { dropSchedules, storeSchedules } from '../cache/schedules';
 import type { Sql } from '../cache/types';
 import type { Account, Subject } from './types';
 
-export interface Position extends Pick<Changes, 'cursor' | 'stamps' | 'spaceIds' | 'unread'> {
+export interface Position extends Pick<Changes, 'cursor' | 'stamps' | 'spaceIds' | 'unread' | 'databaseId'> {
   loaded: boolean;
 }
 
@@ -15,7 +15,8 @@ export function readPosition(sql: Sql): Promise<Position | null> {
 
 async function dropSpace(sql: Sql, spaceId: string): Promise<void> {
   await sql.run('DELETE FROM schedules WHERE spaceId = ?', spaceId);
-  await sql.run('DELETE FROM documents WHERE spaceId = ?', spaceId);
+  // The kept page of the Inbox mixes spaces, and is fetched again.
+  await sql.run(`DELETE FROM documents WHERE spaceId = ? OR key IN ('/inbox', '/inbox?fold=true')`, spaceId);
 }
 
 async function storePage(
@@ -24,8 +25,9 @@ async function storePage(
   page: Changes,
   fresh: Household | null,
 ): Promise<void> {
-  const { cursor, stamps, spaceIds, unread, items, reset } = page;
-  const position: Position = { cursor, stamps, spaceIds, unread, loaded: Boolean(before?.loaded) || !page.more };
+  const { cursor, stamps, spaceIds, unread, databaseId, items, reset } = page;
+  const loaded = (Boolean(before?.loaded) && !reset) || !page.more;
+  const position: Position = { cursor, stamps, spaceIds, unread, databaseId, loaded };
   if (items.length === 0 && !reset && JSON.stringify(position) === JSON.stringify(before)) return;
 
   const known = account.state.getState().household;
@@ -42,7 +44,7 @@ async function storePage(
     await writeDocument(sql, 'position', position);
   });
 
-  account.state.setState({ household: fresh ?? known, unread, loaded: position.loaded });
+  account.state.setState({ household: fresh ?? known, unread, databaseId, loaded });
   const changed: Subject[] = TOPICS.filter((topic) => reset || before?.stamps[topic] !== stamps[topic]);
   if (reset || !before || items.length > 0 || lost.length > 0) changed.push('schedules');
   account.invalidate(...changed);

@@ -13,8 +13,10 @@ export interface AccountState {
   household: Household;
   /** The Inbox holds something unread. */
   unread: boolean;
-  /** The cache has been in sync with the server at least once. */
+  /** The cache has been filled to the end, so what it lacks does not exist. */
   loaded: boolean;
+  /** The database from which the cache was filled. */
+  databaseId?: string;
   /** The last request got no answer. */
   offline: boolean;
   /** Why the last sync failed, or null. */

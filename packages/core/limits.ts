@@ -32,6 +32,8 @@ export const LIMITS = {
   requestsPerSecond: 20,
   /** For this long, a write that is sent again is known as a repeat. */
   replayDays: 90,
+  /** Before compression: six seconds at 400 kbit/s. */
+  syncPageBytes: 300_000,
   requestBytes: 1024 * 1024,
   inviteHours: 72,
   linkCodeHours: 24,

@@ -8,7 +8,7 @@ import { serverProcesses } from './processes';
 const processes = serverProcesses();
 
 async function householdAt(visitor: Client) {
-  const [mum, dad] = [await visitor.signIn('Mum'), await visitor.signIn('Dad')];
+  const [mum, dad] = [await visitor.signIn('Mum', 'mum'), await visitor.signIn('Dad')];
   const spaceId = await mum.makeSpace();
   await mum.bringIn(dad, spaceId);
   return { mum, dad, spaceId };
@@ -79,12 +79,13 @@ test('a backup taken during writes restores whole, and devices that were ahead o
   expectWhole(sqlitePath(restoredDir));
 
   const restored = await processes.start({ DATA_DIR: restoredDir });
-  const stored = await everythingOf(restored.as(mum));
+  const again = await restored.visitor.signIn('Mum', 'mum');
+  const stored = await everythingOf(again);
   expect(before.map(({ id }) => stored.get(id))).toEqual(before);
   expect(stored.has(lost.id)).toBe(false);
   // Even once the restored feed has caught up with the old cursor.
-  for (let count = stored.size; count <= written; count++) await restored.as(dad).add({ spaceId });
-  const after = await restored.as(mum).sync(ahead.cursor);
+  for (let count = stored.size; count <= written; count++) await again.add({ spaceId });
+  const after = await again.sync(ahead.cursor);
   expect(after.reset).toBe(true);
   expect(after.stamps.household).not.toBe(ahead.stamps.household);
   await restored.stop();

@@ -41,6 +41,7 @@ export function serverForTests(options: () => ServerOptions = () => ({})) {
     get db() {
       return running.db;
     },
+    keepHouse: () => running.keepHouse(),
     pass: (ms: number) => void (time += ms),
     /** The instant `ms` from now. */
     instant: (ms = 0) => new Date(time + ms).toISOString(),

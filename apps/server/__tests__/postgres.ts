@@ -17,7 +17,7 @@ export interface Postgres {
 }
 
 /** Debian keeps the server's programs off PATH. */
-function programPath(name: string): string {
+export function programPath(name: string): string {
   const versions = existsSync(DEBIAN_HOME) ? readdirSync(DEBIAN_HOME).sort((a, b) => Number(b) - Number(a)) : [];
   return versions.map((version) => join(DEBIAN_HOME, version, 'bin', name)).find(existsSync) ?? name;
 }

@@ -45,6 +45,9 @@ export function serverProcesses() {
       const port = /^Listening on http:\/\/localhost:(\d+)\n$/.exec(String(line))?.[1];
       if (!port) throw new Error(`The server did not start: ${log}`);
       return {
+        port: Number(port),
+        /** What it has written to standard error. */
+        log: () => log,
         visitor: new Client(Number(port)),
         /** The same session, through this process. */
         as: ({ token }: Client) => new Client(Number(port), token),

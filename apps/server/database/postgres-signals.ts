@@ -1,8 +1,8 @@
 // Carries signals between server processes with LISTEN and NOTIFY.
-import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
 import pg from 'pg';
-import type { Db, Signal } from './store';
+import { DEADLINE_MS, withinDeadline } from './postgres-deadline';
+import type { Db, Log, Signal } from './store';
 
 const CHANNEL = 'calendar_signals';
 const RETRY_MS = 500;
@@ -22,12 +22,14 @@ export async function sendSignals(trx: Db, signals: Signal[]): Promise<void> {
 /** Listens until the returned function is called, connecting again whenever the connection is lost. */
 export async function listenForSignals(
   config: pg.ClientConfig,
-  log: FastifyBaseLogger,
+  log: Log,
   deliver: (signal: Signal) => void,
 ): Promise<() => Promise<void>> {
   let client: pg.Client;
   let retry: NodeJS.Timeout | undefined;
   let stopped = false;
+
+  const listen = (): Promise<unknown> => withinDeadline(client, client.query(`listen ${CHANNEL}`));
 
   async function connect(): Promise<void> {
     client = new pg.Client(config);
@@ -35,12 +37,14 @@ export async function listenForSignals(
     client.on('notification', ({ payload }) => deliver(JSON.parse(payload!) as Signal));
     try {
       await client.connect();
-      await client.query(`listen ${CHANNEL}`);
+      await listen();
     } catch (error) {
       void client.end();
       throw error;
     }
-    client.once('end', reconnectSoon);
+    // Listening is silent, so a frozen link shows only when it is asked something. Failing ends the connection.
+    const probe = setInterval(() => void Promise.allSettled([listen()]), DEADLINE_MS).unref();
+    client.once('end', () => clearInterval(probe)).once('end', reconnectSoon);
     deliver({ type: 'revoked', userIds: 'everyone' });
     deliver({ type: 'changed', userIds: 'everyone' });
   }
@@ -53,6 +57,6 @@ export async function listenForSignals(
   return async () => {
     stopped = true;
     clearTimeout(retry);
-    await client.end();
+    await withinDeadline(client, client.end());
   };
 }

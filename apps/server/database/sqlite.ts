@@ -1,11 +1,23 @@
 // SQLite: one process, one connection, and every commit on disk before it is acknowledged.
+import { statfsSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
-import type { DatabaseConnection, SqliteDatabase, SqliteStatement, TransactionSettings } from 'kysely';
+import {
+  CompiledQuery,
+  Kysely,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type SqliteDatabase,
+  type SqliteStatement,
+  type TransactionSettings,
+} from 'kysely';
 import type { Signal, Store } from './store';
 import type { Tables } from './tables';
 
 const STATEMENTS_KEPT = 500;
+/** What the journal grows to before it is written back. */
+const LEAST_FREE_BYTES = 4_000_000;
 
 class WriteFirstDriver extends SqliteDriver {
   override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
@@ -68,7 +80,9 @@ export function openSqlite(path: string): Store {
   const db = new Kysely<Tables>({ dialect });
   const listeners: ((signal: Signal) => void)[] = [];
   return {
+    dialect: 'sqlite',
     db,
+    unhurried: db,
     async commit(work) {
       const { result, signals } = await db.transaction().execute(work);
       for (const listener of listeners) signals.forEach(listener);
@@ -76,6 +90,11 @@ export function openSqlite(path: string): Store {
     },
     onSignal: (listener) => void listeners.push(listener),
     isOutage: ({ code = '' }) => /^SQLITE_(BUSY|FULL|IOERR|READONLY|CANTOPEN)/.test(code),
+    isDiskFull() {
+      if (file.memory) return false;
+      const { bavail, bsize } = statfsSync(path);
+      return bavail * bsize < LEAST_FREE_BYTES;
+    },
     close: () => db.destroy(),
   };
 }

@@ -2,6 +2,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isApiError, ApiError } from '@core/api-error';
 import type { Store } from '../database/store';
+import { RateLimited } from '../limits/rate';
 
 /** A database's message can quote the values of a query, so only the error's kind and call stack are kept. */
 export function loggedError(error: Error & { code?: string }): { type: string; message: string; stack: string } {
@@ -27,6 +28,7 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
   if (apiError.status >= 500) {
     request.log.error({ err: error, route: `${request.method} ${request.routeOptions.url}` }, apiError.message);
   }
+  if (error instanceof RateLimited) void reply.header('retry-after', error.retryAfterSeconds);
   void reply
     .code(apiError.status)
     .header('cache-control', 'no-store')

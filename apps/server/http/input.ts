@@ -1,9 +1,17 @@
 // Reads requests: JSON bodies, checked by the routes' zod schemas.
 import { z } from 'zod';
+import type { FastifyRequest } from 'fastify';
+import { ApiError } from '@core/api-error';
 import { uuidField } from '@core/fields';
 import { failing, problemOf } from '@core/problems';
-import { ApiError } from '@core/api-error';
 import type { Api } from '../context';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** The size of the body as it arrived, whatever its headers said. */
+    bodyBytes: number;
+  }
+}
 
 export const idParams = z.object({ id: uuidField });
 
@@ -28,14 +36,24 @@ export function apiErrorFor(issue: z.core.$ZodIssue, part: string): ApiError {
 }
 
 export function readJsonInput(app: Api): void {
+  app.decorateRequest('bodyBytes', 0);
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser('application/json', { parseAs: 'buffer' }, async (_request: unknown, bytes: Buffer) => {
-    try {
-      return bytes.length === 0 ? undefined : (JSON.parse(utf8.decode(bytes)) as unknown);
-    } catch {
-      throw new ApiError('invalid_input', { field: 'body', problem: 'invalid', message: 'body is not JSON in UTF-8' });
-    }
-  });
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'buffer' },
+    async (request: FastifyRequest, bytes: Buffer) => {
+      request.bodyBytes = bytes.length;
+      try {
+        return bytes.length === 0 ? undefined : (JSON.parse(utf8.decode(bytes)) as unknown);
+      } catch {
+        throw new ApiError('invalid_input', {
+          field: 'body',
+          problem: 'invalid',
+          message: 'body is not JSON in UTF-8',
+        });
+      }
+    },
+  );
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart = 'body' }) => (data) => {
     const parsed = schema.safeParse(data, { reportInput: true });
     return parsed.success ? { value: parsed.data } : { error: apiErrorFor(parsed.error.issues[0]!, httpPart) };

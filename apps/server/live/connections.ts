@@ -1,5 +1,6 @@
 // The sockets that this process holds, by person, and what signals do to them.
 import type { WebSocket } from 'ws';
+import { LIMITS } from '@core/limits';
 import { LIVE_SIGNED_OUT, type LiveMessage } from '@core/sync';
 import type { Caller } from '../auth/sessions';
 import type { Db, Signal } from '../database/store';
@@ -21,6 +22,11 @@ export class Connections {
   private readonly byUser = new Map<string, Set<Connection>>();
 
   constructor(private readonly db: Db) {}
+
+  hasRoomFor({ id, sessionId }: Caller): boolean {
+    const held = [...(this.byUser.get(id) ?? [])].filter((connection) => connection.sessionId === sessionId);
+    return held.length < LIMITS.socketsPerSession;
+  }
 
   /** Keeps the socket until it closes. */
   add({ id, sessionId }: Caller, socket: WebSocket): void {

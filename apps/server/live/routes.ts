@@ -1,8 +1,10 @@
 // The /live WebSocket, which tells a device when to sync.
 import fastifyWebsocket from '@fastify/websocket';
 import type { WebSocket } from 'ws';
+import { isApiError } from '@core/api-error';
+import { LIMITS } from '@core/limits';
 import { LIVE_BEAT_MS, LIVE_SIGNED_OUT, liveHello, type LiveHello } from '@core/sync';
-import { callerWith } from '../auth/sessions';
+import { findCaller, sessionExists, type Caller } from '../auth/sessions';
 import type { Api, Context } from '../context';
 import { transact, type Write } from '../database/write';
 import { Connections, sendFrame, TRY_AGAIN } from './connections';
@@ -19,9 +21,8 @@ function helloIn(frame: string): LiveHello | undefined {
 }
 
 /** False when the session has ended. */
-async function storePushToken({ db, at }: Write, { sessionToken, pushToken, platform }: LiveHello): Promise<boolean> {
-  const caller = await callerWith(db, sessionToken);
-  if (!caller) return false;
+async function storePushToken({ db, at }: Write, caller: Caller, { pushToken, platform }: LiveHello): Promise<boolean> {
+  if (!(await sessionExists(db, caller))) return false;
   const { id: userId, sessionId } = caller;
   await db
     .deleteFrom('push_tokens')
@@ -51,10 +52,14 @@ export function liveRoutes(app: Api, context: Context): void {
 
   async function greet(socket: WebSocket, hello: LiveHello | undefined): Promise<void> {
     if (!hello) return socket.close(BAD_FRAME, 'The first frame must be {sessionToken, pushToken, platform}');
-    const caller = await callerWith(context.store.db, hello.sessionToken);
+    const caller = await findCaller(context, hello.sessionToken);
+    if (!caller) return socket.close(LIVE_SIGNED_OUT);
+    context.limiter.take(caller.id);
+    if (!connections.hasRoomFor(caller))
+      return socket.close(TRY_AGAIN, `A session may hold ${LIMITS.socketsPerSession} sockets`);
     // The line is added before the session is checked again, so no sign-out can fall between the two.
-    if (caller) connections.add(caller, socket);
-    if (caller && (await transact(context, (write) => storePushToken(write, hello)))) sendFrame(socket, 'ready');
+    connections.add(caller, socket);
+    if (await transact(context, (write) => storePushToken(write, caller, hello))) sendFrame(socket, 'ready');
     else socket.close(LIVE_SIGNED_OUT);
   }
 
@@ -65,6 +70,7 @@ export function liveRoutes(app: Api, context: Context): void {
     socket.once('message', (frame) => {
       clearTimeout(silence);
       greet(socket, helloIn(String(frame))).catch((err: unknown) => {
+        if (isApiError(err)) return socket.close(TRY_AGAIN, err.message);
         app.log.error({ err }, 'A live connection could not be opened');
         socket.close(TRY_AGAIN);
       });

@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 import { ApiError } from '@core/api-error';
 import type { Changes } from '@core/sync';
+import { prepared } from '../database/prepared';
 import type { Db } from '../database/store';
 import { seenSpaces } from '../spaces/access';
 
@@ -13,17 +14,19 @@ export interface FeedHead {
 
 export interface Heads extends Pick<Changes, 'spaceIds' | 'stamps' | 'unread'> {
   era: number;
+  databaseId: string;
   feeds: FeedHead[];
 }
 
-export async function readHeads(db: Db, userId: string): Promise<Heads> {
-  const rows = await db
+const selectHeads = prepared((db, { userId }: { userId: string }) =>
+  db
     .selectFrom('users')
     .leftJoin(seenSpaces(db, userId).select(['slot', 'spaceId', 'spaces.rev']).as('seen'), (join) => join.onTrue())
     .select(['users.rev', 'householdStamp', 'inboxStamp', 'newsStamp', 'ledgerStamp'])
     .select(['seen.slot', 'seen.spaceId', 'seen.rev as spaceRev'])
     .select((eb) => [
       eb.selectFrom('history').select('era').as('era'),
+      eb.selectFrom('history').select('databaseId').as('databaseId'),
       eb
         .selectFrom('inbox_items')
         .select('seq')
@@ -34,8 +37,11 @@ export async function readHeads(db: Db, userId: string): Promise<Heads> {
         .as('unreadSeq'),
     ])
     .where('users.id', '=', userId)
-    .orderBy('seen.slot')
-    .execute();
+    .orderBy('seen.slot'),
+);
+
+export async function readHeads(db: Db, userId: string): Promise<Heads> {
+  const rows = await selectHeads(db, { userId });
   const [own] = rows;
   if (!own) throw new ApiError('signed_out');
 
@@ -45,6 +51,7 @@ export async function readHeads(db: Db, userId: string): Promise<Heads> {
   );
   return {
     era,
+    databaseId: own.databaseId!,
     feeds: [{ slot: 0, feedId: userId, rev: own.rev }, ...spaces],
     spaceIds: spaces.map((feed) => feed.feedId),
     stamps: {

@@ -1,7 +1,7 @@
 // The sync request.
 import { z } from 'zod';
-import { instantField } from '@core/fields';
 import { ApiError } from '@core/api-error';
+import { instantField } from '@core/fields';
 import { changesSchema } from '@core/sync';
 import type { Api, Context } from '../context';
 import { readChanges, type Since } from './changes';
@@ -23,11 +23,11 @@ function sinceOf(text: string | undefined): Since {
 export function syncRoutes(app: Api, { store }: Context): void {
   app.get(
     '/schedules',
-    {
-      schema: { querystring: syncQuery, response: { 200: changesSchema } },
-      // The items are built field by field, so thousands of them need no second pass through zod.
-      serializerCompiler: () => JSON.stringify,
+    { schema: { querystring: syncQuery, response: { 200: changesSchema } } },
+    // The page is JSON already, so it needs no second pass through zod.
+    ({ caller, query }, reply) => {
+      reply.type('application/json');
+      return readChanges(store.db, caller.id, sinceOf(query.since)) as Promise<never>;
     },
-    ({ caller, query }) => readChanges(store.db, caller.id, sinceOf(query.since)),
   );
 }

@@ -1,5 +1,5 @@
 // Replay digests expire, long deletions can be resumed, and the database knows which one it is and when it was restored.
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Db } from '../store';
 
@@ -15,9 +15,9 @@ create index seen_writes_by_expiry on seen_writes ("expiresAt");
 
 create table pending_deletions (kind text not null, id text not null, primary key (kind, id));
 
-alter table history add column "databaseId" text not null default '${randomUUID()}';
-alter table history add column "backedUpAt" text;
+alter table history add column "databaseId" text not null default '${randomBytes(8).toString('hex')}';
 alter table history add column "writtenIn" text;
+create table if not exists backup_mark (at text not null);
 create table heartbeat (at text not null);
 insert into heartbeat values ('${new Date().toISOString()}')`;
   for (const statement of statements.split(';')) await sql.raw(statement).execute(db);

@@ -8,7 +8,9 @@ import type { SpaceTables } from './spaces';
 
 export interface Tables extends AccountTables, SpaceTables, ScheduleTables, LedgerTables, InboxTables {
   /** One row. `era` changes with each restore, which voids every cursor and stamp; `databaseId` never does. */
-  history: { era: number; databaseId: Generated<string>; backedUpAt: string | null; writtenIn: string | null };
+  history: { era: number; databaseId: Generated<string>; writtenIn: string | null };
+  /** Empty, except in a backup: when it was made. */
+  backup_mark: { at: string };
   /** One row: when a server last wrote here. */
   heartbeat: { at: string };
   /** A hash of each write that must not take effect twice. */
