@@ -3,10 +3,9 @@ import type { FastifyBaseLogger } from 'fastify';
 import { MINUTE_MS } from '@core/days';
 import { LIMITS } from '@core/limits';
 import { settleRestore } from './database/restores';
-import { continueDeletion, inSteps, ROWS_PER_STEP, type Deletion, type Step } from './database/steps';
+import { continueDeletion, inSteps, ROWS_PER_STEP, type Step } from './database/steps';
 import type { WriteContext } from './database/write';
-
-const DELETIONS: Deletion[] = [];
+import { DELETIONS } from './erasure/deletions';
 
 const pruneDigests: Step = async ({ db, at }) => {
   const expired = db.selectFrom('seen_writes').select(['userId', 'digest']).where('expiresAt', '<=', at);

@@ -16,7 +16,7 @@ export function readPosition(sql: Sql): Promise<Position | null> {
 async function dropSpace(sql: Sql, spaceId: string): Promise<void> {
   await sql.run('DELETE FROM schedules WHERE spaceId = ?', spaceId);
   // The kept page of the Inbox mixes spaces, and is fetched again.
-  await sql.run(`DELETE FROM documents WHERE spaceId = ? OR key IN ('/inbox', '/inbox?fold=true')`, spaceId);
+  await sql.run(`DELETE FROM documents WHERE spaceId = ? OR key = '/inbox'`, spaceId);
 }
 
 async function storePage(
