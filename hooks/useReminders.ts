@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useAccount } from '@/contexts/AccountContext';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { openSystemSettings } from '@/lib/device/system-settings';
-import { upcomingReminders } from '@/lib/reminders/upcoming';
+import { MOST_PENDING, upcomingReminders } from '@/lib/reminders/upcoming';
 import { useAccountState } from './useHousehold';
 import { useMinute } from './useNow';
 
@@ -43,10 +43,11 @@ export function useSilence(): Silence | null {
 }
 
 export function useHasUpcomingReminder(): boolean {
-  const { cache } = useAccount();
+  const account = useAccount();
+  const muted = useAccountState(({ household }) => household.spaces.map((space) => space.muted).join());
   const { data: lastAt = 0 } = useQuery({
-    queryKey: ['schedules', 'last-reminder'],
-    queryFn: async () => (await upcomingReminders(cache, Date.now())).at(-1)?.at ?? 0,
+    queryKey: ['schedules', 'last-reminder', muted],
+    queryFn: async () => (await upcomingReminders(account, Date.now(), MOST_PENDING)).at(-1)?.at ?? 0,
   });
   return lastAt > useMinute();
 }

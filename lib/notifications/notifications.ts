@@ -5,9 +5,9 @@ import { wantBackgroundWork } from '../device/background';
 import type { NotifyPermission, Notifier } from '../device/ports/notifier';
 import { onWake } from '../device/wake';
 import { i18n } from '../i18n/instance';
-import { alertFor, takeNewItems } from '../inbox/alerts';
+import { alertFor, dismissWithdrawnAlerts, takeNewItems } from '../inbox/alerts';
 import { reconcileReminders } from '../reminders/pending';
-import { reportRung } from '../reminders/rung';
+import { recordDelivered, reportRung } from '../reminders/rung';
 import type { Session } from '../session/session';
 import type { Account } from '../sync/types';
 import { coalesced } from '../util/mutex';
@@ -83,6 +83,7 @@ export function createNotifications({
 
   async function afterFetch(account: Account): Promise<void> {
     const items = await takeNewItems(account);
+    await dismissWithdrawnAlerts(account, notifier);
     if (items.length > 0 && (await notifier.permission()) === 'granted') {
       const revealing = await mayShowText();
       for (const item of items) await notifier.post(await alertFor(account, item, revealing));
@@ -135,7 +136,13 @@ export function createNotifications({
   function watchAccount(account: Account): () => void {
     const stops = [
       account.onChange((subject) => void (['schedules', 'household'].includes(subject) && reconcile())),
-      notifier.onDelivered(({ channel }) => void (channel === 'reminders' && account.sync())),
+      notifier.onDelivered((notification) => {
+        if (notification.channel !== 'reminders') return;
+        recordDelivered(account.cache, notification).then(
+          () => account.sync(),
+          (failure: unknown) => state.setState({ failure }),
+        );
+      }),
     ];
     return () => stops.forEach((stop) => stop());
   }

@@ -1,7 +1,7 @@
 // Takes out of the tray whatever is no longer true, no longer this person's, or says more than the lock allows.
 import { findSchedule } from '../cache/schedules';
 import type { LocalNotification, Notifier } from '../device/ports/notifier';
-import { dueAt } from '../reminders/upcoming';
+import { stillDue } from '../reminders/upcoming';
 import type { Account } from '../sync/types';
 
 /** The notice that reminders have stopped, which stays until someone signs in. */
@@ -9,13 +9,12 @@ export const SIGNED_OUT_ID = 'signed-out';
 
 async function stillStands(
   account: Account,
-  { userId, spaceId, scheduleId, channel, at }: LocalNotification,
+  { userId, spaceId, scheduleId, date, channel, at }: LocalNotification,
 ): Promise<boolean> {
   const { spaces } = account.state.getState().household;
   if (userId !== account.userId || (spaceId && !spaces.some(({ id }) => id === spaceId))) return false;
-  if (!scheduleId) return true;
-  const schedule = await findSchedule(account.cache, scheduleId);
-  return channel === 'reminders' ? dueAt(schedule) === at : schedule !== null;
+  if (channel === 'reminders') return (await stillDue(account, { scheduleId, date, at })) !== null;
+  return !scheduleId || (await findSchedule(account.cache, scheduleId)) !== null;
 }
 
 export async function reconcileTray(account: Account | null, notifier: Notifier, revealing: boolean): Promise<void> {

@@ -1,12 +1,10 @@
 // Makes the device's pending reminders equal the wanted ones, writing only what differs.
-import { HOUR_MS } from '@core/days';
-import type { Schedule } from '@core/schedule';
-import { findSchedule } from '../cache/schedules';
+import { HOUR_MS, MINUTE_MS } from '@core/days';
 import type { LocalNotification, Notifier } from '../device/ports/notifier';
 import type { Account } from '../sync/types';
 import { recordArmed } from './rung';
-import { dueAt, upcomingReminders } from './upcoming';
-import { reminderNotification } from './wording';
+import { MOST_PENDING, stillDue, upcomingReminders } from './upcoming';
+import { reminderNotification, runningOutNotification } from './wording';
 
 /** Android may deliver an alarm this late. One that is later still was lost. */
 const LONGEST_DELAY_MS = HOUR_MS;
@@ -22,14 +20,18 @@ async function wantedNotifications(
   revealing: boolean,
   now: number,
 ): Promise<LocalNotification[]> {
-  const wanted: { schedule: Schedule; at: number }[] = await upcomingReminders(account.cache, now);
+  const wanted = await upcomingReminders(account, now, MOST_PENDING + 1);
+  const [leftOut] = wanted.splice(MOST_PENDING);
+  // After the last one that fits, and before the first that would be missed.
+  const warnAt = leftOut ? Math.min(wanted.at(-1)!.at + MINUTE_MS, leftOut.at - MINUTE_MS) : now;
   // Due but not yet delivered, like the second of two at one minute: cancelling it now would silence it.
-  for (const { at, scheduleId } of pending.filter(({ at }) => at <= now && at > now - LONGEST_DELAY_MS)) {
-    const schedule = await findSchedule(account.cache, scheduleId!);
-    if (schedule && dueAt(schedule) === at) wanted.push({ schedule, at });
+  for (const late of pending.filter(({ at }) => at <= now && at > now - LONGEST_DELAY_MS)) {
+    const schedule = await stillDue(account, late);
+    if (schedule) wanted.push({ schedule, at: late.at });
   }
   const { household } = account.state.getState();
-  return wanted.map(({ schedule, at }) => reminderNotification(schedule, at, household, revealing));
+  const reminders = wanted.map(({ schedule, at }) => reminderNotification(schedule, at, household, revealing));
+  return warnAt > now ? [...reminders, runningOutNotification(warnAt, account.userId)] : reminders;
 }
 
 /** With no account, no permission or reminders switched off, none is wanted. Switched off, they still reach the Inbox. */

@@ -4,11 +4,18 @@ import { readDocument, writeDocument } from '../cache/documents';
 import type { Cache, Sql } from '../cache/types';
 import type { LocalNotification } from '../device/ports/notifier';
 import type { Account } from '../sync/types';
+import { stillDue, type ReminderTarget } from './upcoming';
 
 const KEY = 'armed-reminders';
 const MOST_PER_REPORT = 200;
 
-type Armed = Pick<LocalNotification, 'scheduleId' | 'at'>;
+interface Armed extends ReminderTarget {
+  /** The app saw it ring. */
+  delivered?: true;
+}
+
+const isSame = (a: ReminderTarget, b: ReminderTarget): boolean =>
+  a.scheduleId === b.scheduleId && a.date === b.date && a.at === b.at;
 
 async function readArmed(sql: Sql): Promise<Armed[]> {
   return (await readDocument<Armed[]>(sql, KEY)) ?? [];
@@ -23,16 +30,26 @@ function changeArmed(cache: Cache, change: (armed: Armed[]) => Armed[]): Promise
 }
 
 export function recordArmed(cache: Cache, notifications: LocalNotification[], now: number): Promise<void> {
-  const ahead = notifications.filter(({ at }) => at > now).map(({ scheduleId, at }) => ({ scheduleId, at }));
+  const ahead = notifications
+    .filter(({ scheduleId, at }) => scheduleId && at > now)
+    .map(({ scheduleId, date, at }) => ({ scheduleId, date, at }));
   return changeArmed(cache, (armed) => [...armed.filter(({ at }) => at <= now), ...ahead]);
 }
 
-export async function reportRung({ cache, request }: Account): Promise<void> {
-  const rung = (await readArmed(cache)).filter(({ at }) => at <= Date.now()).slice(0, MOST_PER_REPORT);
-  if (rung.length === 0) return;
-  const items = rung.map(({ scheduleId, at }) => ({ scheduleId, rangAt: new Date(at).toISOString() }));
-  await request('POST', '/inbox/reminders', { items });
-  const wasSent = ({ scheduleId, at }: Armed): boolean =>
-    rung.some((sent) => sent.scheduleId === scheduleId && sent.at === at);
-  await changeArmed(cache, (armed) => armed.filter((entry) => !wasSent(entry)));
+export function recordDelivered(cache: Cache, reminder: ReminderTarget): Promise<void> {
+  return changeArmed(cache, (armed) =>
+    armed.map((entry) => (isSame(entry, reminder) ? { ...entry, delivered: true } : entry)),
+  );
+}
+
+/** Runs after a fetch, so that one that came due unseen is left out if its schedule was ticked or moved meanwhile. */
+export async function reportRung(account: Account): Promise<void> {
+  const due = (await readArmed(account.cache)).filter(({ at }) => at <= Date.now()).slice(0, MOST_PER_REPORT);
+  if (due.length === 0) return;
+  const stands = await Promise.all(due.map(async (entry) => entry.delivered ?? stillDue(account, entry)));
+  const items = due
+    .filter((_, index) => stands[index])
+    .map(({ scheduleId, date, at }) => ({ scheduleId, date, rangAt: new Date(at).toISOString() }));
+  if (items.length > 0) await account.request('POST', '/inbox/reminders', { items });
+  await changeArmed(account.cache, (armed) => armed.filter((entry) => !due.some((sent) => isSame(sent, entry))));
 }

@@ -1,28 +1,38 @@
-// Which reminders ring next. The cost is that of the answer, whatever the size of the history.
-import { DAY_MS, ringsAt } from '@core/days';
-import type { Schedule } from '@core/schedule';
-import { selectSchedules } from '../cache/schedules';
-import type { Sql } from '../cache/types';
+// Which reminders ring next for this person: those that name them or nobody, outside muted spaces, and their own.
+import { ringsAt } from '@core/days';
+import { reminderFor } from '@core/reminder';
+import { findOccurrence, type LocalOccurrence } from '../cache/occurrences';
+import { upcomingRings } from '../cache/rings';
+import type { LocalNotification } from '../device/ports/notifier';
+import type { Account } from '../sync/types';
 
 /** iOS holds 64 pending notifications and drops the rest. */
 export const MOST_PENDING = 60;
 
-// The index reads an all-day date as UTC. Within a day of now only the zone can say whether it has rung.
-const CANDIDATES = `
-  SELECT * FROM (SELECT json FROM schedules WHERE allDay = 0 AND ringMs > ? ORDER BY ringMs LIMIT ${MOST_PENDING})
-  UNION ALL SELECT json FROM schedules WHERE allDay = 1 AND ringMs > ? AND ringMs <= ?
-  UNION ALL SELECT * FROM (SELECT json FROM schedules WHERE allDay = 1 AND ringMs > ? ORDER BY ringMs LIMIT ${MOST_PENDING})`;
-
-/** When the schedule's reminder is due; null if it has none, is done or is gone. */
-export function dueAt(schedule: Schedule | null): number | null {
-  return schedule && !schedule.done ? ringsAt(schedule) : null;
+export interface Reminder {
+  schedule: LocalOccurrence;
+  at: number;
 }
 
-export async function upcomingReminders(sql: Sql, now: number): Promise<{ schedule: Schedule; at: number }[]> {
-  const candidates = await selectSchedules(sql, CANDIDATES, now, now - DAY_MS, now + DAY_MS, now + DAY_MS);
-  return candidates
-    .map((schedule) => ({ schedule, at: dueAt(schedule) ?? now }))
-    .filter(({ at }) => at > now)
-    .sort((a, b) => a.at - b.at)
-    .slice(0, MOST_PENDING);
+/** What a reminder was set for. */
+export type ReminderTarget = Pick<LocalNotification, 'scheduleId' | 'date' | 'at'>;
+
+function mutedSpaceIds({ state }: Account): string[] {
+  return state.getState().household.spaces.flatMap(({ id, muted }) => (muted ? id : []));
+}
+
+export function upcomingReminders(account: Account, now: number, limit: number): Promise<Reminder[]> {
+  return upcomingRings(account.cache, now, limit, mutedSpaceIds(account));
+}
+
+/** The occurrence of a reminder that was set; null once it is ticked, moved or gone, or no longer rings for this person. */
+export async function stillDue(
+  account: Account,
+  { scheduleId, date, at }: ReminderTarget,
+): Promise<LocalOccurrence | null> {
+  const occurrence = scheduleId ? await findOccurrence(account.cache, scheduleId, date) : null;
+  if (!occurrence || occurrence.done) return null;
+  const muted = mutedSpaceIds(account).some((id) => id === occurrence.spaceId);
+  const reminderMin = reminderFor(occurrence, account.userId, muted);
+  return ringsAt({ ...occurrence, reminderMin }) === at ? occurrence : null;
 }

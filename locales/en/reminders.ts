@@ -6,10 +6,19 @@ export default {
     title: 'Reminders have stopped',
     body: 'This device was signed out. Open the app and sign in to get them again.',
   },
+  runningOut: {
+    title: 'Open the app to keep your reminders',
+    body: 'The reminders set on this phone are running out. Opening the app sets the next ones.',
+  },
   note: {
     today: 'Rings today at {{time}}',
     tomorrow: 'Rings tomorrow at {{time}}',
     onDay: 'Rings on {{day}} at {{time}}',
+    forNamed: '{{rings}} for {{names}}',
+    forEveryone: '{{rings}} for everyone',
+    forOthers: '{{rings}} for the other members',
+    muted: 'You have muted this space, so it will not ring for you.',
+    own: 'For you, your own choice holds instead: {{reminder}}.',
     whilePageOpen: '{{rings}}, if this page is open',
     passed: 'That time has passed, so this reminder will not ring.',
   },
@@ -21,6 +30,18 @@ export default {
     blocked: 'This browser blocks notifications, so reminders will not ring. Allow them in its site settings.',
     unsupported: 'This browser cannot show notifications, so reminders will not ring here.',
     failed: 'Your reminders could not be set on this device.',
+  },
+  own: {
+    label: 'My reminder',
+    inherit: 'As the schedule says',
+    hint: 'Only you see this.',
+    seriesHint: 'Only you see this. It holds for every repeat.',
+  },
+  mute: {
+    title: 'Muted spaces',
+    label: 'Mute reminders',
+    named: 'Mute {{space}}',
+    hint: 'A muted space’s reminders do not ring for you, apart from those that you chose for yourself.',
   },
   allow: 'Allow',
 };

@@ -17,6 +17,8 @@ export interface LocalNotification {
   /** It leaves the tray when this schedule or space leaves the device. */
   scheduleId?: string;
   spaceId?: string;
+  /** Which occurrence of a repeating schedule it reminds of. */
+  date?: string;
 }
 
 /** `unasked` means that the system would still show its question. */
