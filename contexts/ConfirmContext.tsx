@@ -13,7 +13,8 @@ export interface Question {
 
 export interface QuestionChoice {
   label: string;
-  /** What choosing it brings about, shown while it is selected. */
+  /** What choosing it brings about, and what it takes away. Both show while it is selected. */
+  note?: string;
   warning?: string;
   /** Called when the person confirms with this one selected. */
   onChosen(): void;

@@ -1,12 +1,15 @@
-// Everything about one schedule, with its completion switch.
+// Everything about one occurrence, with its completion switch and the person's own reminder.
 import Bell from 'lucide-react-native/icons/bell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Users from 'lucide-react-native/icons/users';
 import { ApiError } from '@core/api-error';
 import { ringsAt } from '@core/days';
+import { OwnReminderRow } from '@/components/reminders/OwnReminderRow';
 import { ReminderNote } from '@/components/reminders/ReminderNote';
 import { Banner, Card, ColourTag, Field, Row, RowGroup, ToggleRow, Txt } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
@@ -14,17 +17,18 @@ import { useSpace } from '@/hooks/useHousehold';
 import { useMinute } from '@/hooks/useNow';
 import { useSpaceLook } from '@/hooks/useSpaceLook';
 import { useTick } from '@/hooks/useTick';
-import type { LocalSchedule } from '@/lib/cache/schedules';
+import type { LocalOccurrence } from '@/lib/cache/occurrences';
 import { explainError, explainFields } from '@/lib/i18n/explain';
 import { onTwoLines, spanText } from '@/lib/i18n/format';
 import { dayAt } from '@/lib/schedule/draft-times';
-import { reminderPhrase } from '@/lib/schedule/wording';
+import { wholeRuleText } from '@/lib/schedule/repeat-wording';
+import { listText, reminderPhrase } from '@/lib/schedule/wording';
 import { MemoText } from './MemoText';
 
-export function ScheduleFacts({ schedule }: { schedule: LocalSchedule }): ReactNode {
+export function ScheduleFacts({ schedule }: { schedule: LocalOccurrence }): ReactNode {
   const { t } = useTranslation();
   const { userId } = useAccount();
-  const { spaceId, ownerId, doneBy, reminderMin, unsent } = schedule;
+  const { spaceId, ownerId, doneBy, allDay, reminderMin, ownReminderMin, assigneeIds, readOnly, unsent } = schedule;
   const members = useSpace(spaceId)?.members;
   const look = useSpaceLook()(spaceId);
   const now = useMinute();
@@ -34,7 +38,13 @@ export function ScheduleFacts({ schedule }: { schedule: LocalSchedule }): ReactN
     members?.find((member) => member.userId === id)?.displayName ?? t('common.formerMember');
   const tickedBy =
     doneBy === userId ? t('schedule.detail.doneByYou') : t('schedule.detail.doneBy', { name: nameOf(doneBy) });
-  const stillToRing = (ringsAt(schedule) ?? 0) > now;
+  const named = (members ?? [])
+    .filter((member) => assigneeIds.includes(member.userId))
+    .map(({ displayName }) => displayName);
+  const hasOwn = ownReminderMin !== undefined;
+  const minutes = hasOwn ? ownReminderMin : reminderMin;
+  const stillToRing = (ringsAt({ ...schedule, reminderMin: minutes }) ?? 0) > now;
+  const rule = wholeRuleText(schedule);
   const span = spanText(schedule);
   const severalDays = dayAt(schedule, 'start') !== dayAt(schedule, 'end');
   const refusal = unsent?.refusal && new ApiError(unsent.refusal);
@@ -54,9 +64,9 @@ export function ScheduleFacts({ schedule }: { schedule: LocalSchedule }): ReactN
         <Txt variant="name" role="heading" aria-level={2} selectable>
           {schedule.title}
         </Txt>
-        <Txt tone="quiet">{severalDays && !schedule.allDay ? onTwoLines(span) : span}</Txt>
+        <Txt tone="quiet">{severalDays && !allDay ? onTwoLines(span) : span}</Txt>
         {unsent && !refusal && <Txt variant="caption">{t('schedule.unsent')}</Txt>}
-        {schedule.readOnly && <Txt variant="quiet">{t('schedule.detail.fromPhone')}</Txt>}
+        {readOnly && <Txt variant="quiet">{t('schedule.detail.fromPhone')}</Txt>}
       </Card>
       <RowGroup>
         <ToggleRow
@@ -67,14 +77,19 @@ export function ScheduleFacts({ schedule }: { schedule: LocalSchedule }): ReactN
           disabled={disabled}
           onChange={setDone}
         />
+        {rule && <Row icon={Repeat} label={t('schedule.repeat.label')} detail={rule} />}
+        {named.length > 0 && <Row icon={Users} label={t('schedule.form.who')} value={listText(named)} />}
         <Row
           icon={UserRound}
           label={t('schedule.detail.createdBy')}
           value={ownerId === userId ? t('schedule.detail.you') : nameOf(ownerId)}
         />
-        <Row icon={Bell} label={t('schedule.form.reminder')} value={reminderPhrase(reminderMin)} />
+        <Row icon={Bell} label={t('schedule.form.reminder')} value={reminderPhrase(reminderMin, allDay)} />
+        {(spaceId !== null || readOnly || hasOwn) && <OwnReminderRow schedule={schedule} />}
       </RowGroup>
-      {!done && stillToRing && <ReminderNote times={schedule} reminderMin={reminderMin} />}
+      {!done && stillToRing && (
+        <ReminderNote times={[schedule]} reminderMin={minutes} audience={hasOwn ? undefined : schedule} />
+      )}
       {schedule.memo !== '' && (
         <Field label={t('schedule.form.memo')}>
           <Card>

@@ -1,52 +1,56 @@
 // The editor for a new or an existing schedule.
 import { useNavigation } from 'expo-router';
+import { CommonActions } from 'expo-router/react-navigation';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { REMINDER_MINUTES, type ReminderMinutes, type ScheduleContent } from '@core/schedule';
-import { ReminderNote } from '@/components/reminders/ReminderNote';
+import type { OccurrenceRef, ScheduleContent } from '@core/schedule';
 import { OfflineNote } from '@/components/shell/OfflineNote';
-import { ChipGroup, Field, goBackOrHome, SheetPage, TextField, type SheetHandle } from '@/components/ui';
-import { useRuntime } from '@/contexts/RuntimeContext';
-import { useHousehold } from '@/hooks/useHousehold';
+import { goBackOrHome, SheetPage, TextField, type SheetHandle } from '@/components/ui';
 import { useScheduleDraft } from '@/hooks/useScheduleDraft';
-import { useSpaceLook } from '@/hooks/useSpaceLook';
-import type { LocalSchedule } from '@/lib/cache/schedules';
-import { rightsOver, writableSpaces } from '@/lib/schedule/rights';
-import { reminderLabel } from '@/lib/schedule/wording';
+import type { LocalOccurrence } from '@/lib/cache/occurrences';
+import { ruleSummary } from '@/lib/schedule/repeat-wording';
 import { DeleteScheduleButton } from './DeleteScheduleButton';
+import { ReminderField } from './ReminderField';
+import { RepeatFields } from './RepeatFields';
+import { SharingFields } from './SharingFields';
 import { WhenFields } from './WhenFields';
 
 interface ScheduleSheetProps {
   initial: ScheduleContent;
-  /** The schedule being edited; null for a new one. */
-  original: LocalSchedule | null;
+  /** The occurrence being edited; null for a new schedule. */
+  original: LocalOccurrence | null;
   /** It was deleted while the form was open. */
   deleted?: boolean;
+  /** The name of the space that the person came from, if they may not add to it. */
+  readOnlySpace?: string;
 }
 
-export function ScheduleSheet({ initial, original, deleted = false }: ScheduleSheetProps): ReactNode {
+export function ScheduleSheet({ initial, original, deleted = false, readOnlySpace }: ScheduleSheetProps): ReactNode {
   const { t } = useTranslation();
   const sheet = useRef<SheetHandle>(null);
   const navigation = useNavigation();
-  const household = useHousehold();
-  const { notifications } = useRuntime();
-  const lookOf = useSpaceLook();
-  const { content, change, dirty, save } = useScheduleDraft(initial, original, deleted, () => sheet.current?.leave());
-
-  const movable = !original || rightsOver(original, household).move;
-  const targets = movable ? [null, ...writableSpaces(household).map(({ id }) => id)] : [content.spaceId];
+  const draft = useScheduleDraft(initial, original, deleted, leaveFor);
+  const { content, change, dirty, save } = draft;
   const queueable = !original || Boolean(original.unsent);
+  const ruled = original?.date && !draft.touched ? original : content;
 
-  function chooseReminder(reminderMin: ReminderMinutes | null): void {
-    change({ reminderMin });
-    if (reminderMin !== null) void notifications.ask();
+  function detailBeneath(): string | undefined {
+    const route = navigation.getState()?.routes.at(-2);
+    return route?.name === 'schedule/[id]/index' ? route.key : undefined;
   }
 
-  // The deleted schedule's detail lies beneath this sheet.
-  function leaveBothScreens(): void {
-    const beneath = navigation.getState()?.routes.at(-2)?.name;
+  // The detail goes on to show what was saved: a copy, or an occurrence that has a new series or date.
+  function leaveFor({ id, date }: OccurrenceRef): void {
+    const source = detailBeneath();
+    if (source && navigation.isFocused())
+      navigation.dispatch({ ...CommonActions.setParams({ id, date: date ?? undefined }), source });
     sheet.current?.leave();
-    if (beneath?.startsWith('schedule/')) goBackOrHome();
+  }
+
+  function leaveBothScreens(): void {
+    const detail = detailBeneath();
+    sheet.current?.leave();
+    if (detail) goBackOrHome();
   }
 
   return (
@@ -56,34 +60,22 @@ export function ScheduleSheet({ initial, original, deleted = false }: ScheduleSh
         labelHidden
         label={t('schedule.form.title')}
         placeholder={t('schedule.form.title')}
-        autoFocus={!original}
+        autoFocus={initial.title === ''}
         returnKeyType="done"
         value={content.title}
         onChangeText={(title) => change({ title })}
         error={save.errors.title}
       />
-      <Field
-        label={t('schedule.form.whose')}
-        hint={movable ? undefined : t('schedule.form.creatorMoves')}
-        error={save.errors.spaceId}
+      <SharingFields draft={draft} original={original} readOnlySpace={readOnlySpace} />
+      <WhenFields
+        times={content}
+        onChange={draft.changeTimes}
+        errors={save.errors}
+        hint={draft.fault ? undefined : ruleSummary(ruled, draft.nextDays, draft.startFitted)}
       >
-        <ChipGroup
-          label={t('schedule.form.whose')}
-          options={targets.map((value) => ({ value, ...lookOf(value) }))}
-          value={content.spaceId}
-          onChange={(spaceId) => change({ spaceId })}
-        />
-      </Field>
-      <WhenFields times={content} onChange={change} errors={save.errors} />
-      <Field label={t('schedule.form.reminder')}>
-        <ChipGroup
-          label={t('schedule.form.reminder')}
-          options={[null, ...REMINDER_MINUTES].map((value) => ({ value, label: reminderLabel(value) }))}
-          value={content.reminderMin}
-          onChange={chooseReminder}
-        />
-        <ReminderNote times={content} reminderMin={content.reminderMin} />
-      </Field>
+        <RepeatFields draft={draft} />
+      </WhenFields>
+      <ReminderField draft={draft} original={original} />
       <TextField
         multiline
         label={t('schedule.form.memo')}

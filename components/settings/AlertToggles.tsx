@@ -1,4 +1,4 @@
-// Notifications by kind. A toggle moves once the server has it, and holds on every device of the account.
+// Notifications by kind and by space. A toggle moves once the server has it, and holds on every device of the account.
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import Users from 'lucide-react-native/icons/users';
@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { alertPrefsSchema, type AlertPrefs } from '@core/account';
+import { MuteSpaceRow } from '@/components/reminders/MuteSpaceRow';
 import { SilenceBanner } from '@/components/reminders/NotifyBanner';
 import { RowGroup, ToggleRow } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
@@ -19,6 +20,7 @@ const ICONS = { reminders: AlarmClock, invites: MailOpen, activity: Users };
 
 export function AlertToggles(): ReactNode {
   const { t } = useTranslation();
+  const { spaces } = useHousehold();
   const silence = useSilence();
   const permitted = useStore(useRuntime().notifications.state, ({ permission }) => permission === 'granted');
   return (
@@ -35,6 +37,13 @@ export function AlertToggles(): ReactNode {
           <AlertToggle key={kind} kind={kind} />
         ))}
       </RowGroup>
+      {spaces.length > 0 && (
+        <RowGroup label={t('reminders.mute.title')} hint={t('reminders.mute.hint')}>
+          {spaces.map((space) => (
+            <MuteSpaceRow key={space.id} space={space} named />
+          ))}
+        </RowGroup>
+      )}
     </>
   );
 }

@@ -144,6 +144,11 @@ function QuestionCard({
               onChange={setSelected}
             />
           )}
+          {choice?.note && (
+            <Txt variant="quiet" aria-live="polite">
+              {choice.note}
+            </Txt>
+          )}
           <FieldError message={choice?.warning} />
         </ScrollView>
         <Button

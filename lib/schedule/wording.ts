@@ -7,12 +7,24 @@ export function counted(count: number): { count: number; number: string } {
   return { count, number: i18n.t('calendar.numbers').split(' ')[count - 1] ?? String(count) };
 }
 
-/** 30 min. */
-export function reminderLabel(minutes: ReminderMinutes | null): string {
-  return i18n.t(minutes === null ? 'schedule.reminder.none' : `schedule.reminder.m${minutes}`);
+/** Mina, Jun and Sora. */
+export function listText(items: readonly string[]): string {
+  if (items.length < 2) return items.join();
+  return i18n.t('schedule.list.last', {
+    others: items.slice(0, -1).join(i18n.t('schedule.list.separator')),
+    last: items.at(-1),
+  });
+}
+
+/** 30 min; or, for an all-day schedule, That day. */
+export function reminderLabel(minutes: ReminderMinutes | null, allDay = false): string {
+  if (minutes === null) return i18n.t('schedule.reminder.none');
+  if (allDay) return i18n.t(minutes === 1440 ? 'schedule.reminder.dayBefore' : 'schedule.reminder.thatDay');
+  return i18n.t(`schedule.reminder.m${minutes}`);
 }
 
 /** 30 min before. */
-export function reminderPhrase(minutes: ReminderMinutes | null): string {
-  return minutes ? i18n.t('schedule.before', { time: reminderLabel(minutes) }) : reminderLabel(minutes);
+export function reminderPhrase(minutes: ReminderMinutes | null, allDay = false): string {
+  const label = reminderLabel(minutes, allDay);
+  return minutes && !allDay ? i18n.t('schedule.before', { time: label }) : label;
 }

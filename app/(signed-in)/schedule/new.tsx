@@ -1,17 +1,11 @@
-// A new schedule, on the day and in the space that the link names.
+// A new schedule: on the day and in the space that the link names, or as a copy of another.
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { dayField } from '@core/fields';
-import { ScheduleSheet } from '@/components/schedule/ScheduleSheet';
-import { useHousehold } from '@/hooks/useHousehold';
-import { useLocalDay, useMinute } from '@/hooks/useNow';
-import { suggestedTimes } from '@/lib/schedule/draft-times';
-import { writableSpaces } from '@/lib/schedule/rights';
+import { BlankScheduleSheet, CopiedScheduleSheet } from '@/components/schedule/NewScheduleSheet';
 
 export default function NewScheduleRoute(): ReactNode {
-  const { day, space } = useLocalSearchParams<{ day?: string; space?: string }>();
-  const today = useLocalDay();
-  const times = suggestedTimes(dayField.safeParse(day).data ?? today, useMinute());
-  const spaceId = writableSpaces(useHousehold()).find(({ id }) => id === space)?.id ?? null;
-  return <ScheduleSheet original={null} initial={{ spaceId, title: '', reminderMin: null, memo: '', ...times }} />;
+  const { day, space, copy } = useLocalSearchParams<{ day?: string; space?: string; copy?: string }>();
+  if (copy) return <CopiedScheduleSheet occurrenceKey={String(copy)} />;
+  return <BlankScheduleSheet day={dayField.safeParse(day).data} spaceId={space ?? null} />;
 }

@@ -7,12 +7,13 @@ import { ScheduleStandIn } from '@/components/schedule/ScheduleStandIn';
 import { EmptyNote, SheetPage } from '@/components/ui';
 import { useHousehold } from '@/hooks/useHousehold';
 import { useLastSeen } from '@/hooks/useLastSeen';
-import { useSchedule } from '@/hooks/useSchedules';
+import { useOccurrence } from '@/hooks/useOccurrence';
 import { rightsOver } from '@/lib/schedule/rights';
 
 export default function EditScheduleRoute(): ReactNode {
   const { t } = useTranslation();
-  const source = useSchedule(useLocalSearchParams<{ id: string }>().id);
+  const { id, date } = useLocalSearchParams<{ id: string; date?: string }>();
+  const source = useOccurrence(id, date);
   const household = useHousehold();
   // Once open, the form stays with its text, even if the schedule is deleted or the role changes meanwhile.
   const latest = useLastSeen(source.data && rightsOver(source.data, household).edit && source.data);
