@@ -87,8 +87,9 @@ async function assemble(
     const fault = !isApiError(error) && !error.statusCode && !store.isOutage(error);
     // If the session cannot be read either, the first error is the one to report.
     const overtaken = fault && (await lostItsSession(store.db, request).catch(() => false));
-    const signedOut = overtaken || isApiError(error, 'signed_out');
-    sendError(signedOut ? new ApiError('signed_out', { databaseId }) : error, request, reply, store);
+    const refusal = overtaken ? new ApiError('signed_out') : error;
+    if (isApiError(refusal, 'signed_out')) refusal.body.databaseId = databaseId;
+    sendError(refusal, request, reply, store);
     return reply;
   });
   app.setNotFoundHandler((request, reply) => sendError(new ApiError('not_found'), request, reply));

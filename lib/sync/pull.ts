@@ -1,7 +1,7 @@
 // Fetches what changed on the server since the stored cursor, and stores each page together with its new cursor.
-import { TOPICS, type Changes, type Household } from '@core/sync';
+import { holdsChanges, TOPICS, type Changes, type Household } from '@core/sync';
 import { readDocument, writeDocument } from '../cache/documents';
-import { dropSchedules, storeSchedules } from '../cache/schedules';
+import { dropSchedules, dropSpaceSchedules, storeChanges } from '../cache/schedules';
 import type { Sql } from '../cache/types';
 import type { Account, Subject } from './types';
 
@@ -14,7 +14,7 @@ export function readPosition(sql: Sql): Promise<Position | null> {
 }
 
 async function dropSpace(sql: Sql, spaceId: string): Promise<void> {
-  await sql.run('DELETE FROM schedules WHERE spaceId = ?', spaceId);
+  await dropSpaceSchedules(sql, spaceId);
   // The kept page of the Inbox mixes spaces, and is fetched again.
   await sql.run(`DELETE FROM documents WHERE spaceId = ? OR key = '/inbox'`, spaceId);
 }
@@ -25,10 +25,10 @@ async function storePage(
   page: Changes,
   fresh: Household | null,
 ): Promise<void> {
-  const { cursor, stamps, spaceIds, unread, databaseId, items, reset } = page;
+  const { cursor, stamps, spaceIds, unread, databaseId, reset } = page;
   const loaded = (Boolean(before?.loaded) && !reset) || !page.more;
   const position: Position = { cursor, stamps, spaceIds, unread, databaseId, loaded };
-  if (items.length === 0 && !reset && JSON.stringify(position) === JSON.stringify(before)) return;
+  if (!holdsChanges(page) && !reset && JSON.stringify(position) === JSON.stringify(before)) return;
 
   const known = account.state.getState().household;
   const held = new Set([...(before?.spaceIds ?? []), ...known.spaces.map(({ id }) => id)]);
@@ -39,14 +39,14 @@ async function storePage(
     if (reset) await sql.run('DELETE FROM entries');
     if (reset) await sql.run(`DELETE FROM documents WHERE key <> 'owner'`);
     for (const spaceId of lost) await dropSpace(sql, spaceId);
-    await storeSchedules(sql, items);
+    await storeChanges(sql, page);
     if (fresh) await writeDocument(sql, 'household', fresh);
     await writeDocument(sql, 'position', position);
   });
 
   account.state.setState({ household: fresh ?? known, unread, databaseId, loaded });
   const changed: Subject[] = TOPICS.filter((topic) => reset || before?.stamps[topic] !== stamps[topic]);
-  if (reset || !before || items.length > 0 || lost.length > 0) changed.push('schedules');
+  if (reset || !before || holdsChanges(page) || lost.length > 0) changed.push('schedules');
   account.invalidate(...changed);
 }
 
