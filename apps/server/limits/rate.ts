@@ -27,10 +27,15 @@ export class RateLimiter {
     private readonly rate = DEFAULT_RATE,
   ) {}
 
+  /** How long until the bucket holds that many tokens. */
+  msUntil(caller: string, tokens: number): number {
+    this.sweep();
+    return Math.max(0, this.msToFill(caller, tokens - this.rate.burst));
+  }
+
   /** Takes the tokens, or throws and takes none. */
   take(caller: string, tokens = 1): void {
-    this.sweep();
-    const waitMs = this.msToFill(caller, tokens - this.rate.burst);
+    const waitMs = this.msUntil(caller, tokens);
     if (waitMs > 0) throw new RateLimited(Math.ceil(waitMs / 1000));
     this.charge(caller, tokens);
   }

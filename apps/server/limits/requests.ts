@@ -1,12 +1,17 @@
 // Holds every route to the limits on rate and stored size, so that one household cannot hurt another.
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyRequest } from 'fastify';
 import type { Api, Context } from '../context';
 import { networkOf } from '../http/network';
+import { RateLimited } from './rate';
 import { createStorageQuota } from './storage';
 import { createTurns } from './turns';
 
 /** A request takes one token, and one more for each of these many bytes. */
 const [BYTES_SENT_PER_TOKEN, BYTES_ANSWERED_PER_TOKEN] = [1000, 10_000];
+
+/** Slows a program that asks again the moment it is refused. */
+const REFUSAL_PAUSE_MS = 20;
 
 /** The routes that add to what is stored. A full account can still read, tick, delete and leave. */
 const STORING = /^(PUT|POST|PATCH) \/(schedules|imports|posts|comments|ledger)(?!.*\/(done|deleted)$)/;
@@ -28,8 +33,11 @@ export function limitRequests(app: Api, context: Context, storedMegabytes?: numb
     if (tokens > 0) limiter.take(bucketOf(request), tokens);
   });
   app.addHook('onSend', async (request, _reply, payload) => {
-    const tokens = typeof payload === 'string' ? Math.floor(payload.length / BYTES_ANSWERED_PER_TOKEN) : 0;
+    const tokens = typeof payload === 'string' ? Math.floor(Buffer.byteLength(payload) / BYTES_ANSWERED_PER_TOKEN) : 0;
     if (tokens > 0) limiter.charge(bucketOf(request), tokens);
+  });
+  app.addHook('onError', async (_request, _reply, error) => {
+    if (error instanceof RateLimited) await sleep(REFUSAL_PAUSE_MS);
   });
 
   app.addHook('onRoute', (route) => {

@@ -109,6 +109,23 @@ describe('turns', () => {
     expect(served).toEqual(['flooder', 'neighbour', 'flooder', 'flooder']);
   });
 
+  test('someone who works without pause has the whole server while alone, and a fifth of it beside others', async () => {
+    let time = 0;
+    const pass = async (ms: number) => (time += ms);
+    const inTurn = createTurns(() => false, { now: () => time, sleep: pass });
+    async function shareOfTime(others: string[]) {
+      const began = time;
+      for (let turn = 0; turn < 1000; turn++) {
+        await inTurn('importer', () => pass(50));
+        const asked = time;
+        for (const other of others) expect(await inTurn(other, () => pass(0))).toBe(asked);
+      }
+      return 50_000 / (time - began);
+    }
+    expect(await shareOfTime([])).toBe(1);
+    expect(await shareOfTime(['neighbour'])).toBeCloseTo(0.2, 1);
+  });
+
   test('a refusal concerns one request, and an outage all that wait behind it', async () => {
     const inTurn = createTurns(({ message }) => message === 'outage');
     const behind = async (message: string) => {
