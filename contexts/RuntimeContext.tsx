@@ -9,7 +9,7 @@ const RuntimeContext = createContext<Runtime | null>(null);
 export function RuntimeProvider({ runtime, children }: { runtime: Runtime; children: ReactNode }): ReactNode {
   useEffect(() => {
     void runtime.session.restore();
-    return runtime.notifications.watchDevice();
+    return runtime.watch();
   }, [runtime]);
   return <RuntimeContext value={runtime}>{children}</RuntimeContext>;
 }

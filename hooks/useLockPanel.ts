@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
-import { useRuntime } from '@/contexts/RuntimeContext';
 import type { CheckFailure, CheckMethod } from '@/lib/device/ports/lock';
 import { openScreenLockSettings } from '@/lib/device/screen-lock-settings';
 import { explainCheck } from '@/lib/lock/explain';
@@ -21,44 +20,45 @@ interface LockPanel {
   trouble: string | null;
   unlock(): void;
   openSettings?: () => void;
-  signInAgain?: () => void;
+  /** Signing in again may be the only way in. */
+  deadEnd: boolean;
 }
 
 export function useLockPanel(): LockPanel {
-  const { accounts } = useRuntime();
   const { t } = useTranslation();
   const lock = useSessionLock();
   const deviceMethod = useCheckMethod();
   const lastFailure = useStore(lock.state, (state) => state.failure);
   const passcodeFirst = useStore(lock.state, (state) => state.passcodeFirst);
-  const [mishap, setMishap] = useState<'settingsFailed' | 'signOutFailed' | null>(null);
+  const [settingsFailed, setSettingsFailed] = useState(false);
 
   const secret = Platform.OS === 'ios' ? 'passcode' : 'screenLock';
   const method = passcodeFirst && deviceMethod !== 'none' ? secret : deviceMethod;
   const named = method === 'none' ? null : method;
   const failure = method === 'none' ? 'noScreenLock' : lastFailure;
 
-  const attempt = (action: () => Promise<void>, onFailure: typeof mishap) => (): void => {
-    setMishap(null);
-    action().catch((error: unknown) => {
+  function openSettings(): void {
+    setSettingsFailed(false);
+    openScreenLockSettings?.().catch((error: unknown) => {
       reportLockFault(error);
-      setMishap(onFailure);
+      setSettingsFailed(true);
     });
-  };
+  }
 
   return {
     method,
     unlockLabel: named ? t(`lock.unlockWith.${named}`) : t('lock.unlock'),
     hint: named && named !== secret ? t(`lock.alsoWorks.${named === 'browser' ? named : secret}`) : null,
-    trouble: mishap ? t(`lock.${mishap}`) : failure && failure !== 'duplicate' ? explainCheck(failure) : null,
+    trouble: settingsFailed
+      ? t('lock.settingsFailed')
+      : failure && failure !== 'duplicate'
+        ? explainCheck(failure)
+        : null,
     unlock() {
-      setMishap(null);
+      setSettingsFailed(false);
       lock.send({ type: 'unlockPressed' });
     },
-    ...(failure === 'noScreenLock' &&
-      openScreenLockSettings && { openSettings: attempt(openScreenLockSettings, 'settingsFailed') }),
-    ...(DEAD_ENDS.includes(failure) && {
-      signInAgain: attempt(() => accounts.leave({ keepUnsent: true }), 'signOutFailed'),
-    }),
+    openSettings: failure === 'noScreenLock' && openScreenLockSettings ? openSettings : undefined,
+    deadEnd: DEAD_ENDS.includes(failure),
   };
 }

@@ -3,8 +3,9 @@ import { useStore } from 'zustand';
 import { useShowToast } from '@/contexts/ToastContext';
 import type { LockChange } from '@/lib/lock/app-lock';
 import { explainUnlessMeant } from '@/lib/lock/explain';
-import type { LockPreference } from '@/lib/lock/preference';
-import { useSessionLock } from './useLock';
+import { isWanted, type LockPreference } from '@/lib/lock/preference';
+import { useAccountState } from './useHousehold';
+import { useCheckMethod, useSessionLock } from './useLock';
 
 interface LockSettings {
   preference: LockPreference;
@@ -26,4 +27,14 @@ export function useLockSettings(): LockSettings {
   }
 
   return { preference: useStore(lock.preference), change, lockNow: () => lock.send({ type: 'lockNow' }) };
+}
+
+/** Why the lock is off here although it was on, or is on for another device. Null when there is nothing to say. */
+export function useLockGap(): 'noScreenLock' | 'onElsewhere' | null {
+  const preference = useStore(useSessionLock().preference);
+  const method = useCheckMethod();
+  const accountFlag = useAccountState(({ household }) => household.user.lockEnabled);
+  if (preference.enabled) return null;
+  if (isWanted(preference, accountFlag)) return method === 'none' ? 'noScreenLock' : null;
+  return accountFlag && !preference.unsent ? 'onElsewhere' : null;
 }

@@ -1,10 +1,9 @@
 // A fresh check of the device's owner before a grave step, whether or not the app lock is on.
 import { useCallback } from 'react';
 import type { CheckFailure } from '@/lib/device/ports/lock';
+import type { GraveStep } from '@/lib/lock/check';
 import { explainUnlessMeant } from '@/lib/lock/explain';
 import { useSessionLock } from './useLock';
-
-export type GraveStep = 'guardianConsent' | 'deleteAccount';
 
 export type OwnerCheckResult =
   | { passed: true }

@@ -1,8 +1,9 @@
 // The owner check before a grave step, with a word on why it did not pass.
 import { useState } from 'react';
 import { useShowToast } from '@/contexts/ToastContext';
+import type { GraveStep } from '@/lib/lock/check';
 import { useCheckMethod } from './useLock';
-import { useOwnerCheck, type GraveStep } from './useOwnerCheck';
+import { useOwnerCheck } from './useOwnerCheck';
 
 export interface OwnerGate {
   /** The device cannot check its owner. */

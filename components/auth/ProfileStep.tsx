@@ -1,9 +1,9 @@
-// Profile setup for a newcomer: a display name and a birth year.
+// Profile setup for a newcomer: a display name, a birth year and, in the year of turning 14, whether that day has come.
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { profileInput } from '@core/account';
-import { Button, Medallion, useDiscardQuestion } from '@/components/ui';
+import { birthdayDecides, needsGuardian, profileInput } from '@core/account';
+import { Button, ChipGroup, Field, Medallion, useDiscardQuestion } from '@/components/ui';
 import { useAction } from '@/hooks/useAction';
 import type { Applicant, SignInFlow } from '@/hooks/useSignIn';
 import { readBirthYear } from '@/lib/auth/birth-year';
@@ -16,12 +16,17 @@ export function ProfileStep({ flow, applicant }: { flow: SignInFlow; applicant: 
   const suggested = applicant.localName?.trim() ?? '';
   const [displayName, setDisplayName] = useState(suggested);
   const [year, setYear] = useState('');
+  const [birthday, setBirthday] = useState<boolean | null>(null);
+  const thisYear = new Date().getFullYear();
+  const birthYear = readBirthYear(year, thisYear);
+  const asksBirthday = birthYear !== null && birthdayDecides(birthYear, thisYear);
   const { run, busy, errors } = useAction(
     () => {
-      const birthYear = readBirthYear(year, new Date().getFullYear());
-      return flow.register(applicant, profileInput.parse({ displayName, birthYear }));
+      // Sent for every year, since around New Year the server's year is not the device's.
+      const birthdayPassed = asksBirthday ? birthday : !needsGuardian(birthYear ?? thisYear, thisYear);
+      return flow.register(applicant, profileInput.parse({ displayName, birthYear, birthdayPassed }));
     },
-    { displayName, birthYear: year, 'profile.birthYear': year },
+    { displayName, birthYear: year, 'profile.birthYear': year, birthdayPassed: birthday },
   );
 
   const back = async (): Promise<void> => {
@@ -52,6 +57,22 @@ export function ProfileStep({ flow, applicant }: { flow: SignInFlow; applicant: 
           onSubmitEditing: () => run(),
         }}
       />
+      {asksBirthday && (
+        <Field
+          label={t('auth.profile.birthday.question')}
+          error={errors.birthdayPassed && t('auth.profile.birthday.error')}
+        >
+          <ChipGroup
+            label={t('auth.profile.birthday.question')}
+            options={[
+              { value: true, label: t('auth.profile.birthday.yes') },
+              { value: false, label: t('auth.profile.birthday.no') },
+            ]}
+            value={birthday}
+            onChange={setBirthday}
+          />
+        </Field>
+      )}
       <Button label={t('auth.profile.action')} busy={busy} onPress={run} />
     </AuthPage>
   );

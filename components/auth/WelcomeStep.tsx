@@ -19,20 +19,20 @@ import { ProviderButton } from './ProviderButton';
 const PICTURE = { least: 80, most: 200, rest: 520 };
 
 export function WelcomeStep({ flow }: { flow: SignInFlow }): ReactNode {
-  const { justDeleted } = useRuntime().accounts;
+  const { ending } = useRuntime().accounts;
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const source = useSignInOptions();
   const options = source.data;
-  const deleted = useStore(justDeleted);
-  useEffect(() => () => justDeleted.setState(false), [justDeleted]);
+  const ended = useStore(ending);
+  useEffect(() => () => ending.setState(null), [ending]);
   return (
     <AuthPage
       picture={<HomeDrawing height={Math.min(Math.max(height - PICTURE.rest, PICTURE.least), PICTURE.most)} />}
       title={t('common.appName')}
       line={t('auth.line')}
     >
-      {deleted && <Banner message={t('account.deletion.done')} />}
+      {ended && <Banner message={t(`auth.ended.${ended}`)} />}
       {options ? <WaysIn flow={flow} {...options} /> : <PendingNote compact source={source} />}
     </AuthPage>
   );

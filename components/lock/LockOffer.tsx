@@ -1,12 +1,13 @@
-// Offers the lock after the first sign-in. Once answered, either way, it never comes back.
+// Offers the lock after the first sign-in, or says that it is off for want of a screen lock, until that is answered.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { router } from 'expo-router';
 import { Button, Card, Glyph, Txt } from '@/components/ui';
 import { GAP, SIZE } from '@/constants';
 import { useShowToast } from '@/contexts/ToastContext';
 import { useCheckMethod } from '@/hooks/useLock';
-import { useLockSettings } from '@/hooks/useLockSettings';
+import { useLockGap, useLockSettings } from '@/hooks/useLockSettings';
 import { iconOfMethod } from './method-icons';
 
 export function LockOffer(): ReactNode {
@@ -14,14 +15,19 @@ export function LockOffer(): ReactNode {
   const toast = useShowToast();
   const method = useCheckMethod();
   const { preference, change } = useLockSettings();
-  if (preference.enabled || preference.offered || method === null || method === 'none') return null;
+  const lapsed = useLockGap() === 'noScreenLock';
+  if (preference.enabled || preference.offered || method === null || (method === 'none' && !lapsed)) return null;
 
   const accept = async (): Promise<void> => {
-    if (await change({ enabled: true })) toast(t('lock.turnedOn'));
+    if (lapsed) router.navigate('/settings/lock');
+    else if (await change({ enabled: true })) toast(t('lock.turnedOn'));
   };
   return (
-    <Card title={t('lock.offer.title')} action={<Glyph icon={iconOfMethod(method)} size={SIZE.iconLg} />}>
-      <Txt variant="quiet">{t('lock.offer.body')}</Txt>
+    <Card
+      title={t(lapsed ? 'lock.gap.title' : 'lock.offer.title')}
+      action={<Glyph icon={iconOfMethod(method)} size={SIZE.iconLg} />}
+    >
+      <Txt variant="quiet">{t(lapsed ? 'lock.gap.noScreenLock' : 'lock.offer.body')}</Txt>
       <View style={styles.answers}>
         <Button small kind="quiet" label={t('lock.offer.decline')} onPress={() => void change({ offered: true })} />
         <Button small label={t('lock.offer.accept')} onPress={() => void accept()} />

@@ -3,17 +3,18 @@ import Bell from 'lucide-react-native/icons/bell';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ChipGroup, Field, RowGroup, ToggleRow } from '@/components/ui';
+import { Button, ChipGroup, Field, RowGroup, ToggleRow, Txt } from '@/components/ui';
 import { useCheckMethod } from '@/hooks/useLock';
-import { useLockSettings } from '@/hooks/useLockSettings';
+import { useLockGap, useLockSettings } from '@/hooks/useLockSettings';
 import { LOCK_DELAYS } from '@/lib/lock/preference';
-import { iconOfMethod } from './method-icons';
 import { NoScreenLockNote } from './NoScreenLockNote';
+import { iconOfMethod } from './method-icons';
 
 export function LockSettingsRows(): ReactNode {
   const { t } = useTranslation();
   const method = useCheckMethod();
   const { preference, change, lockNow } = useLockSettings();
+  const gap = useLockGap();
   const { enabled, delaySeconds, showText } = preference;
 
   return (
@@ -28,6 +29,7 @@ export function LockSettingsRows(): ReactNode {
           onChange={(on) => void change({ enabled: on })}
         />
       </RowGroup>
+      <Txt variant="quiet">{t(gap ? `lock.gap.${gap}` : 'lock.settings.eachDevice')}</Txt>
       {enabled && (
         <>
           <Field label={t('lock.settings.delay')}>

@@ -1,19 +1,13 @@
 // The lock screen: one button that names the device's method, and words for whatever went wrong.
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AccessibilityInfo,
-  BackHandler,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { BackHandler, Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Medallion, Txt, useSpokenOnIos } from '@/components/ui';
 import { GAP, SIZE } from '@/constants';
+import { useFirstFocus } from '@/hooks/useFirstFocus';
 import { useLockPanel } from '@/hooks/useLockPanel';
+import { SignInAgain } from './SignInAgain';
 import { iconOfMethod } from './method-icons';
 
 /** The button sits at this share of the screen's height, so it stays under the thumb when words appear below. */
@@ -32,23 +26,29 @@ function useBackLeavesApp(): void {
 }
 
 export function UnlockPanel(): ReactNode {
-  const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  const { method, unlockLabel, hint, trouble, unlock, openSettings, signInAgain } = useLockPanel();
-  const button = useRef<View>(null);
+  const [asking, setAsking] = useState(false);
   useBackLeavesApp();
-  useSpokenOnIos(trouble ?? undefined);
-  useEffect(() => {
-    if (Platform.OS === 'web') button.current?.focus();
-    else if (button.current) AccessibilityInfo.sendAccessibilityEvent(button.current, 'focus');
-  }, []);
-
   return (
     <ScrollView
       role="main"
       contentContainerStyle={[styles.page, { paddingTop: top + GAP.xl, paddingBottom: bottom + GAP.lg }]}
     >
+      {asking ? <SignInAgain onCancel={() => setAsking(false)} /> : <Controls onSignInAgain={() => setAsking(true)} />}
+    </ScrollView>
+  );
+}
+
+function Controls({ onSignInAgain }: { onSignInAgain(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const { method, unlockLabel, hint, trouble, unlock, openSettings, deadEnd } = useLockPanel();
+  const button = useFirstFocus();
+  useSpokenOnIos(trouble ?? undefined);
+
+  return (
+    <>
       <View style={[styles.above, { minHeight: height * BUTTON_AT - top - GAP.xl }]}>
         <Medallion icon={iconOfMethod(method)} />
         <Txt variant="title" role="heading" aria-level={1} centred style={styles.title}>
@@ -70,16 +70,11 @@ export function UnlockPanel(): ReactNode {
         <Txt variant="quiet" tone={trouble ? 'text' : 'quiet'} aria-live="polite" centred>
           {trouble ?? hint}
         </Txt>
-        {signInAgain && (
-          <View style={styles.wayBack}>
-            <Button kind="quiet" small label={t('lock.signInAgain')} onPress={signInAgain} />
-            <Txt variant="caption" centred>
-              {t('lock.signInAgainNote')}
-            </Txt>
-          </View>
+        {deadEnd && (
+          <Button kind="quiet" small label={t('lock.signInAgain')} onPress={onSignInAgain} style={styles.wayBack} />
         )}
       </View>
-    </ScrollView>
+    </>
   );
 }
 
@@ -94,5 +89,5 @@ const styles = StyleSheet.create({
   below: { flexGrow: 1, alignItems: 'center', gap: GAP.md },
   title: { marginTop: GAP.lg },
   button: { minWidth: '70%' },
-  wayBack: { alignItems: 'center', marginTop: 'auto' },
+  wayBack: { marginTop: 'auto' },
 });

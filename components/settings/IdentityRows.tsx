@@ -1,7 +1,7 @@
 // The social accounts that sign in to this account: unlink any but the last, and link another.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PROVIDERS, type LinkedIdentity } from '@core/account';
+import { endsWithProvider, PROVIDERS, type LinkedIdentity } from '@core/account';
 import { localDayOf } from '@core/days';
 import { AwaitingSpaces } from '@/components/space/AwaitingSpaces';
 import { Button, Emblem, Row, RowGroup } from '@/components/ui';
@@ -10,8 +10,9 @@ import { useConfirm } from '@/contexts/ConfirmContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import { useAction } from '@/hooks/useAction';
 import { useHousehold, useOffline } from '@/hooks/useHousehold';
-import { linkIdentity, unlinkIdentity } from '@/lib/api/account';
+import { linkIdentity, listSessions, unlinkIdentity } from '@/lib/api/account';
 import { dayText } from '@/lib/i18n/format';
+import { useAsOwner } from './OwnerProof';
 import { ProviderProofs } from './ProviderProofs';
 
 export function IdentityRows(): ReactNode {
@@ -19,7 +20,7 @@ export function IdentityRows(): ReactNode {
   const toast = useShowToast();
   const account = useAccount();
   const { identities } = useHousehold();
-  const offline = useOffline();
+  const asOwner = useAsOwner();
   if (identities.length === 0) return <AwaitingSpaces>{null}</AwaitingSpaces>;
 
   const last = identities.length === 1;
@@ -30,16 +31,18 @@ export function IdentityRows(): ReactNode {
           <IdentityRow key={identity.provider} identity={identity} last={last} />
         ))}
       </RowGroup>
-      {!offline && (
-        <ProviderProofs
-          heading={t('account.identities.another')}
-          among={PROVIDERS.filter((provider) => !identities.some((linked) => linked.provider === provider))}
-          onProof={async (proof) => {
+      <ProviderProofs
+        heading={t('account.identities.another')}
+        among={PROVIDERS.filter((provider) => !identities.some((linked) => linked.provider === provider))}
+        onChoose={(obtain) =>
+          asOwner('linkAccount', async () => {
+            const proof = await obtain();
+            if (!proof) return;
             await linkIdentity(account, proof);
             toast(t('account.identities.linked', { provider: t(`auth.provider.${proof.provider}`) }));
-          }}
-        />
-      )}
+          })
+        }
+      />
     </>
   );
 }
@@ -51,14 +54,18 @@ function IdentityRow({ identity, last }: { identity: LinkedIdentity; last: boole
   const offline = useOffline();
   const provider = t(`auth.provider.${identity.provider}`);
   const label = t('account.identities.unlink');
-  const { run, busy } = useAction(async () => {
+  const asOwner = useAsOwner();
+  // Two actions, so that Retry after a lost answer does not put the question again.
+  const unlink = useAction(() => asOwner('unlinkAccount', () => unlinkIdentity(account, identity.provider)));
+  const ask = useAction(async () => {
+    const here = (await listSessions(account)).some((one) => one.current && endsWithProvider(one, identity.provider));
     const sure = await confirm({
       title: t('account.identities.unlinkTitle', { provider }),
-      message: t('account.identities.unlinkMessage'),
+      message: t(here ? 'account.identities.unlinkHere' : 'account.identities.unlinkMessage'),
       confirmLabel: label,
       destructive: true,
     });
-    if (sure) await unlinkIdentity(account, identity.provider);
+    if (sure) unlink.run();
   });
   return (
     <Row
@@ -72,9 +79,9 @@ function IdentityRow({ identity, last }: { identity: LinkedIdentity; last: boole
             kind="danger"
             label={label}
             aria-label={`${label}, ${provider}`}
-            busy={busy}
+            busy={ask.busy || unlink.busy}
             disabled={offline}
-            onPress={run}
+            onPress={ask.run}
           />
         )
       }

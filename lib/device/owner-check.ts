@@ -18,6 +18,9 @@ export interface PromptText {
   credentialName: string;
 }
 
+/** Android can ask for the passcode in an activity of its own, which sends the app to the background. */
+export const PROMPT_PAUSES_APP = Platform.OS === 'android';
+
 const FAILURES: Record<string, CheckFailure> = {
   user_cancel: 'cancelled',
   system_cancel: 'interrupted',

@@ -2,6 +2,8 @@
 import type { PromptText } from './owner-check';
 import type { CheckMethod, CheckOutcome } from './ports/lock';
 
+export const PROMPT_PAUSES_APP = false;
+
 const CREDENTIAL_KEY = 'owner-credential';
 const FLAGS_BYTE = 32;
 const USER_VERIFIED = 0x04;

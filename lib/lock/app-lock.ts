@@ -1,10 +1,12 @@
 // The lock of one signed-in session: its runtime, its settings, and the guard on changing them.
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { CheckMethod, CheckOutcome, Presence } from '../device/ports/lock';
 import { coalesced, createMutex } from '../util/mutex';
 import type { CheckPurpose } from './check';
 import {
-  accountWantsLock,
+  comesOn,
+  turnedOn,
   decidePreference,
   DEFAULT_PREFERENCE,
   type LockPreference,
@@ -15,7 +17,7 @@ import { createLockRuntime, type LockRuntime, type PromptPorts } from './runtime
 export interface LockPorts extends PromptPorts, PreferenceSources {
   write(text: string): Promise<void>;
   writeSessionCopy(enabled: boolean): Promise<void>;
-  /** Resolves with whether `accountFlag` now agrees. */
+  /** Resolves with whether the account heard. */
   tellAccount(enabled: boolean): Promise<boolean>;
   forgetCredential(): void;
 }
@@ -31,7 +33,7 @@ export interface AppLock extends LockRuntime {
   refreshMethod(): Promise<void>;
   /** Saves a change, after a fresh check if it turns the lock on or weakens it. Never rejects. */
   change(change: LockChange): Promise<ChangeOutcome>;
-  /** Tells the account of a change made here, or follows one made on another device. */
+  /** Turns the lock on if it is wanted and now possible, and tells the account of any change here. */
   matchAccount(): Promise<void>;
 }
 
@@ -72,7 +74,7 @@ export function createAppLock(ports: LockPorts, presence: Presence): AppLock {
       // A failed read locks this launch, but must not overwrite what it could not see.
       if (stored === null && !fresh) return;
       await copyToSession(decided.enabled).catch(ports.report);
-      if (decided.enabled !== stored?.enabled) await save(decided).catch(ports.report);
+      if (!shallow(decided, stored)) await save(decided).catch(ports.report);
     });
   }
 
@@ -80,7 +82,9 @@ export function createAppLock(ports: LockPorts, presence: Presence): AppLock {
     return mutex(async () => {
       const current = preference.getState();
       const next = { ...current, ...change };
-      if (next.enabled !== current.enabled) Object.assign(next, { unsent: true, offered: true, showText: false });
+      if (next.enabled !== current.enabled) {
+        Object.assign(next, { unsent: true, offered: true, showText: false, offBy: next.enabled ? null : 'owner' });
+      }
       await save(next);
       obey(next, true);
     });
@@ -101,11 +105,11 @@ export function createAppLock(ports: LockPorts, presence: Presence): AppLock {
     return 'passed';
   }
 
-  function followAccount(): Promise<void> {
+  function turnOnIfWanted(): Promise<void> {
     return mutex(async () => {
       const current = preference.getState();
-      if (current.enabled || !(await accountWantsLock(ports, current))) return;
-      const next = { ...current, enabled: true };
+      if (current.enabled || !(await comesOn(ports, current))) return;
+      const next = turnedOn(current);
       obey(next, false);
       await save(next);
     });
@@ -124,12 +128,14 @@ export function createAppLock(ports: LockPorts, presence: Presence): AppLock {
   });
 
   function matchAccount(): Promise<void> {
-    return followAccount().then(tellAccount).catch(ports.report);
+    return turnOnIfWanted().then(tellAccount).catch(ports.report);
   }
 
   function refreshMethod(): Promise<void> {
     return ports.method().then((found) => method.setState(found, true), ports.report);
   }
+
+  method.subscribe((_now, before) => void (before === 'none' && matchAccount()));
 
   return { ...runtime, preference, method, load, refreshMethod, change, matchAccount };
 }

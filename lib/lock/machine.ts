@@ -3,8 +3,6 @@ import type { Stamp, CheckFailure, CheckOutcome, Presence } from '../device/port
 import { hasRunOut } from './absence';
 import type { CheckPurpose, PromptPurpose } from './check';
 
-/** `inactive` is still on screen: under the app switcher, a system panel or the owner prompt. */
-
 /** `covered` hides the app with no check owed; `locked` owes one. */
 export type LockView = 'loading' | 'open' | 'covered' | 'locked';
 
@@ -14,6 +12,8 @@ export interface Prompt {
   openedAt: Stamp;
   /** When the app first went to the background under this prompt. */
   leftAt: Stamp | null;
+  /** Whether the app has been anything but active under this prompt. */
+  movedApp: boolean;
 }
 
 export interface LockState {
@@ -28,6 +28,8 @@ export interface LockState {
   leftAt: Stamp | null;
   /** iOS stays inactive for a moment after a passed prompt. That is no reason to cover. */
   promptFading: boolean;
+  /** The next return from the background may be a passed prompt's own. Only one can be. */
+  promptReturning: boolean;
   /** The unlock prompt should open by itself as soon as it can. */
   promptDue: boolean;
   prompt: Prompt | null;
@@ -48,7 +50,8 @@ export type LockEvent =
   /** The session is over: no prompt of its own may stay open or open later. */
   | { type: 'ended' }
   | { type: 'checkAsked'; purpose: CheckPurpose }
-  | { type: 'answered'; id: number; outcome: CheckOutcome };
+  /** `pausesApp`: this device's prompt can itself send the app to the background. */
+  | { type: 'answered'; id: number; outcome: CheckOutcome; pausesApp: boolean };
 
 /** A prompt's own app-state events arrive within this long of its answer. */
 export const SETTLE_MS = 2_000;
@@ -69,6 +72,7 @@ export function launchState(presence: Presence): LockState {
     wentBehind: presence === 'background',
     leftAt: null,
     promptFading: false,
+    promptReturning: false,
     promptDue: true,
     prompt: null,
     waiting: null,
@@ -107,7 +111,9 @@ function react(state: LockState, event: LockEvent, now: Stamp): LockState {
     case 'checkAsked':
       return queueCheck(state, event.purpose, now);
     case 'answered':
-      return state.prompt?.id === event.id ? takeAnswer(state, state.prompt, event.outcome, now) : state;
+      return state.prompt?.id === event.id
+        ? takeAnswer(state, state.prompt, event.outcome, event.pausesApp, now)
+        : state;
   }
 }
 
@@ -133,7 +139,7 @@ function leave(state: LockState, presence: Presence, now: Stamp): LockState {
     wentBehind: state.wentBehind || behind,
     leftAt: state.owed ? null : (state.leftAt ?? now),
     promptFading: false,
-    prompt: state.prompt && behind ? { ...state.prompt, leftAt: state.prompt.leftAt ?? now } : state.prompt,
+    prompt: state.prompt && { ...state.prompt, movedApp: true, leftAt: state.prompt.leftAt ?? (behind ? now : null) },
   };
 }
 
@@ -146,6 +152,7 @@ function comeBack(state: LockState, now: Stamp): LockState {
     wentBehind: false,
     leftAt: null,
     promptFading: false,
+    promptReturning: false,
     prompt,
   };
   const fromPrompt = answer !== null && !hasRunOut(answer.at, now, SETTLE_MS);
@@ -154,7 +161,7 @@ function comeBack(state: LockState, now: Stamp): LockState {
     const asksAgain = !prompt && !fromPrompt && (wentBehind || state.failure === 'interrupted');
     return { ...back, promptDue: state.promptDue || asksAgain };
   }
-  if (state.guard === 'off' || (fromPrompt && answer.outcome === 'passed')) return back;
+  if (state.guard === 'off' || (fromPrompt && state.promptReturning)) return back;
   const limitMs = wentBehind ? state.delayMs : Math.max(state.delayMs, BRIEF_MS);
   return leftAt === null || hasRunOut(leftAt, now, limitMs) ? lock(back) : back;
 }
@@ -168,15 +175,22 @@ function isStuck(prompt: Prompt, now: Stamp): boolean {
   return hasRunOut(prompt.openedAt, now, STUCK_MS);
 }
 
-function takeAnswer(state: LockState, prompt: Prompt, heard: CheckOutcome, now: Stamp): LockState {
+function takeAnswer(state: LockState, prompt: Prompt, heard: CheckOutcome, pausesApp: boolean, now: Stamp): LockState {
   const outcome = isStale(state, prompt, now) ? 'interrupted' : heard;
-  const closed: LockState = { ...state, prompt: null, answer: { id: prompt.id, outcome, at: now } };
+  const closed: LockState = {
+    ...state,
+    prompt: null,
+    promptReturning: false,
+    answer: { id: prompt.id, outcome, at: now },
+  };
 
   if (outcome === 'passed') {
     // Other purposes open only while unlocked, so the only lock they can lift is one that their own prompt caused
     // by sending the app to the background, as Android's passcode screen does.
     const leftAt = state.presence === 'active' ? null : now;
-    return { ...admit(closed), leftAt, promptFading: state.presence === 'inactive' && !state.wentBehind };
+    const promptFading = state.presence === 'inactive' && !state.wentBehind;
+    const promptReturning = pausesApp && (state.wentBehind || !prompt.movedApp);
+    return { ...admit(closed), leftAt, promptFading, promptReturning };
   }
   if (prompt.purpose !== 'unlock') return closed;
   return {
@@ -195,13 +209,17 @@ function queueCheck(state: LockState, purpose: CheckPurpose, now: Stamp): LockSt
   return { ...state, lastId: id, prompt, waiting: { id, purpose } };
 }
 
+function newPrompt(asked: Pick<Prompt, 'id' | 'purpose'>, now: Stamp): Prompt {
+  return { ...asked, openedAt: now, leftAt: null, movedApp: false };
+}
+
 function openUnlockPrompt(state: LockState, now: Stamp): LockState {
   const id = state.lastId + 1;
-  return { ...state, lastId: id, promptDue: false, prompt: { id, purpose: 'unlock', openedAt: now, leftAt: null } };
+  return { ...state, lastId: id, promptDue: false, prompt: newPrompt({ id, purpose: 'unlock' }, now) };
 }
 
 function openNextPrompt(state: LockState, now: Stamp): LockState {
   if (state.prompt || state.presence !== 'active' || state.guard === 'unknown') return state;
   if (state.owed) return state.promptDue ? openUnlockPrompt(state, now) : state;
-  return state.waiting ? { ...state, waiting: null, prompt: { ...state.waiting, openedAt: now, leftAt: null } } : state;
+  return state.waiting ? { ...state, waiting: null, prompt: newPrompt(state.waiting, now) } : state;
 }

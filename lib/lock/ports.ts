@@ -1,7 +1,14 @@
 // Connects the lock of one session to this device's clocks, storage and prompt.
+import { updateAccount } from '../api/account';
 import { NetworkError } from '../api/client';
 import { readClocks } from '../device/clocks';
-import { askOwner, dismissOwnerPrompt, forgetOwnerCredential, ownerCheckMethod } from '../device/owner-check';
+import {
+  askOwner,
+  dismissOwnerPrompt,
+  forgetOwnerCredential,
+  ownerCheckMethod,
+  PROMPT_PAUSES_APP,
+} from '../device/owner-check';
 import { preferences } from '../device/preferences';
 import { i18n } from '../i18n/instance';
 import type { Session } from '../session/session';
@@ -34,13 +41,12 @@ export function lockPortsFor({ session, currentAccount }: LockSurroundings, toke
     const account = await currentAccount();
     if (account?.userId !== userId) return false;
     try {
-      await account.request('PATCH', '/me', { lockEnabled });
+      await updateAccount(account, { lockEnabled });
     } catch (error) {
       if (error instanceof NetworkError) return false;
       throw error;
     }
-    await account.sync();
-    return (await accountFlag()) === lockEnabled;
+    return true;
   }
 
   return {
@@ -55,6 +61,7 @@ export function lockPortsFor({ session, currentAccount }: LockSurroundings, toke
         },
         purpose !== 'unlock',
       ),
+    pausesApp: PROMPT_PAUSES_APP,
     dismiss: dismissOwnerPrompt,
     method: ownerCheckMethod,
     forgetCredential: forgetOwnerCredential,

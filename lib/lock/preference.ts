@@ -10,8 +10,13 @@ const preferenceSchema = z.object({
   /** Notifications may carry titles and names although the lock is on. */
   showText: z.boolean(),
   offered: z.boolean(),
-  /** The account has not yet heard of the last change to `enabled`, so its own flag is out of date. */
+  /** The account has not yet heard of the last change to `enabled`. */
   unsent: z.boolean(),
+  /**
+   * Why a lock that was on is off. `owner`: a passed check turned it off here, and no other device turns it on again.
+   * `noScreenLock`: the device could no longer check anyone, and it comes back on as soon as the device can.
+   */
+  offBy: z.enum(['owner', 'noScreenLock']).nullable(),
 });
 export type LockPreference = z.infer<typeof preferenceSchema>;
 
@@ -21,6 +26,7 @@ export const DEFAULT_PREFERENCE: LockPreference = {
   showText: false,
   offered: false,
   unsent: false,
+  offBy: null,
 };
 
 export interface PreferenceSources {
@@ -42,7 +48,12 @@ export interface Decision {
 async function readStored(sources: PreferenceSources): Promise<LockPreference | null> {
   try {
     const text = await sources.read();
-    return text === null ? DEFAULT_PREFERENCE : preferenceSchema.parse(JSON.parse(text));
+    if (text === null) return DEFAULT_PREFERENCE;
+    const { offBy, ...stored } = preferenceSchema.partial({ offBy: true }).parse(JSON.parse(text));
+    if (offBy !== undefined) return { ...stored, offBy };
+    // Up to release 0.2.0 there was no `offBy`, and the account did not know which devices had the lock on.
+    if (stored.enabled) return { ...stored, offBy: null, unsent: true };
+    return { ...stored, offBy: stored.unsent ? 'owner' : null };
   } catch (error) {
     sources.report(error);
     return null;
@@ -53,20 +64,34 @@ async function canCheck(sources: PreferenceSources): Promise<boolean> {
   return (await sources.method().catch(sources.report)) !== 'none';
 }
 
-/** The account's flag counts only on a device that could let its owner back in. */
-export async function accountWantsLock(sources: PreferenceSources, { unsent }: LockPreference): Promise<boolean> {
-  return !unsent && (await sources.accountFlag()) && canCheck(sources);
+/** Whether a lock that is off would be on, on a device that can check its owner. */
+export function isWanted({ offBy }: LockPreference, accountFlag: boolean): boolean {
+  return offBy ? offBy === 'noScreenLock' : accountFlag;
+}
+
+/** A lock comes on by itself only on a device that could let its owner back in. */
+export async function comesOn(sources: PreferenceSources, preference: LockPreference): Promise<boolean> {
+  return isWanted(preference, await sources.accountFlag()) && canCheck(sources);
+}
+
+export function turnedOn(preference: LockPreference): LockPreference {
+  return { ...preference, enabled: true, offBy: null, unsent: preference.unsent || !preference.enabled };
 }
 
 /** Any copy turns the lock on, and so does a preference that cannot be read. Never rejects. */
 export async function decidePreference(sources: PreferenceSources): Promise<Decision> {
   const stored = await readStored(sources);
-  const known = stored ?? DEFAULT_PREFERENCE;
   const copy = sources.sessionCopy();
-  // Signing in again is the way back for an owner whose device has lost its screen lock.
-  if (copy === null && !(await canCheck(sources))) {
-    return { stored, preference: { ...known, enabled: false, unsent: known.unsent && !known.enabled } };
+  // The account is not told of a lock that is on only because storage failed.
+  if (!stored && copy !== null) return { stored, preference: { ...DEFAULT_PREFERENCE, enabled: true } };
+  const wasOn = !stored || stored.enabled || copy === true;
+  let known = stored ?? DEFAULT_PREFERENCE;
+  if (copy === null) {
+    // What an earlier session turned off, or told the account, does not speak for this one.
+    const offBy = wasOn || known.offBy === 'noScreenLock' ? 'noScreenLock' : null;
+    known = { ...known, enabled: false, unsent: false, offBy };
+    // Signing in again is the way back for an owner whose device has lost its screen lock.
+    if (!(await canCheck(sources))) return { stored, preference: { ...known, offered: false } };
   }
-  const enabled = !stored || stored.enabled || copy === true || (await accountWantsLock(sources, stored));
-  return { stored, preference: { ...known, enabled } };
+  return { stored, preference: wasOn || (await comesOn(sources, known)) ? turnedOn(known) : known };
 }

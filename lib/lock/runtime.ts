@@ -7,6 +7,8 @@ import { launchState, nextLockState, type LockEvent, type LockState, type Prompt
 export interface PromptPorts {
   now(): Stamp;
   ask(purpose: PromptPurpose): Promise<CheckOutcome>;
+  /** Whether the prompt can itself send the app to the background. */
+  pausesApp: boolean;
   /** Closes a prompt whose answer is no longer wanted. */
   dismiss(): Promise<void>;
   report(error: unknown): void;
@@ -31,7 +33,7 @@ export function createLockRuntime(ports: PromptPorts, presence: Presence): LockR
       ports.report(error);
       return 'broken';
     });
-    send({ type: 'answered', id, outcome });
+    send({ type: 'answered', id, outcome, pausesApp: ports.pausesApp });
   }
 
   function send(event: LockEvent): void {

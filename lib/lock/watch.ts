@@ -12,9 +12,8 @@ export function watchDevice(lock: AppLock, onTextChange: () => void): () => void
   const stops = [
     onPresence((presence) => {
       lock.send({ type: 'moved', presence });
-      if (presence !== 'active') return;
-      // The screen lock may have changed while the person was in the system's settings.
-      void lock.refreshMethod();
+      // A screen lock is set or removed in the system's settings. One that is found on leaving guards that absence too.
+      if (presence === 'active' || lock.method.getState() === 'none') void lock.refreshMethod();
     }),
     lock.state.subscribe(({ answer }, before) => {
       if (answer !== before.answer && answer?.outcome !== 'passed') void lock.refreshMethod();

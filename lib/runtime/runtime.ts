@@ -7,6 +7,7 @@ import { mayShowNotificationText } from '../lock/notification-text';
 import { lockPortsFor } from '../lock/ports';
 import { createNotifications, type Notifications } from '../notifications/notifications';
 import { createSession, type Session } from '../session/session';
+import { createSignOuts } from '../session/sign-outs';
 import type { Account } from '../sync/types';
 import { createAccounts, type Accounts } from './accounts';
 
@@ -16,6 +17,8 @@ export interface Runtime {
   notifications: Notifications;
   links: HeldLinks;
   lockPorts(token: string, userId: string): LockPorts;
+  /** Keeps reminders and unsent sign-outs going for as long as the screens are there. */
+  watch(): () => void;
   /** The background task. It says whether it succeeded. */
   syncInBackground(): Promise<boolean>;
 }
@@ -24,6 +27,7 @@ export function createRuntime(): Runtime {
   void followDeviceLanguage();
   const session = createSession();
   const links = createHeldLinks();
+  const signOuts = createSignOuts(() => void notifications.reconcile());
   const currentAccount = (): Promise<Account | null> => accounts.current();
   const lockPorts: Runtime['lockPorts'] = (token, userId) => lockPortsFor({ session, currentAccount }, token, userId);
   const notifications = createNotifications({
@@ -32,18 +36,24 @@ export function createRuntime(): Runtime {
     currentAccount,
     mayShowText: () => mayShowNotificationText(session, lockPorts),
     open: links.open,
+    signOutPending: signOuts.pending,
   });
-  const accounts = createAccounts(session, notifications);
+  const accounts = createAccounts(session, signOuts, notifications);
 
   async function syncInBackground(): Promise<boolean> {
     await followDeviceLanguage();
     // Reminders are topped up first, since the system may end the task before the server answers.
     await notifications.reconcile();
     const account = await currentAccount();
-    await account?.sync();
+    await Promise.all([account?.sync(), signOuts.send()]);
     await notifications.reconcile();
     return !account?.state.getState().failure && !notifications.state.getState().failure;
   }
 
-  return { session, accounts, notifications, links, lockPorts, syncInBackground };
+  function watch(): () => void {
+    const stops = [notifications.watchDevice(), signOuts.watch()];
+    return () => stops.forEach((stop) => stop());
+  }
+
+  return { session, accounts, notifications, links, lockPorts, watch, syncInBackground };
 }

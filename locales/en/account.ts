@@ -8,7 +8,26 @@ export default {
     linked: '{{provider}} is linked',
     unlink: 'Unlink',
     unlinkTitle: 'Unlink {{provider}}?',
-    unlinkMessage: 'It will no longer sign you in to this account. Nothing else changes.',
+    unlinkMessage: 'It will no longer sign you in to this account, and devices that signed in with it are signed out.',
+    unlinkHere:
+      'Devices that signed in with it are signed out, this one too. You’ll need another of your linked accounts to get back in.',
+  },
+  proof: {
+    title: 'Confirm that it’s you',
+    message: 'Sign in again with an account that is already linked.',
+    notYours: 'That isn’t one of your linked accounts. Try the one that you sign in with.',
+    noneHere: 'None of your linked accounts can sign in on this device. Use another device.',
+  },
+  devices: {
+    title: 'Devices',
+    kind: { ios: 'iPhone or iPad', android: 'Android device', web: 'Web browser', other: 'Other device' },
+    lastUsed: 'Last used: {{day}}',
+    since: 'Signed in {{day}}',
+    hint: 'Sign out a device that you have lost or don’t know. One that goes unused for {{days}} days is signed out by itself.',
+    all: 'Sign out all other devices',
+    oneTitle: 'Sign out that device?',
+    allTitle: 'Sign out all other devices?',
+    message: 'Access ends now. The saved schedules, ledger and reminders are removed when a device next connects.',
   },
   deletion: {
     title: 'Delete account',
@@ -21,9 +40,7 @@ export default {
     unlinkFirst: 'Unlink your children here.',
     linkedChild: 'Ask your guardian to unlink your account first. Then you can delete it.',
     action: 'Delete my account',
-    signInAgain: 'Or sign in again to delete it',
     question: 'Delete your account?',
     final: 'This can’t be undone, and nothing can be brought back.',
-    done: 'Your account was deleted',
   },
 };

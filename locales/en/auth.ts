@@ -4,6 +4,10 @@ export default {
   continueWith: { kakao: 'Continue with Kakao', apple: 'Continue with Apple', google: 'Continue with Google' },
   needsPhone: 'Signing in needs the phone app. Open Family Calendar on your iPhone or Android phone.',
   noProvider: 'This app and its server share no way to sign in. Ask whoever runs the server.',
+  ended: {
+    deleted: 'Your account was deleted',
+    revoked: 'This device was signed out, and its reminders have stopped. Sign in to get them again.',
+  },
   local: {
     name: 'Name for local sign-in',
     example: 'Such as Mina',
@@ -19,6 +23,12 @@ export default {
     birthYearExample: 'YYYY',
     birthYearHint: 'Anyone under 14 joins through a guardian.',
     birthYearError: 'Enter the year you were born in four digits, such as 1985.',
+    birthday: {
+      question: 'Have you had your birthday this year?',
+      yes: 'Yes, I’m 14',
+      no: 'Not yet',
+      error: 'Choose one of the two.',
+    },
     action: 'Get started',
   },
   guardian: {

@@ -18,8 +18,14 @@ export default {
     browser: 'Use your fingerprint, face or device password',
   },
   signInAgain: 'Sign in again',
-  signInAgainNote: 'Anything not yet sent is kept for your account.',
-  signOutFailed: 'Could not sign out. Try again.',
+  signOut: {
+    title: 'Sign out, then sign in again?',
+    message:
+      'Anything half-written is lost. Your schedules leave this device and its reminders stop until you sign in again, for which you need your social account. Items not yet sent are kept.',
+    action: 'Sign out',
+    unreachable: 'Can’t reach the server, so you couldn’t sign in again. Nothing was removed. Try when you’re online.',
+    failed: 'Could not sign out. Try again.',
+  },
   settingsFailed: 'Settings did not open. Open it from your home screen.',
   failure: {
     cancelled: 'The check was cancelled. Try again when you are ready.',
@@ -44,6 +50,9 @@ export default {
     showText: 'Show details in notifications',
     guardianConsent: 'Give consent as the guardian',
     deleteAccount: 'Delete your account',
+    linkAccount: 'Link another account',
+    unlinkAccount: 'Unlink an account',
+    signOutDevices: 'Sign out other devices',
     cancel: 'Cancel',
     usePasscode: 'Use passcode',
     credentialName: 'Family Calendar app lock',
@@ -53,6 +62,11 @@ export default {
     body: 'Lock the app so that only you can open it, even when someone borrows your device.',
     accept: 'Turn on lock',
     decline: 'Not now',
+  },
+  gap: {
+    title: 'App lock is off',
+    noScreenLock: 'The app lock is off until this device has a screen lock. Then it comes on by itself.',
+    onElsewhere: 'The lock is off here and on for another of your devices, so a new sign-in starts locked.',
   },
   turnedOn: 'App lock is on',
   settings: {
@@ -70,6 +84,8 @@ export default {
       none: 'Needs a screen lock on this device',
     },
     sharedDevice: 'Anyone who can unlock this device with its passcode, face or fingerprint can open the app too.',
+    eachDevice:
+      'You can turn it off on each device separately. While any of them has it on, a new sign-in starts locked.',
     delay: 'Lock after leaving',
     delays: { after0: 'Immediately', after30: '30 sec', after60: '1 min', after300: '5 min' },
     notifications: 'Notifications',

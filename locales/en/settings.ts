@@ -1,6 +1,7 @@
 export default {
   title: 'Settings',
   signedInWith: 'Signed in with {{providers}}',
+  changeName: 'Change name',
   thisDevice: 'This device',
   lock: 'App lock',
   calendar: 'Calendar sync',

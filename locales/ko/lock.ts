@@ -1,3 +1,5 @@
+import type en from '../en/lock';
+
 export default {
   title: '잠겨 있어요',
   line: '우리 가족의 일정은 소중하니까요',
@@ -18,8 +20,15 @@ export default {
     browser: '지문, 얼굴 또는 기기 암호로 열어요',
   },
   signInAgain: '다시 로그인',
-  signInAgainNote: '아직 보내지 못한 항목은 그대로 보관돼요.',
-  signOutFailed: '로그아웃하지 못했어요. 다시 시도해 주세요.',
+  signOut: {
+    title: '로그아웃하고 다시 로그인할까요?',
+    message:
+      '작성 중이던 내용은 사라져요. 소셜 계정으로 다시 로그인할 때까지 이 기기에서 일정을 볼 수 없고 알림도 울리지 않아요. 아직 보내지 못한 항목은 그대로 보관돼요.',
+    action: '로그아웃',
+    unreachable:
+      '서버에 연결할 수 없어 지금은 다시 로그인할 수 없어요. 지워진 내용은 없으니 인터넷에 연결한 뒤 시도해 주세요.',
+    failed: '로그아웃하지 못했어요. 다시 시도해 주세요.',
+  },
   settingsFailed: '설정을 열지 못했어요. 홈 화면에서 직접 열어 주세요.',
   failure: {
     cancelled: '본인 확인을 취소했어요. 준비되면 다시 시도해 주세요.',
@@ -40,10 +49,13 @@ export default {
     unlock: '가족 달력 잠금 해제',
     turnOn: '앱 잠금 켜기',
     turnOff: '앱 잠금 끄기',
-    lengthenDelay: '잠기기까지의 시간 늘리기',
+    lengthenDelay: '자동 잠금 시간 늘리기',
     showText: '알림에 내용 표시하기',
     guardianConsent: '보호자로서 동의하기',
     deleteAccount: '계정 삭제하기',
+    linkAccount: '다른 계정 연결하기',
+    unlinkAccount: '계정 연결 해제하기',
+    signOutDevices: '다른 기기에서 로그아웃하기',
     cancel: '취소',
     usePasscode: '암호 입력',
     credentialName: '가족 달력 앱 잠금',
@@ -53,6 +65,11 @@ export default {
     body: '앱을 잠가 두면 기기를 잠깐 빌려줘도 다른 사람은 열어 볼 수 없어요.',
     accept: '잠금 켜기',
     decline: '나중에',
+  },
+  gap: {
+    title: '앱 잠금이 꺼져 있어요',
+    noScreenLock: '기기에 화면 잠금이 없어 앱 잠금이 꺼져 있어요. 화면 잠금을 설정하면 자동으로 켜져요.',
+    onElsewhere: '이 기기에서는 꺼져 있지만 다른 기기에서 켜져 있어, 새로 로그인하면 잠긴 상태로 시작해요.',
   },
   turnedOn: '앱 잠금을 켰어요',
   settings: {
@@ -70,7 +87,8 @@ export default {
       none: '기기에 화면 잠금이 있어야 해요',
     },
     sharedDevice: '이 기기의 암호를 알거나 얼굴, 지문이 등록된 사람은 앱도 열 수 있어요.',
-    delay: '앱을 나간 뒤 잠그기',
+    eachDevice: '기기마다 따로 끌 수 있어요. 한 기기에서라도 켜져 있으면 새로 로그인할 때 잠긴 상태로 시작해요.',
+    delay: '자동 잠금 시간',
     delays: { after0: '즉시', after30: '30초', after60: '1분', after300: '5분' },
     notifications: '알림',
     showText: '제목과 이름 표시',
@@ -78,4 +96,4 @@ export default {
     textShown: '알림을 보는 사람은 누구나 내용을 읽을 수 있어요.',
     lockNow: '지금 잠그기',
   },
-};
+} satisfies typeof en;

@@ -3,6 +3,7 @@ import type en from '../en/settings';
 export default {
   title: '설정',
   signedInWith: '{{providers}} 계정으로 로그인했어요',
+  changeName: '이름 변경',
   thisDevice: '이 기기',
   lock: '앱 잠금',
   calendar: '캘린더 동기화',
@@ -12,7 +13,7 @@ export default {
     notAllowed: '이 기기에서 앱 알림이 허용되어 있지 않아, 아래 알림이 표시되지 않아요.',
     notInBrowser: '이 브라우저에서는 아래 알림이 표시되지 않아요. 사이트 설정을 확인해 주세요.',
     reminders: { label: '일정 알림', detail: '일정이 시작되기 전' },
-    invites: { label: '초대', detail: '나 또는 초대한 사람이 공간에 참여할 때' },
+    invites: { label: '초대', detail: '내가 공간에 참여하거나 초대한 사람이 들어올 때' },
     activity: { label: '활동', detail: '공간의 일정, 소식, 변경 내용' },
   },
   theme: '화면 모드',

@@ -201,7 +201,7 @@ test('L22, L24: a reminder shows only a time, and opens its schedule after the u
   await expect(page).toHaveURL(`/schedule/${id}`);
 });
 
-test('L25, L26, L28, L30, L32, L34: settings need the owner, and the lock needs no server', async ({ world }) => {
+test('L25, L26, L28, L30, L32, L34, L38: settings need the owner, and the lock needs no server', async ({ world }) => {
   const device = await LockDevice.blank(world, await world.account('Mina'));
   const { page } = device;
   await device.removeAuthenticator();
@@ -241,6 +241,16 @@ test('L25, L26, L28, L30, L32, L34: settings need the owner, and the lock needs 
     await device.heldBy('stranger');
   }
 
+  await device.stayAway(0);
+  await expect(page.getByText(/did not confirm/)).toBeVisible();
+  await device.heldBy('owner');
+  await device.press(/^Unlock/);
+  await device.expectOpen();
+  await device.heldBy('stranger');
+  await device.stayAway(0);
+  await expect(page.getByText(/did not confirm/)).toBeVisible();
+  await device.unlock();
+
   await device.heldBy('nobody');
   await device.press('Lock the app', 'switch');
   await device.stayAway(2 * MINUTE);
@@ -257,7 +267,7 @@ test('L25, L26, L28, L30, L32, L34: settings need the owner, and the lock needs 
   await change('Lock the app', 'switch', false);
 });
 
-test('L27: a lost credential stays locked; signing in again makes a new one and keeps unsent items', async ({
+test('L27, L37: a lost credential stays locked; signing in again makes a new one and keeps unsent items', async ({
   world,
 }) => {
   const { device, page } = await deviceWithLock(world);
@@ -272,6 +282,11 @@ test('L27: a lost credential stays locked; signing in again makes a new one and 
   await expect(page.getByText(/did not confirm/)).toBeVisible();
   await device.expectLocked();
   await device.press('Sign in again');
+  await expect(page.getByRole('alertdialog')).toContainText('Anything half-written is lost');
+  await page.route('/auth/options', (route) => route.abort(), { times: 1 });
+  await device.press('Sign out');
+  await expect(page.getByText(/Nothing was removed/)).toBeVisible();
+  await device.press('Sign out');
   await expect(page.getByLabel('Name for local sign-in')).toBeVisible();
   await page.unrouteAll();
   await device.heldBy('stranger');

@@ -1,7 +1,7 @@
 // Getting in, being refused, and being signed out.
-import { addSchedule, button, dayCard, expect, field, heading, row, signIn, signUp, test } from './harness';
+import { addSchedule, button, chip, dayCard, expect, field, heading, row, signIn, signUp, test } from './harness';
 
-test('someone under 14 is told to ask a guardian, and nothing about them is stored', async ({ world }) => {
+test('C31: someone under 14 is told to ask a guardian, and nothing about them is stored', async ({ world }) => {
   const { page } = await world.open();
   await signUp(page, 'Hana', '2014');
   await expect(heading(page, 'Ask a guardian')).toBeVisible();
@@ -9,6 +9,16 @@ test('someone under 14 is told to ask a guardian, and nothing about them is stor
 
   await button(page, 'Back to sign-in').click();
   await signUp(page, 'Duri', '2013');
+  await expect(page.getByText('Choose one of the two.')).toBeVisible();
+  await chip(page, 'Not yet').click();
+  await button(page, 'Get started').click();
+  await expect(heading(page, 'Ask a guardian')).toBeVisible();
+  expect(await world.server.db.selectFrom('users').selectAll().execute()).toEqual([]);
+
+  await button(page, 'Back').click();
+  await signUp(page, 'Duri', '2013');
+  await chip(page, 'Yes, I’m 14').click();
+  await button(page, 'Get started').click();
   await expect(dayCard(page, 'Today')).toBeVisible();
 });
 
@@ -34,7 +44,7 @@ test('a 401 returns to Sign-in, and an unsent schedule waits for the same accoun
   await mina.call('POST', '/auth/logout');
   await context.setOffline(false);
   await signIn(page, 'Mina');
-  await expect(button(page, 'Dentist, 11:00, Personal')).toBeVisible();
+  await expect(button(page, /^Dentist, 11:00.*Personal$/)).toBeVisible();
   expect(await (await world.account('Mina')).schedules()).toMatchObject([{ title: 'Dentist' }]);
 });
 

@@ -28,10 +28,11 @@ import {
   settle,
   sqlite,
   tap,
-  type Person,
 } from './harness';
 import {
+  accountFlag,
   everSeen,
+  signInAgain,
   expectLocked,
   expectOpen,
   ios,
@@ -53,11 +54,6 @@ import { useOwnerCheck } from '@/hooks/useOwnerCheck';
 import { useShowToast } from '@/contexts/ToastContext';
 
 const BEHIND = { includeHiddenElements: true };
-const accountFlag = async (person: Person) => (await person.call('GET', '/me')).user.lockEnabled;
-const signInAgain = async (person: Person) => {
-  await app.runtime.session.begin(await makePerson('Mina', person.subject));
-  await settle();
-};
 
 /** Stands where the consent and deletion screens use the owner check. */
 function Probe() {
@@ -493,9 +489,11 @@ describe('settings', () => {
     await see(/no screen lock/);
     await see('Open Settings');
 
-    expect(await everSeen(onScreen.visible, () => tap('Sign in again'))).not.toMatch(/Divorce|Written/);
-    expect(app.path).toBe('/sign-in');
+    await tap('Sign in again');
     network.goOnline();
+    network.requests = [];
+    expect(await everSeen(onScreen.visible, () => tap('Sign out'))).not.toMatch(/Divorce|Written/);
+    expect([app.path, network.count(/^PUT/)]).toEqual(['/sign-in', 0]);
     await signInAgain(mina);
     await see(SECRET);
     expect((await schedulesOf(await makePerson('Mina', mina.subject))).map(({ title }) => title)).toContain(
@@ -515,8 +513,9 @@ describe('settings', () => {
     await tap('Delete schedule');
     await stayAway(2 * MINUTE);
     await ownerPrompt.fail('not_available');
+    await tap('Sign in again');
     // The question that was open names the schedule, and must not be left standing over Sign-in.
-    expect(await everSeen(onScreen.visible, () => tap('Sign in again'))).not.toContain(SECRET);
+    expect(await everSeen(onScreen.visible, () => tap('Sign out'))).not.toContain(SECRET);
     await signInAgain(mina);
     expectLocked();
   });

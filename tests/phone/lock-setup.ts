@@ -62,6 +62,7 @@ const {
   settings: _settings,
   offer: _offer,
   turnedOn: _turnedOn,
+  gap: _gap,
   ...lockScreenWords
 } = require('@/locales/en/lock').default;
 const LOCK_WORDS = [...leavesOf(lockScreenWords), 'Open Settings'];
@@ -110,7 +111,7 @@ export async function phoneWithSecret() {
 /** The same, with the lock on, launched and unlocked. No prompt has been counted yet. */
 export async function unlockedPhone(delaySeconds = 60) {
   const scene = await phoneWithSecret();
-  const preference = { enabled: true, delaySeconds, showText: false, offered: true, unsent: false };
+  const preference = { enabled: true, delaySeconds, showText: false, offered: true, unsent: false, offBy: null };
   asyncStorage.values.set(preferenceKey(scene.mina), JSON.stringify(preference));
   await app.launch();
   await ownerPrompt.pass();
@@ -136,6 +137,16 @@ export async function unlock() {
   await tap(/^Unlock/);
   await ownerPrompt.pass();
 }
+
+/** Opens a new session on the phone, as the sign-in screen would. */
+export async function signInAgain(person: Person) {
+  const again = await makePerson('Mina', person.subject);
+  await app.runtime.session.begin(again);
+  await settle();
+  return again;
+}
+
+export const accountFlag = async (person: Person) => (await person.call('GET', '/me')).user.lockEnabled;
 
 export async function isChecked(name: string) {
   await settle();

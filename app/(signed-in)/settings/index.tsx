@@ -8,7 +8,10 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { GuardianRows } from '@/components/child/GuardianRows';
+import { KoreanDaysRow } from '@/components/holidays/KoreanDaysRow';
 import { SignOutRow } from '@/components/settings/SignOutRow';
 import { Emblem, PushedPage, Row, RowGroup } from '@/components/ui';
 import { useHousehold } from '@/hooks/useHousehold';
@@ -27,7 +30,15 @@ export default function SettingsRoute(): ReactNode {
           label={user.displayName}
           detail={providers ? t('settings.signedInWith', { providers }) : undefined}
         />
+        {user.kind === 'adult' && (
+          <Row icon={Pencil} label={t('settings.changeName')} onPress={() => router.navigate('/settings/name/edit')} />
+        )}
         <Row icon={Link} label={t('account.identities.title')} onPress={() => router.navigate('/settings/accounts')} />
+        <Row
+          icon={Smartphone}
+          label={t('account.devices.title')}
+          onPress={() => router.navigate('/settings/devices')}
+        />
         <Row
           icon={Bell}
           label={t('settings.alerts.title')}
@@ -43,6 +54,7 @@ export default function SettingsRoute(): ReactNode {
           onPress={() => router.navigate('/settings/lock')}
         />
         <Row icon={CalendarSync} label={t('settings.calendar')} onPress={() => router.navigate('/settings/calendar')} />
+        <KoreanDaysRow />
         <Row icon={SunMoon} label={t('settings.theme')} detail={t('settings.themeNote')} />
       </RowGroup>
       <RowGroup>

@@ -5,9 +5,6 @@ import { membersOf, spacesOf } from '../spaces/access';
 export async function renameUser(write: Write, userId: string, displayName: string): Promise<void> {
   const { db } = write;
   await db.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
-  const links = db.updateTable('child_links').where('childUserId', '=', userId).where('state', '=', 'linked');
-  await links.set({ childName: displayName }).execute();
-
   const spaceIds = (await spacesOf(db, userId)).map(({ id }) => id);
   const readerIds = [userId, ...(await membersOf(db, spaceIds)).map((member) => member.userId)];
   for (const topic of ['household', 'news', 'inbox'] as const) write.stamp(topic, readerIds);

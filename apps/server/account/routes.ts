@@ -1,12 +1,15 @@
 // The signed-in person: their household, name and preferences, and the end of their account.
 import { accountPatch, userSchema, type AccountPatch, type User } from '@core/account';
+import { ApiError } from '@core/api-error';
 import { householdSchema, type Household } from '@core/sync';
 import { rememberDeletion } from '../auth/ending';
 import type { Caller } from '../auth/sessions';
 import type { Api, Context } from '../context';
 import { flag } from '../database/flag';
+import { continueDeletion } from '../database/steps';
 import { inSnapshot, type Db } from '../database/store';
 import { transact, type Write } from '../database/write';
+import { ACCOUNT_DELETION } from '../erasure/deletions';
 import { noContent } from '../http/input';
 import { membersOf, spacesOf } from '../spaces/access';
 import { eraseAccount } from './deletion';
@@ -35,9 +38,12 @@ async function readHousehold(db: Db, userId: string): Promise<Household> {
 
 async function patchAccount(
   write: Write,
-  { id: userId, sessionId }: Caller,
+  { id: userId, kind, sessionId }: Caller,
   { displayName, lockEnabled, prefs = {} }: AccountPatch,
 ): Promise<User> {
+  if (displayName !== undefined && kind === 'child') {
+    throw new ApiError('not_allowed', { message: 'A guardian corrects a child’s name' });
+  }
   if (lockEnabled !== undefined) await setDeviceLock(write, userId, sessionId, lockEnabled);
   if (displayName !== undefined) await renameUser(write, userId, displayName);
   const toggles = Object.entries(prefs).map(([kind, on]) => [kind, flag(on)] as const);
@@ -68,6 +74,7 @@ export function accountRoutes(app: Api, context: Context): void {
         return eraseAccount(write, caller.id);
       });
       context.grants.release(identities);
+      await continueDeletion(context, ACCOUNT_DELETION, caller.id);
       return reply.code(204).send();
     },
   );

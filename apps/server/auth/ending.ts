@@ -15,6 +15,7 @@ export async function endSessions(
   if (ids.length === 0) return 0;
   await write.db.deleteFrom('sessions').where('id', 'in', ids).execute();
   write.revoked(userId);
+  write.stamp('household', [userId]);
   await recountLock(write, userId);
   return ids.length;
 }

@@ -6,6 +6,7 @@ import { LIMITS } from '@core/limits';
 import { readUser } from '../account/users';
 import type { Context } from '../context';
 import { flag } from '../database/flag';
+import { prepared } from '../database/prepared';
 import type { Db } from '../database/store';
 import { digestOf, transact, type Write } from '../database/write';
 import { inLocalMode } from '../local/issuer';
@@ -47,25 +48,23 @@ export async function openSession(
     .insertInto('sessions')
     .values({ id: digestOf(sessionToken), userId, provider, localMode: flag(localMode), ...times })
     .execute();
+  // The list of devices is read again with the household.
+  write.stamp('household', [userId]);
   return { sessionToken, user: await readUser(db, userId) };
 }
 
-/** Whose token this is, unless it has expired, or is from local mode and this server is not. */
-export async function findCaller({ store, now, issuers }: Context, sessionToken: string): Promise<Caller | undefined> {
-  const found = await callerWith(store.db, sessionToken);
-  return found && Date.parse(found.expiresAt) > now() && (!found.localMode || inLocalMode(issuers)) ? found : undefined;
-}
-
-export function callerWith(
-  db: Db,
-  sessionToken: string,
-): Promise<(Caller & { expiresAt: string; localMode: number }) | undefined> {
-  return db
+const holderOf = prepared((db, { id }: { id: string }) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['users.id', 'users.kind', 'sessions.id as sessionId', 'lastUsedAt', 'expiresAt', 'localMode'])
-    .where('sessions.id', '=', digestOf(sessionToken))
-    .executeTakeFirst();
+    .where('sessions.id', '=', id),
+);
+
+/** Whose token this is, unless it has expired, or is from local mode and this server is not. */
+export async function findCaller({ store, now, issuers }: Context, sessionToken: string): Promise<Caller | undefined> {
+  const [found] = await holderOf(store.db, { id: digestOf(sessionToken) });
+  return found && Date.parse(found.expiresAt) > now() && (!found.localMode || inLocalMode(issuers)) ? found : undefined;
 }
 
 export async function sessionExists(db: Db, { sessionId }: Caller): Promise<boolean> {

@@ -8,6 +8,7 @@ export interface Stamp {
   monotonic: number;
 }
 
+/** `inactive` is still on screen: under the app switcher, a system panel or the owner prompt. */
 export type Presence = 'active' | 'inactive' | 'background';
 
 export type CheckMethod =

@@ -57,10 +57,10 @@ const anyStep = fc.oneof(
 test('in 10,000 random sequences nothing shows while a check is owed, prompts never overlap and the owner gets in', async () => {
   const seen = { locked: 0, open: 0, covered: 0, loading: 0 };
   const steps = fc.array(anyStep, { minLength: 10, maxLength: 40, size: 'max' });
-  const start = fc.tuple(fc.constantFrom(true, true, true, false), fc.constantFrom(...LOCK_DELAYS));
+  const start = fc.tuple(fc.constantFrom(true, true, true, false), fc.constantFrom(...LOCK_DELAYS), fc.boolean());
 
-  const holds = fc.asyncProperty(start, steps, async ([on, delaySeconds], sequence) => {
-    const phone = new SimulatedPhone(on, delaySeconds);
+  const holds = fc.asyncProperty(start, steps, async ([on, delaySeconds, pausesApp], sequence) => {
+    const phone = new SimulatedPhone(on, delaySeconds, pausesApp);
     await phone.rest();
     for (const run of sequence) {
       void run(phone);

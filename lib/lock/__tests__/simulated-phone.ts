@@ -19,6 +19,7 @@ interface ShownPrompt {
   purpose: PromptPurpose;
   answer(outcome: CheckOutcome): void;
   behind?: Span;
+  movedApp?: boolean;
 }
 
 /** Sleep hidden by setting the clock back is the lock's stated limit, so only what either clock shows counts. */
@@ -51,7 +52,11 @@ export class SimulatedPhone {
   private away?: { span: Span; behind: boolean };
   private sincePass?: Span;
 
-  constructor(on: boolean, delaySeconds: number) {
+  constructor(
+    on: boolean,
+    delaySeconds: number,
+    private pausesApp: boolean,
+  ) {
     this.on = this.copy = this.accountFlag = on;
     this.stored = JSON.stringify({ enabled: on, delaySeconds, showText: false, offered: true, unsent: false });
     this.heldLinks = createHeldLinks();
@@ -87,6 +92,7 @@ export class SimulatedPhone {
           if (this.presence === 'background') this.faults.push('a prompt opened in the background');
           this.prompt = { purpose, answer };
         }),
+      pausesApp: this.pausesApp,
       dismiss: async () => this.abandon(),
       report: () => {},
       method: async () => 'faceId',
@@ -116,7 +122,8 @@ export class SimulatedPhone {
     this.abandoned = [];
     this.passes = [];
     this.owed = this.on || this.fault === 'unreadable' || this.fault === 'corrupt';
-    this.away = this.sincePass = undefined;
+    this.sincePass = undefined;
+    this.away = this.presence === 'background' ? { span: this.span(), behind: true } : undefined;
     const lock = (this.lock = createAppLock(this.ports(), this.presence));
     lock.state.subscribe(() => lock === this.lock && this.inspect());
     void lock.load();
@@ -145,8 +152,9 @@ export class SimulatedPhone {
       const justPassed = sincePass && !exceeds(sincePass, 2000);
       const limit = away?.behind ? this.delayMs : Math.max(this.delayMs, 30_000);
       if (this.on && away && !justPassed && exceeds(away.span, limit)) this.owed = true;
-      this.away = undefined;
+      this.away = this.sincePass = undefined;
     } else {
+      if (this.prompt) this.prompt.movedApp = true;
       this.away ??= { span: this.span(), behind: false };
       if (presence === 'background') this.away.behind = true;
       if (presence === 'background' && this.prompt) this.prompt.behind ??= this.span();
@@ -162,7 +170,8 @@ export class SimulatedPhone {
     if (outcome === 'passed' && !(prompt.behind && exceeds(prompt.behind, Math.max(this.delayMs, 30_000)))) {
       this.passes.push(prompt.purpose);
       this.owed = false;
-      this.sincePass = this.span();
+      // Only the one absence that the prompt itself can have caused is forgiven.
+      this.sincePass = this.pausesApp && (this.away?.behind || !prompt.movedApp) ? this.span() : undefined;
       if (this.away) this.away.span = this.span();
       if (prompt.purpose === 'turnOff') this.on = false;
     }

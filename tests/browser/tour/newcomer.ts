@@ -14,6 +14,10 @@ export async function show({ profile, page, say, inspect, visit }: Tour) {
   await button(page, auth.profile.action).click();
   await expect(page.getByText(auth.profile.birthYearError)).toBeVisible();
   await inspect('profile');
+  await field(page, auth.profile.birthYear).fill('2013');
+  await button(page, auth.profile.action).click();
+  await expect(page.getByText(auth.profile.birthday.error)).toBeVisible();
+  await inspect('profile-birthday');
   await field(page, auth.profile.birthYear).fill('1988');
   await button(page, auth.profile.action).click();
 
@@ -47,7 +51,9 @@ export async function show({ profile, page, say, inspect, visit }: Tour) {
   await visit('sign-out', settings.signOut.action, common.cancel);
   await button(page, common.back).click();
 
-  await page.route('**/schedules/*', (route) => route.fulfill({ status: 403, json: { code: 'not_allowed' } }));
+  await page.route('**/schedules/*', (route) =>
+    route.fulfill({ status: 403, json: { code: 'not_allowed', message: 'No' } }),
+  );
   await profile.context.setOffline(false);
   await expect(button(page, sync.review)).toBeVisible();
   await inspect('refused-home');

@@ -30,4 +30,5 @@ export async function show({ profile, page, say, inspect, visit }: Tour) {
   await button(page, lock.unlockWith.browser).click();
   await expect(page.getByText(lock.failure.unconfirmed)).toBeVisible();
   await inspect('lock-failed');
+  await visit('lock-sign-in-again', lock.signInAgain, common.cancel);
 }
