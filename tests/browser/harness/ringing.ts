@@ -13,8 +13,10 @@ export async function reminders(profile: Profile): Promise<string[]> {
 export async function ringsAt(world: World, profile: Profile, title: string, instant: string): Promise<void> {
   const due = Date.parse(instant);
   await profile.settled();
+  const rung = async () =>
+    (await profile.notifications()).filter((shown) => shown.title === title && shown.tag.startsWith('reminder'));
+  const before = (await rung()).length;
   await world.advanceTo(due - 2000);
-  await expect.poll(() => reminders(profile), { intervals: [200] }).toContain(title);
-  const shown = (await profile.notifications()).find((notification) => notification.title === title)!;
-  expect(shown.shownAt).toBeGreaterThanOrEqual(due);
+  await expect.poll(rung, { intervals: [200] }).toHaveLength(before + 1);
+  expect((await rung()).at(-1)!.shownAt).toBeGreaterThanOrEqual(due);
 }
