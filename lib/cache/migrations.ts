@@ -1,4 +1,6 @@
 // The cache's format. Each entry runs once, in order, and `user_version` counts them. Never change a released one.
+import { SEARCH_TABLES } from './search-tables';
+
 export const CACHE_MIGRATIONS: readonly string[] = [
   `CREATE TABLE schedules (
      id TEXT PRIMARY KEY,
@@ -53,4 +55,5 @@ export const CACHE_MIGRATIONS: readonly string[] = [
      SELECT group_concat(iif(place.key = 0, value, substr(value, 1, instr(value, '.')) || '0'), '_')
      FROM json_each('["' || replace(documents.json ->> 'cursor', '_', '","') || '"]') AS place
    )) WHERE key = 'position';`,
+  SEARCH_TABLES,
 ];

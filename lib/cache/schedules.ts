@@ -70,7 +70,7 @@ function exceptionRowOf(exception: ScheduleException): unknown[] {
   ];
 }
 
-async function replaceRows(sql: Sql, table: string, rows: readonly unknown[][]): Promise<void> {
+export async function replaceRows(sql: Sql, table: string, rows: readonly unknown[][]): Promise<void> {
   if (rows.length === 0) return;
   const columns = rows[0]!.map((_, index) => `value ->> ${index}`).join();
   await sql.run(`REPLACE INTO ${table} SELECT ${columns} FROM json_each(?)`, JSON.stringify(rows));

@@ -115,11 +115,16 @@ async function saveFollowing(account: Account, edit: LocalEdit, id: string): Pro
     return { won: await endQueuedSeries(account, series, date, savedAt), ...place };
   }
   await flushSchedule(account, series.id);
-  const schedule = bodyOf({ ...content, id, updatedAt: savedAt });
-  const standing = await submit<Schedule | Tombstone>(account, 'POST', `/schedules/${series.id}/split`, {
-    date,
-    id,
-    schedule,
+  const standing = await account.write({
+    key: `split ${id}`,
+    input: content,
+    token: savedAt,
+    send: (updatedAt) =>
+      submit<Schedule | Tombstone>(account, 'POST', `/schedules/${series.id}/split`, {
+        date,
+        id,
+        schedule: bodyOf({ ...content, id, updatedAt }),
+      }),
   });
   return { won: !standing.deleted, ...place };
 }

@@ -17,7 +17,7 @@ export function scopesFor(original: LocalOccurrence | null, content: ScheduleCon
   return concernsSeries ? ['following', 'all'] : ['one', 'following', 'all'];
 }
 
-/** The other changed or ticked occurrences whose dates the edit would take out of the series, in order. */
+/** The changed or ticked occurrences whose dates the edit would take out of the series, in order. */
 export async function droppedBy(
   sql: Sql,
   { id, original, content }: Omit<OccurrenceEdit, 'savedAt'>,
@@ -27,8 +27,8 @@ export async function droppedBy(
   if (scope === 'one' || !original?.date || !series || !isSeries(series)) return [];
   const edit = { series, date: original.date, original, content };
   const exceptions = await exceptionsOf(sql, id, scope === 'all' ? undefined : edit.date);
-  const others = exceptions.filter(({ date, cancelled }) => !cancelled && date !== edit.date);
-  return withoutOccurrence(scope === 'all' ? editOfAll(edit) : editOfFollowing(edit), others)
+  const shown = exceptions.filter(({ cancelled }) => !cancelled);
+  return withoutOccurrence(scope === 'all' ? editOfAll(edit) : editOfFollowing(edit), shown)
     .map((exception) => occurrenceOn(series, exception.date, exception))
     .sort((a, b) => (a.key < b.key ? -1 : 1));
 }

@@ -2,7 +2,7 @@
 // the server at once and throw when it refuses or cannot be reached.
 import type { Tombstone } from '@core/fields';
 import { blankException } from '@core/occurrences';
-import { OCCURRENCE_FIELDS, sameContent, type Schedule, type ScheduleContent } from '@core/schedule';
+import { contentOf, OCCURRENCE_FIELDS, sameContent, type Schedule, type ScheduleContent } from '@core/schedule';
 import { firstDayOf, settledTiming, withoutOccurrence } from '@core/series';
 import { findUnsent } from '../cache/outbox';
 import { findSchedule, storeSchedules } from '../cache/schedules';
@@ -33,7 +33,14 @@ export function queuedSchedule(
   edit: Outgoing<ScheduleContent>,
   queued?: QueuedSchedule,
 ): QueuedSchedule {
-  const schedule = { ...NEW_SCHEDULE, ownerId: userId, ...queued, ...edit, ...settledTiming(edit, queued) };
+  const schedule = {
+    ...NEW_SCHEDULE,
+    ownerId: userId,
+    ...queued,
+    ...edit,
+    ...contentOf(edit),
+    ...settledTiming(edit, queued),
+  };
   if (!schedule.repeat) return { ...schedule, exceptions: undefined };
   // The tick of a one-off goes to its first occurrence.
   const tick = { ...blankException(schedule, firstDayOf(schedule)), done: true, doneBy: userId, ticked: true } as const;

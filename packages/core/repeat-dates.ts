@@ -47,17 +47,26 @@ function lunarDates({ months: [month], monthDays: [day], fallsBack }: Rule, from
   return dates;
 }
 
-/** The days from `from` to `to` that are in step with `firstDay`, whether before or after it. */
-export function ruleDates(rule: Rule, firstDay: string, from: string, to: string): string[] {
-  if (from > to) return [];
-  const pattern = spelledOut(rule, firstDay);
-  if (pattern.lunar) return lunarDates(pattern, from, to);
-  // RSCALE takes the library off its fast path, and matters only for a date that some month lacks.
-  const fallsBack = pattern.fallsBack && pattern.monthDays.some((day) => Math.abs(day) > 28);
-  const endless = formatRule({ ...pattern, fallsBack, count: undefined, until: undefined });
+function solarDates(pattern: Rule, firstDay: string, from: string, to: string): string[] {
+  const endless = formatRule({ ...pattern, fallsBack: false, count: undefined, until: undefined });
   const opening = periodOpening(pattern, firstDay, from).replaceAll('-', '');
   // In UTC the library makes no Intl call.
   return new RRuleTemporal({ rruleString: `DTSTART:${opening}T000000Z\nRRULE:${endless}`, maxIterations: MOST_PERIODS })
     .between(new Date(from), new Date(to), true)
     .map(({ epochMilliseconds }) => utcDay(epochMilliseconds));
+}
+
+/** The days from `from` to `to` that are in step with `firstDay`, whether before or after it. */
+export function ruleDates(rule: Rule, firstDay: string, from: string, to: string): string[] {
+  if (from > to) return [];
+  const pattern = spelledOut(rule, firstDay);
+  if (pattern.lunar) return lunarDates(pattern, from, to);
+  const dates = solarDates(pattern, firstDay, from, to);
+  const latest = Math.max(...pattern.monthDays);
+  if (!pattern.fallsBack || latest <= 28 || pattern.frequency === 'DAILY') return dates;
+  // The last days of the months that are too short. The library's own SKIP is over twenty times slower.
+  const standIns = solarDates({ ...pattern, monthDays: [-1] }, firstDay, from, to).filter(
+    (date) => Number(date.slice(8)) < latest,
+  );
+  return [...new Set([...dates, ...standIns])].sort();
 }

@@ -102,11 +102,22 @@ function partsOf(text: string): Partial<Record<Part, string>> {
   return parts;
 }
 
-/** The combinations that the RFCs forbid, and a lunar rule that is more than one date a year. */
-function isContradictory({ frequency, interval, months, monthDays, weekdays, count, until, lunar }: Rule): boolean {
+/** What the RFCs forbid, a date that would fall back into the month before, and a lunar rule of more than one date a year. */
+function isUnsupported({
+  frequency,
+  interval,
+  months,
+  monthDays,
+  weekdays,
+  count,
+  until,
+  lunar,
+  fallsBack,
+}: Rule): boolean {
   const isOneDate = months.length < 2 && monthDays.length < 2 && monthDays.every((day) => day > 0 && day <= 30);
   return (
     (count !== undefined && until !== undefined) ||
+    (fallsBack && monthDays.some((day) => day < -28)) ||
     (frequency === 'WEEKLY' && monthDays.length > 0) ||
     ((frequency === 'DAILY' || frequency === 'WEEKLY') && weekdays.some(({ nth }) => nth)) ||
     (lunar && (frequency !== 'YEARLY' || interval > 1 || weekdays.length > 0 || !isOneDate))
@@ -133,7 +144,7 @@ export function parseRule(text: string): Rule {
     lunar: oneOf(['GREGORIAN', 'DANGI'], parts.RSCALE ?? 'GREGORIAN') === 'DANGI',
     fallsBack: oneOf(['OMIT', 'BACKWARD'], parts.SKIP ?? 'OMIT') === 'BACKWARD',
   };
-  if (isContradictory(rule)) throw new RuleError();
+  if (isUnsupported(rule)) throw new RuleError();
   return rule;
 }
 

@@ -7,10 +7,14 @@ import type { Api, Context } from '../context';
 import { transact } from '../database/write';
 import { idParams, noContent } from '../http/input';
 import { eraseSchedule, tickSchedule } from './actions';
+import { occurrenceRoutes, ringingRoutes } from './repeat-routes';
 import { scheduleSeenBy } from './rows';
 import { saveSchedule } from './save';
 
 export function scheduleRoutes(app: Api, context: Context): void {
+  occurrenceRoutes(app, context);
+  ringingRoutes(app, context);
+
   app.get(
     '/schedules/:id',
     { schema: { params: idParams, response: { 200: scheduleSchema } } },

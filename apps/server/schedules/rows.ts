@@ -1,8 +1,11 @@
 // Stored schedules: reading them, and who may.
 import type { Selectable } from 'kysely';
 import { ApiError } from '@core/api-error';
+import type { Repeat } from '@core/repeat-rule';
 import type { SpaceAction } from '@core/roles';
-import type { Schedule } from '@core/schedule';
+import type { Schedule, ScheduleContent, SeriesBounds } from '@core/schedule';
+import { flag } from '../database/flag';
+import { prepared } from '../database/prepared';
 import type { Db } from '../database/store';
 import type { Tables } from '../database/tables';
 import { requireRole, spaceSeenBy } from '../spaces/access';
@@ -20,8 +23,10 @@ export function scheduleOf(row: ScheduleRow): Schedule {
     allDay: row.allDay === 1,
     reminderMin: row.reminderMin,
     memo: row.memo,
-    repeat: null,
-    assigneeIds: [],
+    repeat: row.rule === null ? null : { rule: row.rule, timeZone: row.timeZone! },
+    bounds:
+      row.rule === null ? undefined : { localStart: row.localStart!, localEnd: row.localEnd!, lastDate: row.lastDate },
+    assigneeIds: row.assigneeIds === '[]' ? [] : (JSON.parse(row.assigneeIds) as string[]),
     done: row.done === 1,
     doneBy: row.doneBy,
     externalEventId: row.externalEventId,
@@ -32,8 +37,21 @@ export function scheduleOf(row: ScheduleRow): Schedule {
   };
 }
 
-export function findRow(db: Db, id: string): Promise<ScheduleRow | undefined> {
-  return db.selectFrom('schedules').selectAll().where('id', '=', id).executeTakeFirst();
+type Written = Omit<ScheduleContent, 'spaceId'> & Pick<Schedule, 'bounds'>;
+type WrittenColumn = Exclude<keyof Written, 'repeat' | 'bounds'> | keyof Repeat | keyof SeriesBounds;
+
+export function columnsOf(content: Written): Pick<ScheduleRow, WrittenColumn> {
+  const { title, start, end, reminderMin, memo } = content;
+  const { rule = null, timeZone = null } = content.repeat ?? {};
+  const { localStart = null, localEnd = null, lastDate = null } = content.bounds ?? {};
+  const [allDay, assigneeIds] = [flag(content.allDay), JSON.stringify(content.assigneeIds)];
+  return { title, start, end, allDay, reminderMin, memo, assigneeIds, rule, timeZone, localStart, localEnd, lastDate };
+}
+
+const rowById = prepared((db, { id }: { id: string }) => db.selectFrom('schedules').selectAll().where('id', '=', id));
+
+export async function findRow(db: Db, id: string): Promise<ScheduleRow | undefined> {
+  return (await rowById(db, { id }))[0];
 }
 
 export async function canSee(db: Db, userId: string, row: ScheduleRow): Promise<boolean> {
@@ -56,6 +74,10 @@ export async function requireRow(db: Db, userId: string, id: string, action: Spa
 export function requireWritable(row: ScheduleRow): void {
   if (row.readOnly)
     throw new ApiError('not_allowed', { message: "Only the phone's calendar can change this schedule" });
+}
+
+export function requireMovable(row: ScheduleRow, userId: string): void {
+  if (row.ownerId !== userId) throw new ApiError('not_allowed', { message: 'Only its creator can move a schedule' });
 }
 
 /** Stored `updatedAt` strictly rises, so that it also names a version. */

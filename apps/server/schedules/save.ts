@@ -1,54 +1,46 @@
 // Creates or edits a schedule.
 import { ApiError } from '@core/api-error';
+import { shiftDay } from '@core/days';
 import type { Tombstone } from '@core/fields';
-import { contentOf, sameContent, type Schedule, type ScheduleInput } from '@core/schedule';
-import { flag } from '../database/flag';
+import { contentOf, isSeries, sameContent, type Schedule, type ScheduleInput } from '@core/schedule';
+import { repeatBefore } from '@core/series';
 import { isReplay, type Write } from '../database/write';
 import { addToInboxes } from '../inbox/add';
 import { requireRole } from '../spaces/access';
-import { advanceFeed, leaveFeed } from '../sync/feeds';
-import { resolveConflict, noLaterThan } from './conflict';
-import { aboutSchedule, addChangeToInboxes } from './inbox-items';
-import { canSee, findRow, nextVersion, requireWritable, scheduleOf, scheduleSeenBy, type ScheduleRow } from './rows';
+import { resolveConflict } from './conflict';
+import { aboutSchedule, addChangeToInboxes, tellOverwritten } from './inbox-items';
+import { canSee, findRow, requireMovable, requireWritable, scheduleOf, scheduleSeenBy, type ScheduleRow } from './rows';
+import { settleContent, storeVersion, type Edit, type SettledContent } from './versions';
 
-interface Edit {
-  id: string;
-  userId: string;
-  input: ScheduleInput;
-  /** What an import sets beside the content. */
-  columns?: Partial<ScheduleRow>;
+/** An edit made before the series was cut short must not run it on over the series that took its place. */
+function keepingCut(
+  content: SettledContent,
+  { baseUpdatedAt }: ScheduleInput,
+  { cutAfter, lastDate }: ScheduleRow,
+): SettledContent {
+  const { bounds } = content;
+  if (!baseUpdatedAt || !cutAfter || baseUpdatedAt > cutAfter || !lastDate || !bounds || !isSeries(content))
+    return content;
+  const crosses = bounds.localStart.slice(0, 10) <= lastDate && (!bounds.lastDate || bounds.lastDate > lastDate);
+  return crosses
+    ? { ...content, repeat: repeatBefore(content, shiftDay(lastDate, 1)), bounds: { ...bounds, lastDate } }
+    : content;
 }
 
-export async function storeEdit(
-  write: Write,
-  { id, userId, input, columns }: Edit,
-  row?: ScheduleRow,
-): Promise<Schedule> {
-  const current = row && !row.deleted ? scheduleOf(row) : undefined;
-  const feedId = input.spaceId ?? userId;
-  const formerReaderIds = current && row && row.feedId !== feedId ? await leaveFeed(write, row) : undefined;
-  const { rev, readerIds } = await advanceFeed(write, { feedId, spaceId: input.spaceId });
-  const { repeat, assigneeIds, ...plain } = contentOf(input);
-  const version = {
-    ...columns,
-    ...plain,
-    allDay: flag(input.allDay),
-    updatedAt: nextVersion(row, noLaterThan(write.at, input.updatedAt)),
-    updatedBy: current && sameContent(current, input) ? row?.updatedBy : userId,
-    deleted: flag(false),
-    feedId,
-    rev,
-  };
-  const stored = row
-    ? write.db.updateTable('schedules').set(version).where('id', '=', id).returningAll()
-    : write.db
-        .insertInto('schedules')
-        .values({ ...version, id, ownerId: userId })
-        .returningAll();
-  const schedule = scheduleOf(await stored.executeTakeFirstOrThrow());
-  const before = current && { schedule: current, readerIds: formerReaderIds ?? readerIds };
-  await addChangeToInboxes(write, userId, before, { schedule, readerIds });
-  return schedule;
+async function contentFor(write: Write, edit: Edit, row?: ScheduleRow): Promise<SettledContent> {
+  if (!row || row.deleted) return settleContent(write, edit);
+  return keepingCut(await settleContent(write, edit, scheduleOf(row)), edit.input, row);
+}
+
+async function storeAndTell(write: Write, edit: Edit, content: SettledContent, row?: ScheduleRow): Promise<Schedule> {
+  const { before, after } = await storeVersion(write, edit, content, row);
+  await addChangeToInboxes(write, edit.userId, before, after);
+  return after.schedule;
+}
+
+/** If it refuses the content, it has written nothing. */
+export async function storeEdit(write: Write, edit: Edit, row?: ScheduleRow): Promise<Schedule> {
+  return storeAndTell(write, edit, await contentFor(write, edit, row), row);
 }
 
 /** The edit was made in a space from which the schedule's creator has since taken it. */
@@ -72,20 +64,25 @@ async function settleEdit(write: Write, edit: Edit, row: ScheduleRow): Promise<v
 
   if (!(await canSee(write.db, userId, row))) throw new ApiError('not_found');
   if (row.spaceId !== input.spaceId) {
-    if (row.ownerId !== userId) throw new ApiError('not_allowed', { message: 'Only its creator can move a schedule' });
+    requireMovable(row, userId);
     if (row.spaceId) await requireRole(write.db, userId, row.spaceId, 'editSchedules');
   }
   requireWritable(row);
 
   const resolution = resolveConflict({ ...row, deleted: row.deleted === 1 }, { ...input, userId }, write.at);
-  const differs = row.deleted === 1 || !sameContent(scheduleOf(row), input);
+  const content = await contentFor(write, edit, row);
+  const differs = row.deleted === 1 || !sameContent(scheduleOf(row), content);
   if (resolution === 'loses') return differs ? lose(row.updatedBy) : undefined;
-  await storeEdit(write, edit, row);
+  await storeAndTell(write, edit, content, row);
   // A deletion that lost has no content to keep; its author is told that the schedule was added.
-  const overwrote = resolution === 'wins' && differs && !row.deleted;
-  if (overwrote && row.updatedBy && (await canSee(write.db, row.updatedBy, row))) {
-    await addToInboxes(write, [row.updatedBy], aboutSchedule('edit_lost', id, scheduleOf(row), userId));
-  }
+  if (resolution === 'wins' && differs && !row.deleted) await tellOverwritten(write, userId, row, scheduleOf(row));
+}
+
+/** A save with no rule and no names has the digest that it had before schedules could have them. */
+export function isRepeatedSave(write: Write, userId: string, id: string, input: ScheduleInput): Promise<boolean> {
+  const { repeat, assigneeIds, ...plain } = contentOf(input);
+  const content = repeat || assigneeIds.length > 0 ? contentOf(input) : plain;
+  return isReplay(write, userId, ['schedule', id, content, input.updatedAt, input.baseUpdatedAt ?? null]);
 }
 
 /** Answers with what now stands, as far as the writer may see it. */
@@ -95,9 +92,7 @@ export async function saveSchedule(
   id: string,
   input: ScheduleInput,
 ): Promise<Schedule | Tombstone> {
-  const { repeat, assigneeIds, ...plain } = contentOf(input);
-  const parts = ['schedule', id, plain, input.updatedAt, input.baseUpdatedAt ?? null];
-  if (!(await isReplay(write, userId, parts))) {
+  if (!(await isRepeatedSave(write, userId, id, input))) {
     if (input.spaceId) await requireRole(write.db, userId, input.spaceId, 'editSchedules');
     const row = await findRow(write.db, id);
     if (!row) return storeEdit(write, { id, userId, input });

@@ -1,4 +1,5 @@
 // Each space and each person has a feed of schedules, numbered by a counter that is raised in the writing transaction.
+import { prepared } from '../database/prepared';
 import type { Write } from '../database/write';
 import { memberIdsOf } from '../spaces/access';
 
@@ -13,17 +14,22 @@ export interface FeedEntry {
   readerIds: string[];
 }
 
-/** Takes the feed's next revision, and wakes everyone who reads it. */
-export async function advanceFeed(write: Write, { feedId, spaceId }: Feed): Promise<FeedEntry> {
-  const { rev } = await write.db
-    .updateTable(spaceId ? 'spaces' : 'users')
-    .set((eb) => ({ rev: eb('rev', '+', 1) }))
-    .where('id', '=', feedId)
-    .returning('rev')
-    .executeTakeFirstOrThrow();
+const [raiseSpace, raisePerson] = (['spaces', 'users'] as const).map((table) =>
+  prepared((db, { id, count }: { id: string; count: number }) =>
+    db
+      .updateTable(table)
+      .set((eb) => ({ rev: eb('rev', '+', count) }))
+      .where('id', '=', id)
+      .returning('rev'),
+  ),
+);
+
+/** Takes the feed's next `count` revisions, gives the last of them, and wakes everyone who reads it. */
+export async function advanceFeed(write: Write, { feedId, spaceId }: Feed, count = 1): Promise<FeedEntry> {
+  const [raised] = await (spaceId ? raiseSpace : raisePerson)!(write.db, { id: feedId, count });
   const readerIds = spaceId ? await memberIdsOf(write.db, spaceId) : [feedId];
   write.wake(readerIds);
-  return { rev, readerIds };
+  return { rev: raised!.rev, readerIds };
 }
 
 /** Records that a schedule has left its feed, and returns that feed's readers. */

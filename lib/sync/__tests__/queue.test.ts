@@ -24,7 +24,15 @@ const titlesIn = (schedules: { title: string }[]) => schedules.map(({ title }) =
 
 async function add({ account }: Device, title: string, spaceId: string | null = null) {
   const day = { allDay: true, start: '2027-03-02', end: '2027-03-02' };
-  const content: ScheduleContent = { spaceId, title, ...day, reminderMin: null, memo: '' };
+  const content: ScheduleContent = {
+    spaceId,
+    title,
+    ...day,
+    reminderMin: null,
+    memo: '',
+    repeat: null,
+    assigneeIds: [],
+  };
   const id = randomUUID();
   await saveSchedule(account, { id, content, savedAt: new Date().toISOString(), original: null });
   return id;
