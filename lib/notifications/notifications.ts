@@ -44,7 +44,7 @@ interface NotificationParts {
   /** Whether the lock allows titles and names. */
   mayShowText(): Promise<boolean>;
   /** A sign-out has not reached the server yet. */
-  signOutPending?(): Promise<boolean>;
+  signOutPending(): Promise<boolean>;
   /** Goes to the screen of a notification that was tapped. */
   open(path: string): void;
 }
@@ -59,16 +59,18 @@ export function createNotifications({
 }: NotificationParts): Notifications {
   const state = createStore<NotifyState>(() => ({ permission: null, channelMuted: false, failure: null }));
 
+  const signedOut = (): boolean => session.state.getState().status === 'signedOut';
+
   const reconcile = coalesced(async (): Promise<void> => {
     try {
       state.setState({ permission: await notifier.permission(), channelMuted: await notifier.isMuted('reminders') });
       const account = await currentAccount();
       // A keychain that cannot be read just now is no sign-out.
-      if (!account && session.state.getState().status !== 'signedOut') return;
+      if (!account && !signedOut()) return;
       const revealing = await mayShowText();
-      await reconcileTray(account, notifier, revealing);
+      await reconcileTray(account, notifier, revealing, signedOut);
       await reconcileReminders(account, notifier, revealing);
-      await wantBackgroundWork(account !== null || Boolean(await signOutPending?.()));
+      await wantBackgroundWork(account !== null || (await signOutPending()));
       state.setState({ failure: null });
     } catch (failure) {
       state.setState({ failure });

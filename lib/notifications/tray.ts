@@ -17,11 +17,18 @@ async function stillStands(
   return !scheduleId || (await findSchedule(account.cache, scheduleId)) !== null;
 }
 
-export async function reconcileTray(account: Account | null, notifier: Notifier, revealing: boolean): Promise<void> {
+/** `signedOut` is asked as the tray is read, since the session can end after `account` was taken. */
+export async function reconcileTray(
+  account: Account | null,
+  notifier: Notifier,
+  revealing: boolean,
+  signedOut = (): boolean => account === null,
+): Promise<void> {
   for (const notification of await notifier.shown()) {
-    const stays = account
-      ? (revealing || !notification.revealing) && (await stillStands(account, notification))
-      : notification.id === SIGNED_OUT_ID;
+    const stays =
+      notification.id === SIGNED_OUT_ID
+        ? signedOut()
+        : account && (revealing || !notification.revealing) && (await stillStands(account, notification));
     if (!stays) await notifier.dismiss(notification.id);
   }
 }
