@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import type { OccurrenceRef, ScheduleContent } from '@core/schedule';
 import { OfflineNote } from '@/components/shell/OfflineNote';
 import { goBackOrHome, SheetPage, TextField, type SheetHandle } from '@/components/ui';
-import { useKeepInView } from '@/hooks/useCalendarView';
 import { useScheduleDraft } from '@/hooks/useScheduleDraft';
 import type { LocalOccurrence } from '@/lib/cache/occurrences';
 import { ruleSummary } from '@/lib/schedule/repeat-wording';
@@ -30,7 +29,6 @@ export function ScheduleSheet({ initial, original, deleted = false, readOnlySpac
   const { t } = useTranslation();
   const sheet = useRef<SheetHandle>(null);
   const navigation = useNavigation();
-  const keepInView = useKeepInView();
   const draft = useScheduleDraft(initial, original, deleted, leaveFor);
   const { content, change, dirty, save } = draft;
   const queueable = !original || Boolean(original.unsent);
@@ -43,7 +41,6 @@ export function ScheduleSheet({ initial, original, deleted = false, readOnlySpac
 
   // The detail goes on to show what was saved: a copy, or an occurrence that has a new series or date.
   function leaveFor({ id, date }: OccurrenceRef): void {
-    keepInView(content);
     const source = detailBeneath();
     if (source && navigation.isFocused())
       navigation.dispatch({ ...CommonActions.setParams({ id, date: date ?? undefined }), source });
