@@ -15,8 +15,8 @@ import { confirmIdentity } from '@/lib/api/account';
 import type { GraveStep } from '@/lib/lock/check';
 import { ProviderProofs } from './ProviderProofs';
 
-/** Runs `work` if the owner is there, and says whether it did. `work` runs again after a sign-in that the server asked for. */
-type AsOwner = (step: GraveStep, work: () => Promise<void>) => Promise<boolean>;
+/** Runs `work` if the owner is there, and again after a sign-in that the server asked for. */
+type AsOwner = (step: GraveStep, work: () => Promise<void>) => Promise<void>;
 
 const AsOwnerContext = createContext<AsOwner | null>(null);
 
@@ -44,15 +44,13 @@ export function OwnerProof({ children }: { children: ReactNode }): ReactNode {
   }
 
   const asOwner: AsOwner = async (step, work) => {
-    if (!(await isOwner(step))) return false;
+    if (!(await isOwner(step))) return;
     try {
       await work();
     } catch (error) {
       if (!isApiError(error, 'confirmation_required')) throw error;
-      if (!(await askToSignIn())) return false;
-      await work();
+      if (await askToSignIn()) await work();
     }
-    return true;
   };
 
   return (

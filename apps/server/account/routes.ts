@@ -11,6 +11,7 @@ import { inSnapshot, type Db } from '../database/store';
 import { transact, type Write } from '../database/write';
 import { ACCOUNT_DELETION } from '../erasure/deletions';
 import { noContent } from '../http/input';
+import { mutedSpaceIds } from '../schedules/own-reminders';
 import { membersOf, spacesOf } from '../spaces/access';
 import { eraseAccount } from './deletion';
 import { setDeviceLock } from './lock';
@@ -26,13 +27,18 @@ async function readHousehold(db: Db, userId: string): Promise<Household> {
     db,
     spaces.map((space) => space.id),
   );
+  const muted = await mutedSpaceIds(db, userId);
   const guarded = await guardedSpaceIds(db, userId);
   return {
     user,
     childSpaceIds: guarded.length > 0 ? guarded : undefined,
     identities,
     prefs: { reminders: prefs.reminders === 1, invites: prefs.invites === 1, activity: prefs.activity === 1 },
-    spaces: spaces.map((space) => ({ ...space, members: members.filter((member) => member.spaceId === space.id) })),
+    spaces: spaces.map((space) => ({
+      ...space,
+      muted: muted.includes(space.id) || undefined,
+      members: members.filter((member) => member.spaceId === space.id),
+    })),
   };
 }
 

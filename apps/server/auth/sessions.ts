@@ -37,7 +37,7 @@ function usedAt(at: string): { lastUsedAt: string; expiresAt: string } {
 export async function openSession(
   write: Write,
   userId: string,
-  { provider, localMode }: SessionOrigin = { provider: 'kakao', localMode: true },
+  { provider, localMode }: SessionOrigin,
 ): Promise<SignedIn> {
   const { db, at } = write;
   await endExpiredSessions(write);

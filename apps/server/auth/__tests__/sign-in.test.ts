@@ -78,6 +78,12 @@ test('what is stored of a session cannot be used as one, and signing out ends on
   expect((await tablet.send('GET', '/me')).status).toBe(200);
 });
 
+test('a child cannot change their own name', async () => {
+  const { mum, spaceId } = await server.family();
+  const child = await server.childOf(mum, spaceId);
+  expect(await child.send('PATCH', '/me', { displayName: 'Mum' })).toEqual(refused(403, 'not_allowed'));
+});
+
 test('a new name reaches fellow members; the lock and toggles concern only their owner', async () => {
   const { mum, dad } = await server.family();
   const dadsStamp = async () => (await dad.sync()).stamps.household;
