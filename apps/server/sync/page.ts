@@ -1,7 +1,7 @@
 // One page of changes. It is written as JSON while it fills, since its limit is in bytes.
 import type { Changes } from '@core/sync';
 
-type List = 'items';
+type List = 'items' | 'exceptions' | 'ownReminders';
 
 export type Change = { [Name in List]: { list: Name; value: NonNullable<Changes[Name]>[number] } }[List];
 

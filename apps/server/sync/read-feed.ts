@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 import { prepared } from '../database/prepared';
 import type { Db } from '../database/store';
+import { readFeedExtras } from '../schedules/feed-extras';
 import { scheduleOf } from '../schedules/rows';
 import type { Place } from './cursor';
 import type { FeedHead } from './heads';
@@ -17,6 +18,9 @@ export async function lastRevBefore(db: Db, { feedId, rev }: FeedHead, instant: 
     .where('feedId', '=', feedId)
     .where('updatedAt', '>', instant)
     .unionAll(db.selectFrom('schedule_exits').select(first).where('feedId', '=', feedId).where('at', '>', instant))
+    .unionAll(
+      db.selectFrom('schedule_exceptions').select(first).where('feedId', '=', feedId).where('changedAt', '>', instant),
+    )
     .execute();
   return Math.min(...found.map((row) => row.rev ?? rev));
 }
@@ -68,5 +72,6 @@ export async function readFeed(
     list: 'items' as const,
     value: !row.deleted && readable.has(row.feedId) ? scheduleOf(row) : { id: row.id, deleted: true as const },
   }));
-  return items.sort((a, b) => a.position - b.position).slice(0, limit);
+  const extras = await readFeedExtras(db, feedId, rev, limit);
+  return [...items, ...extras].sort((a, b) => a.position - b.position).slice(0, limit);
 }

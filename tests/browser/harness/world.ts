@@ -1,11 +1,9 @@
 // The real server on an in-memory database, the browser profiles that use it, and the clock that they share.
 import type { Browser } from '@playwright/test';
 import path from 'node:path';
-import { startServer } from '@/apps/server/start';
+import { startServer, type RunningServer, type ServerOptions } from '@/apps/server/start';
 import { Account, type Backend } from './account';
 import { contextOptions, Profile, type ProfileOptions } from './profile';
-
-type RunningServer = Awaited<ReturnType<typeof startServer>>;
 
 export class World implements Backend {
   /** Uncaught errors of every page. A test fails unless this ends empty. */
@@ -31,14 +29,21 @@ export class World implements Backend {
     return Date.now() + this.aheadMs;
   }
 
-  async start(): Promise<void> {
+  async start(options: ServerOptions = {}): Promise<void> {
     this.server = await startServer({
       local: true,
       port: 0,
       databaseUrl: ':memory:',
       webDir: path.resolve('dist/web'),
       now: () => this.now(),
+      ...options,
     });
+  }
+
+  /** Replaces the server by another at the same address. */
+  async restart(options: ServerOptions): Promise<void> {
+    await this.server.close();
+    await this.start({ ...options, port: this.server.port });
   }
 
   async stop(): Promise<void> {
