@@ -4,6 +4,8 @@ import { ConcealedContext } from '@/contexts/ConcealedContext';
 import { appState } from '@/tests/phone/doubles/app-state';
 import { pickerDialog } from '@/tests/phone/doubles/date-picker';
 import { DateTimeRow } from '../DateTimeRow';
+import { followDeviceLanguage } from '@/lib/i18n/instance';
+import { language } from '@/tests/phone/doubles/localization';
 
 const ios = host.platform === 'ios';
 const [onDayChange, onTimeChange] = [jest.fn(), jest.fn()];
@@ -47,6 +49,26 @@ test('the time opens on its minute, even one that the clocks skip, and gives bac
   expect(shown().toTimeString()).toMatch(/^02:30/);
   await pick(new Date(2001, 0, 15, 9, 5));
   expect([onDayChange.mock.calls, onTimeChange.mock.calls]).toEqual([[], [['09:05']]]);
+});
+
+test.each([
+  ['en-US', 'Sun, Mar 14', '2:30 AM', { firstDayOfWeek: 0 }, { is24Hour: false }],
+  ['en-GB', 'Sun 14 Mar', '02:30', { firstDayOfWeek: 1 }, { is24Hour: true }],
+])("in %s the row and its pickers follow the phone's conventions", async (tag, day, time, dateOptions, timeOptions) => {
+  language.tag = tag;
+  await act(followDeviceLanguage);
+  expect(screen.getByRole('button', { name: 'Starts date' })).toHaveAccessibilityValue({ text: new RegExp(`^${day}`) });
+  expect(screen.getByRole('button', { name: 'Starts time' })).toHaveAccessibilityValue({ text: time });
+  for (const [name, options] of [
+    ['Starts date', dateOptions],
+    ['Starts time', timeOptions],
+  ] as const) {
+    await open(name);
+    if (ios) expect(inlinePicker()!.props.locale).toBeUndefined();
+    else expect(pickerDialog.shown!.options).toMatchObject(options);
+  }
+  await pick(new Date(2001, 0, 15, 21, 5));
+  expect(onTimeChange.mock.calls).toEqual([['21:05']]);
 });
 
 test.each([

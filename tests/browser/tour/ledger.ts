@@ -7,11 +7,11 @@ export async function show({ page, say: { common, ledger }, inspect, visit }: To
   await openTab(page, common.tabs.ledger);
   await inspect('ledger');
   await visit('entry-new', common.add.entry, common.close);
-  await visit('entry-edit', /, −₩176,000$/, common.close);
+  await visit('entry-edit', /, −₩?176,000원?$/, common.close);
 
   await button(page, ledger.recurring.title).click();
   await inspect('recurring');
-  await button(page, /, −₩700,000$/).click();
+  await button(page, /, −₩?700,000원?$/).click();
   await sheet(page).getByRole('switch').click();
   await inspect('recurring-edit');
   await button(page, common.save).click();
