@@ -8,7 +8,8 @@ import type { HouseholdSpace } from '@core/sync';
 import { CalendarCards } from '@/components/calendar/CalendarCards';
 import { ChildLinks } from '@/components/child/ChildLinks';
 import { NewsList } from '@/components/news/NewsList';
-import { IconButton, PushedPage, SegmentedSwitch } from '@/components/ui';
+import { MuteSpaceRow } from '@/components/reminders/MuteSpaceRow';
+import { IconButton, PushedPage, RowGroup, SegmentedSwitch } from '@/components/ui';
 import { useOffline } from '@/hooks/useHousehold';
 import { useLocalDay } from '@/hooks/useNow';
 import { InviteCard } from './InviteCard';
@@ -67,6 +68,9 @@ export function SpaceHome({ space, asked }: { space: HouseholdSpace; asked?: str
           <MemberList space={space} />
           {may(role, 'manage') && <InviteCard space={space} />}
           <ChildLinks space={space} />
+          <RowGroup hint={t('reminders.mute.hint')}>
+            <MuteSpaceRow space={space} />
+          </RowGroup>
           {may(role, 'leave') && <SpaceActions space={space} />}
         </>
       )}

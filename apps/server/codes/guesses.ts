@@ -1,10 +1,10 @@
 // Limits wrong guesses at a code. They are counted in the guessing transaction, so processes and parallel requests
 // share one count.
-import { isIPv6 } from 'node:net';
-import { MINUTE_MS } from '@core/days';
 import { ApiError, type ApiErrorCode } from '@core/api-error';
+import { MINUTE_MS } from '@core/days';
 import type { Context } from '../context';
 import { digestOf, transact, type Write } from '../database/write';
+import { networkOf } from '../http/network';
 
 export const GUESS_WINDOW_MS = 15 * MINUTE_MS;
 export const WRONG_GUESSES = { account: 10, address: 30 };
@@ -13,17 +13,6 @@ export interface Guesser {
   /** A user's id or, before they have one, their provider and subject. */
   account: string;
   address: string;
-}
-
-/** One home holds a whole IPv6 /64, so that is what counts as its address. */
-function networkOf(address: string): string {
-  if (!isIPv6(address) || address.includes('.')) return address.replace(/^::ffff:/i, '');
-  const [head = [], tail = []] = address.split('::').map((half) => half.split(':').filter(Boolean));
-  const groups = [...head, ...Array<string>(8 - head.length - tail.length).fill('0'), ...tail];
-  return groups
-    .slice(0, 4)
-    .map((group) => parseInt(group, 16))
-    .join(':');
 }
 
 /** Runs `attempt` as a write. When it finds nothing, the guess is counted and refused with `wrong`. */

@@ -1,8 +1,8 @@
 // Everything that goes with a space, an account or a membership. Access has ended before any of these steps runs.
 import { sql } from 'kysely';
 import { ROWS_PER_STEP, type Deletion, type Step } from '../database/steps';
+import { authorErasure, feedErasure } from '../schedules/erase';
 import { clearing, deleting } from './batches';
-import { authorErasure, feedErasure } from './schedules';
 
 export const SPACE_DELETION: Deletion = {
   kind: 'space',

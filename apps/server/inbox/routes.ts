@@ -5,14 +5,14 @@ import type { Api, Context } from '../context';
 import { isReplay, transact, type Write } from '../database/write';
 import { noContent } from '../http/input';
 import { aboutSchedule } from '../schedules/inbox-items';
-import { scheduleSeenBy } from '../schedules/rows';
+import { occurrenceSeenBy } from '../schedules/occurrences';
 import { addToInboxes } from './add';
 import { inboxQuery, markRead, readInbox } from './reading';
 
 /** A reminder whose schedule has since gone is dropped: nothing is left to show or open. */
 async function recordRung(write: Write, userId: string, { items }: RungInput): Promise<void> {
-  for (const { scheduleId, rangAt } of items) {
-    const schedule = await scheduleSeenBy(write.db, userId, scheduleId);
+  for (const { scheduleId, date, rangAt } of items) {
+    const schedule = await occurrenceSeenBy(write.db, userId, scheduleId, date);
     if (!schedule || (await isReplay(write, userId, ['rang', scheduleId, rangAt]))) continue;
     const createdAt = rangAt < write.at ? rangAt : write.at;
     await addToInboxes(write, [userId], { ...aboutSchedule('reminder_rang', scheduleId, schedule, null), createdAt });

@@ -3,6 +3,7 @@ import { ApiError } from '@core/api-error';
 import type { Write } from '../database/write';
 import { aboutSpace, addToInboxes, lossNotice } from '../inbox/add';
 import { forgetSpace } from '../inbox/forget';
+import { forgetMember } from '../schedules/assignees';
 import { memberIdsOf, spaceSeenBy } from '../spaces/access';
 
 /**
@@ -35,6 +36,7 @@ export async function endMembership(
     .where('state', '=', 'open')
     .execute();
   await forgetSpace(write, spaceId, userId);
+  await forgetMember(write, spaceId, userId);
 
   const otherIds = await memberIdsOf(db, spaceId);
   write.stamp('household', [userId, ...otherIds]);
