@@ -1,5 +1,5 @@
 // The PushGateway on the backend's own WebSocket. It reconnects by itself until it is unregistered.
-import { LIVE_BEAT_MS, type LiveHello, type LiveMessage } from '@core/sync';
+import { LIVE_BEAT_MS, LIVE_SIGNED_OUT, type LiveHello, type LiveMessage } from '@core/sync';
 import { serverAddress } from '../device/server-address';
 import { retryDelay } from './backoff';
 import { localGateway, type PushGateway } from './gateway';
@@ -23,10 +23,10 @@ export function socketGateway(hello: LiveHello): PushGateway {
     socket = undefined;
   }
 
-  function lose(): void {
+  function lose(closed?: { code?: number }): void {
     hangUp();
     // The sync that this starts finds out why: no connection, or a session that was revoked.
-    if (failures === 0) handlers.deliver();
+    if (failures === 0 || closed?.code === LIVE_SIGNED_OUT) handlers.deliver();
     after(retryDelay(failures++), connect);
   }
 

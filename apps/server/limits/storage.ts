@@ -9,14 +9,16 @@ import type { WriteContext } from '../database/write';
 
 const MEGABYTE = 1_000_000;
 
-/** What a record counts for beside its text, and what the empty row that a deleted one leaves counts for. */
-const [RECORD_BYTES, DELETED_BYTES] = [500, 100];
+/** What a record counts for beside its text, and what a deleted one or an occurrence's tick does. */
+const [RECORD_BYTES, TRACE_BYTES] = [500, 100];
 
 type Measured = { [Table in keyof Tables]: { table: Table; maker: keyof Tables[Table]; bytes: string } }[keyof Tables];
 
-const OVERHEAD = `case deleted when 1 then ${DELETED_BYTES} else ${RECORD_BYTES} end`;
+const OVERHEAD = `case deleted when 1 then ${TRACE_BYTES} else ${RECORD_BYTES} end`;
 const MEASURED: Measured[] = [
   { table: 'schedules', maker: 'ownerId', bytes: `${OVERHEAD} + octet_length(title) + octet_length(memo)` },
+  { table: 'schedule_exceptions', maker: 'updatedBy', bytes: `${RECORD_BYTES} + octet_length(changes)` },
+  { table: 'schedule_exceptions', maker: 'doneBy', bytes: `${TRACE_BYTES}` },
   { table: 'posts', maker: 'authorId', bytes: `${OVERHEAD} + octet_length(body)` },
   { table: 'comments', maker: 'authorId', bytes: `${RECORD_BYTES} + octet_length(body)` },
   { table: 'ledger_entries', maker: 'userId', bytes: `${OVERHEAD} + octet_length(memo)` },
