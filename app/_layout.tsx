@@ -1,6 +1,5 @@
 // The root: providers that draw nothing, then the lock's gate around everything that can be seen.
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { LockGate } from '@/components/lock/LockGate';
 import { RootNavigator } from '@/components/shell/RootNavigator';
 import { OverlayHost } from '@/components/ui';
@@ -10,10 +9,11 @@ import { LockProvider } from '@/contexts/LockContext';
 import { TapGuardProvider } from '@/contexts/TapGuardContext';
 import { AppearanceProvider } from '@/contexts/ThemeContext';
 import { ToastSlotProvider } from '@/contexts/ToastContext';
+import { GestureRoot } from '@/lib/device/motion';
 
 export default function RootLayout(): ReactNode {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <AppearanceProvider>
         <AccountProvider>
           <LockProvider>
@@ -31,6 +31,6 @@ export default function RootLayout(): ReactNode {
           </LockProvider>
         </AccountProvider>
       </AppearanceProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -23,6 +23,14 @@ export const SIZE = {
   stroke: 2,
   /** The coloured bar beside a schedule. */
   bar: 3,
+  /** A schedule in the month, where there is no room for its title. */
+  mark: 5,
+  /** A column of times, on each clock. */
+  clock24: 48,
+  clock12: 68,
+  /** The same for a start and an end. */
+  range24: 82,
+  range12: 106,
   tabPill: 58,
   /** Widths, counted at the usual text size, below which a header tightens and rows stack. */
   narrow: 360,

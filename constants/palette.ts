@@ -17,6 +17,8 @@ const light = {
   hand: '#7D5A33',
   accent: '#A24E33',
   danger: '#A83A33',
+  /** Sundays and public holidays. */
+  holiday: '#BE2A2A',
   /** Income, and whatever else is good news. */
   good: '#3F6C2D',
   /** Text and icons on a wood, accent, danger or text-coloured fill. */
@@ -56,6 +58,7 @@ const dark: Colours = {
   hand: '#C9A375',
   accent: '#E0957A',
   danger: '#E0786E',
+  holiday: '#FF8078',
   good: '#8BC470',
   onFill: '#12151A',
   backdrop: 'rgba(4, 5, 8, 0.72)',
@@ -78,7 +81,7 @@ const dark: Colours = {
 
 export const PALETTES = { light, dark };
 
-export type Tone = 'text' | 'quiet' | 'wood' | 'hand' | 'accent' | 'danger' | 'good' | 'onFill';
+export type Tone = 'text' | 'quiet' | 'wood' | 'hand' | 'accent' | 'danger' | 'holiday' | 'good' | 'onFill';
 
 /** A space's colour for this reader, or Personal's when there is no space. */
 export function colourOf(palette: Colours, space: { colour: number } | null | undefined): string {

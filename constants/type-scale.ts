@@ -38,6 +38,10 @@ export const TYPE_SCALE = {
   label: { fontSize: 13, lineHeight: 18, fontWeight: '600', tone: 'quiet' },
   caption: { fontSize: 12, lineHeight: 17, tone: 'quiet' },
   tag: { fontSize: 12, lineHeight: 17, fontWeight: '600' },
+  /** A day's number in the month, whose seven columns always share the width. */
+  date: { fontSize: 14, lineHeight: 20, fontWeight: '600', maxScale: 1.4 },
+  /** A title inside a day of the month. */
+  cell: { fontSize: 10, lineHeight: 15, letterSpacing: -0.2, maxScale: 1.6 },
 } as const satisfies Record<string, TypeStep>;
 
 export type TextVariant = keyof typeof TYPE_SCALE;

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { followSystemZone } from '@/lib/device/zone';
 import type { OpenAccount } from '@/lib/runtime/open-account';
+import { CalendarViewProvider } from './CalendarViewContext';
 import { useSession, useRuntime } from './RuntimeContext';
 
 interface Opening {
@@ -81,7 +82,9 @@ export function AccountScope({ account, children }: { account: OpenAccount; chil
 
   return (
     <AccountContext value={account}>
-      <QueryClientProvider client={queries}>{children}</QueryClientProvider>
+      <QueryClientProvider client={queries}>
+        <CalendarViewProvider>{children}</CalendarViewProvider>
+      </QueryClientProvider>
     </AccountContext>
   );
 }

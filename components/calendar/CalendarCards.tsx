@@ -1,26 +1,35 @@
-// A month or a week, and beneath it the chosen day's schedules.
-import { useMemo, type ReactNode } from 'react';
+// The month with the chosen day's schedules beneath it, or the week.
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { dayInMonth, monthOfDay, shiftDay, shiftMonth, weekAround, weeksCovering } from '@core/days';
-import { dayField } from '@core/fields';
+import { StyleSheet, View } from 'react-native';
+import { monthOfDay } from '@core/days';
 import { DayCard } from '@/components/schedule/DayCard';
-import { Button, Card, PeriodStepper, useTextRoom } from '@/components/ui';
-import { GAP } from '@/constants';
+import { Card, Txt, useTextRoom } from '@/components/ui';
+import { useReveal } from '@/components/ui/PageBody';
+import { GAP, SIZE } from '@/constants';
+import { useConventions } from '@/hooks/useConventions';
+import { useDays } from '@/hooks/useDays';
+import { useKoreanDays } from '@/hooks/useKoreanDays';
 import { useLocalDay } from '@/hooks/useNow';
-import { useSchedulesOn } from '@/hooks/useSchedules';
+import { newSchedulePath, type ScheduleFilter } from '@/lib/calendar/filter';
+import { dayAfterStep, daysOfPage, openingDay, pageNumber, type CalendarSpan } from '@/lib/calendar/periods';
 import { dayRangeText, dayText, monthText, onTwoLines } from '@/lib/i18n/format';
-import { MonthDays } from './MonthDays';
+import { MonthDays, WeekdayHeads } from './MonthDays';
+import { MonthPicker } from './MonthPicker';
+import { Pager } from './Pager';
+import { PeriodBar } from './PeriodBar';
 import { WeekDays } from './WeekDays';
 
-export type CalendarSpan = 'month' | 'week';
+/** So much of a chosen day's list is brought into view: its heading and first rows. The month stays in sight above it. */
+const ROWS_IN_SIGHT = 3;
+const LIST_IN_SIGHT = (ROWS_IN_SIGHT + 1) * SIZE.touch;
 
 interface CalendarCardsProps {
   span: CalendarSpan;
   chosen: string;
-  onChoose: (day: string) => void;
-  /** One space's id, null for Personal, or undefined for everything. */
-  only?: string | null;
+  /** Is given undefined for today, so that the choice moves on at midnight. */
+  onChoose: (day: string | undefined) => void;
+  only: ScheduleFilter;
   /** Whether an empty day offers to add a schedule. */
   mayAdd?: boolean;
 }
@@ -28,57 +37,97 @@ interface CalendarCardsProps {
 export function CalendarCards({ span, chosen, onChoose, only, mayAdd = true }: CalendarCardsProps): ReactNode {
   const { t } = useTranslation();
   const today = useLocalDay();
-  const { cramped } = useTextRoom();
+  const { firstWeekday } = useConventions();
+  const { scale, cramped } = useTextRoom();
+  const holidayNote = useKoreanDays().noteFor(chosen);
+  const [picking, setPicking] = useState(false);
   const byMonth = span === 'month';
-  const days = byMonth ? weeksCovering(monthOfDay(chosen)) : weekAround(chosen);
-  const { data: all, ...status } = useSchedulesOn(days);
-  const schedules = useMemo(() => {
-    if (!all || only === undefined) return all;
-    return Object.fromEntries(
-      Object.entries(all).map(([day, list]) => [day, list.filter(({ spaceId }) => spaceId === only)]),
-    );
-  }, [all, only]);
+  const days = daysOfPage(span, chosen, firstWeekday);
+  const source = useDays(days[0]!, days.at(-1)!, only);
 
-  function step(by: number): void {
-    const month = shiftMonth(monthOfDay(chosen), by);
-    const inMonth = month === monthOfDay(today) ? today : dayInMonth(month, 1);
-    const day = byMonth ? inMonth : shiftDay(chosen, 7 * by);
-    if (dayField.validate(day)) onChoose(day);
+  const go = useCallback((day: string) => onChoose(day === today ? undefined : day), [onChoose, today]);
+  const [taps, setTaps] = useState(0);
+  const choose = useCallback(
+    (day: string) => {
+      go(day);
+      setPicking(false);
+      setTaps((count) => count + 1);
+    },
+    [go],
+  );
+
+  // The month answers a tap at once, and the list beneath it follows.
+  const listed = useDeferredValue(useMemo(() => ({ day: chosen, source, taps }), [chosen, source, taps]));
+  const list = useRef<View>(null);
+  const reveal = useReveal();
+  useEffect(() => {
+    if (listed.taps > 0 && list.current) reveal(list.current, LIST_IN_SIGHT * scale);
+  }, [listed.taps, reveal, scale]);
+
+  function turnTo(day: string | undefined): void {
+    if (day) go(day);
+    setPicking(false);
+  }
+  const step = (by: number): void => turnTo(dayAfterStep(span, chosen, by, today));
+
+  function pageAt(offset: number): ReactNode {
+    const day = dayAfterStep(span, chosen, offset, today);
+    if (!day) return null;
+    const page = { chosen: day, today, filter: only, onChoose: choose };
+    return byMonth ? <MonthDays {...page} /> : <WeekDays {...page} chosenList={offset === 0 ? list : undefined} />;
   }
 
   const range = dayRangeText(days[0]!, days[6]!);
-  const Days = byMonth ? MonthDays : WeekDays;
   return (
     <>
-      <Card>
-        <PeriodStepper
+      <Card style={styles.wide}>
+        <PeriodBar
+          span={span}
           title={byMonth ? monthText(chosen) : cramped ? onTwoLines(range) : range}
-          previousLabel={t(byMonth ? 'common.previousMonth' : 'calendar.previousWeek')}
-          nextLabel={t(byMonth ? 'common.nextMonth' : 'calendar.nextWeek')}
+          picking={picking}
+          onTitle={() => setPicking(!picking)}
           onStep={step}
+          onToday={chosen === today ? undefined : () => choose(today)}
         />
-        <Days days={days} schedules={schedules} today={today} chosen={chosen} onChoose={onChoose} />
+        {picking ? (
+          <MonthPicker
+            month={monthOfDay(chosen)}
+            onPick={(month) => turnTo(openingDay(month, today))}
+            onClose={() => setPicking(false)}
+          />
+        ) : (
+          <>
+            {byMonth && <WeekdayHeads />}
+            <Pager key={span} page={pageNumber(span, chosen, firstWeekday)} prepare={byMonth} onStep={step}>
+              {pageAt}
+            </Pager>
+          </>
+        )}
+        {holidayNote && (
+          <Txt variant="caption" centred style={styles.note}>
+            {holidayNote}
+          </Txt>
+        )}
       </Card>
-      <DayCard
-        title={dayText(chosen, 'inMonth')}
-        day={chosen}
-        source={{ data: schedules, ...status }}
-        empty={t('calendar.emptyDay')}
-        addPath={mayAdd ? `/schedule/new?day=${chosen}${only ? `&space=${only}` : ''}` : undefined}
-        action={
-          chosen !== today && (
-            <Button
-              small
-              kind="quiet"
-              label={t('calendar.backToToday')}
-              onPress={() => onChoose(today)}
-              style={styles.today}
-            />
-          )
-        }
-      />
+      {byMonth && (
+        <View ref={list} collapsable={false}>
+          <DayCard
+            withLunarDate
+            title={dayText(listed.day, 'inMonth')}
+            day={listed.day}
+            source={listed.source}
+            inSight={ROWS_IN_SIGHT}
+            empty={t('calendar.emptyDay')}
+            addPath={mayAdd ? newSchedulePath(listed.day, only) : undefined}
+          />
+        </View>
+      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ today: { margin: -GAP.md } });
+const styles = StyleSheet.create({
+  // Every point of width is a part of a letter in each of seven columns.
+  wide: { marginHorizontal: -GAP.md, padding: GAP.xs, paddingTop: 0, gap: 0 },
+  note: { padding: GAP.sm },
+});

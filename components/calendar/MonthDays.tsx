@@ -1,93 +1,92 @@
-// A month as a grid, with a dot for each space that has something on a day.
-import { memo, type ReactNode } from 'react';
+// A month as a grid: a row for each week, with its days to choose from and the titles laid across them.
+import { memo, useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { monthOfDay } from '@core/days';
-import { ColourDot, Txt } from '@/components/ui';
-import { GAP, SIZE } from '@/constants';
-import { useSpaceLook } from '@/hooks/useSpaceLook';
+import { monthOfDay, weeksCovering } from '@core/days';
+import { Txt } from '@/components/ui';
+import { GAP, SIZE, TYPE_SCALE } from '@/constants';
+import { usePalette } from '@/contexts/ThemeContext';
+import { useConventions } from '@/hooks/useConventions';
+import { useDays } from '@/hooks/useDays';
+import { useKoreanDays } from '@/hooks/useKoreanDays';
+import { layOutWeek } from '@/lib/calendar/month-layout';
+import { spokenDay } from '@/lib/calendar/wording';
 import { monthText, weekdayNames } from '@/lib/i18n/format';
-import { DayTarget, type DaysProps } from './DayTarget';
+import { dateTone, SUNDAY } from './DayNotes';
+import { DayTarget, type PageProps } from './DayTarget';
+import { LINES_IN_A_DAY, MonthTitles, useWeekMetrics } from './MonthTitles';
 
-const MOST_DOTS = 4;
-// Seven columns always share the width.
-const MAX_GRID_SCALE = 1.4;
-const DOT = SIZE.dot - 1;
-
-interface CellProps extends Pick<DaysProps, 'onChoose'> {
-  day: string;
-  count: number;
-  /** Space-separated, so that an unchanged day is not drawn again. */
-  colours: string;
-  inMonth: boolean;
-  isToday: boolean;
-  chosen: boolean;
-}
-
-const Cell = memo(function Cell({ colours, inMonth, ...target }: CellProps): ReactNode {
-  const tone = target.isToday ? 'accent' : inMonth ? 'text' : 'quiet';
+/** The names of the weekdays, which stay in place while months slide beneath them. */
+export const WeekdayHeads = memo(function WeekdayHeads(): ReactNode {
+  useTranslation();
+  const { firstWeekday } = useConventions();
+  const { shown } = useKoreanDays();
+  const names = weekdayNames('weekdaysNarrow');
   return (
-    <DayTarget {...target} style={styles.cell}>
-      <Txt
-        variant={inMonth ? 'control' : 'quiet'}
-        tone={tone}
-        maxFontSizeMultiplier={MAX_GRID_SCALE}
-        style={target.isToday && styles.bold}
-      >
-        {Number(target.day.slice(8))}
-      </Txt>
-      <View style={styles.dots}>
-        {colours ? colours.split(' ').map((colour) => <ColourDot key={colour} colour={colour} size={DOT} />) : null}
-      </View>
-    </DayTarget>
+    <View aria-hidden style={styles.heads}>
+      {names.map((_, column) => {
+        const weekday = (firstWeekday + column) % 7;
+        return (
+          <Txt
+            key={column}
+            variant="caption"
+            tone={shown && weekday === SUNDAY ? 'holiday' : 'quiet'}
+            maxFontSizeMultiplier={TYPE_SCALE.date.maxScale}
+            centred
+            style={styles.cell}
+          >
+            {names[weekday]}
+          </Txt>
+        );
+      })}
+    </View>
   );
 });
 
-export function MonthDays({ days, schedules, today, chosen, onChoose }: DaysProps): ReactNode {
-  const lookOf = useSpaceLook();
+export const MonthDays = memo(function MonthDays({ chosen, today, filter, onChoose }: PageProps): ReactNode {
+  useTranslation();
+  const { line } = usePalette();
+  const { firstWeekday } = useConventions();
+  const korean = useKoreanDays();
+  const { titled, height } = useWeekMetrics();
   const month = monthOfDay(chosen);
-  const weeks = Array.from({ length: days.length / 7 }, (_, week) => days.slice(week * 7, week * 7 + 7));
-
-  function cell(day: string, column: number): ReactNode {
-    const onDay = schedules?.[day] ?? [];
-    const spaceIds = new Set(onDay.map(({ spaceId }) => spaceId));
-    const colours = new Set([...spaceIds].map((spaceId) => lookOf(spaceId).colour));
-    return (
-      <Cell
-        key={column}
-        day={day}
-        count={onDay.length}
-        colours={[...colours].slice(0, MOST_DOTS).join(' ')}
-        inMonth={monthOfDay(day) === month}
-        isToday={day === today}
-        chosen={day === chosen}
-        onChoose={onChoose}
-      />
-    );
-  }
+  const days = useMemo(() => weeksCovering(month, firstWeekday), [month, firstWeekday]);
+  const { data } = useDays(days[0]!, days.at(-1)!, filter);
+  const weeks = useMemo(() => {
+    const holidayOn = (day: string): string | undefined => (titled ? korean.holidayOn(day)?.shortName : undefined);
+    return Array.from({ length: days.length / 7 }, (_, row) => {
+      const week = days.slice(row * 7, row * 7 + 7);
+      const layout = layOutWeek(data ?? [], week, LINES_IN_A_DAY, (day) => Boolean(holidayOn(day)));
+      return { ...layout, days: week, holidays: week.map(holidayOn) };
+    });
+  }, [data, days, korean, titled]);
 
   return (
-    <View role="radiogroup" aria-label={monthText(month)} style={styles.grid}>
-      <View aria-hidden style={styles.week}>
-        {weekdayNames('weekdaysNarrow').map((initial, column) => (
-          <Txt key={column} variant="caption" maxFontSizeMultiplier={MAX_GRID_SCALE} centred style={styles.head}>
-            {initial}
-          </Txt>
-        ))}
-      </View>
+    <View role="radiogroup" aria-label={monthText(month)}>
       {weeks.map((week, row) => (
-        <View key={row} style={styles.week}>
-          {week.map(cell)}
+        <View key={row} style={[styles.week, { height, borderTopColor: line }]}>
+          <MonthTitles week={week} />
+          {week.days.map((day, column) => (
+            <DayTarget
+              key={day}
+              day={day}
+              spoken={spokenDay(day, today, korean.holidayOn(day)?.name, data && week.counts[column])}
+              tone={dateTone(korean, day)}
+              isToday={day === today}
+              chosen={day === chosen}
+              outside={monthOfDay(day) !== month}
+              onChoose={onChoose}
+              style={styles.cell}
+            />
+          ))}
         </View>
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  grid: { marginHorizontal: -GAP.md, marginBottom: -GAP.sm },
-  week: { flexDirection: 'row' },
-  head: { flex: 1, paddingBottom: GAP.xs },
-  cell: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: GAP.hair },
-  bold: { fontWeight: '700' },
-  dots: { flexDirection: 'row', gap: GAP.hair, height: DOT },
+  heads: { flexDirection: 'row', paddingBottom: GAP.xs },
+  week: { flexDirection: 'row', borderTopWidth: SIZE.border },
+  cell: { flex: 1 },
 });

@@ -1,62 +1,96 @@
-// A week as seven rows, each with the first of its schedules in their spaces' colours.
-import type { ReactNode } from 'react';
+// A week as an agenda: each day beside all of its schedules.
+import { memo, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ColourTag, Txt, useTextRoom } from '@/components/ui';
-import { GAP } from '@/constants';
-import { useSpaceLook } from '@/hooks/useSpaceLook';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { weekAround, weekdayOf } from '@core/days';
+import { PendingNote, Txt, useTextRoom } from '@/components/ui';
+import { GAP, SIZE } from '@/constants';
+import { usePalette } from '@/contexts/ThemeContext';
+import { useConventions } from '@/hooks/useConventions';
+import { useDays } from '@/hooks/useDays';
+import { useKoreanDays } from '@/hooks/useKoreanDays';
+import { placedOn } from '@/lib/calendar/placed';
+import { spokenDay } from '@/lib/calendar/wording';
 import { dayRangeText, weekdayNames } from '@/lib/i18n/format';
-import { DayTarget, type DaysProps } from './DayTarget';
+import { dateTone, DayNotes } from './DayNotes';
+import { DayRows } from './DayRows';
+import { DayTarget, type PageProps } from './DayTarget';
+import { WeekRow } from './WeekRow';
 
-const MOST_TITLES = 4;
+interface WeekDaysProps extends PageProps {
+  /** Is given the chosen day's part of the agenda. */
+  chosenList?: Ref<View>;
+}
 
-export function WeekDays({ days, schedules, today, chosen, onChoose }: DaysProps): ReactNode {
+export const WeekDays = memo(function WeekDays({
+  chosen,
+  today,
+  filter,
+  onChoose,
+  chosenList,
+}: WeekDaysProps): ReactNode {
   const { t } = useTranslation();
-  const lookOf = useSpaceLook();
-  const { scale, cramped } = useTextRoom();
+  const { line } = usePalette();
+  const { firstWeekday } = useConventions();
+  const { cramped } = useTextRoom();
+  const korean = useKoreanDays();
+  const days = weekAround(chosen, firstWeekday);
+  const source = useDays(days[0]!, days[6]!, filter);
+  let room = Math.ceil(useWindowDimensions().height / SIZE.touch);
+  const { data } = source;
+  if (!data) return <PendingNote compact source={source} />;
+
   return (
-    <View role="radiogroup" aria-label={dayRangeText(days[0]!, days[6]!)} style={styles.week}>
-      {days.map((day, column) => {
-        const onDay = schedules?.[day] ?? [];
-        const isToday = day === today;
+    <View role="radiogroup" aria-label={dayRangeText(days[0]!, days[6]!)}>
+      {days.map((day) => {
+        const schedules = placedOn(data, day);
+        const holiday = korean.holidayOn(day);
+        const inSight = Math.max(0, room);
+        room -= schedules.length;
         return (
-          <DayTarget
+          <View
             key={day}
-            day={day}
-            count={onDay.length}
-            isToday={isToday}
-            chosen={day === chosen}
-            onChoose={onChoose}
-            style={[styles.day, cramped ? styles.stacked : styles.abreast]}
+            ref={day === chosen ? chosenList : undefined}
+            style={[styles.day, !cramped && styles.abreast, { borderTopColor: line }]}
           >
-            <View style={[styles.date, { minWidth: GAP.hero * scale }]}>
-              <Txt variant="caption">{weekdayNames('weekdaysShort')[column]}</Txt>
-              <Txt variant="strong" tone={isToday ? 'accent' : 'text'}>
-                {Number(day.slice(8))}
-              </Txt>
-            </View>
-            <View style={[styles.titles, cramped ? styles.below : styles.beside]}>
-              {onDay.slice(0, MOST_TITLES).map(({ id, title, spaceId }) => (
-                <ColourTag key={id} colour={lookOf(spaceId).colour} label={title} />
-              ))}
-              {onDay.length > MOST_TITLES && (
-                <Txt variant="caption">{t('calendar.more', { count: onDay.length - MOST_TITLES })}</Txt>
+            <DayTarget
+              day={day}
+              spoken={spokenDay(day, today, holiday?.name, schedules.length)}
+              weekday={weekdayNames('weekdaysShort')[weekdayOf(day)]}
+              tone={dateTone(korean, day)}
+              isToday={day === today}
+              chosen={day === chosen}
+              onChoose={onChoose}
+              style={cramped ? styles.dateAbove : styles.dateBeside}
+            />
+            <View style={!cramped && styles.list}>
+              {(holiday || (korean.shown && day === chosen)) && (
+                <View style={styles.notes}>
+                  <DayNotes day={day} withLunarDate={day === chosen} />
+                </View>
+              )}
+              <DayRows schedules={schedules} inSight={inSight}>
+                {(shown) => shown.map((placed) => <WeekRow key={placed.schedule.key} placed={placed} day={day} />)}
+              </DayRows>
+              {schedules.length === 0 && (
+                <Txt variant="quiet" style={styles.free}>
+                  {t('calendar.free')}
+                </Txt>
               )}
             </View>
-          </DayTarget>
+          </View>
         );
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  week: { marginHorizontal: -GAP.sm, marginBottom: -GAP.sm },
-  day: { paddingHorizontal: GAP.sm, paddingVertical: GAP.xs },
-  abreast: { flexDirection: 'row', alignItems: 'center', gap: GAP.md },
-  stacked: { alignItems: 'flex-start' },
-  date: { flexDirection: 'row', gap: GAP.hair, alignItems: 'baseline', justifyContent: 'space-between' },
-  titles: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.xs },
-  beside: { flex: 1 },
-  below: { alignSelf: 'stretch' },
+  day: { marginHorizontal: GAP.sm, paddingVertical: GAP.xs, borderTopWidth: SIZE.border },
+  abreast: { flexDirection: 'row', gap: GAP.xs },
+  dateBeside: { width: SIZE.touch, alignSelf: 'flex-start', justifyContent: 'center' },
+  dateAbove: { flexDirection: 'row', justifyContent: 'center', gap: GAP.sm },
+  list: { flex: 1, justifyContent: 'center' },
+  notes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP.sm, padding: GAP.hair },
+  free: { paddingHorizontal: GAP.hair },
 });

@@ -12,8 +12,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ColourDot, Glyph, IconButton, Tappable, Txt, usePillClearance, type IconShape } from '@/components/ui';
 import { CORNER, GAP, SIZE } from '@/constants';
+import { useCalendarViewStore } from '@/contexts/CalendarViewContext';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useAccountState, useIsChild } from '@/hooks/useHousehold';
+import { newSchedulePath } from '@/lib/calendar/filter';
 
 const TABS = [
   { route: 'index', name: 'home', icon: House, adds: 'schedule' },
@@ -25,20 +27,24 @@ const TABS = [
 
 const EDITORS = { schedule: '/schedule/new', space: '/space/new', entry: '/ledger/entry/new' } as const;
 
-/** What the + hands to its editor: the Calendar's chosen day and space, or the Ledger's month. */
-const CARRIED = ['day', 'space', 'month'];
-
 export function TabPill({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const { card, line, accent, floatShadow } = usePalette();
   const child = useIsChild();
   const unread = useAccountState((account) => account.unread);
+  const calendar = useCalendarViewStore();
   const bottom = usePillClearance() - SIZE.tabPill;
 
   const open = state.routes[state.index]!;
   const adds = (!child && TABS.find(({ route }) => route === open.name)?.adds) || 'schedule';
-  const chosen = Object.entries(open.params ?? {}).filter(([name, value]) => CARRIED.includes(name) && value);
-  const editor: Href = { pathname: EDITORS[adds], params: Object.fromEntries(chosen) };
+
+  // Only the Calendar shows a space, so only there does a new schedule start out shared.
+  function editor(): Href {
+    const { day, filter } = calendar.getState();
+    if (open.name === 'calendar') return newSchedulePath(day, filter);
+    const { month }: { month?: string } = open.params ?? {};
+    return { pathname: EDITORS[adds], params: adds === 'entry' && month ? { month } : {} };
+  }
 
   return (
     <View style={[styles.dock, { bottom }]}>
@@ -60,10 +66,11 @@ export function TabPill({ state, navigation }: BottomTabBarProps): ReactNode {
           })}
         </View>
         <IconButton
+          guarded
           icon={Plus}
           tone="onFill"
           label={t(`common.add.${adds}`)}
-          onPress={() => router.navigate(editor)}
+          onPress={() => router.navigate(editor())}
           style={[styles.add, { backgroundColor: accent }]}
         />
       </View>

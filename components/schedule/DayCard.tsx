@@ -1,39 +1,44 @@
 // A card with one day's schedules, or what stands in for them.
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DayNotes } from '@/components/calendar/DayNotes';
 import { Card, EmptyNote, PendingNote, SectionBoundary, Txt } from '@/components/ui';
 import type { Remote } from '@/hooks/useRemote';
-import type { SchedulesByDay } from '@/hooks/useSchedules';
+import { placedOn, type PlacedSchedule } from '@/lib/calendar/placed';
 import { DayTimeline } from './DayTimeline';
 
 interface DayCardProps {
   title: string;
   day: string;
-  source: Remote<SchedulesByDay>;
+  /** The schedules of this day, among others. */
+  source: Remote<PlacedSchedule[]>;
+  /** How many of its rows can be on screen at first. */
+  inSight: number;
   empty: string;
   /** Where the empty state's button leads. Without it the empty state is one quiet line. */
   addPath?: string;
-  action?: ReactNode;
+  withLunarDate?: boolean;
 }
 
-function Contents({ day, source, empty, addPath }: DayCardProps): ReactNode {
+function Contents({ day, source, inSight, empty, addPath }: DayCardProps): ReactNode {
   const { t } = useTranslation();
-  const schedules = source.data?.[day];
-  if (!schedules) return <PendingNote compact source={source} />;
-  if (schedules.length > 0) return <DayTimeline day={day} schedules={schedules} />;
+  if (!source.data) return <PendingNote compact source={source} />;
+  const schedules = placedOn(source.data, day);
+  if (schedules.length > 0) return <DayTimeline day={day} schedules={schedules} inSight={inSight} />;
   if (!addPath) return <Txt variant="quiet">{empty}</Txt>;
   return (
     <EmptyNote compact message={empty} action={{ label: t('schedule.add'), onPress: () => router.push(addPath) }} />
   );
 }
 
-export function DayCard(props: DayCardProps): ReactNode {
+export const DayCard = memo(function DayCard(props: DayCardProps): ReactNode {
+  const { title, day, withLunarDate } = props;
   return (
-    <Card title={props.title} action={props.action} role="region" aria-label={props.title}>
+    <Card title={title} aside={<DayNotes day={day} withLunarDate={withLunarDate} />} role="region" aria-label={title}>
       <SectionBoundary>
         <Contents {...props} />
       </SectionBoundary>
     </Card>
   );
-}
+});

@@ -1,68 +1,71 @@
-// One schedule on one day: its time, its space's colour and name, and a box to tick it in place.
+// One schedule on one day: its times, its space's colour and name, whom it is for, and a box to tick it in place.
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { NameTags } from '@/components/calendar/NameTags';
 import { ColourTag, Glyph, Tappable, TickBox, Txt, useTextRoom } from '@/components/ui';
 import { CORNER, GAP, SIZE } from '@/constants';
-import { useSpaceLook } from '@/hooks/useSpaceLook';
+import { useConventions } from '@/hooks/useConventions';
+import { useRowFacts } from '@/hooks/useRowFacts';
 import { useTick } from '@/hooks/useTick';
-import type { LocalSchedule } from '@/lib/cache/schedules';
-import { clockText } from '@/lib/i18n/format';
-import { dayAt } from '@/lib/schedule/draft-times';
-import { reminderLabel, reminderPhrase } from '@/lib/schedule/wording';
+import type { PlacedSchedule } from '@/lib/calendar/placed';
+import { ruleText } from '@/lib/schedule/repeat-wording';
+import { occurrenceRoute } from '@/lib/schedule/route';
+import { reminderLabel } from '@/lib/schedule/wording';
 
 const MAX_TIME_SCALE = 1.5;
 
 /** The column of times, which the line for the present time shares. */
-export function TimeCell({ children, tone }: { children: string; tone?: 'accent' }): ReactNode {
-  const width = GAP.hero * Math.min(useTextRoom().scale, MAX_TIME_SCALE);
+export function TimeCell({ upper, lower, tone }: { upper: string; lower?: string; tone?: 'accent' }): ReactNode {
+  const usual = useConventions().hour12 ? SIZE.clock12 : SIZE.clock24;
   return (
-    <Txt variant="label" tone={tone} maxFontSizeMultiplier={MAX_TIME_SCALE} style={{ width }}>
-      {children}
-    </Txt>
+    <View style={{ width: usual * Math.min(useTextRoom().scale, MAX_TIME_SCALE) }}>
+      <Txt variant="label" tone={tone} maxFontSizeMultiplier={MAX_TIME_SCALE}>
+        {upper}
+      </Txt>
+      {lower && (
+        <Txt variant="caption" maxFontSizeMultiplier={MAX_TIME_SCALE}>
+          {lower}
+        </Txt>
+      )}
+    </View>
   );
 }
 
-function Line({ schedule, day }: { schedule: LocalSchedule; day: string }): ReactNode {
+function Line({ placed, day }: { placed: PlacedSchedule; day: string }): ReactNode {
   const { t } = useTranslation();
-  const { id, title, reminderMin, unsent } = schedule;
-  const look = useSpaceLook()(schedule.spaceId);
+  const { schedule } = placed;
+  const { title, allDay, unsent } = schedule;
+  // A birthday's rule is worth a line. A routine's would add one to nearly every row of a busy day.
+  const rule = allDay && ruleText(schedule);
+  const { times, look, names, reminder, status, spoken } = useRowFacts(placed, day);
   const { done, disabled, setDone } = useTick(schedule);
   const { cramped } = useTextRoom();
 
-  let time = t('common.allDay');
-  if (!schedule.allDay && dayAt(schedule, 'start') === day) time = clockText(schedule.start);
-  else if (!schedule.allDay && dayAt(schedule, 'end') === day)
-    time = t('schedule.until', { time: clockText(schedule.end) });
-  const status = unsent && t(unsent.refusal ? 'schedule.refused' : 'schedule.unsent');
-  const spoken = [title, time, look.label, reminderMin !== null && reminderPhrase(reminderMin), status];
-
   return (
     <View style={styles.row}>
-      <Tappable
-        aria-label={spoken.filter(Boolean).join(', ')}
-        onPress={() => router.push(`/schedule/${id}`)}
-        style={styles.open}
-      >
-        {!cramped && <TimeCell>{time}</TimeCell>}
+      <Tappable aria-label={spoken} onPress={() => router.navigate(occurrenceRoute(schedule))} style={styles.open}>
+        {!cramped && <TimeCell upper={times.upper} lower={times.lower} />}
         <View style={[styles.bar, { backgroundColor: look.colour }]} />
         <View style={styles.words}>
-          {cramped && <Txt variant="label">{time}</Txt>}
+          {cramped && <Txt variant="label">{times.range}</Txt>}
           <Txt tone={done ? 'quiet' : 'text'} numberOfLines={cramped ? 4 : 2} style={done && styles.struck}>
             {title}
           </Txt>
           <View style={styles.facts}>
             <ColourTag {...look} />
-            {reminderMin !== null && (
+            <NameTags names={names} most={3} />
+            {rule && <Txt variant="caption">{rule}</Txt>}
+            {reminder !== null && (
               <View style={styles.fact}>
                 <Glyph icon={Bell} size={SIZE.iconSm} tone="quiet" />
-                <Txt variant="caption">{reminderLabel(reminderMin)}</Txt>
+                <Txt variant="caption">{reminderLabel(reminder, allDay)}</Txt>
               </View>
             )}
             {status && (
-              <Txt variant="caption" tone={unsent.refusal ? 'danger' : 'quiet'}>
+              <Txt variant="caption" tone={unsent?.refusal ? 'danger' : 'quiet'}>
                 {status}
               </Txt>
             )}

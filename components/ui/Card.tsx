@@ -7,19 +7,22 @@ import { Txt } from './Txt';
 
 interface CardProps extends ViewProps {
   title?: string;
+  /** Small print that follows the heading's words. */
+  aside?: ReactNode;
   /** Sits at the right of the heading, or under it when both do not fit. */
   action?: ReactNode;
 }
 
-export function Card({ title, action, children, style, ...rest }: CardProps): ReactNode {
+export function Card({ title, aside, action, children, style, ...rest }: CardProps): ReactNode {
   const { card, cardShadow } = usePalette();
   return (
     <View style={[styles.card, { backgroundColor: card, boxShadow: cardShadow }, style]} {...rest}>
       {title !== undefined && (
         <View style={styles.head}>
-          <Txt variant="heading" role="heading" aria-level={2} style={styles.title}>
+          <Txt variant="heading" role="heading" aria-level={2} style={aside ? styles.shrinking : styles.title}>
             {title}
           </Txt>
+          {aside}
           {action}
         </View>
       )}
@@ -30,6 +33,7 @@ export function Card({ title, action, children, style, ...rest }: CardProps): Re
 
 const styles = StyleSheet.create({
   card: { borderRadius: CORNER.lg, padding: GAP.lg, gap: GAP.sm },
-  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: GAP.sm },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP.sm, rowGap: GAP.xs },
+  shrinking: { flexShrink: 1 },
   title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -28,7 +28,7 @@ describe.each(['light', 'dark'] as const)('%s', (scheme) => {
     inks.flatMap((ink) => surfaces.filter((surface) => contrast(ink, surface) < 4.5).map((on) => `${ink} on ${on}`));
 
   test('text is legible on each surface', () => {
-    const inks = [p.text, p.quiet, p.wood, p.hand, p.accent, p.danger, p.good, ...owners];
+    const inks = [p.text, p.quiet, p.wood, p.hand, p.accent, p.danger, p.holiday, p.good, ...owners];
     expect(faint(inks, [p.ground, p.card, p.well])).toEqual([]);
     expect(faint([p.text, p.quiet, p.wood, p.hand], [p.wash, p.chip])).toEqual([]);
     expect(faint([p.onFill], [p.wood, p.accent, p.danger, p.text])).toEqual([]);

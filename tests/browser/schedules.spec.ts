@@ -25,7 +25,7 @@ test('check 1: a new account adds a personal schedule and finds it on Home and u
   await expect(dayCard(page, 'Today')).toContainText('Nothing planned today');
 
   await addSchedule(page, { title: 'Dentist', starts: '15:00' });
-  await expect(button(dayCard(page, 'Today'), 'Dentist, 15:00, Personal')).toBeVisible();
+  await expect(button(dayCard(page, 'Today'), 'Dentist, 15:00 – 16:00, Personal')).toBeVisible();
   await expect.poll(() => mina.schedules()).toMatchObject([{ title: 'Dentist', start: seoul('15:00'), spaceId: null }]);
 
   await openTab(page, 'Calendar');
@@ -45,7 +45,7 @@ test('the Calendar filters by space, steps through months and weeks, and adds wh
   await expect(row(page, 'Dentist')).toHaveCount(0);
   await expect(row(page, 'School run')).toBeVisible();
   await addSchedule(page, { title: 'Piano' });
-  await expect(button(page, 'Piano, 11:00, Our family')).toBeVisible();
+  await expect(button(page, 'Piano, 11:00 – 12:00, Our family')).toBeVisible();
   await chip(page, 'All').click();
 
   await button(page, 'Next month').click();
@@ -128,7 +128,7 @@ test('C3: an overnight schedule is on both days, and one that ends at midnight o
   await addSchedule(page, { title: 'Night shift', starts: '22:00', ends: '02:00' });
   await addSchedule(page, { title: 'Late film', starts: '23:00', ends: '00:00' });
 
-  await expect(dayCard(page, 'Today').getByRole('button')).toHaveText([/22:00Night shift/, /23:00Late film/]);
+  await expect(dayCard(page, 'Today').getByRole('button')).toHaveText([/22:0002:00Night shift/, /23:0000:00Late film/]);
   await expect(dayCard(page, 'Tomorrow').getByRole('button')).toHaveText([/until 02:00Night shift/]);
 });
 

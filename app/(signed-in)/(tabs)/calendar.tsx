@@ -1,64 +1,77 @@
-// Calendar: month and week, filtered by space. The chosen day and space are in the route, where the + reads them.
+// Calendar: month and week, filtered by space or by whom a schedule is for. A link can name a `day` and a `space`.
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import Search from 'lucide-react-native/icons/search';
+import { memo, useCallback, useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { shiftDay } from '@core/days';
 import { dayField } from '@core/fields';
-import { CalendarCards, type CalendarSpan } from '@/components/calendar/CalendarCards';
-import { ChipGroup, SegmentedSwitch, TabPage } from '@/components/ui';
+import { CalendarCards } from '@/components/calendar/CalendarCards';
+import { ChipGroup, IconButton, SegmentedSwitch, TabPage } from '@/components/ui';
+import { useCalendarViewStore } from '@/contexts/CalendarViewContext';
+import { useCalendarFilter } from '@/hooks/useCalendarView';
+import { useDays } from '@/hooks/useDays';
 import { useHousehold } from '@/hooks/useHousehold';
 import { useLocalDay } from '@/hooks/useNow';
-import { useSchedulesOn } from '@/hooks/useSchedules';
 import { useSpaceLook } from '@/hooks/useSpaceLook';
-import { counted } from '@/lib/schedule/wording';
+import { CALENDAR_SPANS } from '@/lib/calendar/periods';
+import { placedOn } from '@/lib/calendar/placed';
+import { plansLine } from '@/lib/calendar/wording';
 
-const SPANS: readonly CalendarSpan[] = ['month', 'week'];
-const PERSONAL = 'personal';
-
-function chooseDay(day: string): void {
-  router.setParams({ day });
-}
+/** Apart from the page, so that choosing a day leaves the header alone. */
+const ChosenDays = memo(function ChosenDays(): ReactNode {
+  const view = useCalendarViewStore();
+  const { span, day } = useStore(view);
+  const today = useLocalDay();
+  const choose = useCallback((chosen?: string) => view.setState({ day: chosen }), [view]);
+  return <CalendarCards span={span} chosen={day ?? today} onChoose={choose} only={useCalendarFilter()} />;
+});
 
 export default function CalendarRoute(): ReactNode {
   const { t } = useTranslation();
-  const params = useLocalSearchParams<{ day?: string; space?: string }>();
-  const [span, setSpan] = useState<CalendarSpan>('month');
+  const view = useCalendarViewStore();
   const today = useLocalDay();
   const lookOf = useSpaceLook();
-  const plans = useSchedulesOn([today]).data?.[today]?.length;
-  const filters = [null, ...useHousehold().spaces.map(({ id }) => id)];
-  const only = filters.find((id) => (id ?? PERSONAL) === params.space);
+  const { spaces } = useHousehold();
+  // The same days as Home, which has read them already.
+  const { data } = useDays(today, shiftDay(today, 1));
+
+  const { day, space } = useLocalSearchParams<{ day?: string; space?: string }>();
+  useLayoutEffect(() => {
+    if (day || space) view.setState({ day: dayField.safeParse(day).data, filter: space ?? 'all' });
+  }, [view, day, space]);
 
   return (
     <TabPage
       title={t('common.tabs.calendar')}
-      line={plans ? t('calendar.plans', counted(plans)) : plans === 0 ? t('calendar.noPlans') : ' '}
+      line={data ? plansLine(placedOn(data, today).length) : ' '}
       actions={
-        <SegmentedSwitch
-          label={t('calendar.view')}
-          options={SPANS.map((value) => ({ value, label: t(`calendar.${value}`) }))}
-          value={span}
-          onChange={setSpan}
-        />
+        <>
+          <IconButton raised icon={Search} label={t('search.title')} onPress={() => router.navigate('/search')} />
+          <SegmentedSwitch
+            label={t('calendar.view')}
+            options={CALENDAR_SPANS.map((value) => ({ value, label: t(`calendar.${value}`) }))}
+            value={useStore(view, ({ span }) => span)}
+            onChange={(span) => view.setState({ span })}
+          />
+        </>
       }
       toolbar={
         <ChipGroup
           scroll
           label={t('calendar.filter')}
           options={[
-            { value: undefined, label: t('calendar.all') },
-            ...filters.map((value) => ({ value, ...lookOf(value) })),
+            { value: 'all', label: t('calendar.all') },
+            ...(spaces.length > 0 ? [{ value: 'mine', label: t('calendar.mine') }] : []),
+            { value: 'personal', ...lookOf(null) },
+            ...spaces.map(({ id }) => ({ value: id, ...lookOf(id) })),
           ]}
-          value={only}
-          onChange={(id) => router.setParams({ space: id === null ? PERSONAL : id })}
+          value={useCalendarFilter()}
+          onChange={(filter) => view.setState({ filter })}
         />
       }
     >
-      <CalendarCards
-        span={span}
-        chosen={dayField.safeParse(params.day).data ?? today}
-        onChoose={chooseDay}
-        only={only}
-      />
+      <ChosenDays />
     </TabPage>
   );
 }

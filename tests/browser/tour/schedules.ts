@@ -4,13 +4,16 @@ import type { Tour } from '../harness/tour';
 
 const LONG_TITLE = '봄 소풍 준비물과 단체 사진 상담 🌻 Parent–teacher meeting about the spring trip';
 
-export async function show({ profile, page, say: { common, schedule }, inspect, visit }: Tour) {
+export async function show({ profile, page, say: { calendar, common, schedule }, inspect, visit }: Tour) {
   await inspect('home');
   await openTab(page, common.tabs.calendar);
   await inspect('month');
+  await page.getByRole('button', { name: calendar.jump.open.replace('{{title}}', '') }).click();
+  await inspect('month-picker');
+  await page.keyboard.press('Escape');
   await visit('schedule-new', common.add.schedule, common.close);
 
-  await button(page, /, 15:00,/).click();
+  await button(page, /, (15:00|오후 3:00)/).click();
   await inspect('schedule');
   const address = page.url();
   await button(page, common.edit).click();

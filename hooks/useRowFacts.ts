@@ -1,0 +1,45 @@
+// What a row says of a schedule on one day, on Home and in the Calendar alike.
+import { useTranslation } from 'react-i18next';
+import { givenNameOf } from '@core/names';
+import { reminderFor } from '@core/reminder';
+import type { ReminderMinutes } from '@core/schedule';
+import { useAccount } from '@/contexts/AccountContext';
+import type { PlacedSchedule } from '@/lib/calendar/placed';
+import { timesOnDay, type TimesOnDay } from '@/lib/calendar/wording';
+import { reminderPhrase } from '@/lib/schedule/wording';
+import { useSpace } from './useHousehold';
+import { useSpaceLook, type SpaceLook } from './useSpaceLook';
+
+export interface RowFacts {
+  times: TimesOnDay;
+  look: SpaceLook;
+  /** The given names of those whom it is for. */
+  names: string[];
+  /** The reminder that rings for this person. */
+  reminder: ReminderMinutes | null;
+  /** Set while the server has not taken it. */
+  status: string | undefined;
+  /** All of it, for a screen reader. */
+  spoken: string;
+}
+
+export function useRowFacts(placed: PlacedSchedule, day: string): RowFacts {
+  const { t } = useTranslation();
+  const { title, spaceId, allDay, assigneeIds, unsent } = placed.schedule;
+  const space = useSpace(spaceId);
+  const look = useSpaceLook()(spaceId);
+  const reminder = reminderFor(placed.schedule, useAccount().userId, Boolean(space?.muted));
+  const times = timesOnDay(placed, day);
+  const named = space?.members.filter(({ userId }) => assigneeIds.includes(userId)) ?? [];
+  const names = named.map(({ displayName }) => givenNameOf(displayName));
+  const status = unsent && t(unsent.refusal ? 'schedule.refused' : 'schedule.unsent');
+  const parts = [
+    title,
+    times.range,
+    look.label,
+    ...names,
+    reminder !== null && reminderPhrase(reminder, allDay),
+    status,
+  ];
+  return { times, look, names, reminder, status, spoken: parts.filter(Boolean).join(', ') };
+}

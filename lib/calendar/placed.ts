@@ -1,0 +1,44 @@
+// Schedules with the local days that they touch, worked out once so that the screens compare only strings.
+import { DAY_MS, localDayOf } from '@core/days';
+import type { LocalOccurrence } from '../cache/occurrences';
+
+export interface PlacedSchedule {
+  schedule: LocalOccurrence;
+  first: string;
+  last: string;
+}
+
+function place(schedule: LocalOccurrence): PlacedSchedule {
+  const { start, end, allDay } = schedule;
+  if (allDay) return { schedule, first: start, last: end };
+  const startMs = Date.parse(start);
+  // One that ends at 00:00 does not touch that day.
+  return { schedule, first: localDayOf(startMs), last: localDayOf(Math.max(startMs, Date.parse(end) - 1)) };
+}
+
+function compareText(a: string, b: string): number {
+  return a < b ? -1 : Number(a > b);
+}
+
+/** Those that touch the days from `from` to `to`: all-day ones first, then by start. */
+export function placeOnDays(schedules: readonly LocalOccurrence[], from: string, to: string): PlacedSchedule[] {
+  return schedules
+    .map(place)
+    .filter(({ first, last }) => first <= to && from <= last)
+    .sort(
+      (a, b) =>
+        Number(b.schedule.allDay) - Number(a.schedule.allDay) ||
+        compareText(a.schedule.start, b.schedule.start) ||
+        compareText(a.schedule.title, b.schedule.title) ||
+        compareText(a.schedule.key, b.schedule.key),
+    );
+}
+
+export function placedOn(schedules: readonly PlacedSchedule[], day: string): PlacedSchedule[] {
+  return schedules.filter(({ first, last }) => first <= day && day <= last);
+}
+
+/** A trip or a school holiday, as against an evening that runs past midnight. */
+export function lastsForDays({ first, last, schedule: { allDay, start, end } }: PlacedSchedule): boolean {
+  return first !== last && (allDay || Date.parse(end) - Date.parse(start) >= DAY_MS);
+}
