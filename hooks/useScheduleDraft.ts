@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { daysApart, localDayOf, shiftDay } from '@core/days';
 import { contentOf, scheduleInput, type OccurrenceRef, type ScheduleContent, type ScheduleTimes } from '@core/schedule';
-import { nextDates } from '@core/series';
+import { nextDates, timesOn } from '@core/series';
 import type { LocalOccurrence } from '@/lib/cache/occurrences';
 import { offeredReminder } from '@/lib/schedule/draft-reminder';
 import {
@@ -85,7 +85,7 @@ export function useScheduleDraft(
         .map((each) => startDayOf(each.key === original.key ? content : each))
         .sort()
         .slice(0, DATES_NAMED);
-    return choice && !fault ? nextDates(content, DATES_NAMED, today) : [];
+    return choice && !fault ? nextDates({ ...content, ...timesOn(content, resolved.day) }, DATES_NAMED, today) : [];
   }
 
   const rule = JSON.stringify([choice, start]);

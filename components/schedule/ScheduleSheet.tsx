@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { OccurrenceRef, ScheduleContent } from '@core/schedule';
 import { OfflineNote } from '@/components/shell/OfflineNote';
 import { goBackOrHome, SheetPage, TextField, type SheetHandle } from '@/components/ui';
+import { useKeepInView } from '@/hooks/useCalendarView';
 import { useScheduleDraft } from '@/hooks/useScheduleDraft';
 import type { LocalOccurrence } from '@/lib/cache/occurrences';
 import { ruleSummary } from '@/lib/schedule/repeat-wording';
@@ -29,10 +30,11 @@ export function ScheduleSheet({ initial, original, deleted = false, readOnlySpac
   const { t } = useTranslation();
   const sheet = useRef<SheetHandle>(null);
   const navigation = useNavigation();
+  const keepInView = useKeepInView();
   const draft = useScheduleDraft(initial, original, deleted, leaveFor);
   const { content, change, dirty, save } = draft;
   const queueable = !original || Boolean(original.unsent);
-  const ruled = original?.date && !draft.touched ? original : content;
+  const ruled = original?.date && !draft.touched ? original : { ...content, date: draft.day };
 
   function detailBeneath(): string | undefined {
     const route = navigation.getState()?.routes.at(-2);
@@ -41,6 +43,7 @@ export function ScheduleSheet({ initial, original, deleted = false, readOnlySpac
 
   // The detail goes on to show what was saved: a copy, or an occurrence that has a new series or date.
   function leaveFor({ id, date }: OccurrenceRef): void {
+    keepInView(content);
     const source = detailBeneath();
     if (source && navigation.isFocused())
       navigation.dispatch({ ...CommonActions.setParams({ id, date: date ?? undefined }), source });

@@ -2,7 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Tappable, Txt } from '@/components/ui';
+import { Tappable, Txt, useTextRoom } from '@/components/ui';
 import { BAR_TEXT_SCALE, CORNER, GAP, SIZE } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useConventions } from '@/hooks/useConventions';
@@ -20,6 +20,7 @@ export function WeekdayPicker({ weekdays, startWeekday, onChange }: WeekdayPicke
   const { t } = useTranslation();
   const { wood, outline } = usePalette();
   const { firstWeekday } = useConventions();
+  const width = useTextRoom().narrow ? SIZE.chip : SIZE.avatar;
   // The only day can be taken off before another is chosen.
   const [touched, setTouched] = useState(false);
   const shown = weekdays.length > 0 || touched ? weekdays : [startWeekday];
@@ -44,7 +45,11 @@ export function WeekdayPicker({ weekdays, startWeekday, onChange }: WeekdayPicke
             style={styles.target}
           >
             <View
-              style={[styles.disc, chosen ? { backgroundColor: wood, borderColor: wood } : { borderColor: outline }]}
+              style={[
+                styles.disc,
+                { width },
+                chosen ? { backgroundColor: wood, borderColor: wood } : { borderColor: outline },
+              ]}
             >
               <Txt variant="control" tone={chosen ? 'onFill' : 'quiet'} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
                 {letters[weekday]}
@@ -69,8 +74,7 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.round,
   },
   disc: {
-    width: SIZE.avatar - GAP.hair,
-    height: SIZE.avatar - GAP.hair,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: CORNER.round,

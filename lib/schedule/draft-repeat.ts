@@ -116,6 +116,9 @@ export function resolveRepeat(values: FormValues, base: FormValues, date?: strin
   const repeating = { ...content, repeat: repeatOf(choice, onDay, timeZone) };
   const fault = invalidField('repeat.rule', 'no_dates');
   if (choice.unit === 'lunarYear' && !lunarOf(day)) return { ...shown, fault };
-  const times = date ? content : fitToRule(repeating);
-  return times ? { ...shown, content: { ...repeating, start: times.start, end: times.end } } : { ...shown, fault };
+  if (date) return { ...shown, content: repeating };
+  const times = fitToRule(repeating);
+  if (!times) return { ...shown, fault };
+  const fitted = { ...repeating, ...times };
+  return { ...shown, content: fitted, day: startDayOf(fitted) };
 }

@@ -116,7 +116,7 @@ export function ruleSummary(
 ): string | undefined {
   const rule = wholeRuleText(schedule);
   if (!rule) return undefined;
-  const days = listText(nextDays.map((day) => dayText(day, 'date')));
+  const days = listText(nextDays.map((day) => dayText(day, 'date').replaceAll(' ', '\u00A0')));
   const summary = days ? i18n.t('schedule.repeat.next', { rule, days }) : `${rule}.`;
   return startFitted
     ? `${summary} ${i18n.t('schedule.repeat.moved', { day: dayText(dayAt(schedule, 'start'), 'short') })}`

@@ -2,11 +2,6 @@
 import type { ReminderMinutes } from '@core/schedule';
 import { i18n } from '../i18n/instance';
 
-/** The options for a phrase that counts in words up to nine, as handwriting would. */
-export function counted(count: number): { count: number; number: string } {
-  return { count, number: i18n.t('calendar.numbers').split(' ')[count - 1] ?? String(count) };
-}
-
 /** Mina, Jun and Sora. */
 export function listText(items: readonly string[]): string {
   if (items.length < 2) return items.join();

@@ -1,7 +1,5 @@
 export default {
   add: 'Add a schedule',
-  now: 'Now, {{time}}',
-  until: 'until {{time}}',
   markDone: 'Done: {{title}}',
   unsent: 'Not sent yet',
   refused: 'Not saved',

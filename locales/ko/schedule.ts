@@ -2,9 +2,6 @@ import type en from '../en/schedule';
 
 export default {
   add: '일정 추가하기',
-  now: '지금 {{time}}',
-  // The line may break before 까지, which takes no space.
-  until: '{{time}}\u200B까지',
   markDone: '완료: {{title}}',
   unsent: '전송 대기',
   refused: '저장 안 됨',
