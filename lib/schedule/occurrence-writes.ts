@@ -146,7 +146,22 @@ async function clearOwnValues(
     await saveOne(account, { id, original: current, content: contentOf({ ...current, ...touched }), savedAt }, date);
 }
 
-function saveInSeries(account: Account, edit: LocalEdit, scope: Scope): Promise<Saved> {
+/** The occurrence's date has left the series since the form opened, so what the person saves is a new schedule. */
+function saveApart(account: Account, edit: LocalEdit, scope: Scope): Promise<Saved> {
+  const content = scope === 'one' ? { ...edit.content, repeat: null } : editOfFollowing(edit);
+  return account.write({
+    key: `save apart ${occurrenceKey(edit.id, edit.date)}`,
+    input: null,
+    token: freshId(),
+    async send(id) {
+      const won = await saveSchedule(account, { id, content, original: null, savedAt: edit.savedAt });
+      return { won, id, date: dateIn(content, edit) };
+    },
+  });
+}
+
+/** Gives null if there is nothing to split, because someone else has taken the date out of the series. */
+function saveInSeries(account: Account, edit: LocalEdit, scope: Scope): Promise<Saved | null> {
   // The input leaves the content out, so that a correction after a lost answer gets the first try's token too: it makes no
   // second series, and does not move the first day twice.
   return account.write({
@@ -154,6 +169,7 @@ function saveInSeries(account: Account, edit: LocalEdit, scope: Scope): Promise<
     input: scope,
     token: `${freshId()} ${firstDayOf(edit.series)}`,
     async send(token, unconfirmed) {
+      if (unconfirmed.length === 0 && scope === 'following' && !occursOn(edit.series, edit.date)) return null;
       if (unconfirmed.length === 0 && sameContent(edit.original, edit.content))
         return { won: true, id: edit.id, date: edit.date };
       const [newId, firstDay] = token.split(' ') as [string, string];
@@ -179,8 +195,11 @@ export async function saveOccurrence(account: Account, edit: OccurrenceEdit, sco
     };
   }
   const { date } = original;
-  if (scope === 'one') return { won: await saveOne(account, edit, date), id, date };
-  return saveInSeries(account, { ...edit, original, series, date }, scope);
+  const local = { ...edit, original, series, date };
+  if (scope !== 'one') return (await saveInSeries(account, local, scope)) ?? saveApart(account, local, scope);
+  return occursOn(series, date)
+    ? { won: await saveOne(account, edit, date), id, date }
+    : saveApart(account, local, scope);
 }
 
 export async function deleteOccurrence(

@@ -59,7 +59,8 @@ const schedules = recordWrites<QueuedSchedule, ScheduleContent>({
   fields: [['spaceId'], ['repeat'], ...OCCURRENCE_FIELDS],
   find: findSchedule,
   store: storeSchedules,
-  same: sameContent,
+  // The server may store another name for the same zone.
+  same: (a, b) => a.repeat?.rule === b.repeat?.rule && sameContent({ ...a, repeat: null }, { ...b, repeat: null }),
   toQueued: ({ userId }, edit, queued) => (edit.spaceId === null ? queuedSchedule(userId, edit, queued) : null),
   async put(account, edit, queued) {
     const stored = await account.request<Schedule | Tombstone>('PUT', `/schedules/${edit.id}`, bodyOf(edit));

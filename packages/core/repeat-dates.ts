@@ -37,11 +37,20 @@ function periodOpening({ frequency, interval, weekStart }: Rule, firstDay: strin
   return utcDay(Date.UTC(1970, inStep(periodOf(firstDay), periodOf(day)) * length));
 }
 
-function lunarDates({ months: [month], monthDays: [day], fallsBack }: Rule, from: string, to: string): string[] {
+/** A series that begins in a leap month is kept there in its first year, and in the ordinary month after. */
+function lunarDates(
+  { months: [month], monthDays: [day], fallsBack }: Rule,
+  firstDay: string,
+  from: string,
+  to: string,
+): string[] {
   if (!month || !day) return [];
+  const first = lunarOf(firstDay);
+  const leapYear = first?.leap && first.month === month && first.day === day && first.year;
   const dates: string[] = [];
   for (let year = yearOfDay(from) - 1; year <= Math.min(yearOfDay(to), LAST_LUNAR_YEAR); year++) {
-    const date = fallsBack ? lunarAnniversary({ month, day }, year) : solarOf({ year, month, day, leap: false });
+    const usual = fallsBack ? lunarAnniversary({ month, day }, year) : solarOf({ year, month, day, leap: false });
+    const date = year === leapYear ? firstDay : usual;
     if (date && from <= date && date <= to) dates.push(date);
   }
   return dates;
@@ -60,7 +69,7 @@ function solarDates(pattern: Rule, firstDay: string, from: string, to: string): 
 export function ruleDates(rule: Rule, firstDay: string, from: string, to: string): string[] {
   if (from > to) return [];
   const pattern = spelledOut(rule, firstDay);
-  if (pattern.lunar) return lunarDates(pattern, from, to);
+  if (pattern.lunar) return lunarDates(pattern, firstDay, from, to);
   const dates = solarDates(pattern, firstDay, from, to);
   const latest = Math.max(...pattern.monthDays);
   if (!pattern.fallsBack || latest <= 28 || pattern.frequency === 'DAILY') return dates;

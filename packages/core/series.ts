@@ -3,7 +3,7 @@ import { DAY_MS, shiftDay, utcDay } from './days';
 import { LIMITS } from './limits';
 import { invalidField } from './problems';
 import { ruleDates, spelledOut } from './repeat-dates';
-import { formatRule, parseRule, type Repeat, type Rule } from './repeat-rule';
+import { formatRule, parseRule, REPEAT_LIMITS, type Repeat, type Rule } from './repeat-rule';
 import type { ScheduleTimes, SeriesBounds } from './schedule';
 import { dayIn, instantOf, wallTimeOf } from './zone';
 
@@ -150,6 +150,9 @@ export function settledTiming(
   former?: Timing | null,
 ): ScheduleTimes & Pick<Timing, 'bounds'> {
   if (!repeat) return { start, end, allDay, bounds: undefined };
+  const { windowYears } = REPEAT_LIMITS;
+  if (Date.parse(end) - Date.parse(start) > windowYears * PERIOD_DAYS.YEARLY * DAY_MS)
+    throw invalidField('end', 'window_too_long', windowYears);
   const times = fitToRule({ start, end, allDay, repeat });
   if (!times) throw invalidField('repeat.rule', 'no_dates');
   const bounds = boundsOf({ ...times, repeat });

@@ -4,16 +4,23 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, utcDay } from './days';
 // About six days, a span in which no zone changes its clocks twice.
 const STEADY_SECONDS = 2 ** 19;
 
-const FIELDS = { day: 'numeric', hour: 'numeric', minute: 'numeric', second: 'numeric' } as const;
+const FIELDS = {
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+  second: 'numeric',
+} as const;
 
 type OffsetReader = (second: number) => number;
 
 /** Holds only facts about zones, so it may outlive an account. Each Intl call on Hermes crosses into native code. */
 const readers = new Map<string, OffsetReader>();
 
-/** Needs only `format`, and takes either hour cycle: on iOS the phone's 24-hour setting can overrule the locale's. */
+/** Needs only `format`, and takes either hour cycle: on iOS Hermes leaves the final pattern to the system. */
 function offsetReader(timeZone: string): OffsetReader {
-  const formatter = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: 'numeric', ...FIELDS });
+  const formatter = new Intl.DateTimeFormat('en-US', { timeZone, ...FIELDS });
   const known = new Map<number, number>();
   function measure(instant: number): number {
     const text = formatter.format(instant);
@@ -51,11 +58,34 @@ export function deviceZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
+// ICU, and so Node, resolves these zones to names that IANA has retired, while Hermes on iOS takes only those that Apple
+// lists. Asia/Calcutta and Europe/Kiev stay as they are, since it is their new names that Apple's list has lacked.
+const CURRENT_NAMES: Record<string, string> = {
+  'Africa/Asmera': 'Africa/Asmara',
+  'America/Buenos_Aires': 'America/Argentina/Buenos_Aires',
+  'America/Catamarca': 'America/Argentina/Catamarca',
+  'America/Coral_Harbour': 'America/Atikokan',
+  'America/Cordoba': 'America/Argentina/Cordoba',
+  'America/Godthab': 'America/Nuuk',
+  'America/Indianapolis': 'America/Indiana/Indianapolis',
+  'America/Jujuy': 'America/Argentina/Jujuy',
+  'America/Louisville': 'America/Kentucky/Louisville',
+  'America/Mendoza': 'America/Argentina/Mendoza',
+  'Asia/Katmandu': 'Asia/Kathmandu',
+  'Asia/Rangoon': 'Asia/Yangon',
+  'Asia/Saigon': 'Asia/Ho_Chi_Minh',
+  'Atlantic/Faeroe': 'Atlantic/Faroe',
+  'Pacific/Enderbury': 'Pacific/Kanton',
+  'Pacific/Ponape': 'Pacific/Pohnpei',
+  'Pacific/Truk': 'Pacific/Chuuk',
+};
+
 /** US/Pacific is America/Los_Angeles. Undefined for an unknown name, and for a bare offset, which Hermes refuses. */
 export function canonicalZone(name: string): string | undefined {
   if (!/^[a-z][\w+/-]{0,63}$/i.test(name)) return undefined;
   try {
-    return new Intl.DateTimeFormat('en-US', { timeZone: name }).resolvedOptions().timeZone;
+    const { timeZone } = new Intl.DateTimeFormat('en-US', { timeZone: name }).resolvedOptions();
+    return CURRENT_NAMES[timeZone] ?? timeZone;
   } catch {
     return undefined;
   }

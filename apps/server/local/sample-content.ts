@@ -35,22 +35,35 @@ export interface SampleSchedule extends Words {
   space?: SpaceType;
   by?: SamplePerson;
   reminderMin?: ReminderMinutes;
+  /** For a series, this ticks its first occurrence. */
   done?: true;
+  rule?: string;
+  named?: SamplePerson[];
   memo?: Words;
 }
 
 export const SAMPLE_SCHEDULES: SampleSchedule[] = [
-  { day: -9, time: '10:00', space: 'family', en: 'Big shop', ko: '장보기', done: true },
+  {
+    day: -9,
+    time: '10:00',
+    space: 'family',
+    en: 'Big shop',
+    ko: '장보기',
+    rule: 'FREQ=WEEKLY;INTERVAL=2',
+    named: ['mum'],
+    done: true,
+  },
   { day: -5, time: '20:00', space: 'couple', en: 'Film night', ko: '영화 보는 날', done: true },
-  { day: -2, time: '07:00', en: 'Yoga', ko: '요가', done: true },
+  { day: -2, time: '07:00', en: 'Yoga', ko: '요가', rule: 'FREQ=WEEKLY', done: true },
   {
     day: 0,
     space: 'family',
     en: 'Grandma’s birthday',
     ko: '할머니 생신',
+    rule: 'RSCALE=DANGI;FREQ=YEARLY;SKIP=BACKWARD',
     memo: { en: 'Pick up the cake on the way.', ko: '가는 길에 케이크 찾기' },
   },
-  { day: 0, time: '08:30', space: 'family', en: 'School run', ko: '유치원 등원', done: true },
+  { day: 0, time: '08:30', space: 'family', en: 'School run', ko: '유치원 등원', named: ['dad'], done: true },
   { day: 0, time: '15:00', en: 'Dentist', ko: '치과', reminderMin: 30 },
   {
     day: 0,
@@ -63,9 +76,26 @@ export const SAMPLE_SCHEDULES: SampleSchedule[] = [
     memo: { en: 'Table for two by the window.', ko: '창가 자리로 예약했어요.' },
   },
   { day: 1, time: '19:30', space: 'friends', by: 'friend', en: 'Book club', ko: '독서 모임' },
-  { day: 3, time: '10:00', space: 'family', by: 'dad', en: 'Swimming lesson', ko: '수영 수업', reminderMin: 60 },
-  { day: 6, time: '07:00', en: 'Yoga', ko: '요가' },
-  { day: 6, time: '16:00', space: 'family', en: 'Parents’ evening', ko: '학부모 상담', reminderMin: 1440 },
+  {
+    day: 3,
+    time: '10:00',
+    space: 'family',
+    by: 'dad',
+    en: 'Swimming lesson',
+    ko: '수영 수업',
+    rule: 'FREQ=WEEKLY;COUNT=12',
+    named: ['dad'],
+    reminderMin: 60,
+  },
+  {
+    day: 6,
+    time: '16:00',
+    space: 'family',
+    en: 'Parents’ evening',
+    ko: '학부모 상담',
+    named: ['mum', 'dad'],
+    reminderMin: 1440,
+  },
   { day: 9, space: 'couple', en: 'Our anniversary', ko: '결혼기념일', reminderMin: 1440 },
   { day: 10, time: '11:00', space: 'family', en: 'Science museum', ko: '과학관 나들이' },
   { day: 10, time: '18:00', space: 'friends', en: 'Housewarming', ko: '집들이' },

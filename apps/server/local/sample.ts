@@ -4,7 +4,9 @@ import { z } from 'zod';
 import type { SignedIn } from '@core/account';
 import { HOUR_MS, MINUTE_MS, shiftDay } from '@core/days';
 import { dayField, wholeNumber } from '@core/fields';
-import type { ScheduleTimes } from '@core/schedule';
+import { repeatInput } from '@core/repeat-rule';
+import type { Schedule, ScheduleTimes } from '@core/schedule';
+import { firstDayOf } from '@core/series';
 import type { SpaceType } from '@core/space';
 import { createUser } from '../account/users';
 import { openSession } from '../auth/sessions';
@@ -13,6 +15,7 @@ import { createInvite, redeemInvite } from '../invites/invites';
 import { addComment } from '../news/comments';
 import { addPost } from '../news/posts';
 import { tickSchedule } from '../schedules/actions';
+import { tickOccurrence } from '../schedules/occurrence-actions';
 import { saveSchedule } from '../schedules/save';
 import { createSpace } from '../spaces/joining';
 import { LOCAL_SUBJECT } from './issuer';
@@ -23,6 +26,7 @@ export const sampleInput = z.object({
   language: z.enum(['en', 'ko']),
   today: dayField,
   utcOffsetMinutes: wholeNumber(-14 * 60, 14 * 60).describe('Minutes ahead of UTC: 540 in Seoul'),
+  timeZone: repeatInput.shape.timeZone.default('UTC').describe('The zone of its repeating schedules'),
 });
 type SampleInput = z.infer<typeof sampleInput>;
 
@@ -59,15 +63,18 @@ export async function createSampleHousehold(write: Write, input: SampleInput): P
 
   for (const schedule of SAMPLE_SCHEDULES) {
     const [id, author] = [randomUUID(), people[schedule.by ?? 'mum']!];
-    await saveSchedule(write, author, id, {
+    const saved = (await saveSchedule(write, author, id, {
       ...timesOf(schedule, input),
       spaceId: spaceIds.get(schedule.space) ?? null,
       title: schedule[language],
       memo: schedule.memo?.[language] ?? '',
       reminderMin: schedule.reminderMin ?? null,
+      repeat: schedule.rule ? { rule: schedule.rule, timeZone: input.timeZone } : null,
+      assigneeIds: schedule.named?.map((person) => people[person]!),
       updatedAt: write.at,
-    });
-    if (schedule.done) await tickSchedule(write, author, id, true);
+    })) as Schedule;
+    if (schedule.done && saved.repeat) await tickOccurrence(write, author, { id, date: firstDayOf(saved) }, true);
+    else if (schedule.done) await tickSchedule(write, author, id, true);
   }
   for (const post of SAMPLE_NEWS) {
     const { id: postId } = await addPost(write, people[post.by]!, {
