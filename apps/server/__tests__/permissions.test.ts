@@ -1,11 +1,15 @@
 // Every route, tried by every kind of person on a household's own records. A route with no row here fails the test.
 import { randomUUID } from 'node:crypto';
 import { serverForTests } from './harness';
+import { shiftDay } from '@core/days';
 
 const server = serverForTests();
 const SECRET = 'Only ours';
 const DEAD_CODE = { code: '222222' };
 const FORGED = { provider: 'google', token: 'forged' };
+const DATE = '2027-03-02';
+const ON_DATE = { allDay: true, start: DATE, end: DATE };
+const NEXT_DATE = '2027-03-03';
 const CHILD = { childName: 'Hana', birthYear: 2019, consentVersion: '1' };
 
 async function household() {
@@ -22,6 +26,12 @@ async function household() {
   const terms = { ...money, date: '2027-03-02', dayOfMonth: 1, startMonth: '2027-03' };
   const made = {
     schedules: await owner.add({ spaceId, title: SECRET }),
+    series: await owner.add({
+      spaceId,
+      title: SECRET,
+      ...ON_DATE,
+      repeat: { rule: 'FREQ=DAILY', timeZone: 'Asia/Seoul' },
+    }),
     posts: post,
     comments: await owner.ok('POST', '/comments', { postId: post.id, body: SECRET }),
     invites: await owner.ok('POST', '/invites', { spaceId, role: 'viewer' }),
@@ -30,9 +40,10 @@ async function household() {
     entries: await owner.ok('PUT', `/ledger/entries/${randomUUID()}`, terms),
     recurring: await owner.ok('PUT', `/ledger/recurring/${randomUUID()}`, terms),
     spaces: { id: spaceId },
+    sessions: (await owner.ok('GET', '/auth/sessions')).items[0],
   };
   const people = { owner, editor, viewer, child, removed, stranger, signedOut: visitor };
-  return { people, made, spaceId, terms };
+  return { people, made, spaceId, terms, splits: { count: 0 } };
 }
 
 const ANYONE = '200 200 200 200 200 200 200';
@@ -40,11 +51,19 @@ const SIGNED_IN = '200 200 200 200 200 200 401';
 const ADULTS = '200 200 200 403 200 200 401';
 const MEMBERS = '200 200 200 200 404 404 401';
 const ADULT_MEMBERS = '200 200 200 403 404 404 401';
+const TICKERS = '200 200 403 200 404 404 401';
 const EDITORS = '200 200 403 403 404 404 401';
 const OWNER = '200 403 403 403 404 404 401';
 const LEDGER_OWNER = '200 403 403 403 403 403 401';
 
 const inSpace = ({ spaceId }) => ({ spaceId });
+const nextOccurrence = ({ people, spaceId }) =>
+  people.owner.draft({ spaceId, allDay: true, start: NEXT_DATE, end: NEXT_DATE });
+/** Each split takes the end of the series, so the next must start a day earlier. */
+function split({ people, spaceId, splits }) {
+  const date = shiftDay(NEXT_DATE, 10 - splits.count++);
+  return { date, id: randomUUID(), schedule: people.owner.draft({ spaceId, allDay: true, start: date, end: date }) };
+}
 const asOwner = ({ people }) => ({ userId: people.owner.id, month: '2027-03' });
 
 /** Statuses for owner, editor, viewer, child, removed member, stranger and signed-out (200 is any success); input. */
@@ -58,6 +77,9 @@ const TABLE: Record<string, [string, ((scene: any) => object)?]> = {
   'POST /auth/link': ['400 400 400 400 400 400 401', () => FORGED],
   'POST /auth/confirm': ['400 400 400 400 400 400 401', () => FORGED],
   'DELETE /auth/link/{provider}': ['409 409 409 409 409 409 401'],
+  'GET /auth/sessions': [SIGNED_IN],
+  'DELETE /auth/sessions': [SIGNED_IN],
+  'DELETE /auth/sessions/{id}': ['200 404 404 404 404 404 401'],
   'DELETE /account': ['409 200 200 403 200 200 401'],
   'GET /me': [SIGNED_IN],
   'PATCH /me': [SIGNED_IN, () => ({ lockEnabled: true })],
@@ -72,7 +94,8 @@ const TABLE: Record<string, [string, ((scene: any) => object)?]> = {
   'GET /invites': [OWNER, inSpace],
   'POST /invites/{id}/revoke': [OWNER],
   'POST /invites/redeem': ['410 410 410 403 410 410 401', () => DEAD_CODE],
-  'POST /child-links': [OWNER, ({ spaceId }) => ({ spaceId, ...CHILD })],
+  'PATCH /child-links/{id}': [OWNER, () => CHILD],
+  'POST /child-links': [EDITORS, ({ spaceId }) => ({ spaceId, ...CHILD })],
   'GET /child-links': [ADULT_MEMBERS, inSpace],
   'POST /child-links/{id}/revoke': [OWNER],
   'POST /child-links/redeem': ['400 400 400 400 400 400 400', () => ({ ...FORGED, ...DEAD_CODE })],
@@ -80,8 +103,18 @@ const TABLE: Record<string, [string, ((scene: any) => object)?]> = {
   'GET /schedules': [SIGNED_IN],
   'GET /schedules/{id}': [MEMBERS],
   'PUT /schedules/{id}': [EDITORS, ({ people, made }) => people.owner.editOf(made.schedules, { title: 'Moved' })],
-  'PUT /schedules/{id}/done': ['200 200 403 200 404 404 401', () => ({ done: true })],
+  'PUT /schedules/{id}/done': [TICKERS, () => ({ done: true })],
   'DELETE /schedules/{id}': [EDITORS],
+  'GET /schedules/{id}/occurrences': [MEMBERS, () => ({ from: DATE, to: NEXT_DATE })],
+  'GET /schedules/{id}/occurrences/{date}': [MEMBERS],
+  'PUT /schedules/{id}/occurrences/{date}': [EDITORS, nextOccurrence],
+  'PUT /schedules/{id}/occurrences/{date}/done': [TICKERS, () => ({ done: true })],
+  'DELETE /schedules/{id}/occurrences/{date}': [EDITORS],
+  'DELETE /schedules/{id}/occurrences/{date}/following': [EDITORS],
+  'POST /schedules/{id}/split': [EDITORS, split],
+  'PUT /schedules/{id}/reminder': [MEMBERS, () => ({ reminderMin: 10 })],
+  'DELETE /schedules/{id}/reminder': [MEMBERS],
+  'PUT /spaces/{id}/muted': [MEMBERS, () => ({ muted: true })],
   'POST /imports': [SIGNED_IN, () => ({ items: [{}] })],
   'POST /imports/deleted': [SIGNED_IN, ({ made }) => ({ items: [made.schedules.id] })],
   'GET /posts': [MEMBERS, inSpace],
@@ -123,6 +156,8 @@ test.each(Object.keys(TABLE))('%s', async (route) => {
   const [method, template] = route.split(' ');
   const input = inputOf?.(scene);
   let path = template
+    .replace(/{id}(?=\/(occurrences|split))/, scene.made.series.id)
+    .replace('{date}', NEXT_DATE)
     .replace(/([\w-]+)\/{id}/, (_, kind) => `${kind}/${scene.made[kind].id}`)
     .replace('{provider}', 'kakao');
   if (path.includes('{userId}')) {
@@ -135,7 +170,7 @@ test.each(Object.keys(TABLE))('%s', async (route) => {
   // The owner goes last, since what they do may remove the record.
   const statuses: number[] = [];
   for (const [who, person] of Object.entries(scene.people).reverse()) {
-    const { status, body } = await person.send(method, path, method === 'GET' ? undefined : input);
+    const { status, body } = await person.send(method, path, method === 'GET' ? undefined : inputOf?.(scene));
     statuses.unshift(status < 300 ? 200 : status);
     if (status >= 400 || ['removed', 'stranger', 'signedOut'].includes(who)) {
       expect(JSON.stringify(body ?? null)).not.toContain(SECRET);

@@ -7,6 +7,7 @@ import { postgresDatabase, sqliteDatabase, type TestDatabase } from './databases
 
 const { TEST_DATABASE_URL } = process.env;
 const dialect = TEST_DATABASE_URL ? 'postgres' : 'sqlite';
+const EMPTY_AT_REST = ['backup_mark', 'pending_deletions'];
 const byId = (a: { id: string }, b: { id: string }) => a.id.localeCompare(b.id);
 
 describe.each(RELEASES)(`the ${dialect} database of release %s`, (release) => {
@@ -38,18 +39,23 @@ describe.each(RELEASES)(`the ${dialect} database of release %s`, (release) => {
   });
 
   test('keeps every row, and gives the stored sessions and cursor the answers that it gave then', async () => {
-    const counts = async () => Object.entries(await contents()).map(([table, rows]) => [table, rows.length]);
-    const before = await counts();
-    expect(before).toContainEqual(['users', 4]);
-    expect(before.filter(([, count]) => count === 0)).toEqual([]);
+    const counts = (found: object) => Object.entries(found).map(([table, rows]) => [table, rows.length]);
+    const before = await contents();
+    expect(counts(before)).toContainEqual(['users', 4]);
+    expect(counts(before).filter(([table, count]) => count === 0 && !EMPTY_AT_REST.includes(table))).toEqual([]);
+    // Before 0.3.0, a removed member's Inbox kept the space's items. Only the notice of removal stays.
+    const removedId = answers.find(({ who, path }) => who === 'sora' && path === '/me')!.body.user.id;
+    const stays = ({ userId, event }: any) => userId !== removedId || event === 'you_were_removed';
     await start();
-    expect(await counts()).toEqual(before);
+    expect(counts(await contents())).toEqual(counts({ ...before, inbox_items: before.inbox_items!.filter(stays) }));
     for (const { who, path, body } of answers) {
       const now = await as(who).ok('GET', path);
       // The entries of one day come in no set order.
       if (path.startsWith('/ledger/entries')) for (const { items } of [now, body]) items.sort(byId);
       // Release 0.1.0 went on quoting a deleted post. The quote is emptied, and devices are told.
       for (const item of body.items ?? []) if (item.title === 'Posted by mistake') item.title = '';
+      if (who === 'sora' && path === '/inbox')
+        body.items = body.items.filter(stays).map((item: object) => ({ ...item, spaceId: null, actorName: null }));
       if (body.stamps) body.stamps.inbox = expect.any(Number);
       expect({ who, path, body: now }).toMatchObject({ who, path, body });
     }
