@@ -4,6 +4,7 @@ import type { InboxDetail, InboxItem } from '@core/inbox';
 import { dayText, momentText, spanText, timeRangeText, wonText } from '../i18n/format';
 import { i18n } from '../i18n/instance';
 import { occurrenceRoute } from '../schedule/route';
+import { reminderPhrase } from '../schedule/wording';
 
 export interface InboxWording {
   /** A schedule's title; for anything else, who did what. */
@@ -53,10 +54,7 @@ export function describeInboxItem(item: InboxItem): InboxWording {
     const text = subject.join(between);
     const lines = [
       written || entry ? i18n.t('inbox.youWrote', { text }) : text,
-      written &&
-        i18n.t(written.reminderMin === null ? 'inbox.reminder.none' : `inbox.reminder.before${written.reminderMin}`, {
-          defaultValue: '',
-        }),
+      written && i18n.t('inbox.reminder', { reminder: reminderPhrase(written.reminderMin, detail.times?.allDay) }),
       written?.memo && i18n.t('inbox.memo', { memo: written.memo }),
     ];
     return lines.filter(Boolean).join('\n');

@@ -54,13 +54,5 @@ export default {
   role: 'Your role: {{role}}',
   formerName: 'It was: {{name}}',
   memo: 'Memo: {{memo}}',
-  reminder: {
-    none: 'No reminder',
-    before0: 'Reminder at the start',
-    before5: 'Reminder 5 min before',
-    before10: 'Reminder 10 min before',
-    before30: 'Reminder 30 min before',
-    before60: 'Reminder 1 hour before',
-    before1440: 'Reminder 1 day before',
-  },
+  reminder: 'Reminder: {{reminder}}',
 };

@@ -57,13 +57,5 @@ export default {
   role: '내 역할: {{role}}',
   formerName: '이전 이름: {{name}}',
   memo: '메모: {{memo}}',
-  reminder: {
-    none: '알림 없음',
-    before0: '시작할 때 알림',
-    before5: '5분 전 알림',
-    before10: '10분 전 알림',
-    before30: '30분 전 알림',
-    before60: '1시간 전 알림',
-    before1440: '하루 전 알림',
-  },
+  reminder: '알림: {{reminder}}',
 } satisfies typeof en;

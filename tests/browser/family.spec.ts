@@ -143,12 +143,13 @@ test('a device with no screen lock gives no consent, and deletes after a fresh s
   const { page } = await world.open(jun, { notifications: 'denied', path: '/settings/notifications' });
   await expect(banner(page, 'none of these will show here')).toBeVisible();
   await page.goto('/settings/delete');
+  await button(page, 'Delete my account').click();
+  await agree(page, 'Delete');
   await field(page, 'Name for local sign-in').fill('Mina');
   await button(page, 'Continue with Kakao').click();
-  await expect(page.getByText(/^That sign-in couldn’t be confirmed/)).toBeVisible();
+  await expect(page.getByText(/isn’t one of your linked accounts/)).toBeVisible();
   await field(page, 'Name for local sign-in').fill('Jun');
   await button(page, 'Continue with Kakao').click();
-  await agree(page, 'Delete');
   await expect(button(page, 'Look around a sample household')).toBeVisible();
   await expect(jun.call('GET', '/me')).rejects.toThrow('401');
 });

@@ -53,7 +53,7 @@ test('check 2: two people sign in and share a space, and one’s schedule reache
   await ringsAt(world, mina, 'School play', seoul('14:50'));
 
   await openTab(mina.page, 'Inbox, unread items');
-  await button(mina.page, /^Unread, Jun added a schedule, School play/).click();
+  await button(mina.page, /^Unread, School play, Jun added a schedule/).click();
   await expect(heading(mina.page, 'School play')).toBeVisible();
 });
 

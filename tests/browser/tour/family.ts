@@ -2,9 +2,19 @@
 import { button, expect, field, openTab, sheet } from '../harness';
 import { addAuthenticator } from '../harness/authenticator';
 import type { Tour } from '../harness/tour';
+import { callerOn } from '../../http';
 
 export async function show({ world, profile, page, say, inspect, visit }: Tour) {
   const { account, auth, common, calendar, settings, space } = say;
+  const visitor = callerOn(() => ({ url: world.url }));
+  async function consentFor(name: string) {
+    await field(page, say.child.register.name).fill(name);
+    await field(page, auth.profile.birthYear).fill('2018');
+    for (const box of await sheet(page).getByRole('checkbox').all()) await box.click();
+    await button(page, say.child.register.action).click();
+    await expect(button(page, say.child.register.done)).toBeVisible();
+  }
+
   await button(page, calendar.home.settings).click();
   await visit('settings-accounts', account.identities.title, common.back);
   await visit('settings-notifications', settings.alerts.title, common.back);
@@ -18,16 +28,29 @@ export async function show({ world, profile, page, say, inspect, visit }: Tour) 
     .click();
   await page.goto(`${page.url()}?tab=members`);
   await button(page, say.child.children.register).click();
-  await field(page, say.child.register.name).fill('Hana');
-  await field(page, auth.profile.birthYear).fill('2018');
   await inspect('child-new');
-  for (const box of await sheet(page).getByRole('checkbox').all()) await box.click();
-  await button(page, say.child.register.action).click();
-  await expect(button(page, say.child.register.done)).toBeVisible();
+  await consentFor('Hana');
   await inspect('child-code');
   await button(page, say.child.register.done).click();
   await button(page, say.child.children.register).scrollIntoViewIfNeeded();
   await inspect('child-links');
+
+  // A second child, whose link is made past the screens, shows what a guardian sees once a code is used.
+  await button(page, say.child.children.register).click();
+  await consentFor('김두리');
+  const { token } = await visitor('POST', '/local/token', { provider: 'kakao', subject: 'duri' });
+  await visitor('POST', '/child-links/redeem', {
+    provider: 'kakao',
+    token,
+    code: await sheet(page)
+      .getByText(/^[2-9A-Z]{6}$/)
+      .innerText(),
+  });
+  await expect(button(sheet(page), space.code.share)).toHaveCount(0);
+  await button(page, say.child.register.done).click();
+  await button(page, `${common.edit}, 김두리`).scrollIntoViewIfNeeded();
+  await inspect('child-linked');
+  await visit('child-edit', `${common.edit}, 김두리`, common.close);
 
   await page.goto('/settings');
   await button(page, settings.signOut.action).click();

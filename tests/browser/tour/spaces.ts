@@ -1,8 +1,9 @@
 // Spaces, their news and members, and the Inbox.
 import { button, chip, expect, field, heading, openTab } from '../harness';
 import type { Tour } from '../harness/tour';
+import { scrollTo } from '../harness/steps';
 
-export async function show({ world, profile, page, say: { common, news, space }, inspect, visit }: Tour) {
+export async function show({ world, profile, page, say: { common, inbox, news, space }, inspect, visit }: Tour) {
   await openTab(page, common.tabs.spaces);
   await inspect('spaces');
   await button(page, new RegExp(`${space.role.owner}$`))
@@ -42,6 +43,12 @@ export async function show({ world, profile, page, say: { common, news, space },
 
   await openTab(page, common.tabs.inbox);
   await inspect('inbox');
+  const run = button(page, new RegExp(inbox.run.added.replace(/{{\w+}}/g, '.+'))).first();
+  await scrollTo(run);
+  await inspect('inbox-folded');
+  await run.click();
+  await expect(heading(page, inbox.run.title)).toBeVisible();
+  await inspect('inbox-run');
 
   await page.goto('/space/gone');
   await expect(page.getByText(space.gone.message)).toBeVisible();

@@ -1,6 +1,8 @@
 // Posts and comments.
 import { randomUUID } from 'node:crypto';
 import { serverForTests } from '../../__tests__/harness';
+import { LIMITS } from '@core/limits';
+import { refused } from '../../__tests__/client';
 
 const server = serverForTests();
 
@@ -61,5 +63,30 @@ test('Inboxes follow an edit, and keep nothing of what is deleted', async () => 
   await mum.ok('DELETE', `/posts/${post.id}`);
   expect([await titles(mum), await titles(dad), await titles(dad, other.id)]).toEqual([['', ''], [''], ['Picnic']]);
   await mum.ok('DELETE', `/spaces/${spaceId}`);
-  expect(await titles(dad, other.id)).toEqual(['']);
+  expect(await titles(dad, other.id)).toEqual([]);
+});
+
+test('an author who is now a viewer can delete their post, but not reword it or delete another’s', async () => {
+  const { mum, dad, spaceId } = await server.family();
+  const [hers, his] = await Promise.all(
+    [mum, dad].map((author) => author.ok('POST', '/posts', { spaceId, body: 'Hi' })),
+  );
+  await mum.ok('PATCH', `/spaces/${spaceId}/members/${dad.id}`, { role: 'viewer' });
+  expect((await dad.send('PATCH', `/posts/${his.id}`, { body: 'Hello' })).status).toBe(403);
+  expect((await dad.send('DELETE', `/posts/${hers.id}`)).status).toBe(403);
+  expect((await dad.send('DELETE', `/posts/${his.id}`)).status).toBe(204);
+});
+
+test('a post at its limit takes no further comment, but still answers a retry', async () => {
+  const { mum, spaceId } = await server.family();
+  const post = await mum.ok('POST', '/posts', { spaceId, body: 'Hi' });
+  await server.db
+    .updateTable('posts')
+    .set({ commentCount: LIMITS.commentsPerPost - 1 })
+    .where('id', '=', post.id)
+    .execute();
+  const last = { id: randomUUID(), postId: post.id, body: 'Last' };
+  await mum.ok('POST', '/comments', last);
+  expect(await mum.send('POST', '/comments', { ...last, id: randomUUID() })).toEqual(refused(409, 'too_many_comments'));
+  expect(await mum.ok('POST', '/comments', last)).toMatchObject(last);
 });
