@@ -1,7 +1,7 @@
 // The Inbox's items, newest first. A tap marks one read and opens what it is about.
 import { router } from 'expo-router';
 import InboxIcon from 'lucide-react-native/icons/inbox';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { InboxItem } from '@core/inbox';
 import { PagedList } from '@/components/shell/PagedList';
@@ -17,19 +17,14 @@ export function InboxList(pages: RemotePages<InboxItem>): ReactNode {
   const { t } = useTranslation();
   const today = useLocalDay();
   const offline = useOffline();
-  const { run } = useMarkRead();
-  // Kept in a ref so that `open` stays the same, and rows are not redrawn.
-  const markRead = useRef(run);
-  useEffect(() => {
-    markRead.current = run;
-  });
+  const markRead = useMarkRead();
   const open = useCallback(
     (item: InboxItem) => {
-      if (!item.read && !offline) markRead.current(item.run ? { run: item.run.id, upTo: item.seq } : { id: item.id });
+      if (!item.read && !offline) markRead(item.run ? { run: item.run.id, upTo: item.seq } : { id: item.id });
       const target = inboxTarget(item);
       if (target) router.navigate(target);
     },
-    [offline],
+    [offline, markRead],
   );
 
   const action = { label: t('inbox.empty.action'), onPress: () => router.navigate('/schedule/new') };

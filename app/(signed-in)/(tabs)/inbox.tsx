@@ -21,7 +21,7 @@ export default function InboxRoute(): ReactNode {
       icon={CheckCheck}
       label={t('inbox.markAllRead')}
       disabled={offline}
-      onPress={() => markRead.run({ upTo })}
+      onPress={() => markRead({ upTo })}
     />
   );
   return (
