@@ -2,6 +2,7 @@
 import type { ProfileInput, Provider, ProviderProof, SignedIn, SignInOptions } from '@core/account';
 import { linkCodeInput } from '@core/child';
 import { localDayOf } from '@core/days';
+import { deviceZone } from '@core/zone';
 import { callApi } from './client';
 
 export function getSignInOptions(): Promise<SignInOptions> {
@@ -26,6 +27,7 @@ export function signInToSample(language: string): Promise<SignedIn> {
   const now = new Date();
   return callApi('POST', '/local/sample', {
     language,
+    timeZone: deviceZone(),
     today: localDayOf(now),
     utcOffsetMinutes: -now.getTimezoneOffset(),
   });

@@ -20,7 +20,7 @@ import { openAccount, type OpenAccount } from './open-account';
 export interface Accounts {
   /** Opens the signed-in account if it is not open yet; null when nobody is signed in. */
   current(): Promise<OpenAccount | null>;
-  /** Signs out and wipes the device. With `keepUnsent`, the queue waits for the same account to sign in again. */
+  /** Signs out and wipes the device, online or not. With `keepUnsent`, the queue waits for the same account to sign in again. */
   leave(options: { keepUnsent: boolean }): Promise<void>;
   /** Deletes the account on the server, then everything that this device holds of it. */
   delete(account: Account): Promise<void>;

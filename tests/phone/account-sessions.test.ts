@@ -5,6 +5,7 @@ import {
   backgroundTasks,
   callerWith,
   clock,
+  eventually,
   fill,
   hourFrom,
   makeFamily,
@@ -111,6 +112,17 @@ test('C28: a phone that signed in with Google is signed out and wiped when Googl
   await see(/This device was signed out, and its reminders have stopped/);
   expectWiped();
   expect(notifications.shown).toEqual([]);
+});
+
+test('a session that ends while its socket is reconnecting is found out by that reconnection', async () => {
+  const { mina, byGoogle } = await withGoogle();
+  await app.launch({ as: byGoogle });
+  network.requests = [];
+  network.goOffline();
+  network.goOnline();
+  await eventually(() => expect(network.count(/^GET \/schedules/)).toBeGreaterThan(0));
+  await mina.call('DELETE', '/auth/sessions');
+  await see(/This device was signed out/);
 });
 
 test.each(['kill', 'leave'] as const)(

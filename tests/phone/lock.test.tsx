@@ -464,6 +464,8 @@ describe('storage', () => {
 
   test('L16: with the keychain kept and AsyncStorage gone it is locked, though the account never heard', async () => {
     const { mina } = await unlockedPhone();
+    await mina.call('PATCH', '/me', { lockEnabled: false });
+    await settle();
     expect((await mina.call('GET', '/me')).user.lockEnabled).toBe(false);
     asyncStorage.values.clear();
     await app.launch();
