@@ -1,5 +1,6 @@
-// The requests that change, cancel or tick one occurrence of a series. Here a record's id is the occurrence's key.
-import { blankException, changesBetween, occurrenceOn } from '@core/occurrences';
+// The requests that change or tick one occurrence of a series. Here a record's id is the occurrence's key.
+import { isApiError } from '@core/api-error';
+import { changesBetween, occurrenceOn } from '@core/occurrences';
 import {
   contentOf,
   OCCURRENCE_FIELDS,
@@ -13,7 +14,7 @@ import {
 } from '@core/schedule';
 import { withoutOccurrence } from '@core/series';
 import { findOccurrences } from '../cache/occurrences';
-import { findSchedule, storeChanges } from '../cache/schedules';
+import { storeChanges } from '../cache/schedules';
 import type { Sql } from '../cache/types';
 import { recordWrites, type Outgoing } from '../sync/record-writes';
 import type { Account } from '../sync/types';
@@ -32,16 +33,8 @@ export function occurrencePath(key: string): string {
   return `/schedules/${id}/occurrences/${date}`;
 }
 
-/** The answer to a deletion has no body, so the exception that it made is worked out here. */
-async function cancellation(sql: Sql, key: string): Promise<ScheduleException[]> {
-  const { id, date } = parseOccurrenceKey(key);
-  const series = await findSchedule(sql, id);
-  return series && date ? [{ ...blankException(series, date), cancelled: true }] : [];
-}
-
-async function storeAnswers(sql: Sql, answers: { id: string; exception?: ScheduleException }[]): Promise<void> {
-  for (const { id, exception } of answers)
-    await storeChanges(sql, { exceptions: exception ? [exception] : await cancellation(sql, id) });
+function storeAnswers(sql: Sql, answers: { id: string; exception?: ScheduleException }[]): Promise<void> {
+  return storeChanges(sql, { exceptions: answers.flatMap(({ exception }) => exception ?? []) });
 }
 
 function putOccurrence(account: Account, edit: Outgoing<ScheduleContent>): Promise<OccurrenceAnswer> {
@@ -64,7 +57,7 @@ const occurrences = recordWrites<Occurrence, ScheduleContent>({
   put: putOccurrence,
 });
 
-export const { save: saveException, erase: cancelOccurrence } = occurrences;
+export const saveException = occurrences.save;
 
 export async function tickException(account: Account, key: string, done: boolean): Promise<void> {
   await occurrences.writeNow(account, key, {
@@ -74,21 +67,32 @@ export async function tickException(account: Account, key: string, done: boolean
   });
 }
 
+async function sendException(
+  account: Account,
+  series: Schedule,
+  { ticked, ...queued }: QueuedException,
+): Promise<void> {
+  const { date, cancelled, updatedAt, done } = queued;
+  const id = occurrenceKey(series.id, date);
+  let exception: ScheduleException = { ...queued, spaceId: series.spaceId };
+  if (cancelled) await account.request('DELETE', occurrencePath(id));
+  else if (updatedAt)
+    ({ exception } = await putOccurrence(account, { ...occurrenceOn(series, date, queued), id, updatedAt }));
+  if (ticked && !exception.cancelled) ({ exception } = await putDone(account, id, done));
+  await storeChanges(account.cache, { exceptions: [exception] });
+}
+
 /** Sends what was done to a series' occurrences while it was queued. Each request can be sent twice. */
 export async function sendExceptions(
   account: Account,
   series: Schedule,
   exceptions: readonly QueuedException[],
 ): Promise<void> {
+  // The series may have arrived unconfirmed, and lost some of these occurrences on another device since.
   const overtaken = withoutOccurrence(series, exceptions);
   for (const exception of exceptions.filter((each) => !overtaken.includes(each))) {
-    const { date, cancelled, updatedAt, ticked, done } = exception;
-    const id = occurrenceKey(series.id, date);
-    let answer: OccurrenceAnswer | undefined;
-    if (cancelled) answer = await account.request('DELETE', occurrencePath(id)).then(() => ({ id, deleted: true }));
-    else if (updatedAt)
-      answer = await putOccurrence(account, { ...occurrenceOn(series, date, exception), id, updatedAt });
-    if (ticked && !answer?.deleted) answer = await putDone(account, id, done);
-    if (answer) await storeAnswers(account.cache, [answer]);
+    await sendException(account, series, exception).catch((error: unknown) => {
+      if (!isApiError(error, 'not_found')) throw error;
+    });
   }
 }

@@ -18,14 +18,7 @@ import { exceptionsOf, findOccurrence } from '../cache/occurrences';
 import { findSchedule, type LocalSchedule } from '../cache/schedules';
 import { freshId } from '../device/ids';
 import type { Account } from '../sync/types';
-import {
-  bodyOf,
-  cancelOccurrence,
-  occurrencePath,
-  saveException,
-  tickException,
-  type QueuedException,
-} from './exception-writes';
+import { bodyOf, occurrencePath, saveException, tickException, type QueuedException } from './exception-writes';
 import type { OccurrenceEdit } from './scopes';
 import { editOfAll, editOfFollowing, seriesAsSeen, type SeriesEdit } from './series-edit';
 import {
@@ -210,12 +203,12 @@ export async function deleteOccurrence(
   if (!date || scope === 'all') return deleteSchedule(account, id);
   const [key, now] = [occurrenceKey(id, date), new Date().toISOString()];
   if (scope === 'one') {
-    const queued = await amendQueuedException(account, id, date, () => ({
-      changes: {},
+    const queued = await amendQueuedException(account, id, date, (series) => ({
+      ...blankException(series, date),
       cancelled: true,
       updatedAt: now,
     }));
-    return queued ? undefined : cancelOccurrence(account, key);
+    return queued ? undefined : submit(account, 'DELETE', occurrencePath(key));
   }
   const series = await findSchedule(account.cache, id);
   if (!series?.unsent || !isSeries(series)) await submit(account, 'DELETE', `${occurrencePath(key)}/following`);

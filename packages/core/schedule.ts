@@ -97,7 +97,7 @@ export type Scope = 'one' | 'following' | 'all';
 /** The answer to a write of one occurrence: what now stands, and the exception that makes it so. */
 export const occurrenceAnswer = z.discriminatedUnion('deleted', [
   occurrenceSchema.extend({ exception: exceptionSchema }),
-  tombstoneSchema.extend({ exception: exceptionSchema.optional() }),
+  tombstoneSchema.extend({ exception: exceptionSchema }),
 ]);
 export type OccurrenceAnswer = z.infer<typeof occurrenceAnswer>;
 

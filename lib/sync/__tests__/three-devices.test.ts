@@ -1,6 +1,6 @@
 // Three devices edit at random over a bad network, with restarts and skewed clocks, against the real server.
 import fc from 'fast-check';
-import { DAY_MS, HOUR_MS, ringsAt } from '@core/days';
+import { DAY_MS, HOUR_MS, ringsAt, utcDay } from '@core/days';
 import type { InboxItem } from '@core/inbox';
 import { isApiError } from '@core/api-error';
 import { contentOf, REMINDER_MINUTES, type Schedule } from '@core/schedule';
@@ -9,6 +9,9 @@ import { alertFor } from '../../inbox/alerts';
 import type { Notifier } from '../../device/ports/notifier';
 import { reconcileTray } from '../../notifications/tray';
 import { callApi, NetworkError } from '../../api/client';
+import { occurrencesNear } from '../../cache/occurrences';
+import { deleteOccurrence, saveOccurrence, tickOccurrence } from '../../schedule/occurrence-writes';
+import { isBlank } from '@core/occurrences';
 import { listUnsent } from '../../cache/outbox';
 import { selectSchedules, type LocalSchedule } from '../../cache/schedules';
 import { localGateway } from '../../push/gateway';
@@ -20,6 +23,7 @@ import { FAULTS, signIn, simulatedDevice, type Device } from './simulated-device
 let mockServer: RunningServer;
 jest.mock('../../device/server-address', () => ({ serverAddress: () => `http://localhost:${mockServer.port}` }));
 jest.mock('../../device/language', () => ({ deviceLanguage: () => 'en' }));
+jest.mock('../../device/ids', () => ({ freshId: () => require('node:crypto').randomUUID() }));
 jest.mock('../../device/wake', () => ({ onWake: () => () => {} }));
 
 beforeAll(async () => {
@@ -27,6 +31,8 @@ beforeAll(async () => {
 });
 afterAll(() => mockServer.close());
 
+const { FAULT_SEED = '2027', FAULT_RUNS = '20' } = process.env;
+const SEEDED = { seed: Number(FAULT_SEED), numRuns: Number(FAULT_RUNS), endOnFailure: true };
 const SKEWS = [0, -HOUR_MS, -400 * DAY_MS, HOUR_MS, 365 * DAY_MS];
 const ACTIONS = [
   'create',
@@ -180,10 +186,112 @@ test('all end equal to the server, every losing edit is in an Inbox, and reminde
     }
     expect([...edits.keys()].filter((title) => !accounted.has(title))).toEqual([]);
   });
-  const { FAULT_SEED = '2027', FAULT_RUNS = '20' } = process.env;
-  await fc.assert(property, { seed: Number(FAULT_SEED), numRuns: Number(FAULT_RUNS), endOnFailure: true });
+  await fc.assert(property, SEEDED);
   expect(Math.min(seen.lost, seen.reminders)).toBeGreaterThan(10);
 }, 600_000);
+
+describe('with series', () => {
+  const RULES = ['FREQ=DAILY;COUNT=6', 'FREQ=DAILY;INTERVAL=2;COUNT=5', 'FREQ=WEEKLY;COUNT=4'];
+  const SCOPES = ['one', 'one', 'following', 'following', 'all'] as const;
+  const today = Date.parse(utcDay(Date.now()));
+  const [from, to] = [utcDay(today - 100 * DAY_MS), utcDay(today + 400 * DAY_MS)];
+  const shownOn = async ({ account }: Device) =>
+    (await occurrencesNear(account.cache, from, to)).sort((a, b) =>
+      (a.title + a.start).localeCompare(b.title + b.start),
+    );
+  const byKey = (items: any[]) =>
+    Object.fromEntries(items.map((item) => [item.key ?? item.scheduleId + item.date, item]));
+  const at = (ms: number) => ({
+    start: new Date(ms).toISOString(),
+    end: new Date(ms + HOUR_MS).toISOString(),
+    allDay: false,
+  });
+
+  async function act(device: Device, { action, pick }: Step, title: string, shared: string) {
+    const { account } = device;
+    if (action === 'sync') return account.sync();
+    if (action === 'startSync') return void account.sync();
+    if (action === 'restart') return device.restart();
+    const shown = await shownOn(device);
+    const original = action === 'create' ? null : (shown[pick % shown.length] ?? null);
+    const [scope, repeat] = [SCOPES[pick % 5]!, { rule: RULES[pick % 3]!, timeZone: 'Asia/Seoul' }];
+    const save = (content: any, reach = scope) =>
+      saveOccurrence(
+        account,
+        {
+          id: original?.id ?? crypto.randomUUID(),
+          content: contentOf(content),
+          original,
+          savedAt: new Date().toISOString(),
+        },
+        reach,
+      );
+    if (!original)
+      return save({
+        spaceId: pick % 4 ? shared : null,
+        title,
+        memo: '',
+        reminderMin: 10,
+        repeat,
+        ...at(today + 40 * DAY_MS),
+      });
+    if (action === 'tick') return tickOccurrence(account, original, !original.done);
+    if (action === 'delete') return deleteOccurrence(account, original, scope);
+    const wide = scope === 'one' ? 'all' : scope;
+    if (action === 'move') return save({ ...original, spaceId: original.spaceId ? null : shared }, wide);
+    if (pick % 7 === 0) return save({ ...original, repeat }, wide);
+    return save({ ...original, title, ...at(Date.parse(original.start) + [0, 0, HOUR_MS, DAY_MS][pick % 4]!) });
+  }
+
+  test('all end with the occurrences and exceptions of the server after splits, moves and ticks, and ring for them', async () => {
+    const seen = { splits: 0, changed: 0, cancelled: 0, ticked: 0 };
+    const property = fc.asyncProperty(fc.array(step, { minLength: 60, maxLength: 60 }), async (steps) => {
+      const [mina, jun] = [crypto.randomUUID(), crypto.randomUUID()];
+      const devices: Device[] = [];
+      for (const subject of [mina, mina, jun]) devices.push(await simulatedDevice(await signIn(subject)));
+      const shared = await shareSpace(devices[0]!, devices[2]!);
+      for (const [index, next] of steps.entries()) {
+        const device = devices[next.device]!;
+        device.faults = [...next.faults];
+        await act(device, next, `edit ${index}`, shared).catch((error) => {
+          // Another device took the date away, or the move goes past the series' last day.
+          const isOvertaken =
+            isApiError(error, 'not_found', 'not_allowed') ||
+            ['no_occurrence', 'no_dates'].includes(error.body?.problem);
+          if (!(error instanceof NetworkError || isOvertaken)) throw error;
+        });
+      }
+      for (const device of devices) device.faults = [];
+      for (const device of [...devices, ...devices]) await device.account.sync();
+
+      for (const device of devices) {
+        const { items, exceptions = [] } = await device.ask('GET', '/schedules');
+        const lists = await Promise.all(
+          items.map(({ id }: Schedule) => device.ask('GET', `/schedules/${id}/occurrences?from=${from}&to=${to}`)),
+        );
+        const stored = lists.flatMap((list) => list.items);
+        expect([device.account.state.getState().failure, await listUnsent(device.account.cache)]).toEqual([null, []]);
+        expect(byKey(await shownOn(device))).toEqual(byKey(stored));
+        const inEffect = exceptions.filter((exception: any) => !isBlank(exception));
+        const held = await device.account.cache.all<{ json: string }>('SELECT json FROM exceptions');
+        // The answer to a cancellation has no body, so a device that queued one keeps its own time for it.
+        const comparable = (exception: any) => (exception.cancelled ? { ...exception, updatedAt: null } : exception);
+        expect(byKey(held.map(({ json }) => comparable(JSON.parse(json))))).toEqual(byKey(inEffect.map(comparable)));
+
+        const due = stored
+          .filter(({ done }) => !done)
+          .map(ringsAt)
+          .sort()
+          .slice(0, 60);
+        expect((await device.pending()).flatMap(({ scheduleId, at }) => (scheduleId ? at : [])).sort()).toEqual(due);
+        seen.splits += items.filter(({ repeat }: Schedule) => repeat?.rule.includes('UNTIL')).length;
+        for (const { cancelled, done } of inEffect) seen[cancelled ? 'cancelled' : done ? 'ticked' : 'changed'] += 1;
+      }
+    });
+    await fc.assert(property, { ...SEEDED, numRuns: SEEDED.numRuns / 2 });
+    expect(Object.entries(seen).filter(([, count]) => count < 3)).toEqual([]);
+  }, 600_000);
+});
 
 test("a removed member's device loses the space's schedules, reminders and notifications", async () => {
   const mina = await simulatedDevice(await signIn(crypto.randomUUID()));
