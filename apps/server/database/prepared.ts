@@ -3,25 +3,32 @@ import type { Compilable, CompiledQuery, DialectAdapter } from 'kysely';
 import type { Db } from './store';
 
 class Placeholder {
-  constructor(readonly name: string) {}
+  constructor(readonly index: number) {}
+}
+
+function mapLeaves(value: unknown, change: (leaf: unknown) => unknown): unknown {
+  if (Array.isArray(value)) return value.map((item) => mapLeaves(item, change));
+  if (value === undefined) return undefined;
+  if (typeof value !== 'object' || value === null) return change(value);
+  return Object.fromEntries(Object.entries(value).map(([name, item]) => [name, mapLeaves(item, change)]));
 }
 
 /**
- * `build` runs once for each database, with placeholders for its arguments. So it may only hand them to the query as
- * values, never look at them, and every call must name the same arguments.
+ * `build` runs once for each database and each shape of its arguments (their names, and the lengths of lists), with a
+ * placeholder for every value. So it may only hand the values to the query, never look at them.
  */
-export function prepared<Args extends Record<string, string | number | null>, Row>(
+export function prepared<Args extends object, Row>(
   build: (db: Db, args: Args) => Compilable<Row>,
 ): (db: Db, args: Args) => Promise<Row[]> {
-  const compiled = new WeakMap<DialectAdapter, CompiledQuery<Row>>();
+  const compiled = new WeakMap<DialectAdapter, Record<string, CompiledQuery<Row>>>();
   return async (db, args) => {
+    const values: unknown[] = [];
+    const shape = mapLeaves(args, (value) => values.push(value) - 1);
+    const placeholders = (): Args => mapLeaves(shape, (index) => new Placeholder(index as number)) as Args;
     const { adapter } = db.getExecutor();
-    let query = compiled.get(adapter);
-    if (!query) {
-      const placeholders: unknown = Object.fromEntries(Object.keys(args).map((name) => [name, new Placeholder(name)]));
-      compiled.set(adapter, (query = build(db, placeholders as Args).compile()));
-    }
-    const parameters = query.parameters.map((value) => (value instanceof Placeholder ? args[value.name] : value));
+    if (!compiled.has(adapter)) compiled.set(adapter, {});
+    const query = (compiled.get(adapter)![JSON.stringify(shape)] ??= build(db, placeholders()).compile());
+    const parameters = query.parameters.map((value) => (value instanceof Placeholder ? values[value.index] : value));
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
 }

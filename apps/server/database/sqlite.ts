@@ -16,6 +16,8 @@ import type { Signal, Store } from './store';
 import type { Tables } from './tables';
 
 const STATEMENTS_KEPT = 500;
+/** In columns. */
+const WIDE_ROW = 24;
 /** What the journal grows to before it is written back. */
 const LEAST_FREE_BYTES = 4_000_000;
 
@@ -34,6 +36,22 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
+/**
+ * Each value that crosses into JavaScript has a cost, so wide rows cross as one JSON text, in half the time. The schema
+ * holds only text and integers, which JSON keeps as they are, and SQLite keeps a subquery's order for this aggregate.
+ */
+function valueReader(statement: Sqlite.Statement): (parameters: readonly unknown[]) => unknown[] {
+  const columns = statement.columns().map((_, index) => `c${index}`);
+  if (columns.length < WIDE_ROW || !statement.source.startsWith('select '))
+    return (parameters) => statement.raw().all(parameters);
+  const asJson = statement.database
+    .prepare<unknown[], string>(
+      `with found(${columns}) as (${statement.source}) select json_group_array(json_array(${columns})) from found`,
+    )
+    .pluck();
+  return (parameters) => JSON.parse(asJson.get(parameters)!) as unknown[];
+}
+
 /** Rows are read as arrays and named here, which takes half the time of better-sqlite3's own objects. */
 function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
   if (!statement.reader) return statement;
@@ -44,9 +62,10 @@ function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
     names.forEach((name, index) => (row[name] = (values as unknown[])[index]));
     return row;
   };
+  const readValues = valueReader(statement);
   return {
     reader: true,
-    all: (parameters) => statement.raw().all(parameters).map(named),
+    all: (parameters) => readValues(parameters).map(named),
     iterate: (parameters) => statement.raw(false).iterate(parameters),
     run: (parameters) => statement.run(parameters),
   };

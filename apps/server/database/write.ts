@@ -2,7 +2,7 @@
 import { createHash } from 'node:crypto';
 import { DAY_MS } from '@core/days';
 import { LIMITS } from '@core/limits';
-import type { Topic } from '@core/sync';
+import { TOPICS, type Topic } from '@core/sync';
 import { prepared } from './prepared';
 import type { Db, Signal, Store } from './store';
 import type { Tables } from './tables';
@@ -25,6 +25,19 @@ export interface Write {
   /** After the commit, this person's sockets are closed if their sessions are gone. */
   revoked(userId: string): void;
 }
+
+const raiseStamp = new Map(
+  TOPICS.map((topic) => {
+    const column = `${topic}Stamp` as const;
+    const raise = prepared((db, userIds: string[]) =>
+      db
+        .updateTable('users')
+        .set(column, (eb) => eb(column, '+', 1))
+        .where('id', 'in', userIds),
+    );
+    return [topic, raise];
+  }),
+);
 
 /**
  * Writes behave as if they ran one at a time, so a check made inside `work` still holds when it commits. `work` may be
@@ -49,14 +62,7 @@ export function transact<Result>(
       revoked: (userId) => void told.revoked.add(userId),
     });
 
-    for (const [topic, userIds] of stamped) {
-      const column = `${topic}Stamp` as const;
-      await db
-        .updateTable('users')
-        .set(column, (eb) => eb(column, '+', 1))
-        .where('id', 'in', [...userIds])
-        .execute();
-    }
+    for (const [topic, userIds] of stamped) await raiseStamp.get(topic)!(db, [...userIds]);
     const signals = (['revoked', 'changed'] as const).map((type): Signal => ({ type, userIds: [...told[type]] }));
     return { result, signals };
   });

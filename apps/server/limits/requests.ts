@@ -33,7 +33,8 @@ export function limitRequests(app: Api, context: Context, storedMegabytes?: numb
     if (tokens > 0) limiter.take(bucketOf(request), tokens);
   });
   app.addHook('onSend', async (request, _reply, payload) => {
-    const tokens = typeof payload === 'string' ? Math.floor(Buffer.byteLength(payload) / BYTES_ANSWERED_PER_TOKEN) : 0;
+    const bytes = typeof payload === 'string' || Buffer.isBuffer(payload) ? Buffer.byteLength(payload) : 0;
+    const tokens = Math.floor(bytes / BYTES_ANSWERED_PER_TOKEN);
     if (tokens > 0) limiter.charge(bucketOf(request), tokens);
   });
   app.addHook('onError', async (_request, _reply, error) => {

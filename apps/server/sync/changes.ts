@@ -28,7 +28,7 @@ function placesIn({ era, feeds }: Heads, since: Since): { places: Map<number, Pl
   return { places, reset };
 }
 
-async function readPage(db: Db, heads: Heads, since: Since, pageBytes: number): Promise<string> {
+async function readPage(db: Db, heads: Heads, since: Since, pageBytes: number): Promise<Buffer> {
   const { era, feeds, ...summary } = heads;
   const { places, reset } = placesIn(heads, since);
   const readable = new Set(feeds.map((feed) => feed.feedId));
@@ -38,10 +38,9 @@ async function readPage(db: Db, heads: Heads, since: Since, pageBytes: number): 
   async function drain({ feedId, rev }: FeedHead, place: Place): Promise<boolean> {
     while (place.rev < rev) {
       const changes = await readFeed(db, feedId, place, readable, CHANGES_PER_READ);
-      for (const change of changes) {
-        if (!page.add(change)) return false;
-        place.rev = change.position;
-      }
+      const taken = page.take(changes);
+      place.rev = changes[taken - 1]?.position ?? place.rev;
+      if (taken < changes.length) return false;
       if (changes.length < CHANGES_PER_READ) break;
     }
     return true;
@@ -65,7 +64,7 @@ export async function readChanges(
   userId: string,
   since: Since,
   pageBytes: number = LIMITS.syncPageBytes,
-): Promise<string> {
+): Promise<Buffer> {
   const heads = await readHeads(db, userId);
   const { places } = placesIn(heads, since);
   const isUpToDate = heads.feeds.every(({ slot, rev }) => places.get(slot)!.rev === rev);

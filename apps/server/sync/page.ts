@@ -1,32 +1,48 @@
 // One page of changes. It is written as JSON while it fills, since its limit is in bytes.
 import type { Changes } from '@core/sync';
 
-type List = 'items' | 'exceptions' | 'ownReminders';
+const LISTS = ['items', 'exceptions', 'ownReminders'] as const;
+type List = (typeof LISTS)[number];
 
 export type Change = { [Name in List]: { list: Name; value: NonNullable<Changes[Name]>[number] } }[List];
 
 export class Page {
-  private readonly lists: Partial<Record<List, string[]>> = { items: [] };
+  /** Each list's values as JSON, without the brackets. Only `items` is sent when empty. */
+  private readonly written: Partial<Record<List, string[]>> = { items: [] };
   private readonly scheduleIds = new Set<string>();
   private bytes = 0;
 
   constructor(private readonly mostBytes: number) {}
 
-  /** False when it does not fit. The first always does, so that a reader always moves on. */
-  add({ list, value }: Change): boolean {
-    // A schedule that moved is a change in two feeds.
-    if (list === 'items' && this.scheduleIds.has(value.id)) return true;
-    const json = JSON.stringify(value);
-    const bytes = this.bytes + Buffer.byteLength(json) + ','.length;
-    if (bytes > this.mostBytes && this.bytes > 0) return false;
-    this.bytes = bytes;
-    if (list === 'items') this.scheduleIds.add(value.id);
-    (this.lists[list] ??= []).push(json);
-    return true;
+  /** Takes as many as fit, in order, and says how many. An empty page takes one of any size, so a reader moves on. */
+  take(changes: readonly Change[]): number {
+    if (this.addAll(changes, this.mostBytes)) return changes.length;
+    const unfit = changes.findIndex((change) => !this.addAll([change], this.bytes === 0 ? Infinity : this.mostBytes));
+    return unfit === -1 ? changes.length : unfit;
   }
 
-  toJson(summary: Omit<Changes, List>): string {
-    const lists = Object.entries(this.lists).map(([name, values]) => `"${name}":[${values.join()}]`);
-    return `{${lists.join()},${JSON.stringify(summary).slice(1)}`;
+  toJson(summary: Omit<Changes, List>): Buffer {
+    const lists = Object.entries(this.written).map(([name, values]) => `"${name}":[${values.join()}]`);
+    return Buffer.from(`{${lists.join()},${JSON.stringify(summary).slice(1)}`);
+  }
+
+  private addAll(changes: readonly Change[], mostBytes: number): boolean {
+    // A schedule that moved is a change in two places.
+    const ids = new Set<string>();
+    const fresh = changes.filter(
+      ({ list, value }) =>
+        list !== 'items' || (!this.scheduleIds.has(value.id) && !ids.has(value.id) && ids.add(value.id)),
+    );
+    const parts = LISTS.flatMap((name) => {
+      const values = fresh.filter(({ list }) => list === name).map(({ value }) => value);
+      return values.length > 0 ? { name, json: JSON.stringify(values).slice(1, -1) } : [];
+    });
+    const bytes = parts.reduce((sum, { json }) => sum + Buffer.byteLength(json) + ','.length, this.bytes);
+    if (bytes > mostBytes) return false;
+
+    this.bytes = bytes;
+    for (const id of ids) this.scheduleIds.add(id);
+    for (const { name, json } of parts) (this.written[name] ??= []).push(json);
+    return true;
   }
 }

@@ -15,7 +15,7 @@ function deviceOf(person: Client, pageBytes?: number) {
   const copy = new Map<string, any>();
   let cursor = '';
   async function step() {
-    const page = JSON.parse(await readChanges(server.db, person.id, readCursor(cursor), pageBytes));
+    const page = JSON.parse(String(await readChanges(server.db, person.id, readCursor(cursor), pageBytes)));
     for (const item of page.items) {
       if (item.deleted) copy.delete(item.id);
       else copy.set(item.id, item);
