@@ -7,12 +7,12 @@ import { refused } from '../../__tests__/client';
 import { serverForTests } from '../../__tests__/harness';
 import { startServer } from '../../start';
 
-const HASHED = `entry-${'0a'.repeat(16)}.js`;
+const HASHED = `entry-${'0a'.repeat(160)}.js`;
 const dir = mkdtempSync(join(tmpdir(), 'calendar-web-'));
 const webDir = join(dir, 'web');
 mkdirSync(webDir);
 for (const name of ['index.html', HASHED, 'favicon.ico', '.env', '../outside.txt'])
-  writeFileSync(join(webDir, name), name.repeat(200));
+  writeFileSync(join(webDir, name), name.repeat(2000));
 afterAll(() => rmSync(dir, { recursive: true }));
 
 const server = serverForTests(() => ({ webDir }));
@@ -21,7 +21,7 @@ const AS_PAGE = { accept: 'text/html,*/*' };
 
 test.each(['/', '/spaces', '/inbox', '/schedule/abc?x=1'])('a browser that opens %s gets the app', async (path) => {
   const response = await open(path, AS_PAGE);
-  expect(await response.text()).toBe('index.html'.repeat(200));
+  expect(await response.text()).toBe('index.html'.repeat(2000));
   expect(Object.fromEntries(response.headers)).toMatchObject({
     vary: expect.stringMatching(/accept(,|$)/i),
     'cache-control': 'no-cache',
@@ -51,7 +51,7 @@ test('only hashed files that exist are cached for ever', async () => {
   expect([missing.status, missing.headers.get('cache-control')]).toEqual([404, 'no-store']);
 });
 
-test.each(['/nothing', '/.env', '/..%2Foutside.txt', '/%00', '/%zz', `/${'a'.repeat(5000)}`])(
+test.each(['/nothing', '/.env', '/..%2Foutside.txt', '/%00', '/%zz', `/${'a'.repeat(50000)}`])(
   'odd path %# is refused',
   async (path) => {
     expect((await server.visitor.send('GET', path)).body.code).toMatch(/^(not_found|invalid_input)$/);
