@@ -1,12 +1,31 @@
-// The phone app's identity, permissions and native set-up. Addresses and keys come from the environment.
+// The phone app's identity, permissions and native set-up. Addresses and keys come from `.env`.
 import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
 
 const setting = (name: string): string | undefined => process.env[name]?.trim() || undefined;
 
+/** Xcode and Gradle evaluate this file again, without the variables of the shell that generated their project. */
+function serverAddress(): string {
+  const address = setting('API_URL');
+  if (address && /^https?:\/\/[^?#]+$/i.test(address) && URL.canParse(address)) return new URL(address).href;
+  const fault = address ? `must be an http:// or https:// address, not "${address}"` : 'is not set';
+  throw new Error(
+    `API_URL ${fault}. Put the server's address in apps/mobile/.env, such as API_URL=https://calendar.example.org. ` +
+      'A shell variable does not reach a build started from Xcode or Android Studio.',
+  );
+}
+
+function isOn(name: string): boolean {
+  const value = setting(name)?.toLowerCase() ?? 'false';
+  if (value !== 'true' && value !== 'false') throw new Error(`${name} must be true or false, not "${value}"`);
+  return value === 'true';
+}
+
+const freeAppleAccount = isOn('FREE_APPLE_ACCOUNT');
 const appId = setting('APP_ID') ?? 'app.familycalendar';
 const extra = {
-  apiUrl: setting('API_URL'),
+  apiUrl: serverAddress(),
+  freeAppleAccount,
   kakaoNativeAppKey: setting('KAKAO_NATIVE_APP_KEY'),
   googleWebClientId: setting('GOOGLE_WEB_CLIENT_ID'),
   googleIosClientId: setting('GOOGLE_IOS_CLIENT_ID'),
@@ -65,23 +84,29 @@ function signInPlugins(): Plugins {
   return plugins;
 }
 
-/** expo-notifications always asks for remote push, which is not used. The first mod registered is the last to run. */
-const withoutRemotePush: ConfigPlugin = (config) =>
-  withEntitlementsPlist(config, (entitlements) => {
-    delete entitlements.modResults['aps-environment'];
-    return entitlements;
-  });
+const PAID_ENTITLEMENTS = {
+  'com.apple.developer.applesignin': ['Default'],
+  // Lets a reminder through Focus.
+  'com.apple.developer.usernotifications.time-sensitive': true,
+};
 
-export default withoutRemotePush({
+/**
+ * Replaces what the libraries ask for: expo-notifications always wants remote push, which is not used, and a free Apple
+ * account can sign none of these. The first mod registered is the last to run.
+ */
+const withOwnEntitlements: ConfigPlugin = (config) =>
+  withEntitlementsPlist(config, (file) => ({ ...file, modResults: freeAppleAccount ? {} : PAID_ENTITLEMENTS }));
+
+export default withOwnEntitlements({
   name: SYSTEM_TEXT.en.name,
   slug: 'shared-family-calendar',
   scheme: 'familycalendar',
-  version: '0.2.0',
+  version: '0.3.0',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales,
   extra,
-  ios: { bundleIdentifier: appId, supportsTablet: true, usesAppleSignIn: true },
+  ios: { bundleIdentifier: appId, supportsTablet: true },
   android: {
     package: appId,
     allowBackup: false,
@@ -130,9 +155,11 @@ export default withoutRemotePush({
     [
       'expo-build-properties',
       {
+        // Built with Xcode 27, an app without scenes is stopped at launch.
+        ios: { enableSceneSupport: true },
         android: {
           extraMavenRepos: ['https://devrepo.kakao.com/nexus/content/groups/public/'],
-          usesCleartextTraffic: extra.apiUrl?.startsWith('http://') ?? false,
+          usesCleartextTraffic: extra.apiUrl.startsWith('http://'),
         },
       },
     ],

@@ -132,6 +132,8 @@ export function TextField({
         cursorColor={palette.accent}
         maxFontSizeMultiplier={maxFontSizeMultiplier}
         keyboardAppearance={palette.scheme}
+        // On iOS a field that scrolls by itself leaves its page where it is, under the keyboard. This one grows instead.
+        scrollEnabled={input.multiline ? false : undefined}
         readOnly={useContext(ReadOnlyFields)}
         onChangeText={(text) => {
           guard.reset();

@@ -1,6 +1,6 @@
-// Where the backend is: the address that the app was built with.
+// Where the backend is: the address that the app was built with. app.config.ts refuses a build without one.
 import Constants from 'expo-constants';
 
 export function serverAddress(): string {
-  return String(Constants.expoConfig?.extra?.apiUrl).replace(/\/+$/, '');
+  return (Constants.expoConfig!.extra!.apiUrl as string).replace(/\/+$/, '');
 }

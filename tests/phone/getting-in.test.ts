@@ -10,6 +10,7 @@ import {
   editSchedule,
   fill,
   fireEvent,
+  linking,
   makeFamily,
   makePerson,
   makeSchedule,
@@ -61,10 +62,33 @@ describe('signing in', () => {
 
     providers.failure = 'Misconfigured';
     await tap('Continue with Kakao');
+    await see(/Kakao.*Misconfigured/);
     providers.failure = null;
     await tap('Retry');
     await see('Nice to meet you');
   });
+
+  if (host.platform === 'ios') {
+    test('coming back from KakaoTalk without answering frees the buttons, and a slow answer is waited for', async () => {
+      await launchWithProviders();
+      providers.kakaoTalk = 'waiting';
+      await tap('Continue with Kakao');
+      await app.leave();
+      await app.return();
+      await clock.advance(2000);
+      expect(buttonsNamed('Retry')).toEqual([]);
+
+      await tap('Continue with Kakao');
+      expect(providers.kakaoLogins).toEqual(['talk', 'talk']);
+      await app.leave();
+      await app.return();
+      linking.open('kakaokey://oauth?code=granted');
+      await clock.advance(10_000);
+      expect(app.path).toBe('/sign-in');
+      providers.answerKakaoTalk();
+      await see('Nice to meet you');
+    });
+  }
 
   test('a token that runs out while the profile is open is renewed, and the form is kept', async () => {
     const sign = await launchWithProviders();
