@@ -12,6 +12,11 @@ export interface Reach {
 
 const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
+async function selectLinks(sql: Sql, source: string, ...values: (string | number)[]): Promise<Link[]> {
+  const rows = await sql.all<{ json: string }>(source, ...values);
+  return rows.map(({ json }) => JSON.parse(json) as Link);
+}
+
 /** Every link but those of the past whose two sides are both still there, out of the window. */
 export async function readLinks(sql: Sql, { fromMs, chosenIds, eventIds, scheduleIds }: Reach): Promise<Link[]> {
   const rows = await sql.all<{ json: string }>(
@@ -44,4 +49,10 @@ export async function dropAllLinks(sql: Sql): Promise<void> {
 export async function dropLinks(sql: Sql, scheduleIds: readonly string[]): Promise<void> {
   if (scheduleIds.length === 0) return;
   await sql.run(`DELETE FROM phone_links WHERE scheduleId ${IN_LIST}`, JSON.stringify(scheduleIds));
+}
+
+/** Whether deleting this schedule here would delete an event that the person made on this phone. */
+export async function hasMatchedEvent(sql: Sql, id: string): Promise<boolean> {
+  const links = await selectLinks(sql, 'SELECT json FROM phone_links WHERE scheduleId BETWEEN ? AND ?', id, `${id}~`);
+  return links.some(({ match, unwritable }) => match && !unwritable);
 }

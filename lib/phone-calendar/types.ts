@@ -18,16 +18,29 @@ export interface SeenEvent extends PhoneEvent {
   marker: Marker | null;
 }
 
+/** How an event came to be linked with a schedule that it did not bring in: the two had one title and time. */
+export interface Match {
+  /** `import` is another copy of an event that the person imported; `schedule` is anything else in the app. */
+  of: 'import' | 'schedule';
+  /** Tells the link from the schedule's others. */
+  tag: string;
+}
+
+/** One event and its schedule. A schedule has a link for each calendar that holds it. */
 export interface Link {
+  /** As everywhere in the sync, an occurrence of a series goes by its key. */
   scheduleId: string;
   eventId: string;
   /** Where the event was last seen. */
   calendarId: string;
   /** The chosen calendar that brought the link about. */
   via: string;
-  /** The phone that exported the event; null for an import. */
+  /** The phone that exported the event; null for an event that a person made. */
   maker: string | null;
+  match?: Match;
   repeats: boolean;
+  /** The person's event could not be changed when it was last seen. */
+  unwritable?: true;
   /** Each side as it was when they last agreed. */
   app: Fields;
   phone: Fields;
@@ -37,6 +50,8 @@ export interface Link {
   intent?: { toApp: Partial<Fields>; toPhone: Partial<Fields> };
   /** The person has been asked about its vanished event, and nothing is deleted until they answer. */
   doubted?: true;
+  /** The schedule was deleted and the event stays. The link keeps it from being imported again. */
+  dismissed?: true;
 }
 
 export interface Choices {

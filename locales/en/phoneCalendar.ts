@@ -31,6 +31,12 @@ export default {
     changeMessage: 'The events that this phone exported there are removed. Your schedules stay in this app.',
     change: 'Take them out',
   },
+  eventGoesToo: 'Its event in the phone’s calendar is deleted too.',
+  dismiss: {
+    label: 'Remove from this app',
+    title: 'Remove from this app?',
+    message: '“{{title}}” will no longer show here. Your phone’s calendar is not changed.',
+  },
   calendar: { gone: 'A calendar that is no longer on this phone', unreadable: 'Hidden or unreadable, so not synced' },
   status: {
     last: 'Last synced',
@@ -58,7 +64,7 @@ export default {
     },
     leftover: {
       title: 'Remove from your phone?',
-      message: 'These exported events are no longer in this app.',
+      message: 'These events are no longer in this app.',
       delete: 'Remove from phone',
     },
     more: 'and {{total}} more',

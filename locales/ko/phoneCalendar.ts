@@ -33,6 +33,12 @@ export default {
     changeMessage: '이 휴대폰이 그곳에 내보낸 일정을 지워요. 앱의 일정은 그대로예요.',
     change: '일정 빼기',
   },
+  eventGoesToo: '휴대폰 캘린더에 있는 일정도 함께 지워져요.',
+  dismiss: {
+    label: '이 앱에서 지우기',
+    title: '이 앱에서 지울까요?',
+    message: '‘{{title}}’ 일정이 이 앱에서 사라져요. 휴대폰 캘린더는 그대로예요.',
+  },
   calendar: { gone: '이 휴대폰에 더 이상 없는 캘린더', unreadable: '숨겨져 있거나 읽을 수 없어 동기화하지 않아요' },
   status: {
     last: '마지막 동기화',
@@ -60,7 +66,7 @@ export default {
     },
     leftover: {
       title: '휴대폰에서도 지울까요?',
-      message: '내보냈던 아래 일정이 이제 앱에 없어요.',
+      message: '아래 일정이 이제 앱에 없어요.',
       delete: '휴대폰에서 지우기',
     },
     more: '외 {{total}}개',

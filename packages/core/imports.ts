@@ -8,7 +8,7 @@ export const IMPORTS_PER_BATCH = 200;
 
 const EXTERNAL_ID_LENGTH = 300;
 
-/** One item of `POST /imports`. It is carried out only on top of the version that it names. */
+/** One item of `POST /imports`. One that names a version is carried out only on top of it. */
 export const importItem = z.discriminatedUnion('action', [
   z.object({
     action: z.literal('save'),
@@ -20,6 +20,8 @@ export const importItem = z.discriminatedUnion('action', [
   }),
   /** Deletes a personal schedule because its event is gone or no longer imported, which no phone must pass on. */
   z.object({ action: z.literal('withdraw'), id: uuidField, baseUpdatedAt: instantField }),
+  /** Deletes a read-only import at a person's word. Its event stays, and is not imported again. */
+  z.object({ action: z.literal('dismiss'), id: uuidField }),
 ]);
 export type ImportItem = z.infer<typeof importItem>;
 
@@ -29,3 +31,12 @@ export const importAnswer = z.object({
   refusal: z.object({ code: z.string(), message: z.string(), field: z.string().optional() }).optional(),
 });
 export type ImportAnswer = z.infer<typeof importAnswer>;
+
+/** The answer to `POST /imports/deleted`. A schedule in neither list was withdrawn, lost, or is out of sight. */
+export const deletionsAnswer = z.object({
+  /** Deleted, and the caller's own event goes with it. */
+  items: z.array(z.string()),
+  /** Deleted, but that does not speak for the caller's event. Left out when empty. */
+  dismissed: z.array(z.string()).optional(),
+});
+export type DeletionsAnswer = z.infer<typeof deletionsAnswer>;

@@ -16,6 +16,12 @@ async function carryOut(write: Write, userId: string, item: ImportItem): Promise
   const row = await findRow(write.db, id);
   if (row && (row.ownerId !== userId || !(await canSee(write.db, userId, row)))) throw new ApiError('not_found');
   const standing = row && !row.deleted ? row : undefined;
+  if (item.action === 'dismiss') {
+    if (!standing) return gone;
+    if (!standing.readOnly) throw new ApiError('not_allowed', { message: 'Only a read-only import can be dismissed' });
+    await emptyRow(write, userId, standing);
+    return gone;
+  }
   const base = item.action === 'save' ? item.schedule.baseUpdatedAt : item.baseUpdatedAt;
   // The schedule has changed since the phone saw it, or this item has arrived before.
   if ((base ?? undefined) !== standing?.updatedAt) return standing ? scheduleOf(standing) : gone;
