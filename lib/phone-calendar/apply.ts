@@ -1,11 +1,14 @@
 // Carries out a plan. It can be cut off anywhere: the next pass reads both sides again and goes on from there.
 import { isApiError } from '@core/api-error';
-import { contentOf, type Schedule } from '@core/schedule';
-import { deleteSchedule, saveSchedule } from '../schedule/writes';
+import { contentOf } from '@core/schedule';
+import type { LocalOccurrence } from '../cache/occurrences';
+import { deleteOccurrence, saveOccurrence } from '../schedule/occurrence-writes';
+import { setOwnReminder } from '../schedule/reminder-writes';
 import { FIELD_NAMES, fieldsOf, notesWith, seeEvent, timesIn } from './fields';
 import { dropLinks, writeLinks } from './links';
 import { isEmpty, isWritable, linkOf, type Merge } from './merge';
 import type { Plan } from './plan';
+import { releaseOf } from './read-only';
 import type { Snapshot } from './snapshot';
 import type { SyncParts } from './take-snapshot';
 import type { Link } from './types';
@@ -19,6 +22,11 @@ export interface Tally {
 
 // Older than any schedule, so that the server judges the write to have lost and puts it in the Inbox.
 const LONG_AGO = '2000-01-01T00:00:00.000Z';
+
+/** The server will not take this change. Any other failure, being told to slow down too, stops the sync for a retry. */
+function isRefusal(error: unknown): boolean {
+  return isApiError(error) && error.status < 500 && error.status !== 429;
+}
 
 /** `refusedIds` carries the ids that the server refused from one pass to the next. */
 export async function applyPlan(
@@ -34,17 +42,18 @@ export async function applyPlan(
   const skip = (): undefined => void (tally.skipped += 1);
   const onPhone = <Result>(work: Promise<Result>): Promise<Result | undefined> => work.then(count, skip);
   const onServer = (work: Promise<unknown>): Promise<unknown> =>
-    work.then(count, (error: unknown) => (isApiError(error) && error.status < 500 ? skip() : Promise.reject(error)));
+    work.then(count, (error: unknown) => (isRefusal(error) ? skip() : Promise.reject(error)));
   const uploads: Upload[] = [];
 
   async function copyToPhone({ link, schedule, event, toPhone, lost }: Merge): Promise<void> {
     const { title, when, memo } = toPhone;
-    const marker = link.maker ? { scheduleId: schedule.id, person: snapshot.person, maker: link.maker } : null;
+    const marker = link.maker ? { scheduleId: schedule.key, person: snapshot.person, maker: link.maker } : null;
     const rewritesNotes = memo !== undefined || (marker && !event.marker && isWritable(snapshot, event));
     if (isEmpty(toPhone) && !rewritesNotes) return;
     if (!isEmpty(lost)) {
       const body = { ...contentWith(contentOf(schedule), lost), updatedAt: LONG_AGO };
-      await onServer(account.request('PUT', `/schedules/${schedule.id}`, body));
+      const path = `/schedules/${schedule.id}${schedule.date ? `/occurrences/${schedule.date}` : ''}`;
+      await onServer(account.request('PUT', path, body));
     }
     const written = await onPhone(
       device.update(event, {
@@ -63,16 +72,17 @@ export async function applyPlan(
   async function copyToApp({ link, schedule, event, toApp, readOnly }: Merge): Promise<void> {
     const { id } = schedule;
     const content = contentWith(contentOf(schedule), toApp);
-    if (link.maker || schedule.spaceId) {
+    if (link.maker || link.match?.of === 'schedule' || schedule.spaceId) {
       const edit = { id, content, savedAt: new Date().toISOString(), original: schedule };
-      if (!isEmpty(toApp)) await onServer(saveSchedule(account, edit));
+      if (!isEmpty(toApp)) await onServer(saveOccurrence(account, edit, 'one'));
     } else if (!isEmpty(toApp) || readOnly !== schedule.readOnly) {
-      uploads.push({ item: saveOf(id, content, originOf(event, readOnly), schedule) });
+      const { externalEventId, externalCalendarId } = link.match ? schedule : originOf(event, readOnly);
+      uploads.push({ item: saveOf(id, content, { externalEventId, externalCalendarId, readOnly }, schedule) });
     }
   }
 
-  async function exportOne(schedule: Schedule, calendarId: string): Promise<void> {
-    const { id: scheduleId, title } = schedule;
+  async function exportOne(schedule: LocalOccurrence, calendarId: string): Promise<void> {
+    const { key: scheduleId, title } = schedule;
     const { person, maker } = snapshot;
     const app = fieldsOf(schedule);
     const where = { eventId: '', calendarId, via: calendarId };
@@ -83,6 +93,10 @@ export async function applyPlan(
     if (event) await writeLinks(cache, [{ ...linkOf(scheduleId, seeEvent(event), calendarId, app), maker }]);
   }
 
+  function withdraw({ id, updatedAt }: LocalOccurrence): void {
+    uploads.push({ item: { action: 'withdraw', id, baseUpdatedAt: updatedAt } });
+  }
+
   await writeLinks(cache, plan.links);
   await dropLinks(cache, plan.unlink);
   for (const event of plan.removeEvents) await onPhone(device.remove(event));
@@ -91,15 +105,16 @@ export async function applyPlan(
     await copyToPhone(merge);
     await copyToApp(merge);
   }
-  for (const { id, spaceId, updatedAt } of plan.removeSchedules) {
-    if (spaceId) await onServer(deleteSchedule(account, id));
-    else uploads.push({ item: { action: 'withdraw', id, baseUpdatedAt: updatedAt } });
+  for (const schedule of plan.removeSchedules) {
+    if (schedule.spaceId || schedule.date) await onServer(deleteOccurrence(account, schedule, 'one'));
+    else withdraw(schedule);
   }
-  for (const schedule of plan.releaseSchedules) {
-    const { id, externalEventId, externalCalendarId } = schedule;
-    const origin = { externalEventId, externalCalendarId, readOnly: false };
-    uploads.push({ item: saveOf(id, contentOf(schedule), origin, schedule) });
+  for (const { spare, kept } of plan.folds) {
+    const minutes = spare.ownReminderMin === undefined ? spare.reminderMin : spare.ownReminderMin;
+    if (minutes !== null && kept.ownReminderMin === undefined) await setOwnReminder(account, kept.id, minutes);
+    withdraw(spare);
   }
+  uploads.push(...plan.releaseSchedules.map(releaseOf));
   const arrivals = plan.imports.map((event): [typeof event, boolean] => [event, !isWritable(snapshot, event)]);
   const all = [...uploads, ...(await newImports(account, arrivals, refusedIds))];
   const { invalid, refused } = await upload(account, all);

@@ -1,5 +1,6 @@
 // Decides when the phone's calendars are synced, and keeps what the screens say about it.
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { isApiError } from '@core/api-error';
 import { NetworkError } from '../api/client';
 import { phoneCalendars } from '../device/phone-calendar';
 import { onWake } from '../device/wake';
@@ -7,6 +8,7 @@ import type { Account } from '../sync/types';
 import { createMutex } from '../util/mutex';
 import { anyChosen, makerTag, NOTHING_CHOSEN, readChoices, writeChoices, type StoredChoices } from './choices';
 import { dropAllLinks } from './links';
+import { releaseLinkedImports } from './read-only';
 import { syncCalendars, type Report } from './sync';
 import type { Choices, PendingDeletion, DeletionDecision } from './types';
 
@@ -25,10 +27,10 @@ export interface CalendarSync {
   state: StoreApi<CalendarState>;
   /** The choices, once `change` has been made to them and stored. */
   loadChoices(change?: (choices: StoredChoices) => Partial<StoredChoices>): Promise<StoredChoices>;
-  /** What follows each fetch of changes. Only a lost connection fails the account's sync, which is then tried again. */
+  /** What follows each fetch of changes. Only a lost connection or a 429 fails the account's sync, which is then retried. */
   run(): Promise<void>;
   choose(change: (choices: Choices) => Partial<Choices>): Promise<void>;
-  /** For someone who took the permission away on purpose. Both sides stay as they are. */
+  /** For someone who took the permission away on purpose. Nothing is deleted, and read-only imports become editable. */
   endPaused(): Promise<void>;
   decideDeletions(pendingDeletions: readonly PendingDeletion[], decision: DeletionDecision): Promise<void>;
   watch(): () => void;
@@ -70,7 +72,7 @@ export function createCalendarSync(account: Account): CalendarSync {
       state.setState({ ...report, failure: null, decisions: new Map(later) });
       await loadChoices((now) => ({ syncedAt: Date.now(), ...(now === choices && { untidy }) }));
     } catch (failure) {
-      if (failure instanceof NetworkError) throw failure;
+      if (failure instanceof NetworkError || (isApiError(failure) && failure.status === 429)) throw failure;
       state.setState({ failure });
     }
   }
@@ -81,6 +83,7 @@ export function createCalendarSync(account: Account): CalendarSync {
   }
 
   async function endPaused(): Promise<void> {
+    await releaseLinkedImports(account);
     await dropAllLinks(account.cache);
     await loadChoices(() => NOTHING_CHOSEN);
     state.setState({ paused: false, pendingDeletions: [] });

@@ -9,7 +9,7 @@ import type { Fields, Marker, SeenEvent } from './types';
 
 export const FIELD_NAMES = ['title', 'when', 'memo'] as const;
 
-const MARKERS = /\s*\[family-calendar:([0-9a-f-]{36}):([0-9a-f]{8}):([0-9a-f]{8})\]/g;
+const MARKERS = /\s*\[family-calendar:([0-9a-f-]{36}(?:_[\d-]{10})?):([0-9a-f]{8}):([0-9a-f]{8})\]/g;
 const STAND_IN_TITLES = [en.untitled, ko.untitled];
 
 export function tagOf(uuid: string): string {
@@ -61,4 +61,9 @@ export function sameFields(a: Fields, b: Fields): boolean {
 /** Equal for two things that a person would call the same event. */
 export function likenessOf({ title, when }: Fields): string {
   return `${when} ${title}`;
+}
+
+/** One may be the other, moved or renamed. */
+export function isAkin(a: Fields, b: Fields): boolean {
+  return a.title === b.title || a.when === b.when;
 }

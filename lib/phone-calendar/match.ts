@@ -1,12 +1,11 @@
 // Finds each link's event: by marker, then by id and content together, since an id may change or pass to another event.
 import { DAY_MS } from '@core/days';
-import { fieldsOf, likenessOf, timesIn } from './fields';
+import { fieldsOf, isAkin, likenessOf, timesIn } from './fields';
 import { inWindow, type Snapshot } from './snapshot';
-import type { Link, SeenEvent } from './types';
+import type { Fields, Link, SeenEvent } from './types';
 
 export interface Matches {
-  /** By schedule id. */
-  linked: Map<string, SeenEvent>;
+  linked: Map<Link, SeenEvent>;
   /** Every marked event, by schedule id. */
   marked: Map<string, SeenEvent[]>;
   /** Unmarked events that no link claims. */
@@ -44,13 +43,15 @@ export function foremostCopy(
   return own.sort((a, b) => (rank(a) < rank(b) ? -1 : 1))[0];
 }
 
+/** Close enough to be one occurrence of a series, before and after a move. */
+export function isNearby(a: Fields, b: Fields): boolean {
+  return Math.abs(Date.parse(timesIn(a.when).start) - Date.parse(timesIn(b.when).start)) < FURTHEST_OCCURRENCE_MOVE_MS;
+}
+
 function mayBeSame(snapshot: Snapshot, link: Link, { fields, repeats }: SeenEvent): boolean {
-  const { title, when } = link.phone;
-  if (link.repeats && repeats) {
-    const moved = Date.parse(timesIn(fields.when).start) - Date.parse(timesIn(when).start);
-    return when === fields.when || (inWindow(snapshot, link.phone) && Math.abs(moved) < FURTHEST_OCCURRENCE_MOVE_MS);
-  }
-  return (!link.maker && inWindow(snapshot, link.phone)) || title === fields.title || when === fields.when;
+  const current = inWindow(snapshot, link.phone);
+  if (link.repeats && repeats) return link.phone.when === fields.when || (current && isNearby(link.phone, fields));
+  return (!link.maker && current) || isAkin(link.phone, fields);
 }
 
 export function matchEvents(snapshot: Snapshot): Matches {
@@ -59,18 +60,18 @@ export function matchEvents(snapshot: Snapshot): Matches {
     snapshot.events.filter(({ marker }) => marker),
     ({ marker }) => marker!.scheduleId,
   );
-  const linked = new Map<string, SeenEvent>();
+  const linked = new Map<Link, SeenEvent>();
   for (const link of snapshot.links) {
     const copy = link.maker && foremostCopy(snapshot, marked.get(link.scheduleId), link);
-    if (copy) linked.set(link.scheduleId, copy);
+    if (copy) linked.set(link, copy);
   }
 
-  let waiting = snapshot.links.filter(({ scheduleId }) => !linked.has(scheduleId));
+  let waiting = snapshot.links.filter((link) => !linked.has(link));
   function pair(ofLink: (link: Link) => string | undefined, ofEvent: (event: SeenEvent) => string): void {
     const groups = groupedBy(waiting.length > 0 ? free : [], ofEvent);
     waiting = waiting.filter((link) => {
       const event = groups.get(ofLink(link) ?? '')?.find((each) => free.has(each) && mayBeSame(snapshot, link, each));
-      if (event && free.delete(event)) linked.set(link.scheduleId, event);
+      if (event && free.delete(event)) linked.set(link, event);
       return !event;
     });
   }
@@ -87,6 +88,10 @@ export function matchEvents(snapshot: Snapshot): Matches {
   // What is left has changed. The earliest choose first, so that a series that moved keeps its order.
   waiting.sort((a, b) => (a.phone.when < b.phone.when ? -1 : 1));
   // An export never claims an unmarked event by likeness alone: that one is the person's own.
+  pair(
+    (link) => (link.maker ? undefined : link.calendarId + likenessOf(link.phone)),
+    (event) => event.calendarId + likeness(event),
+  );
   pair((link) => (link.maker ? undefined : likenessOf(link.phone)), likeness);
   pair(scheduleLikeness, likeness);
   pair(

@@ -4,6 +4,7 @@ import type { ImportAnswer } from '@core/imports';
 import { contentOf, type Schedule } from '@core/schedule';
 import { selectSchedules, storeSchedules } from '../cache/schedules';
 import type { Account } from '../sync/types';
+import { LINKED_ID } from './links';
 import { saveOf, upload, type Upload } from './upload';
 
 /** Makes it an ordinary schedule. */
@@ -16,7 +17,7 @@ export function releaseOf(schedule: Schedule): Upload {
 export async function releaseLinkedImports(account: Account): Promise<void> {
   const linked = await selectSchedules(
     account.cache,
-    'SELECT json FROM schedules WHERE id IN (SELECT substr(scheduleId, 1, 36) FROM phone_links)',
+    `SELECT json FROM schedules WHERE id IN (SELECT ${LINKED_ID} FROM phone_links)`,
   );
   await upload(account, linked.filter(({ readOnly }) => readOnly).map(releaseOf));
 }

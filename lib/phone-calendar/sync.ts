@@ -14,8 +14,9 @@ export interface Report {
   untidy: boolean;
 }
 
-// The longest chain is an edit, its event's removal from the old target, the unlinking, the new export and a last look.
-const MOST_PASSES = 5;
+// The longest chain is an edit that makes two schedules alike, the fold, the unlinking, the match with the removal of an
+// export, its unlinking and a last look.
+const MOST_PASSES = 6;
 
 /** Call it only just after a fetch has finished, and before the next begins: the cache must be whole. */
 export async function syncCalendars(parts: SyncParts): Promise<Report> {

@@ -1,9 +1,9 @@
 // Reads both sides for one pass, and looks further for any linked event that the window does not hold.
 import { DAY_MS, localDayOf } from '@core/days';
-import { IMPORTS_PER_BATCH } from '@core/imports';
-import { schedulesNear, selectSchedules } from '../cache/schedules';
+import { findOccurrences, occurrencesNear } from '../cache/occurrences';
 import type { PhoneCalendars } from '../device/ports/calendars';
 import type { Account } from '../sync/types';
+import { findDeletions } from './deletions';
 import { seeEvent, tagOf } from './fields';
 import { readLinks } from './links';
 import { matchEvents, type MatchedSnapshot } from './match';
@@ -26,8 +26,7 @@ const [SEARCH_BACK_MS, SEARCH_AHEAD_MS] = [365 * DAY_MS, 3 * 365 * DAY_MS];
 function unfoundIn(snapshot: MatchedSnapshot): Link[] {
   const { linked } = snapshot.matches;
   return snapshot.links.filter((link) => {
-    if (linked.has(link.scheduleId) || isResting(snapshot, link) || (!link.maker && isLeaving(snapshot, link)))
-      return false;
+    if (linked.has(link) || isResting(snapshot, link) || (!link.maker && isLeaving(snapshot, link))) return false;
     const asked = link.doubted && !snapshot.decisions.has(link.scheduleId);
     return !asked && snapshot.calendars.get(link.calendarId)?.visible;
   });
@@ -61,17 +60,6 @@ async function lookFurther(snapshot: MatchedSnapshot, device: PhoneCalendars): P
   snapshot.matches = matchEvents(snapshot);
 }
 
-async function askWhoDeleted(snapshot: Snapshot, account: Account): Promise<void> {
-  const ids = snapshot.links.flatMap(({ maker, scheduleId }) =>
-    maker || snapshot.schedules.has(scheduleId) ? [] : scheduleId,
-  );
-  while (ids.length > 0) {
-    const items = ids.splice(0, IMPORTS_PER_BATCH);
-    const deleted = await account.request<{ items: string[] }>('POST', '/imports/deleted', { items });
-    for (const id of deleted.items) snapshot.deletedByHand.add(id);
-  }
-}
-
 export async function takeSnapshot({ account, device, ...settings }: SyncParts): Promise<MatchedSnapshot> {
   const now = Date.now();
   const [fromMs, toMs] = [now - BACK_MS - MARGIN_MS, now + AHEAD_MS + MARGIN_MS];
@@ -88,12 +76,12 @@ export async function takeSnapshot({ account, device, ...settings }: SyncParts):
 
   const markedIds = events.flatMap(({ marker }) => marker?.scheduleId ?? []);
   const eventIds = events.flatMap(({ id, repeats }) => (repeats ? [] : id));
-  const links = await readLinks(account.cache, { fromMs, chosenIds, eventIds, scheduleIds: markedIds });
-  const near = await schedulesNear(account.cache, localDayOf(fromMs), localDayOf(toMs));
-  const schedules = new Map(near.map((schedule) => [schedule.id, schedule]));
-  const farIds = [...markedIds, ...links.map(({ scheduleId }) => scheduleId)].filter((id) => !schedules.has(id));
-  const byId = 'SELECT json FROM schedules WHERE id IN (SELECT value FROM json_each(?))';
-  for (const far of await selectSchedules(account.cache, byId, JSON.stringify(farIds))) schedules.set(far.id, far);
+  const near = await occurrencesNear(account.cache, localDayOf(fromMs), localDayOf(toMs));
+  const scheduleIds = [...markedIds, ...near.flatMap(({ key, date }) => (date ? key : []))];
+  const links = await readLinks(account.cache, { fromMs, chosenIds, eventIds, scheduleIds });
+  const schedules = new Map(near.map((schedule) => [schedule.key, schedule]));
+  const farKeys = [...markedIds, ...links.map(({ scheduleId }) => scheduleId)].filter((key) => !schedules.has(key));
+  for (const far of await findOccurrences(account.cache, farKeys)) schedules.set(far.key, far);
 
   const { household } = account.state.getState();
   const sides = {
@@ -102,11 +90,11 @@ export async function takeSnapshot({ account, device, ...settings }: SyncParts):
     links,
     schedules,
     unsearched: new Set<string>(),
-    deletedByHand: new Set<string>(),
+    deletions: new Map(),
   };
   const found: Snapshot = { ...settings, ...sides, now, household, person: tagOf(account.userId) };
   const snapshot = { ...found, matches: matchEvents(found) };
   await lookFurther(snapshot, device);
-  await askWhoDeleted(snapshot, account);
+  snapshot.deletions = await findDeletions(account, snapshot);
   return snapshot;
 }

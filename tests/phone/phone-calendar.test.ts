@@ -56,6 +56,7 @@ async function comeBack() {
 }
 
 const titlesOf = async (person: Person) => (await schedulesOf(person)).map(({ title }) => title).sort();
+const writes = () => [phoneCalendar.writes, network.count(/^(POST|PUT|DELETE) \/(imports|schedules)/)];
 const titlesOnPhone = () => phoneCalendar.events.map(({ title }) => title).sort();
 
 test('check 12: denied permission is explained with a link to Settings, and no sync runs', async () => {
@@ -103,7 +104,6 @@ test('C15, C17: an all-day export keeps its day, and a calendar that is both end
       : { startDate: '2027-03-01T00:00:00.000Z', endDate: '2027-03-02T00:00:00.000Z', timeZone: 'UTC' }),
   });
 
-  const writes = () => [phoneCalendar.writes, network.count(/^(POST|PUT|DELETE) \/(imports|schedules)/)];
   const before = writes();
   await comeBack();
   await app.kill();
@@ -324,4 +324,108 @@ test('a viewer’s edit or deletion is put back, and a removed member’s export
   await mina.call('DELETE', `/spaces/${space.id}/members/${jun.user.id}`);
   await comeBack();
   expect(phoneCalendar.events).toEqual([]);
+});
+
+test('C49: an appointment already on both sides stays one on each, whichever side moves or deletes it', async () => {
+  const mina = await makePerson();
+  const inDays = (days: number) => hourFrom(Date.now() + days * DAY_MS);
+  const [dentist, vet] = [addEvent('Dentist'), addEvent('Vet')];
+  addEvent('Imported');
+  const written = await makeSchedule(mina, { title: 'Dentist', ...inDays(1) });
+  await makeSchedule(mina, { title: 'Vet', ...inDays(1) });
+  await turnOn(mina, { from: 'Household', to: 'Household' });
+  const { start, end } = inDays(2);
+  Object.assign(vet, { startDate: start, endDate: end });
+  await editSchedule(mina, written, { start, end });
+  await comeBack();
+  const all = ['Dentist', 'Imported', 'Vet'];
+  expect([await titlesOf(mina), titlesOnPhone(), dentist.startDate]).toEqual([all, all, start]);
+  const schedules = await schedulesOf(mina);
+  expect(schedules.find(({ title }) => title === 'Vet')).toMatchObject({ start });
+
+  for (const { id } of schedules.filter(({ title }) => title !== 'Vet')) {
+    await app.open(`/schedule/${id}`);
+    await tap(/^Delete/);
+    await see(/Its event in the phone’s calendar is deleted too/);
+    await tap('Delete');
+  }
+  phoneCalendar.events = phoneCalendar.events.filter((event) => event !== vet);
+  await comeBack();
+  await comeBack();
+  expect([await titlesOf(mina), titlesOnPhone()]).toEqual([['Imported'], ['Imported']]);
+});
+
+test('C52: a series that moved while the phone had no links is not doubled, and no import is beyond deleting', async () => {
+  const mina = await makePerson();
+  const series = addEvent('Swimming', 1, { weeks: 6 });
+  await turnOn(mina, { from: 'Household' });
+  await app.uninstall();
+  const { start, end } = hourFrom(Date.now() + 10 * DAY_MS);
+  Object.assign(series, { startDate: start, endDate: end, weeks: 4 });
+  await turnOn(mina, { from: 'Household' });
+  const swims = (await schedulesOf(mina)).sort((a, b) => a.start.localeCompare(b.start));
+  expect(swims.map((swim) => (Date.parse(swim.start) - Date.now()) / DAY_MS)).toEqual([10, 17, 24, 31]);
+
+  await app.open(`/schedule/${swims.pop()!.id}`);
+  await tap('Remove from this app');
+  await tap('Delete');
+  await comeBack();
+  expect(await schedulesOf(mina)).toHaveLength(3);
+
+  phoneCalendar.permission = 'denied';
+  await comeBack();
+  await tap('Turn calendar sync off');
+  for (const { id } of swims) await mina.call('DELETE', `/schedules/${id}`);
+  expect([await schedulesOf(mina), phoneCalendar.writes]).toEqual([[], 0]);
+});
+
+test('R21: of an exported series, only the occurrence that is moved or deleted on the phone changes', async () => {
+  const mina = await makePerson();
+  const series = await makeSchedule(mina, { title: 'Piano', repeat: { rule: 'FREQ=WEEKLY', timeZone: 'Asia/Seoul' } });
+  await turnOn(mina, { from: 'Household', to: 'Household' });
+  const events = [...phoneCalendar.events].sort((a, b) => a.startDate.localeCompare(b.startDate));
+  expect([events.length, events.at(-1)!.startDate]).toEqual([53, '2028-02-29T06:00:00.000Z']);
+
+  const moved = hourFrom('2027-03-10T17:00');
+  Object.assign(events[1]!, { startDate: moved.start, endDate: moved.end });
+  phoneCalendar.events = events.filter((event) => event !== events[2]);
+  await comeBack();
+  const march = await mina.call('GET', `/schedules/${series.id}/occurrences?from=2027-03-01&to=2027-03-24`);
+  expect(march.items).toMatchObject([
+    { date: '2027-03-02', start: series.start },
+    { date: '2027-03-09', start: moved.start },
+    { date: '2027-03-23', start: '2027-03-23T06:00:00.000Z' },
+  ]);
+  expect(await schedulesOf(mina)).toEqual([series]);
+
+  const before = writes();
+  for (let syncs = 0; syncs < 3; syncs += 1) await comeBack();
+  expect([writes(), phoneCalendar.events.length]).toEqual([before, 52]);
+
+  await clock.sleep(7 * DAY_MS);
+  await editSchedule(mina, series, { title: 'Violin' });
+  await comeBack();
+  expect(titlesOnPhone()).toEqual(Array(53).fill('Violin'));
+  await mina.call('DELETE', `/schedules/${series.id}`);
+  await comeBack();
+  expect(phoneCalendar.events).toEqual([]);
+});
+
+test('an import that the server tells to slow down is sent again by itself', async () => {
+  const [mina, send] = [await makePerson(), fetch];
+  const slowDown = {
+    ok: false,
+    status: 429,
+    json: async () => ({ code: 'rate_limited', message: 'Too many requests' }),
+  };
+  let limited = true;
+  globalThis.fetch = async (url, init) =>
+    limited && String(url).endsWith('/imports') ? (slowDown as Response) : send(url, init);
+  addEvents(2);
+  await turnOn(mina, { from: 'Household' });
+  expect(await titlesOf(mina)).toEqual([]);
+  limited = false;
+  await clock.advance(10_000);
+  await seeNo(/did not finish|could not be synced/);
+  expect(await titlesOf(mina)).toEqual(titlesOnPhone());
 });

@@ -34,3 +34,25 @@ export function pretendCalendars(...ids: string[]) {
   };
   return Object.assign(store, { device });
 }
+
+type Calendars = ReturnType<typeof pretendCalendars>;
+
+/** A calendar account on two phones, which have ids of their own. They learn each other's changes only when it is called. */
+export function calendarAccount(first: Calendars, second: Calendars) {
+  let pairs: { ids: [string, string]; agreed: PhoneEvent }[] = [];
+  return function exchange() {
+    pairs = pairs.filter(({ ids, agreed }) => {
+      const [a, b] = [first.events.get(ids[0]), second.events.get(ids[1])];
+      if (!a || !b) return void [first.events.delete(ids[0]), second.events.delete(ids[1])];
+      for (const name of ['title', 'notes', 'start', 'end'] as const)
+        a[name] = b[name] = agreed[name] = a[name] === agreed[name] ? b[name] : a[name];
+      return true;
+    });
+    for (const [side, from, to] of [[0, first, second] as const, [1, second, first] as const]) {
+      for (const event of [...from.events.values()].filter(({ id }) => !pairs.some(({ ids }) => ids[side] === id))) {
+        const { id } = to.add(event);
+        pairs.push({ ids: side ? [id, event.id] : [event.id, id], agreed: { ...event } });
+      }
+    }
+  };
+}

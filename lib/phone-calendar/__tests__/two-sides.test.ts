@@ -1,73 +1,20 @@
 // A phone's calendars and the real server, edited at random with interruptions, changing ids and a changing target.
-import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
-import { DAY_MS, HOUR_MS } from '@core/days';
-import { contentOf, type Schedule } from '@core/schedule';
 import { startServer, type RunningServer } from '../../../apps/server/start';
 import { NetworkError } from '../../api/client';
-import { FAULTS, signIn, simulatedDevice } from '../../sync/__tests__/simulated-device';
+import { FAULTS } from '../../sync/__tests__/simulated-device';
 import { fieldsOf, seeEvent } from '../fields';
-import { syncCalendars } from '../sync';
-import type { PhoneCalendars } from '../../device/ports/calendars';
-import type { Choices, DeletionDecision } from '../types';
-import { pretendCalendars } from './pretend-calendars';
+import { dyingAfter, eventOf, hourOn, killedSync, phoneWith, type Phone } from './syncing-phone';
 
 let mockServer: RunningServer;
 jest.mock('../../device/server-address', () => ({ serverAddress: () => `http://localhost:${mockServer.port}` }));
 jest.mock('../../device/language', () => ({ deviceLanguage: () => 'en' }));
+jest.mock('../../device/ids', () => ({ freshId: () => crypto.randomUUID() }));
 
 beforeAll(async () => {
   mockServer = await startServer({ local: true, databaseUrl: ':memory:' });
 });
 afterAll(() => mockServer.close());
-
-const TODAY = Math.floor(Date.now() / DAY_MS) * DAY_MS;
-const hourOn = (day: number) => ({
-  start: new Date(TODAY + day * DAY_MS).toISOString(),
-  end: new Date(TODAY + day * DAY_MS + HOUR_MS).toISOString(),
-  allDay: false,
-});
-const eventOf = (title: string, day = 1, notes = '') => ({
-  calendarId: 'a',
-  title,
-  notes,
-  ...hourOn(day),
-  repeats: false,
-});
-
-async function phoneWith(calendars = pretendCalendars('a', 'b'), subject: string = randomUUID()) {
-  const phone = await simulatedDevice(await signIn(subject));
-  const maker = randomUUID().slice(0, 8);
-  const choices: Choices = { importIds: ['a'], exportId: 'a' };
-  const write = (id: string, body: object) =>
-    phone.ask('PUT', `/schedules/${id}`, { ...body, updatedAt: new Date().toISOString() });
-  return Object.assign(phone, {
-    calendars,
-    choices,
-    subject,
-    async sync(device = calendars.device, decisions = new Map<string, DeletionDecision>()) {
-      await phone.account.sync();
-      const { failure } = phone.account.state.getState();
-      if (failure) throw failure;
-      return syncCalendars({ ...choices, account: phone.account, device, maker, decisions });
-    },
-    schedules: async (): Promise<Schedule[]> => (await phone.ask('GET', '/schedules')).items,
-    add: (title: string, day = 1) => write(randomUUID(), { title, ...hourOn(day) }),
-    edit: (schedule: Schedule, change: object) =>
-      write(schedule.id, { ...contentOf(schedule), ...change, baseUpdatedAt: schedule.updatedAt }),
-  });
-}
-
-/** The same calendars, for an app that is killed just after its nth write has reached them. */
-function dyingAfter(writes: number, device: PhoneCalendars, die: () => void): PhoneCalendars {
-  const counted =
-    (work: (...args: any[]) => Promise<any>) =>
-    async (...args: any[]) => {
-      const result = await work(...args);
-      return writes-- > 0 ? result : new Promise(() => die());
-    };
-  return { ...device, create: counted(device.create), update: counted(device.update), remove: counted(device.remove) };
-}
 
 const ACTIONS = [
   ...(['addHere', 'addThere', 'editHere', 'editThere', 'sync'] as const).flatMap((action) => [action, action]),
@@ -104,12 +51,7 @@ test('random edits on both sides converge, with no duplicate and no deletion tha
       if (action === 'renumber') calendars.renumber();
       if (action === 'retarget') phone.choices.exportId = ['a', 'b', null][pick % 3]!;
       if (action === 'sync') await phone.sync();
-      if (action === 'killedSync') {
-        await new Promise<unknown>((end, fail) =>
-          phone.sync(dyingAfter(pick % 3, calendars.device, () => end(null))).then(end, fail),
-        );
-        await phone.restart();
-      }
+      if (action === 'killedSync') await killedSync(phone, pick % 3);
       if (action === 'cutSync') {
         phone.faults = [...Array(1 + (pick % 2)).fill('none'), FAULTS[pick % 3]];
         await phone.sync().catch((error) => expect(error).toBeInstanceOf(NetworkError));
@@ -235,8 +177,7 @@ test.each(['before', 'after'])(
 );
 
 describe('events deleted while the phone had no links', () => {
-  const titlesOf = async (phone: Awaited<ReturnType<typeof phoneWith>>) =>
-    (await phone.schedules()).map(({ title }) => title).sort();
+  const titlesOf = async (phone: Phone) => (await phone.schedules()).map(({ title }) => title).sort();
 
   test('are asked about once, and one that comes back is linked again', async () => {
     const before = await phoneWith();

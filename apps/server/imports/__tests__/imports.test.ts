@@ -68,3 +68,24 @@ test('only a person’s deletion is reported, and only to the importer; a withdr
   expect(await dad.ok('POST', '/imports/deleted', { items })).toEqual({ items: [] });
   expect(await send(mum, saves[1])).toMatchObject([{ schedule: { title: 'Dentist', externalEventId: '7' } }]);
 });
+
+test('only its importer dismisses an import, only a read-only one, and that never speaks for the event', async () => {
+  const { mum, dad } = await server.family();
+  const [fixed, editable] = [save(mum), { ...save(mum), readOnly: false }];
+  await send(mum, fixed, editable);
+  const dismissals = [fixed, fixed, editable].map(({ id }) => ({ action: 'dismiss', id }));
+  expect(await send(dad, ...dismissals)).toMatchObject(Array(3).fill({ refusal: { code: 'not_found' } }));
+  const gone = { schedule: { id: fixed.id, deleted: true } };
+  expect(await send(mum, ...dismissals)).toMatchObject([gone, gone, { refusal: { code: 'not_allowed' } }]);
+  expect(await mum.ok('POST', '/imports/deleted', { items: [fixed.id] })).toEqual({ items: [], dismissed: [fixed.id] });
+});
+
+test('a matched schedule speaks only for the event of whoever deleted it, and an outsider learns nothing', async () => {
+  const { mum, dad, spaceId } = await server.family();
+  const { id } = await mum.add({ spaceId });
+  await dad.ok('DELETE', `/schedules/${id}`);
+  const askers = [dad, mum, await server.visitor.signIn()];
+  expect(
+    await Promise.all(askers.map((by) => by.ok('POST', '/imports/deleted', { items: [id], matched: true }))),
+  ).toEqual([{ items: [id] }, { items: [], dismissed: [id] }, { items: [] }]);
+});
