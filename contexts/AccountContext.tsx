@@ -1,14 +1,18 @@
 // Opens the signed-in account and keeps it and its notifications up to date. It draws nothing, so it can sit outside the lock.
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { localDayOf, shiftDay } from '@core/days';
+import { daysQuery } from '@/lib/calendar/days-query';
 import { followSystemZone } from '@/lib/device/zone';
 import type { OpenAccount } from '@/lib/runtime/open-account';
 import { CalendarViewProvider } from './CalendarViewContext';
 import { useSession, useRuntime } from './RuntimeContext';
+import { openQueries } from './queries';
 
 interface Opening {
   account?: OpenAccount;
+  queries?: QueryClient;
   error?: unknown;
   retry(): void;
 }
@@ -20,24 +24,27 @@ export function AccountProvider({ children }: { children: ReactNode }): ReactNod
   const { accounts } = useRuntime();
   const token = useSession().record?.token;
   const [attempt, setAttempt] = useState(0);
-  const [result, setResult] = useState<{ token: string; account?: OpenAccount; error?: unknown }>();
+  const [result, setResult] = useState<Omit<Opening, 'retry'> & { token: string }>();
 
   useEffect(() => {
     if (!token) return;
     let wanted = true;
-    let stops: (() => void)[] = [];
+    let stop: (() => void) | undefined;
     accounts.current().then(
-      (account) => {
+      async (account) => {
         if (!wanted || !account) return;
-        // With only the tabs open, no form holds anything typed.
-        stops = [account.watch(), followSystemZone(() => !router.canDismiss())];
-        setResult({ token, account });
+        const { queries, close } = openQueries(account);
+        stop = close;
+        // With Home's days read first, Home is drawn once, and does not queue for the cache behind the sync.
+        const today = localDayOf(Date.now());
+        await queries.prefetchQuery(daysQuery(account, today, shiftDay(today, 1)));
+        if (wanted) setResult({ token, account, queries });
       },
       (error: unknown) => wanted && setResult({ token, error }),
     );
     return () => {
       wanted = false;
-      stops.forEach((stop) => stop());
+      stop?.();
     };
   }, [accounts, token, attempt]);
 
@@ -45,6 +52,12 @@ export function AccountProvider({ children }: { children: ReactNode }): ReactNod
     () => ({ ...(result?.token === token && result), retry: () => setAttempt((count) => count + 1) }),
     [result, token],
   );
+
+  const { account } = opening;
+  useEffect(() => account?.watch(), [account]);
+  // With only the tabs open, no form holds anything typed.
+  useEffect(() => account && followSystemZone(() => !router.canDismiss()), [account]);
+
   return <OpeningContext value={opening}>{children}</OpeningContext>;
 }
 
@@ -53,36 +66,11 @@ export function useAccountOpening(): Opening {
   return useContext(OpeningContext)!;
 }
 
-/** Gives the screens an open account, and queries that are read again when their subject (the key's first part) changes. */
+/** Gives the screens an open account and its queries. */
 export function AccountScope({ account, children }: { account: OpenAccount; children: ReactNode }): ReactNode {
-  const [queries] = useState(() => {
-    const options = { networkMode: 'always', retry: false } as const;
-    return new QueryClient({ defaultOptions: { queries: { ...options, staleTime: Infinity }, mutations: options } });
-  });
-
-  useEffect(() => {
-    const stops = [
-      account.onChange((subject) => {
-        const queryKey = [subject];
-        // What is off screen is forgotten, so a screen never opens on data that is known to be old.
-        queries.removeQueries({ queryKey, predicate: (query) => query.getObserversCount() === 0 });
-        // Invalidating alone would let a first read that began before the change stand.
-        void queries.cancelQueries({ queryKey }).then(() => queries.invalidateQueries({ queryKey }));
-      }),
-      account.state.subscribe(({ offline }, before) => {
-        if (offline || !before.offline) return;
-        void queries.invalidateQueries({ predicate: ({ state }) => state.status === 'error' });
-      }),
-    ];
-    return () => {
-      stops.forEach((stop) => stop());
-      queries.clear();
-    };
-  }, [account, queries]);
-
   return (
     <AccountContext value={account}>
-      <QueryClientProvider client={queries}>
+      <QueryClientProvider client={useAccountOpening().queries!}>
         <CalendarViewProvider>{children}</CalendarViewProvider>
       </QueryClientProvider>
     </AccountContext>

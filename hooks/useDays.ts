@@ -1,64 +1,52 @@
 // The schedules of the days on screen, read from the cache.
-import { replaceEqualDeep, useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useCallback, useMemo } from 'react';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
+import { useEffect, useMemo, useReducer } from 'react';
 import { useAccount } from '@/contexts/AccountContext';
-import { occurrencesNear } from '@/lib/cache/occurrences';
+import { daysQuery } from '@/lib/calendar/days-query';
 import { passesFilter, type ScheduleFilter } from '@/lib/calendar/filter';
-import { placeOnDays, type PlacedSchedule } from '@/lib/calendar/placed';
-import type { Account } from '@/lib/sync/types';
+import type { PlacedSchedule } from '@/lib/calendar/placed';
 import { useAccountState } from './useHousehold';
 import { useZoneOffset } from './useNow';
 import type { Remote } from './useRemote';
 
-interface DaysQuery {
-  queryKey: QueryKey;
-  queryFn(): Promise<PlacedSchedule[]>;
+export interface Days extends Remote<PlacedSchedule[]> {
+  /** False until the first sync has ended. A day that holds nothing may not be called empty before then. */
+  whole: boolean;
 }
 
-function daysQuery({ cache }: Account, from: string, to: string, zone: number): DaysQuery {
-  return {
-    queryKey: ['schedules', 'days', from, to, zone],
-    queryFn: async () => placeOnDays(await occurrencesNear(cache, from, to), from, to),
-  };
-}
-
-/** Keeps the objects of unchanged schedules even where they have moved in the list, so that only changed rows redraw. */
-function keepUnchanged(before: unknown, after: unknown): unknown {
-  if (!before) return after;
-  const known = new Map((before as PlacedSchedule[]).map((placed) => [placed.schedule.key, placed]));
-  const kept = (after as PlacedSchedule[]).map((placed) => replaceEqualDeep(known.get(placed.schedule.key), placed));
-  const same = kept.length === known.size && kept.every((placed, index) => placed === (before as unknown[])[index]);
-  return same ? before : kept;
-}
-
-/** Until the first sync has ended, days that hold nothing count as still loading. */
-export function useDays(from: string, to: string, filter: ScheduleFilter = 'all'): Remote<PlacedSchedule[]> {
+export function useDays(from: string, to: string, filter: ScheduleFilter = 'all'): Days {
   const account = useAccount();
-  const settled = useAccountState(({ loaded }) => loaded);
-  const failure = useAccountState(({ loaded, failure }) => (loaded ? null : failure));
+  const navigation = useNavigation();
+  const queries = useQueryClient();
+  const loaded = useAccountState((state) => state.loaded);
+  const failure = useAccountState((state) => (state.loaded ? null : state.failure));
+  const zone = useZoneOffset();
+  const query = useMemo(() => daysQuery(account, from, to, zone), [account, from, to, zone]);
+
+  // A screen that is out of sight draws its changes once, when it is seen again.
   const { data, error, refetch } = useQuery({
-    ...daysQuery(account, from, to, useZoneOffset()),
-    structuralSharing: keepUnchanged,
-    // A screen that is out of sight stays up to date, and draws the changes once, when it is seen again.
-    notifyOnChangeProps: useIsFocused() ? ['data', 'error'] : [],
+    ...query,
+    notifyOnChangeProps: () => (navigation.isFocused() ? ['data', 'error'] : []),
   });
-  const read = settled || data?.length ? data : undefined;
+  const [, redraw] = useReducer((count) => count + 1, 0);
+  useEffect(() => {
+    function catchUp(): void {
+      const state = queries.getQueryState(query.queryKey);
+      if (navigation.isFocused() && (state?.data !== data || state?.error !== error)) redraw();
+    }
+    catchUp();
+    return navigation.addListener('focus', catchUp);
+  }, [navigation, queries, query, data, error]);
+
+  const read = loaded || data?.length ? data : undefined;
   return useMemo(
     () => ({
       data: read?.filter(({ schedule }) => passesFilter(schedule, filter, account.userId)),
+      whole: loaded,
       error: error ?? failure,
       retry: () => void Promise.all([refetch(), account.sync()]),
     }),
-    [read, error, failure, refetch, filter, account],
-  );
-}
-
-/** The result reads days ahead of the screen that will show them. */
-export function useReadAhead(): (from: string, to: string) => void {
-  const [account, queries, zone] = [useAccount(), useQueryClient(), useZoneOffset()];
-  return useCallback(
-    (from, to) => void queries.prefetchQuery(daysQuery(account, from, to, zone)),
-    [account, queries, zone],
+    [read, loaded, error, failure, refetch, filter, account],
   );
 }

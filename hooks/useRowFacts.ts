@@ -1,14 +1,15 @@
 // What a row says of a schedule on one day, on Home and in the Calendar alike.
-import { useTranslation } from 'react-i18next';
+import type { TFunction } from 'i18next';
 import { givenNameOf } from '@core/names';
 import { reminderFor } from '@core/reminder';
 import type { ReminderMinutes } from '@core/schedule';
 import { useAccount } from '@/contexts/AccountContext';
+import { usePalette } from '@/contexts/ThemeContext';
 import type { PlacedSchedule } from '@/lib/calendar/placed';
 import { timesOnDay, type TimesOnDay } from '@/lib/calendar/wording';
 import { reminderPhrase } from '@/lib/schedule/wording';
 import { useSpace } from './useHousehold';
-import { useSpaceLook, type SpaceLook } from './useSpaceLook';
+import { spaceLook, type SpaceLook } from './useSpaceLook';
 
 export interface RowFacts {
   times: TimesOnDay;
@@ -23,11 +24,10 @@ export interface RowFacts {
   spoken: string;
 }
 
-export function useRowFacts(placed: PlacedSchedule, day: string): RowFacts {
-  const { t } = useTranslation();
+export function useRowFacts(placed: PlacedSchedule, day: string, t: TFunction): RowFacts {
   const { title, spaceId, allDay, assigneeIds, unsent } = placed.schedule;
   const space = useSpace(spaceId);
-  const look = useSpaceLook()(spaceId);
+  const look = spaceLook(space, usePalette(), t);
   const reminder = reminderFor(placed.schedule, useAccount().userId, Boolean(space?.muted));
   const times = timesOnDay(placed, day);
   const named = space?.members.filter(({ userId }) => assigneeIds.includes(userId)) ?? [];

@@ -6,6 +6,8 @@ import { Routes } from './Routes';
 import { startRuntime } from './start';
 
 const runtime = startRuntime();
+// The cache opens while the router loads. If it cannot, the screens ask again and say why.
+void Promise.allSettled([runtime.accounts.current()]);
 
 registerRootComponent(() => (
   <RuntimeProvider runtime={runtime}>

@@ -1,6 +1,6 @@
 // What is written in one week of the month: holidays, titles and "+N". Each is a single view, placed by its line and
 // column. A screen reader skips them, and hears each day's count and then its list.
-import { memo, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { Platform, StyleSheet, Text, View, type TextStyle, type ViewStyle } from 'react-native';
 import { useSizedText, useTextRoom } from '@/components/ui/text-size';
 import { GAP, SIZE, tintOf, TYPE_SCALE } from '@/constants';
@@ -34,12 +34,13 @@ export function useWeekMetrics(): WeekMetrics {
   }, [width, scale]);
 }
 
-export interface WeekTitles extends WeekLayout {
+interface MonthTitlesProps {
+  layout: WeekLayout;
   /** For each day, the short name of its holiday. */
   holidays: (string | undefined)[];
 }
 
-export const MonthTitles = memo(function MonthTitles({ week }: { week: WeekTitles }): ReactNode {
+export function MonthTitles({ layout, holidays }: MonthTitlesProps): ReactNode {
   const { holiday, quiet, onFill } = usePalette();
   const lookOf = useSpaceLook();
   const { titled, top, pitch } = useWeekMetrics();
@@ -63,10 +64,10 @@ export const MonthTitles = memo(function MonthTitles({ week }: { week: WeekTitle
 
   return (
     <View aria-hidden testID="month-titles" style={styles.layer}>
-      {week.holidays.map(
+      {holidays.map(
         (name, column) => name && write(column, name, styles.centred, { ...at(0, column), color: holiday }),
       )}
-      {week.bars.map(({ placed, line, column, length }) => {
+      {layout.bars.map(({ placed, line, column, length }) => {
         const { title, spaceId, allDay, done } = placed.schedule;
         const { colour } = lookOf(spaceId);
         const [key, place] = [line * 7 + column, at(line, column, length)];
@@ -78,13 +79,13 @@ export const MonthTitles = memo(function MonthTitles({ week }: { week: WeekTitle
           backgroundColor: solid ? colour : tintOf(colour),
         });
       })}
-      {week.hidden.map(
+      {layout.hidden.map(
         (count, column) =>
           count > 0 && write(column, `+${count}`, styles.centred, { ...at(LINES_IN_A_DAY - 1, column), color: quiet }),
       )}
     </View>
   );
-});
+}
 
 // An ellipsis would take one of a title's five syllables. A browser hides the lines after the first instead.
 const ONE_LINE = Platform.OS === 'web' ? {} : ({ numberOfLines: 1, ellipsizeMode: 'clip' } as const);

@@ -1,6 +1,7 @@
 // Pages side by side, turned by a swipe. Only the page in the middle can be reached or heard.
 import { useEffect, useLayoutEffect, useRef, useState, type ReactNode, startTransition } from 'react';
 import { Animated, Easing, PanResponder, Platform, StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
 import { useTextRoom } from '@/components/ui';
 import { GAP } from '@/constants';
 import { useReducedMotion } from '@/lib/device/motion';
@@ -24,16 +25,17 @@ interface PagerProps {
 export function Pager({ page, prepare, onStep, children }: PagerProps): ReactNode {
   const { width } = useTextRoom();
   const duration = useReducedMotion() ? 0 : TURN_MS;
+  const focused = useIsFocused();
   const [position] = useState(() => new Animated.Value(page));
   const [swiping, setSwiping] = useState(false);
   const [preparedAround, setPreparedAround] = useState(NaN);
 
   useLayoutEffect(() => position.setValue(page), [position, page]);
   useEffect(() => {
-    if (!prepare) return;
+    if (!prepare || !focused) return;
     const timer = setTimeout(() => startTransition(() => setPreparedAround(page)), PREPARE_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [prepare, page]);
+  }, [prepare, focused, page]);
 
   function follow(distance: number): void {
     position.setValue(page - distance / width);
@@ -67,18 +69,22 @@ export function Pager({ page, prepare, onStep, children }: PagerProps): ReactNod
     }),
   );
 
+  // The page that a turn leaves behind goes later, so that the turn itself neither draws nor removes one.
+  const drawn = [page - 2, page - 1, page, page + 1, page + 2].filter(
+    (number) => Math.abs(number - page) <= Number(swiping) || Math.abs(number - preparedAround) <= 1,
+  );
+
   return (
     <View testID="pager" style={styles.window} {...responder.panHandlers}>
-      {[page - 1, page, page + 1].map((number) => {
+      {drawn.map((number) => {
         const aside = number !== page;
-        if (aside && !swiping && !(Math.abs(number - preparedAround) <= 1)) return null;
         const translateX = position.interpolate({ inputRange: [number, number + 1], outputRange: [0, -width] });
         return (
           <Animated.View
             key={number}
             aria-hidden={aside}
             {...(Platform.OS === 'web' && { inert: aside })}
-            style={[aside && styles.aside, { transform: [{ translateX }] }]}
+            style={[styles.page, aside && styles.aside, { transform: [{ translateX }] }]}
           >
             {children(number - page)}
           </Animated.View>
@@ -95,5 +101,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     ...Platform.select({ web: { touchAction: 'pan-y pinch-zoom', userSelect: 'none' } as object }),
   },
+  page: Platform.select({ web: { willChange: 'transform' } as object, default: {} }),
   aside: { position: 'absolute', top: 0, width: '100%' },
 });

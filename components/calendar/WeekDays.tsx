@@ -37,7 +37,7 @@ export const WeekDays = memo(function WeekDays({
   const days = weekAround(chosen, firstWeekday);
   const source = useDays(days[0]!, days[6]!, filter);
   let room = Math.ceil(useWindowDimensions().height / SIZE.touch);
-  const { data } = source;
+  const { data, whole } = source;
   if (!data) return <PendingNote compact source={source} />;
 
   return (
@@ -55,7 +55,7 @@ export const WeekDays = memo(function WeekDays({
           >
             <DayTarget
               day={day}
-              spoken={spokenDay(day, today, holiday?.name, schedules.length)}
+              spoken={spokenDay(day, today, holiday?.name, whole ? schedules.length : undefined)}
               weekday={weekdayNames('weekdaysShort')[weekdayOf(day)]}
               tone={dateTone(korean, day)}
               isToday={day === today}
@@ -72,7 +72,7 @@ export const WeekDays = memo(function WeekDays({
               <DayRows schedules={schedules} inSight={inSight}>
                 {(shown) => shown.map((placed) => <WeekRow key={placed.schedule.key} placed={placed} day={day} />)}
               </DayRows>
-              {schedules.length === 0 && (
+              {whole && schedules.length === 0 && (
                 <Txt variant="quiet" style={styles.free}>
                   {t('calendar.free')}
                 </Txt>

@@ -7,7 +7,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ColourDot, Glyph, IconButton, Tappable, Txt, usePillClearance, type IconShape } from '@/components/ui';
@@ -27,7 +27,18 @@ const TABS = [
 
 const EDITORS = { schedule: '/schedule/new', space: '/space/new', entry: '/ledger/entry/new' } as const;
 
+type TabNavigation = BottomTabBarProps['navigation'];
+
+function paramsOf(navigation: TabNavigation, route: string): object | undefined {
+  return navigation.getState().routes.find(({ name }) => name === route)?.params;
+}
+
 export function TabPill({ state, navigation }: BottomTabBarProps): ReactNode {
+  return <Pill open={state.routes[state.index]!.name} navigation={navigation} />;
+}
+
+// The navigator draws its bar again several times for each change of screen, most of which change nothing in it.
+const Pill = memo(function Pill({ open, navigation }: { open: string; navigation: TabNavigation }): ReactNode {
   const { t } = useTranslation();
   const { card, line, accent, floatShadow } = usePalette();
   const child = useIsChild();
@@ -35,14 +46,13 @@ export function TabPill({ state, navigation }: BottomTabBarProps): ReactNode {
   const calendar = useCalendarViewStore();
   const bottom = usePillClearance() - SIZE.tabPill;
 
-  const open = state.routes[state.index]!;
-  const adds = (!child && TABS.find(({ route }) => route === open.name)?.adds) || 'schedule';
+  const adds = (!child && TABS.find(({ route }) => route === open)?.adds) || 'schedule';
 
   // Only the Calendar shows a space, so only there does a new schedule start out shared.
   function editor(): Href {
     const { day, filter } = calendar.getState();
-    if (open.name === 'calendar') return newSchedulePath(day, filter);
-    const { month }: { month?: string } = open.params ?? {};
+    if (open === 'calendar') return newSchedulePath(day, filter);
+    const { month }: { month?: string } = paramsOf(navigation, open) ?? {};
     return { pathname: EDITORS[adds], params: adds === 'entry' && month ? { month } : {} };
   }
 
@@ -51,16 +61,16 @@ export function TabPill({ state, navigation }: BottomTabBarProps): ReactNode {
       <View style={[styles.pill, { backgroundColor: card, borderColor: line, boxShadow: floatShadow }]}>
         <View role="tablist" style={styles.tabs}>
           {TABS.map(({ route, name, icon }) => {
-            const target = state.routes.find((candidate) => candidate.name === route);
-            if (!target || (child && name === 'ledger')) return null;
+            if (child && name === 'ledger') return null;
             return (
               <TabCell
                 key={route}
                 icon={icon}
                 label={t(`common.tabs.${name}`)}
-                chosen={target === open}
+                chosen={route === open}
                 dot={name === 'inbox' && unread}
-                onPress={() => navigation.navigate(route, target.params)}
+                route={route}
+                navigation={navigation}
               />
             );
           })}
@@ -76,17 +86,18 @@ export function TabPill({ state, navigation }: BottomTabBarProps): ReactNode {
       </View>
     </View>
   );
-}
+});
 
 interface TabCellProps {
   icon: IconShape;
   label: string;
   chosen: boolean;
   dot: boolean;
-  onPress: () => void;
+  route: string;
+  navigation: TabNavigation;
 }
 
-function TabCell({ icon, label, chosen, dot, onPress }: TabCellProps): ReactNode {
+const TabCell = memo(function TabCell({ icon, label, chosen, dot, route, navigation }: TabCellProps): ReactNode {
   const { t } = useTranslation();
   const { well, accent } = usePalette();
   const tone = chosen ? 'accent' : 'quiet';
@@ -95,7 +106,7 @@ function TabCell({ icon, label, chosen, dot, onPress }: TabCellProps): ReactNode
       role="tab"
       aria-selected={chosen}
       aria-label={dot ? t('common.tabs.unread') : label}
-      onPress={onPress}
+      onPress={() => navigation.navigate(route, paramsOf(navigation, route))}
       style={[styles.cell, chosen && { backgroundColor: well }]}
     >
       <View>
@@ -111,7 +122,7 @@ function TabCell({ icon, label, chosen, dot, onPress }: TabCellProps): ReactNode
       </Txt>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   dock: { position: 'absolute', left: GAP.md, right: GAP.md, alignItems: 'center', pointerEvents: 'box-none' },

@@ -4,15 +4,15 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DayNotes } from '@/components/calendar/DayNotes';
 import { Card, EmptyNote, PendingNote, SectionBoundary, Txt } from '@/components/ui';
-import type { Remote } from '@/hooks/useRemote';
-import { placedOn, type PlacedSchedule } from '@/lib/calendar/placed';
+import type { Days } from '@/hooks/useDays';
+import { placedOn } from '@/lib/calendar/placed';
 import { DayTimeline } from './DayTimeline';
 
 interface DayCardProps {
   title: string;
   day: string;
   /** The schedules of this day, among others. */
-  source: Remote<PlacedSchedule[]>;
+  source: Days;
   /** How many of its rows can be on screen at first. */
   inSight: number;
   empty: string;
@@ -23,9 +23,9 @@ interface DayCardProps {
 
 function Contents({ day, source, inSight, empty, addPath }: DayCardProps): ReactNode {
   const { t } = useTranslation();
-  if (!source.data) return <PendingNote compact source={source} />;
-  const schedules = placedOn(source.data, day);
+  const schedules = placedOn(source.data ?? [], day);
   if (schedules.length > 0) return <DayTimeline day={day} schedules={schedules} inSight={inSight} />;
+  if (!source.data || !source.whole) return <PendingNote compact source={source} />;
   if (!addPath) return <Txt variant="quiet">{empty}</Txt>;
   return (
     <EmptyNote compact message={empty} action={{ label: t('schedule.add'), onPress: () => router.push(addPath) }} />

@@ -40,7 +40,7 @@ function Line({ placed, day }: { placed: PlacedSchedule; day: string }): ReactNo
   const { title, allDay, unsent } = schedule;
   // A birthday's rule is worth a line. A routine's would add one to nearly every row of a busy day.
   const rule = allDay && ruleText(schedule);
-  const { times, look, names, reminder, status, spoken } = useRowFacts(placed, day);
+  const { times, look, names, reminder, status, spoken } = useRowFacts(placed, day, t);
   const { done, disabled, setDone } = useTick(schedule);
   const { cramped } = useTextRoom();
 

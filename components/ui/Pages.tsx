@@ -11,9 +11,9 @@ import { IconButton } from './Button';
 import { Inert } from './Inert';
 import { KeyboardSafe } from './KeyboardSafe';
 import { PageBody, type BodyProps } from './PageBody';
-import { TextCeiling, useTextRoom } from './text-size';
 import { Txt } from './Txt';
 import { Wash } from './Wash';
+import { TextCeiling, useTextRoom } from './text-size';
 
 /** `<BannerSlot value={<Banner … />}>` shows that node under the header of every page inside it. */
 export const BannerSlot = createContext<ReactNode>(null);
@@ -37,6 +37,11 @@ interface PageProps extends BodyProps {
   toolbar?: ReactNode;
 }
 
+/** Apart from the frame, so that a change of focus redraws nothing inside it. */
+function InertUnlessFocused({ children }: { children: ReactNode }): ReactNode {
+  return <Inert when={!useIsFocused()}>{children}</Inert>;
+}
+
 function PageFrame({
   head,
   toolbar,
@@ -47,7 +52,7 @@ function PageFrame({
   const banner = useContext(BannerSlot);
   const sides = { paddingLeft: left, paddingRight: right };
   return (
-    <Inert when={!useIsFocused()}>
+    <InertUnlessFocused>
       <KeyboardSafe style={[sides, { backgroundColor: usePalette().ground }]}>
         <View style={{ paddingTop: top }}>
           <Wash hold={0.7} />
@@ -61,7 +66,7 @@ function PageFrame({
         </View>
         <PageBody clearance={clearance} {...body} />
       </KeyboardSafe>
-    </Inert>
+    </InertUnlessFocused>
   );
 }
 

@@ -22,20 +22,18 @@ function compareText(a: string, b: string): number {
 
 /** Those that touch the days from `from` to `to`: all-day ones first, then by start. */
 export function placeOnDays(schedules: readonly LocalOccurrence[], from: string, to: string): PlacedSchedule[] {
-  return schedules
-    .map(place)
-    .filter(({ first, last }) => first <= to && from <= last)
-    .sort(
-      (a, b) =>
-        Number(b.schedule.allDay) - Number(a.schedule.allDay) ||
-        compareText(a.schedule.start, b.schedule.start) ||
-        compareText(a.schedule.title, b.schedule.title) ||
-        compareText(a.schedule.key, b.schedule.key),
-    );
+  return placedOn(schedules.map(place), from, to).sort(
+    (a, b) =>
+      Number(b.schedule.allDay) - Number(a.schedule.allDay) ||
+      compareText(a.schedule.start, b.schedule.start) ||
+      compareText(a.schedule.title, b.schedule.title) ||
+      compareText(a.schedule.key, b.schedule.key),
+  );
 }
 
-export function placedOn(schedules: readonly PlacedSchedule[], day: string): PlacedSchedule[] {
-  return schedules.filter(({ first, last }) => first <= day && day <= last);
+/** Those that touch a day, or any from that day to `to`. */
+export function placedOn(schedules: readonly PlacedSchedule[], day: string, to: string = day): PlacedSchedule[] {
+  return schedules.filter(({ first, last }) => first <= to && day <= last);
 }
 
 /** A trip or a school holiday, as against an evening that runs past midnight. */

@@ -1,6 +1,6 @@
 // Opens the browser's cache file. Only one tab can hold it at a time.
-import { openDatabaseAsync } from 'expo-sqlite';
-import { CACHE_FILE, OpenElsewhere, type Connection } from './ports/database';
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
+import { CACHE_FILE, OpenElsewhere, type Connection, type SqlValue } from './ports/database';
 
 // Long enough for a page that is being reloaded to let go.
 const HANDOVER_MS = 1500;
@@ -14,7 +14,29 @@ function claimCache(): Promise<void> {
   });
 }
 
+/** Preparing and finalizing are two of a read's five round trips to the worker, so each read is prepared only once. */
+function keepingStatements(database: SQLiteDatabase): Connection {
+  const idle = new Map<string, SQLiteStatement>();
+  return {
+    execAsync: (source) => database.execAsync(source),
+    runAsync: (source, values) => database.runAsync(source, values),
+    withTransactionAsync: (task) => database.withTransactionAsync(task),
+    async getAllAsync<Row>(source: string, values: SqlValue[]) {
+      const statement = idle.get(source) ?? (await database.prepareAsync(source));
+      idle.delete(source);
+      try {
+        const rows = await (await statement.executeAsync<Row>(values)).getAllAsync();
+        idle.set(source, statement);
+        return rows;
+      } catch (error) {
+        await statement.finalizeAsync();
+        throw error;
+      }
+    },
+  };
+}
+
 export async function connectToCache(): Promise<Connection> {
   await claimCache();
-  return openDatabaseAsync(CACHE_FILE);
+  return keepingStatements(await openDatabaseAsync(CACHE_FILE));
 }

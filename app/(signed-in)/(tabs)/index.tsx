@@ -14,6 +14,7 @@ import { IconButton, TabPage, useTextRoom } from '@/components/ui';
 import { GAP, SIZE, TYPE_SCALE } from '@/constants';
 import { useDays } from '@/hooks/useDays';
 import { useLocalDay, useMinute } from '@/hooks/useNow';
+import { usePreparedCalendar } from '@/hooks/usePreparedCalendar';
 import { placedOn } from '@/lib/calendar/placed';
 import { homeLine } from '@/lib/calendar/wording';
 import { dayText } from '@/lib/i18n/format';
@@ -29,13 +30,14 @@ export default function HomeRoute(): ReactNode {
   const tomorrow = shiftDay(today, 1);
   const source = useDays(today, tomorrow);
   const todays = source.data && placedOn(source.data, today);
+  usePreparedCalendar(source.whole);
   const inSight = Math.ceil(useWindowDimensions().height / ROW_HEIGHT);
   const { width, scale } = useTextRoom();
   const needed = dayText(today).length * LETTER_WIDTH * Math.min(scale, TYPE_SCALE.title.maxScale) + BESIDE_TITLE;
   return (
     <TabPage
       title={dayText(today, width >= Math.max(needed, SIZE.narrow) ? 'long' : 'short')}
-      line={homeLine(useMinute(), todays)}
+      line={homeLine(useMinute(), source.whole ? todays : undefined)}
       actions={
         <IconButton
           raised
