@@ -4,6 +4,7 @@ import {
   addSchedule,
   banner,
   button,
+  chip,
   expect,
   fillSchedule,
   heading,
@@ -17,6 +18,7 @@ import {
   test,
   tickBox,
 } from './harness';
+import { inSeoul } from './harness/series';
 
 test.use({ startsAt: seoul('14:50') });
 
@@ -88,7 +90,7 @@ test('C7: reminders beyond the soonest 60 are topped up as those ring', async ({
     await mina.addSchedule({ title: `Step ${index}`, start: startOf(index), reminderMin: 0 });
   }
   const profile = await world.open(mina);
-  await expect(row(profile.page, 'Step 69')).toBeVisible();
+  await expect(row(profile.page, 'Step 0')).toBeVisible();
 
   await ringsAt(world, profile, 'Step 20', startOf(20));
   await ringsAt(world, profile, 'Step 69', startOf(69));
@@ -113,4 +115,99 @@ test('C9: with notifications blocked the schedule saves, and the app says that i
   await expect(button(page, /^Dentist, 16:00/)).toBeVisible();
   await expect(banner(page, 'reminders will not ring')).toBeVisible();
   await expect.poll(() => mina.schedules()).toMatchObject([{ reminderMin: 10 }]);
+});
+
+test('C47: what was ticked or moved while the page was closed leaves no reminder in the Inbox', async ({ world }) => {
+  const mina = await world.account('Mina');
+  const add = (title: string) => mina.addSchedule({ title, start: seoul('15:30'), reminderMin: 0 });
+  const [ticked, moved] = [await add('Bank'), await add('Piano'), await add('Dentist')];
+  const profile = await world.open(mina);
+  const { page } = profile;
+  await expect(row(page, 'Dentist')).toBeVisible();
+  await profile.settled();
+  await page.goto('about:blank');
+  await mina.call('PUT', `/schedules/${ticked.id}/done`, { done: true });
+  await mina.editSchedule(moved, { start: seoul('19:00'), end: seoul('20:00') });
+  await world.advanceTo(seoul('16:00'));
+  await page.goto('/inbox');
+  await expect(button(page, /Reminder/)).toHaveText([/Dentist/]);
+});
+
+test('R16: of ten daily reminders the soonest ring in order, and an open page never runs out', async ({ world }) => {
+  const mina = await world.account('Mina');
+  const titles = Array.from({ length: 10 }, (_, index) => `Dose ${index}`);
+  for (const [index, title] of titles.entries()) {
+    await mina.addSchedule({ title, start: seoul(`15:0${index}`), reminderMin: 0, repeat: inSeoul('FREQ=DAILY') });
+  }
+  const profile = await world.open(mina, { path: '/settings' });
+  await expect(heading(profile.page, 'Settings')).toBeVisible();
+  await ringsAt(world, profile, 'Dose 0', seoul('15:00'));
+  await ringsAt(world, profile, 'Dose 1', seoul('15:01'));
+  for (let days = 1; days <= 7; days++) {
+    await profile.settled();
+    await world.advanceTo(Date.parse(seoul('15:09', `2027-03-0${days + 1}`)) + 1000);
+    await expect.poll(() => reminders(profile)).toHaveLength(days * 10);
+  }
+  expect(await profile.notifications()).toHaveLength(70);
+});
+
+test('R17: it rings for who is named, and for a viewer at the time that they chose for themselves', async ({
+  world,
+}) => {
+  const { mina, space } = await world.family();
+  const sora = await world.account('Sora');
+  await sora.join(await mina.invite(space, 'viewer'));
+  const [named, viewer] = [await world.open(mina), await world.open(sora)];
+  await startSchedule(named.page, {
+    title: 'Pick-up',
+    whose: 'Our family',
+    who: ['Mina', 'Jun'],
+    starts: '16:00',
+    repeat: 'Every week',
+    reminder: '10 min',
+  });
+  await expect(sheet(named.page)).toContainText('Rings today at 15:50 for Mina and Jun');
+  await save(named.page);
+  await row(viewer.page, 'Pick-up').click();
+  await viewer.settled();
+  await ringsAt(world, named, 'Pick-up', seoul('15:50'));
+
+  await button(viewer.page, /^My reminder/).click();
+  await chip(viewer.page, '1 day').click();
+  await expect(button(viewer.page, 'My reminder, 1 day before')).toBeVisible();
+  expect(await reminders(viewer)).toEqual([]);
+  await ringsAt(world, viewer, 'Pick-up', seoul('16:00', '2027-03-08'));
+  await ringsAt(world, named, 'Pick-up', seoul('15:50', '2027-03-09'));
+  expect([(await reminders(named)).length, (await reminders(viewer)).length]).toEqual([2, 1]);
+  await row(named.page, 'Pick-up').click();
+  await expect(button(named.page, 'My reminder, As the schedule says')).toBeVisible();
+});
+
+test('R18: once the only one named has left it rings for everyone, unless they mute the space', async ({ world }) => {
+  const { mina, jun, space } = await world.family();
+  await mina.addSchedule({
+    title: 'Bins',
+    spaceId: space.id,
+    start: seoul('16:00'),
+    reminderMin: 0,
+    assigneeIds: [jun.user.id],
+    repeat: inSeoul('FREQ=DAILY'),
+  });
+  await mina.addSchedule({ title: 'Walk', start: seoul('16:05', '2027-03-03'), reminderMin: 0 });
+  const profile = await world.open(mina);
+  const { page } = profile;
+  await expect(row(page, 'Bins').first()).toContainText('Jun');
+  await jun.call('DELETE', `/spaces/${space.id}/members/${jun.user.id}`);
+  await expect(row(page, 'Bins').first()).not.toContainText('Jun');
+  await ringsAt(world, profile, 'Bins', seoul('16:00'));
+
+  await page.goto('/settings/notifications');
+  const mute = page.getByRole('switch', { name: 'Mute Our family' });
+  await mute.click();
+  await expect(mute).toBeChecked();
+  await ringsAt(world, profile, 'Walk', seoul('16:05', '2027-03-03'));
+  expect(await reminders(profile)).toEqual(['Walk']);
+  await button(page, 'Back').click();
+  await row(page, 'Bins').last().click();
+  await expect(page.getByText('You have muted this space')).toBeVisible();
 });

@@ -5,6 +5,7 @@ import {
   backgroundTasks,
   clock,
   editSchedule,
+  eventually,
   hourFrom,
   language,
   linking,
@@ -23,10 +24,11 @@ import {
   tap,
   type Person,
 } from './harness';
+import { IMPORTANCE } from './doubles/notifications';
 
 const local = (moment: string) => new Date(moment).getTime();
 const today = (time: string) => local(hourFrom(time).start);
-const pendingTimes = () => notifications.pending.map(({ at }) => at);
+const pendingTimes = () => reminders(notifications.pending).map(({ at }) => at);
 const reminders = (notices: typeof notifications.tray) => notices.filter(({ id }) => id.startsWith('reminder'));
 const alerts = () => notifications.shown.filter(({ id }) => id.startsWith('inbox'));
 const inboxOf = async (person: Person) => (await person.call('GET', '/inbox')).items;
@@ -63,14 +65,14 @@ describe('pending reminders', () => {
     expect(notifications.pending).toMatchObject([{ at: local('2027-03-13T08:00-05:00'), body: 'Tomorrow, 09:00' }]);
   });
 
-  test('an all-day reminder follows the zone, and the words follow the language', async () => {
+  test('C45: an all-day reminder rings at 09:00 in the device’s zone, and the words follow the language', async () => {
     const mina = await makePerson();
-    await makeSchedule(mina, { allDay: true, start: '2027-03-03', end: '2027-03-03', reminderMin: 30 });
+    await makeSchedule(mina, { allDay: true, start: '2027-03-04', end: '2027-03-04', reminderMin: 1440 });
     await app.launch({ as: mina });
-    expect(pendingTimes()).toEqual([local('2027-03-02T23:30+09:00')]);
+    expect(pendingTimes()).toEqual([local('2027-03-03T09:00+09:00')]);
     clock.setZone('America/New_York');
     await clock.advance(MINUTE_MS);
-    expect(pendingTimes()).toEqual([local('2027-03-02T23:30-05:00')]);
+    expect(pendingTimes()).toEqual([local('2027-03-03T09:00-05:00')]);
     await app.leave();
     language.tag = 'ko-KR';
     await app.return();
@@ -92,12 +94,13 @@ describe('pending reminders', () => {
     await app.return();
     expect(notifications.writes).toBe(0);
     await app.launch();
-    expect(notifications.writes).toBe(host.platform === 'android' ? 60 : 0);
+    expect(notifications.writes).toBe(host.platform === 'android' ? 61 : 0);
     notifications.writes = 0;
 
     await clock.advanceTo(times[0]!);
     expect(pendingTimes()).toEqual(times.slice(1, 61));
-    expect(notifications.writes).toBe(1);
+    // The next reminder, and the request to open the app that follows the last.
+    expect(notifications.writes).toBe(2);
   });
 
   test('finding them reads only an index', async () => {
@@ -200,6 +203,124 @@ describe('pending reminders', () => {
   });
 });
 
+const DAILY = { rule: 'FREQ=DAILY', timeZone: 'Asia/Seoul' };
+
+describe('what the system holds back', () => {
+  test('a reminder rings through a Focus, and one that an earlier release set is taken over, not doubled', async () => {
+    await withSwimming();
+    await app.kill();
+    const [earlier] = notifications.pending;
+    delete earlier!.interruptionLevel;
+    delete (earlier!.data.notice as any).timeSensitive;
+    await app.launch();
+    await app.kill();
+    notifications.focus = true;
+    await clock.advanceTo(today('14:50'));
+    expect(reminders(notifications.shown)).toMatchObject([{ id: earlier!.id }]);
+    expect(alerts()[0]!.interruptionLevel).not.toBe('timeSensitive');
+  });
+
+  if (host.platform === 'android') {
+    test.each(['NONE', 'LOW'] as const)(
+      'a channel turned down to %s is named wherever a ring is promised',
+      async (level) => {
+        const { swimming } = await withSwimming();
+        notifications.channels.get('reminders')!.importance = IMPORTANCE[level];
+        await app.launch();
+        await see(/is silenced in this phone’s settings/);
+        for (const path of ['/settings/notifications', `/schedule/${swimming.id}`, `/schedule/${swimming.id}/edit`]) {
+          await app.open(path);
+          await see(/is silenced in this phone’s settings/);
+          await seeNo(/for everyone/);
+        }
+        await tap('Open Settings');
+        await app.leave();
+        notifications.channels.get('reminders')!.importance = IMPORTANCE.HIGH;
+        await app.return();
+        await see('Rings today at 14:50 for everyone');
+        expect([linking.settingsOpened, pendingTimes()]).toEqual([1, [today('14:50')]]);
+      },
+    );
+  }
+});
+
+describe('reminders of a series', () => {
+  test('R9, R10: a ticked occurrence is silent, a moved one rings there, and a tap opens the one that rang', async () => {
+    const mina = await makePerson();
+    const series = await makeSchedule(mina, { reminderMin: 0, repeat: { ...DAILY, rule: 'FREQ=DAILY;COUNT=3' } });
+    await app.launch({ as: mina });
+    await tap('Done: Dentist');
+    const moved = { ...series, ...hourFrom('2027-04-06T09:00'), updatedAt: new Date() };
+    await mina.call('PUT', `/schedules/${series.id}/occurrences/2027-03-04`, moved);
+    await eventually(() => expect(pendingTimes()).toEqual([today('15:00'), local('2027-04-06T09:00')]));
+
+    await app.kill();
+    await clock.sleep(2 * DAY_MS);
+    notifications.tap(reminders(notifications.tray)[0]!);
+    await app.launch();
+    await see('Tue 2 Mar, 15:00 – 16:00');
+    expect(await rungIn(mina)).toMatchObject([{ detail: { date: '2027-03-02' } }]);
+  });
+
+  test('R16: with the app closed the soonest ring in order, and a last notification asks to open it', async () => {
+    const mina = await makePerson();
+    const titles = [...'0123456789'];
+    for (const title of titles.toReversed())
+      await makeSchedule(mina, { title, ...hourFrom(`1${title}:30`), reminderMin: 0, repeat: DAILY });
+    await app.launch({ as: mina });
+    await app.kill();
+    await clock.sleep(local('2027-03-08T10:00') - Date.now());
+    expect(notifications.shown.map(({ title }) => title)).toEqual([
+      ...Array(6).fill(titles).flat(),
+      'Open the app to keep your reminders',
+    ]);
+    await app.launch();
+    expect([pendingTimes()[0], pendingTimes().length]).toEqual([today('10:30'), 60]);
+    expect(notifications.tray).toEqual(reminders(notifications.tray));
+  });
+});
+
+describe('whose phone rings', () => {
+  test('R17, R18: those named, anyone at a time of their own, and everyone once nobody is named', async () => {
+    const { mina, jun, space } = await makeFamily();
+    const { id } = await makeSchedule(mina, {
+      spaceId: space.id,
+      ...hourFrom('2027-03-05T15:00'),
+      reminderMin: 10,
+      assigneeIds: [jun.user.id],
+    });
+    await app.launch({ as: mina });
+    await app.open(`/schedule/${id}`);
+    await see('Rings on Fri 5 Mar at 14:50 for Jun');
+    expect(pendingTimes()).toEqual([]);
+    await tap(/^My reminder/);
+    await tap('1 day');
+    expect(pendingTimes()).toEqual([local('2027-03-04T15:00')]);
+
+    await app.launch({ as: jun });
+    expect(pendingTimes()).toEqual([local('2027-03-05T14:50')]);
+    await app.launch({ as: mina });
+    await app.open(`/schedule/${id}`);
+    await tap('My reminder, 1 day before');
+    await tap('As the schedule says');
+    expect(pendingTimes()).toEqual([]);
+    await jun.call('DELETE', `/spaces/${space.id}/members/${jun.user.id}`);
+    await eventually(() => expect(pendingTimes()).toEqual([local('2027-03-05T14:50')]));
+  });
+
+  test('a muted space is silent, apart from the person’s own reminders', async () => {
+    const { swimming } = await withSwimming();
+    await app.open('/settings/notifications');
+    await tap('Mute Our family');
+    expect(pendingTimes()).toEqual([]);
+    await app.open(`/schedule/${swimming.id}`);
+    await see(/You have muted this space/);
+    await tap(/^My reminder/);
+    await tap('1 hour');
+    expect(pendingTimes()).toEqual([today('14:00')]);
+  });
+});
+
 describe('a reminder that has rung', () => {
   test('a tap opens its schedule, also when that launches the app, and only once', async () => {
     const { swimming } = await withSwimming();
@@ -248,6 +369,21 @@ describe('a reminder that has rung', () => {
     await app.launch();
     expect(network.count(/POST \/inbox\/reminders/)).toBe(2);
     expect(alerts()).toHaveLength(1);
+  });
+
+  test('C47: once ticked it reaches the Inbox only if the app saw it ring', async () => {
+    const { mina, swimming } = await withSwimming();
+    const dentist = await makeSchedule(mina, { reminderMin: 0 });
+    await see('Dentist');
+    await clock.advanceTo(today('14:49'));
+    network.goOffline();
+    await clock.advanceTo(today('14:50'));
+    await app.kill();
+    for (const { id } of [swimming, dentist]) await mina.call('PUT', `/schedules/${id}/done`, { done: true });
+    await clock.sleep(HOUR_MS);
+    network.goOnline();
+    await app.launch();
+    expect(await rungIn(mina)).toMatchObject([{ title: 'Swimming' }]);
   });
 
   test('one that the toggle silences is still kept', async () => {

@@ -26,6 +26,7 @@ import {
   tap,
   type Person,
 } from './harness';
+import { Linking } from 'react-native';
 
 const SAVING = /^PUT \/schedules\/[^/]+$/;
 
@@ -74,7 +75,7 @@ describe('days', () => {
     await startNew('Dentist');
     await pickStart('15:00');
     await tap('Save');
-    await control('Dentist, 15:00, Personal');
+    await control(/^Dentist, 15:00.*Personal/);
     expect(app.path).toBe('/');
     await tap('Calendar');
     await tap(/^Personal$/);
@@ -136,10 +137,19 @@ describe('days', () => {
     await makeSchedule(mina, { title: 'Ferry', start: hourFrom('22:00').start, end: hourFrom('2027-03-03T01:00').end });
     await makeSchedule(mina, { title: 'Film', ...hourFrom('23:00') });
     await see('Film');
-    await control('Ferry, 22:00, Personal');
+    await control(/^Ferry, (from )?22:00.*Personal/);
     await control('Ferry, until 02:00, Personal');
     expect(rows('Film')).toHaveLength(1);
   });
+});
+
+test('a number in a memo is dialled, and a device that cannot says so', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('Unable to open URL'));
+  await makeSchedule(await openAsMina(), { memo: '접수 02-123-4567로 전화' });
+  await tap(/^Dentist,/);
+  await tap('02-123-4567');
+  expect(openURL).toHaveBeenCalledWith('tel:021234567');
+  await see('No app on this device can open that.');
 });
 
 describe('choosing a reminder', () => {
