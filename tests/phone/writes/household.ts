@@ -69,6 +69,7 @@ export async function readAll({ mina, jun, spaceId, post, today }: Household) {
       entries,
       await both([
         '/me',
+        '/auth/sessions',
         '/schedules',
         `/comments?postId=${post.id}`,
         '/ledger/categories',

@@ -10,8 +10,13 @@ import * as spaces from '@/lib/api/spaces';
 import { deleteEntry, saveEntry } from '@/lib/ledger/entry-writes';
 import { deleteRecurring, saveCategory, saveRecurring } from '@/lib/ledger/list-writes';
 import * as schedules from '@/lib/schedule/writes';
-import { makeSpace } from '../harness';
+import { makeSpace, makePerson, makeSchedule } from '../harness';
 import { proofOf, type Household } from './household';
+import { shiftDay } from '@core/days';
+import * as occurrences from '@/lib/schedule/occurrence-writes';
+import { setOwnReminder, setSpaceMuted } from '@/lib/schedule/reminder-writes';
+import { dismissImport } from '@/lib/phone-calendar/read-only';
+import { findOccurrence } from '@/lib/cache/occurrences';
 
 export interface Row {
   /** The route whose answer is lost. */
@@ -40,7 +45,73 @@ const edit = (id: string, content: any, original: any = null) => ({
 const member = ({ spaceId, jun }: Household) => ({ spaceId, userId: jun.user.id });
 const withProof = (provider: string) => async () => ({ proof: await proofOf(provider) });
 
+/** The third occurrence of a daily series of Jun's, as the app shows it. */
+async function withOccurrence({ account, jun, spaceId, today }: Household) {
+  const { id } = await makeSchedule(jun, {
+    spaceId,
+    title: 'Piano',
+    repeat: { rule: 'FREQ=DAILY;COUNT=6', timeZone: 'Asia/Seoul' },
+  });
+  await account.sync();
+  return { occurrence: await findOccurrence(account.cache, id, shiftDay(today, 2)) };
+}
+
+function seriesRows(scope: 'one' | 'following' | 'all', editRoute: string, deleteRoute: string): Record<string, Row> {
+  return {
+    [`edit a series: ${scope}`]: {
+      route: editRoute,
+      prepare: withOccurrence,
+      values: TEXTS,
+      write: ({ account, occurrence }, title) =>
+        occurrences.saveOccurrence(
+          account,
+          edit(occurrence.id, { ...contentOf(occurrence), title }, occurrence),
+          scope,
+        ),
+    },
+    [`delete from a series: ${scope}`]: {
+      route: deleteRoute,
+      prepare: withOccurrence,
+      write: ({ account, occurrence }) => occurrences.deleteOccurrence(account, occurrence, scope),
+    },
+  };
+}
+
 export const WRITES: Record<string, Row> = {
+  ...seriesRows('one', 'PUT /schedules/{id}/occurrences/{date}', 'DELETE /schedules/{id}/occurrences/{date}'),
+  ...seriesRows('following', 'POST /schedules/{id}/split', 'DELETE /schedules/{id}/occurrences/{date}/following'),
+  ...seriesRows('all', 'PUT /schedules/{id}', 'DELETE /schedules/{id}'),
+  'tick an occurrence': {
+    route: 'PUT /schedules/{id}/occurrences/{date}/done',
+    prepare: withOccurrence,
+    values: ON_OFF,
+    write: ({ account, occurrence }, done) => occurrences.tickOccurrence(account, occurrence, done),
+  },
+  'choose one’s own reminder': {
+    route: 'PUT /schedules/{id}/reminder',
+    values: [10, 30],
+    write: ({ account, schedule }, minutes) => setOwnReminder(account, schedule.id, minutes),
+  },
+  'give up one’s own reminder': {
+    route: 'DELETE /schedules/{id}/reminder',
+    prepare: ({ account, schedule }) => setOwnReminder(account, schedule.id, 10),
+    write: ({ account, schedule }) => setOwnReminder(account, schedule.id, 'inherit'),
+  },
+  'mute a space': {
+    route: 'PUT /spaces/{id}/muted',
+    values: ON_OFF,
+    write: ({ account, spaceId }, muted) => setSpaceMuted(account, spaceId, muted),
+  },
+  'delete a read-only import': {
+    route: 'POST /imports',
+    async prepare({ mina, id, schedule }) {
+      const event = { externalEventId: '1', externalCalendarId: '1', readOnly: true };
+      await mina.call('POST', '/imports', {
+        items: [{ action: 'save', id, ...event, schedule: { ...schedule, spaceId: null } }],
+      });
+    },
+    write: ({ account, id }) => dismissImport(account, id),
+  },
   'add a shared schedule': {
     route: 'PUT /schedules/{id}',
     values: TEXTS,
@@ -113,6 +184,12 @@ export const WRITES: Record<string, Row> = {
     route: 'POST /child-links',
     values: TEXTS,
     write: ({ account, id, child }, childName) => childLinks.registerChild(account, { ...child, id, childName }),
+  },
+  'correct a child’s name': {
+    route: 'PATCH /child-links/{id}',
+    values: TEXTS,
+    write: ({ account, childLink }, childName) =>
+      childLinks.correctChild(account, childLink.id, { childName, birthYear: 2019 }),
   },
   'revoke a child link': {
     route: 'POST /child-links/{id}/revoke',
@@ -202,6 +279,18 @@ export const WRITES: Record<string, Row> = {
     prepare: async ({ mina }) => ({ proof: await proofOf('kakao', mina.subject) }),
     write: ({ account, proof }) => accountApi.confirmIdentity(account, proof),
   },
+  'sign out another device': {
+    route: 'DELETE /auth/sessions/{id}',
+    async prepare({ mina }) {
+      const { items } = await (await makePerson('Mina', mina.subject)).call('GET', '/auth/sessions');
+      return { session: items.find(({ current }: any) => current) };
+    },
+    write: ({ account, session }) => accountApi.endSession(account, session.id),
+  },
+  'sign out all other devices': {
+    route: 'DELETE /auth/sessions',
+    write: ({ account }) => accountApi.endOtherSessions(account),
+  },
   'sign up': {
     route: 'POST /auth/login',
     unseen: true,
@@ -253,5 +342,4 @@ export const WITHOUT_A_ROW = {
   'DELETE /ledger/categories/{id}': 'the app archives a category and never deletes one',
   'POST /auth/logout': 'repeated by the app until it is answered (C29)',
   'POST /inbox/reminders': 'repeated by each sync (reminders.test.ts)',
-  'POST /imports': 'repeated by each sync (two-sides.test.ts)',
 };
