@@ -176,4 +176,130 @@ test.describe('in January', () => {
     await page.goto(`/ledger/entry/${randomUUID()}/edit`);
     await expect(page.getByText('This is no longer in your ledger.')).toBeVisible();
   });
+
+  test('C53, C54, C55: named bills fall overdue and lead the month, and ending one takes the right entries', async ({
+    world,
+  }) => {
+    const profile = await world.open(await world.account('Mina'), { path: '/ledger' });
+    const { page } = profile;
+    await addEntry(page, '9000', ['Food'], 'Lunch');
+    await button(page, 'Recurring items').click();
+    for (const [memo, day] of Object.entries({ Rent: '5', Swimming: '25', Piano: '20' })) {
+      await button(page, 'Add recurring item').click();
+      await field(page, 'Amount').fill('700,000');
+      await chip(page, 'Bills').click();
+      await field(page, 'Day of the month').fill(day);
+      await field(page, 'Memo').fill(memo);
+      await save(page);
+    }
+    await expect(row(page, 'Piano')).toBeVisible();
+    await world.advanceTo(seoul('10:00', '2027-01-07'));
+    await expect(
+      button(page, 'Rent, Bills, Next due Fri 5 Feb, Tuesday 5 January is overdue, −₩700,000'),
+    ).toBeVisible();
+    await profile.screenshot('recurring-overdue');
+    await button(page, 'Back').click();
+    await expect(page.getByRole('heading', { level: 2 })).toContainText([
+      'Overdue',
+      'Wednesday 6',
+      'Later this month',
+      'Wednesday 20',
+      'Monday 25',
+    ]);
+    await expect(button(dayCard(page, 'Overdue'), 'Rent, Tue 5 Jan · Bills, Planned · ₩700,000')).toBeVisible();
+    await profile.screenshot('ledger-overdue');
+
+    await button(page, 'Next month').click();
+    await row(dayCard(page, 'Saturday 20 February'), 'Piano').click();
+    await page.getByLabel('When date').fill('2027-01-29');
+    await save(page);
+    // No page is loaded from here on: after a leap of weeks, Playwright's clock runs no timers in a new one.
+    await world.advanceTo(seoul('10:00', '2027-02-10'));
+    await button(page, 'Recurring items').click();
+    await row(page, 'Piano').click();
+    await confirmDeletion(page, 'Delete recurring item');
+    await world.advanceTo(seoul('10:00', '2027-05-10'));
+    await row(page, 'Rent').click();
+    await page.getByRole('switch', { name: 'End month' }).click();
+    await chip(page, 'Feb').click();
+    await save(page);
+
+    await button(page, 'Back').click();
+    await button(page, 'Previous month').click();
+    const planned = {
+      January: ['Rent', 'Piano', 'Swimming', 'Piano'],
+      February: ['Rent', 'Swimming'],
+      March: ['Swimming'],
+      April: ['Swimming'],
+      May: ['Swimming'],
+    };
+    for (const [month, titles] of Object.entries(planned)) {
+      await expect(heading(page, `${month} 2027`)).toBeVisible();
+      await expect(button(page, /Planned · /)).toHaveText(titles.map((title) => new RegExp(`^${title}`)));
+      await button(page, 'Next month').click();
+    }
+  });
+
+  test('C44: left overnight on this month, the Ledger and its + move on to the new day', async ({ world }) => {
+    await world.advanceTo(seoul('23:40', '2027-01-31'));
+    const { page } = await world.open(await world.account('Mina'), { path: '/ledger' });
+    async function expectNextMorning(day: string, month: string) {
+      await world.advanceTo(seoul('07:00', day));
+      await expect(heading(page, month)).toBeVisible();
+      await button(page, 'Add entry').click();
+      await expect(page.getByLabel('When date')).toHaveValue(day);
+      await button(page, 'Close').click();
+    }
+    await button(page, 'Previous month').click();
+    await expect(heading(page, 'December 2026')).toBeVisible();
+    await button(page, 'Next month').click();
+    await expect(heading(page, 'January 2027')).toBeVisible();
+    await expectNextMorning('2027-02-01', 'February 2027');
+
+    await button(page, 'Previous month').click();
+    await openTab(page, 'Home');
+    await button(page, /^February ledger/).click();
+    await expect(heading(page, 'February 2027')).toBeVisible();
+    await expectNextMorning('2027-03-01', 'March 2027');
+  });
+});
+
+test('a crowded month draws what is on screen, long names stay whole, and an archived name is offered back', async ({
+  world,
+}) => {
+  const mina = await world.account('Mina');
+  const names = ['Lessons for Seoyeon', 'Lessons for Doyun'];
+  const ids = names.map(() => randomUUID());
+  for (const [index, name] of names.entries()) {
+    await mina.call('PUT', `/ledger/categories/${ids[index]}`, { name, kind: 'expense', archived: index === 1 });
+  }
+  for (let n = 0; n < 150; n++) {
+    const entry = { type: 'expense', amount: 1000 + n, categoryId: ids[n % 2], memo: `Thing ${n}` };
+    await mina.call('PUT', `/ledger/entries/${randomUUID()}`, { ...entry, date: n ? '2027-03-02' : '2027-03-01' });
+  }
+  const profile = await world.open(mina, { path: '/ledger' });
+  const { page } = profile;
+  for (const name of names) {
+    const label = dayCard(page, 'By category').getByText(name);
+    expect(await label.evaluate((text) => `${text.scrollHeight}px` === getComputedStyle(text).lineHeight)).toBe(true);
+  }
+  await profile.settled();
+  await profile.screenshot('ledger-crowded');
+  expect(await button(page, /^Thing /).count()).toBeLessThan(75);
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(row(dayCard(page, 'Monday 1 March'), 'Thing 0')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [50] });
+  await profile.screenshot('ledger-crowded-end');
+
+  await button(page, 'Categories').click();
+  await button(page, 'Add category').click();
+  await field(page, 'Name').fill(' lessons for DOYUN');
+  await button(page, 'Save').click();
+  await expect(sheet(page).getByText(/^An archived category has this name/)).toBeVisible();
+  await profile.screenshot('category-archived-twin');
+  await button(page, 'Bring back').click();
+  await expect(sheet(page)).toHaveCount(0);
+  await expect(button(page, /doyun/i)).toHaveAccessibleName('Lessons for Doyun');
 });
