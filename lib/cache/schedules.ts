@@ -1,7 +1,7 @@
 // Schedules in the cache, with their exceptions and the person's own reminders: how they are stored and indexed.
 import { DAY_MS, groupByDay, MINUTE_MS } from '@core/days';
 import type { Tombstone } from '@core/fields';
-import { isBlank, reachOf } from '@core/occurrences';
+import { isErased, reachOf } from '@core/occurrences';
 import { reminderFor, type Reminded } from '@core/reminder';
 import type { OwnReminder, ReminderMinutes, Schedule, ScheduleException } from '@core/schedule';
 import type { ScheduleChanges } from '@core/sync';
@@ -98,12 +98,12 @@ export async function storeSchedules(sql: Sql, items: readonly (Schedule | Tombs
 }
 
 async function storeExceptions(sql: Sql, items: readonly ScheduleException[]): Promise<void> {
-  const gone = items.filter(isBlank).map(({ scheduleId, date }) => [scheduleId, date]);
+  const gone = items.filter(isErased).map(({ scheduleId, date }) => [scheduleId, date]);
   if (gone.length > 0) {
     const keys = 'SELECT value ->> 0, value ->> 1 FROM json_each(?)';
     await sql.run(`DELETE FROM exceptions WHERE (scheduleId, date) IN (${keys})`, JSON.stringify(gone));
   }
-  await replaceRows(sql, 'exceptions', items.filter((item) => !isBlank(item)).map(exceptionRowOf));
+  await replaceRows(sql, 'exceptions', items.filter((item) => !isErased(item)).map(exceptionRowOf));
 }
 
 /** A choice can arrive before its schedule and outlive it, so it has a table; the schedule's row holds a copy to read. */

@@ -1,5 +1,5 @@
 // How far an edit of an occurrence can reach, and what it would take away.
-import { occurrenceOn } from '@core/occurrences';
+import { isBlank, occurrenceOn } from '@core/occurrences';
 import { isSeries, type ScheduleContent, type Scope } from '@core/schedule';
 import { withoutOccurrence } from '@core/series';
 import { exceptionsOf, type LocalOccurrence } from '../cache/occurrences';
@@ -27,7 +27,7 @@ export async function droppedBy(
   if (scope === 'one' || !original?.date || !series || !isSeries(series)) return [];
   const edit = { series, date: original.date, original, content };
   const exceptions = await exceptionsOf(sql, id, scope === 'all' ? undefined : edit.date);
-  const shown = exceptions.filter(({ cancelled }) => !cancelled);
+  const shown = exceptions.filter((exception) => !exception.cancelled && !isBlank(exception));
   return withoutOccurrence(scope === 'all' ? editOfAll(edit) : editOfFollowing(edit), shown)
     .map((exception) => occurrenceOn(series, exception.date, exception))
     .sort((a, b) => (a.key < b.key ? -1 : 1));

@@ -19,9 +19,14 @@ export function blankException({ id, spaceId }: Pick<Schedule, 'id' | 'spaceId'>
   return { scheduleId: id, spaceId, date, changes: {}, cancelled: false, done: false, doneBy: null, updatedAt: null };
 }
 
-/** It changes nothing. That is also how a device hears that an exception is gone. */
+/** It changes nothing. */
 export function isBlank({ changes, cancelled, done }: ScheduleException): boolean {
   return !cancelled && !done && Object.keys(changes).length === 0;
+}
+
+/** How a device hears that an exception is gone. One that was only changed back has a version, on which the next edit builds. */
+export function isErased(exception: ScheduleException): boolean {
+  return isBlank(exception) && exception.updatedAt === null;
 }
 
 export function soleOccurrence<Source extends Schedule>(schedule: Source): OccurrenceOf<Source> {

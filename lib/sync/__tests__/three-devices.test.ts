@@ -11,7 +11,7 @@ import { reconcileTray } from '../../notifications/tray';
 import { callApi, NetworkError } from '../../api/client';
 import { occurrencesNear } from '../../cache/occurrences';
 import { deleteOccurrence, saveOccurrence, tickOccurrence } from '../../schedule/occurrence-writes';
-import { isBlank } from '@core/occurrences';
+import { isErased } from '@core/occurrences';
 import { listUnsent } from '../../cache/outbox';
 import { selectSchedules, type LocalSchedule } from '../../cache/schedules';
 import { localGateway } from '../../push/gateway';
@@ -272,7 +272,7 @@ describe('with series', () => {
         const stored = lists.flatMap((list) => list.items);
         expect([device.account.state.getState().failure, await listUnsent(device.account.cache)]).toEqual([null, []]);
         expect(byKey(await shownOn(device))).toEqual(byKey(stored));
-        const inEffect = exceptions.filter((exception: any) => !isBlank(exception));
+        const inEffect = exceptions.filter((exception: any) => !isErased(exception));
         const held = await device.account.cache.all<{ json: string }>('SELECT json FROM exceptions');
         // The answer to a cancellation has no body, so a device that queued one keeps its own time for it.
         const comparable = (exception: any) => (exception.cancelled ? { ...exception, updatedAt: null } : exception);
