@@ -6,6 +6,7 @@ import { Button, DeleteButton } from '@/components/ui';
 import { useAccount } from '@/contexts/AccountContext';
 import { useAction } from '@/hooks/useAction';
 import { useOffline, useSpace } from '@/hooks/useHousehold';
+import { usePhoneEventNote } from '@/hooks/usePhoneCalendars';
 import { useScopeQuestion } from '@/hooks/useScopeQuestion';
 import type { LocalOccurrence } from '@/lib/cache/occurrences';
 import { deleteOccurrence } from '@/lib/schedule/occurrence-writes';
@@ -25,9 +26,8 @@ export function DeleteScheduleButton({ schedule, onDeleted }: DeleteScheduleButt
   const remove = (scope?: Scope): Promise<void> => deleteOccurrence(account, schedule, scope).then(onDeleted);
   const { run, busy } = useAction(remove);
   const label = t('schedule.form.delete');
-  const message = space
-    ? t('schedule.form.deleteShared', { title, space })
-    : t('schedule.form.deletePersonal', { title });
+  const loss = space ? t('schedule.form.deleteShared', { title, space }) : t('schedule.form.deletePersonal', { title });
+  const message = [loss, usePhoneEventNote(schedule)].filter(Boolean).join(' ');
 
   async function ask(): Promise<void> {
     const question = {

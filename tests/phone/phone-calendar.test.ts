@@ -330,7 +330,7 @@ test('C49: an appointment already on both sides stays one on each, whichever sid
   const mina = await makePerson();
   const inDays = (days: number) => hourFrom(Date.now() + days * DAY_MS);
   const [dentist, vet] = [addEvent('Dentist'), addEvent('Vet')];
-  addEvent('Imported');
+  for (const title of ['Imported', 'Kept']) addEvent(title);
   const written = await makeSchedule(mina, { title: 'Dentist', ...inDays(1) });
   await makeSchedule(mina, { title: 'Vet', ...inDays(1) });
   await turnOn(mina, { from: 'Household', to: 'Household' });
@@ -338,13 +338,13 @@ test('C49: an appointment already on both sides stays one on each, whichever sid
   Object.assign(vet, { startDate: start, endDate: end });
   await editSchedule(mina, written, { start, end });
   await comeBack();
-  const all = ['Dentist', 'Imported', 'Vet'];
+  const all = ['Dentist', 'Imported', 'Kept', 'Vet'];
   expect([await titlesOf(mina), titlesOnPhone(), dentist.startDate]).toEqual([all, all, start]);
   const schedules = await schedulesOf(mina);
   expect(schedules.find(({ title }) => title === 'Vet')).toMatchObject({ start });
 
-  for (const { id } of schedules.filter(({ title }) => title !== 'Vet')) {
-    await app.open(`/schedule/${id}`);
+  for (const { id } of schedules.filter(({ title }) => ['Dentist', 'Imported'].includes(title))) {
+    await app.open(`/schedule/${id}/edit`);
     await tap(/^Delete/);
     await see(/Its event in the phone’s calendar is deleted too/);
     await tap('Delete');
@@ -352,7 +352,7 @@ test('C49: an appointment already on both sides stays one on each, whichever sid
   phoneCalendar.events = phoneCalendar.events.filter((event) => event !== vet);
   await comeBack();
   await comeBack();
-  expect([await titlesOf(mina), titlesOnPhone()]).toEqual([['Imported'], ['Imported']]);
+  expect([await titlesOf(mina), titlesOnPhone()]).toEqual([['Kept'], ['Kept']]);
 });
 
 test('C52: a series that moved while the phone had no links is not doubled, and no import is beyond deleting', async () => {

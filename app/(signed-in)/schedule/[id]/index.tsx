@@ -3,9 +3,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Copy from 'lucide-react-native/icons/copy';
+import { DismissImportButton } from '@/components/phone-calendar/DismissImportButton';
 import { ScheduleFacts } from '@/components/schedule/ScheduleFacts';
 import { ScheduleStandIn } from '@/components/schedule/ScheduleStandIn';
-import { Button, PushedPage } from '@/components/ui';
+import { Button, goBackOrHome, PushedPage } from '@/components/ui';
 import { useHousehold, useOffline } from '@/hooks/useHousehold';
 import { useOccurrence } from '@/hooks/useOccurrence';
 import { rightsOver } from '@/lib/schedule/rights';
@@ -38,6 +39,7 @@ export default function ScheduleRoute(): ReactNode {
           onPress={() => router.push(`/schedule/new?copy=${schedule.key}`)}
         />
       )}
+      {schedule?.readOnly && <DismissImportButton schedule={schedule} onDeleted={goBackOrHome} />}
     </PushedPage>
   );
 }
