@@ -1,4 +1,7 @@
 // What happens once in each process, with or without a screen.
+// Metro evaluates a module when it is first used. These two must see the process begin.
+import '@/lib/device/browser-exits';
+import '@/lib/device/zone';
 import { defineBackgroundWork } from '@/lib/device/background';
 import { createRuntime, type Runtime } from '@/lib/runtime/runtime';
 
