@@ -1,6 +1,6 @@
 // Reads from the server that are kept in the cache: the last answer shows at once, and stays readable offline.
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { Page } from '@core/fields';
 import { useAccount } from '@/contexts/AccountContext';
 import type { Query } from '@/lib/api/types';
@@ -41,7 +41,7 @@ export function useRemotePages<Item>(query: Query<Page<Item>>, syncedAs?: string
   const { topic, path } = query;
   const account = useAccount();
   const kept = useKept<Page<Item>>(syncedAs ?? path);
-  const { data, error, refetch, fetchNextPage, hasNextPage, isFetchingNextPage } = useInfiniteQuery({
+  const { data, error, refetch, fetchNextPage, hasNextPage, isFetching, isFetchingNextPage } = useInfiniteQuery({
     queryKey: [topic, path],
     initialPageParam: null as number | null,
     getNextPageParam: (page: Page<Item>) => page.next,
@@ -52,11 +52,17 @@ export function useRemotePages<Item>(query: Query<Page<Item>>, syncedAs?: string
     },
   });
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? kept?.items, [data, kept]);
+
+  // A list says only once that its end was reached, and that may be on the kept page or during a fetch that is cancelled.
+  const [endReachedAt, setEndReachedAt] = useState(0);
+  const owed = hasNextPage && !isFetching && !error && endReachedAt >= (items?.length ?? 0);
+  useEffect(() => void (owed && fetchNextPage()), [owed, fetchNextPage]);
+
   return {
     data: isWithdrawn(error) ? undefined : items,
     error,
     retry: () => void refetch(),
     loadingMore: isFetchingNextPage,
-    loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
+    loadMore: () => setEndReachedAt(items?.length ?? 0),
   };
 }
