@@ -1,13 +1,14 @@
 // Saves what the schedule form holds. For a series it first asks how far the change reaches, and says what would go.
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sameContent, type OccurrenceRef, type ScheduleContent, type Scope } from '@core/schedule';
 import { useAccount } from '@/contexts/AccountContext';
 import { isUnconfirmed } from '@/lib/api/client';
-import type { LocalOccurrence } from '@/lib/cache/occurrences';
+import { findOccurrence, type LocalOccurrence } from '@/lib/cache/occurrences';
 import { startDayOf } from '@/lib/schedule/draft-repeat';
 import { saveOccurrence, tickOccurrence } from '@/lib/schedule/occurrence-writes';
 import { droppedText, ruleText } from '@/lib/schedule/repeat-wording';
+import { rightsOver } from '@/lib/schedule/rights';
 import { droppedBy, scopesFor } from '@/lib/schedule/scopes';
 import { useRecordSave } from './useRecordSave';
 import { useScopeQuestion, type ScopeOffer } from './useScopeQuestion';
@@ -26,18 +27,24 @@ export interface OccurrenceChange {
 export function useOccurrenceSave(
   id: string,
   latest: LocalOccurrence | null,
-  deleted: boolean,
 ): (change: OccurrenceChange) => Promise<OccurrenceRef | null> {
   const { t } = useTranslation();
   const account = useAccount();
   const askScope = useScopeQuestion();
   const attempt = useRef<{ scope: Scope; content: ScheduleContent; place?: OccurrenceRef }>(undefined);
   // A try that got no answer may itself be what took the occurrence out of its series.
-  const [unanswered, setUnanswered] = useState(false);
+  const unanswered = useRef(false);
+
+  // Read from the cache each time, since a deletion can arrive while the question about the scope is open.
+  async function isGone(): Promise<boolean> {
+    if (!latest || !rightsOver(latest, account.state.getState().household).edit) return false;
+    return !(await findOccurrence(account.cache, id, latest.date));
+  }
+
   const store = useRecordSave<LocalOccurrence, ScheduleContent>({
     id,
     latest,
-    deleted: deleted && !unanswered,
+    isDeleted: () => !unanswered.current && isGone(),
     lostMessage: t('schedule.form.lost'),
     async save(_, edit) {
       const { won, ...place } = await saveOccurrence(account, edit, attempt.current!.scope);
@@ -47,8 +54,8 @@ export function useOccurrenceSave(
   });
 
   async function chooseScope({ content, base, ruleTouched }: OccurrenceChange): Promise<Scope | null> {
-    const tried = attempt.current;
-    if (tried && ((deleted && unanswered) || sameContent(tried.content, content))) return tried.scope;
+    const [tried, deleted] = [attempt.current, await isGone()];
+    if (tried && ((deleted && unanswered.current) || sameContent(tried.content, content))) return tried.scope;
     if (!latest?.date || (!deleted && !tried && sameContent(content, base))) return 'one';
     const original = { ...latest, ...base };
     const rule = ruleTouched || startDayOf(content) === startDayOf(base) ? null : ruleText(content);
@@ -82,7 +89,7 @@ export function useOccurrenceSave(
       return place;
     } catch (error) {
       if (!isUnconfirmed(error)) attempt.current = undefined;
-      else if (scope !== 'one') setUnanswered(true);
+      else if (scope !== 'one') unanswered.current = true;
       throw error;
     }
   };

@@ -12,8 +12,8 @@ export interface RecordSave<Stored, Content> {
   id: string;
   /** The record's last known version; null for a new one. */
   latest: Local<Stored> | null;
-  /** It was deleted while the form was open. */
-  deleted?: boolean;
+  /** Whether it has been deleted since the form opened. */
+  isDeleted(): boolean | Promise<boolean>;
   save(account: Account, edit: Edit<Stored, Content>): Promise<boolean>;
   /** What to say when someone else's later change won. */
   lostMessage: string;
@@ -23,7 +23,7 @@ export interface RecordSave<Stored, Content> {
 export function useRecordSave<Stored extends Versioned, Content>({
   id,
   latest,
-  deleted,
+  isDeleted,
   save,
   lostMessage,
 }: RecordSave<Stored, Content>): (content: Content, base?: Partial<Content>) => Promise<boolean> {
@@ -39,7 +39,7 @@ export function useRecordSave<Stored extends Versioned, Content>({
       message: t('sync.restore.message'),
       confirmLabel: t('sync.restore.confirm'),
     };
-    if (deleted && !(await confirm(question))) return false;
+    if ((await isDeleted()) && !(await confirm(question))) return false;
     const original = latest && opened && { ...latest, ...base, updatedAt: opened.updatedAt };
     if (!(await save(account, { id, content, original, savedAt: new Date().toISOString() }))) toast(lostMessage);
     return true;

@@ -45,12 +45,11 @@ export interface ScheduleDraft extends ResolvedRepeat {
 export function useScheduleDraft(
   initial: ScheduleContent,
   original: LocalOccurrence | null,
-  deleted: boolean,
   onSaved: (place: OccurrenceRef) => void,
 ): ScheduleDraft {
   const { id, values, base, change, dirty } = useDraft(original?.id, formValuesOf(original ?? initial));
   const [reopen, setReopen] = useState(false);
-  const store = useOccurrenceSave(id, original, deleted);
+  const store = useOccurrenceSave(id, original);
   const { remember } = useLastReminder();
   const coming = useComingOccurrences(original);
   const members = useSpace(values.spaceId)?.members ?? [];

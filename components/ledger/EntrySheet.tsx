@@ -52,7 +52,13 @@ export function EntrySheet({ original, deleted, date }: EntrySheetProps): ReactN
       : { ...NO_MONEY, date, memo: '', status: 'actual' },
   );
   const { amount, categoryId, memo } = values;
-  const store = useRecordSave({ id, latest: original, deleted, save: saveEntry, lostMessage: t('ledger.entry.lost') });
+  const store = useRecordSave({
+    id,
+    latest: original,
+    isDeleted: () => Boolean(deleted),
+    save: saveEntry,
+    lostMessage: t('ledger.entry.lost'),
+  });
   const save = useAction(
     async () => {
       const content = entryContent.parse({ ...values, amount: typedNumber(amount) }, { reportInput: true });

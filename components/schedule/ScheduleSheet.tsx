@@ -20,18 +20,16 @@ interface ScheduleSheetProps {
   initial: ScheduleContent;
   /** The occurrence being edited; null for a new schedule. */
   original: LocalOccurrence | null;
-  /** It was deleted while the form was open. */
-  deleted?: boolean;
   /** The name of the space that the person came from, if they may not add to it. */
   readOnlySpace?: string;
 }
 
-export function ScheduleSheet({ initial, original, deleted = false, readOnlySpace }: ScheduleSheetProps): ReactNode {
+export function ScheduleSheet({ initial, original, readOnlySpace }: ScheduleSheetProps): ReactNode {
   const { t } = useTranslation();
   const sheet = useRef<SheetHandle>(null);
   const navigation = useNavigation();
   const keepInView = useKeepInView();
-  const draft = useScheduleDraft(initial, original, deleted, leaveFor);
+  const draft = useScheduleDraft(initial, original, leaveFor);
   const { content, change, dirty, save } = draft;
   const queueable = !original || Boolean(original.unsent);
   const ruled = original?.date && !draft.touched ? original : { ...content, date: draft.day };

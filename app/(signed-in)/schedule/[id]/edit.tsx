@@ -18,10 +18,7 @@ export default function EditScheduleRoute(): ReactNode {
   // Once open, the form stays with its text, even if the schedule is deleted or the role changes meanwhile.
   const latest = useLastSeen(source.data && rightsOver(source.data, household).edit && source.data);
 
-  if (latest) {
-    const deleted = source.data === null && rightsOver(latest, household).edit;
-    return <ScheduleSheet original={latest} initial={latest} deleted={deleted} />;
-  }
+  if (latest) return <ScheduleSheet original={latest} initial={latest} />;
   return (
     <SheetPage title={t('schedule.form.edit')}>
       {source.data ? <EmptyNote message={t('schedule.detail.cannotEdit')} /> : <ScheduleStandIn source={source} />}
