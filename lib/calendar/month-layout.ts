@@ -23,10 +23,15 @@ interface Candidate {
   to: number;
 }
 
+/** A birthday repeats, but is no more a routine than a one-off is. */
+function isRoutine({ placed }: Candidate): boolean {
+  const { repeat } = placed.schedule;
+  return Boolean(repeat && !repeat.rule.includes('FREQ=YEARLY'));
+}
+
 /** One-off schedules go ahead of routines, and longer ones ahead of shorter. Equals keep the order of the day. */
 function byClaim(a: Candidate, b: Candidate): number {
-  const routine = ({ placed }: Candidate): number => Number(Boolean(placed.schedule.repeat));
-  return routine(a) - routine(b) || b.to - b.from - (a.to - a.from);
+  return Number(isRoutine(a)) - Number(isRoutine(b)) || b.to - b.from - (a.to - a.from);
 }
 
 /** `schedules` are in the order of the day. A day that is `headed` gives its first line to a holiday's name. */

@@ -37,6 +37,12 @@ test('a full day shows its one-off schedules and counts the routines that it lea
   expect(hidden).toEqual([0, 0, 0, 2, 0, 0, 0]);
 });
 
+test('a yearly birthday is not hidden behind a full day’s appointments', () => {
+  const birthday = { ...over('Birthday', 3), repeat: { ...WEEKLY, rule: 'RSCALE=DANGI;FREQ=YEARLY;SKIP=BACKWARD' } };
+  const appointments = ['Dentist', 'Haircut', 'Lunch', 'Vet'].map((title) => over(title, 3));
+  expect(layOut([...appointments, birthday]).titlesIn(3)).toEqual(['Birthday', 'Dentist', 'Haircut']);
+});
+
 test('in any week nothing overlaps, no room is wasted, and every schedule is drawn or counted on each of its days', () => {
   const shapes = fc.array(fc.tuple(fc.integer({ min: -3, max: 8 }), fc.nat(5), fc.boolean()), {
     maxLength: 25,
