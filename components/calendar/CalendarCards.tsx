@@ -78,12 +78,13 @@ export function CalendarCards({ span, chosen, onChoose, only, mayAdd = true }: C
   }
 
   const range = dayRangeText(days[0]!, days[6]!);
+  const weekTitle = cramped && monthOfDay(days[0]!) !== monthOfDay(days[6]!) ? onTwoLines(range) : range;
   return (
     <>
       <Card style={styles.wide}>
         <PeriodBar
           span={span}
-          title={byMonth ? monthText(chosen) : cramped ? onTwoLines(range) : range}
+          title={byMonth ? monthText(chosen) : weekTitle}
           picking={picking}
           onTitle={() => setPicking(!picking)}
           onStep={step}

@@ -8,7 +8,7 @@ const idIn = (params: { id?: string } | undefined): string | undefined => params
 export const oneScreenPerRecord: ComponentProps<typeof Stack>['UNSTABLE_router'] = (stock) => ({
   getStateForAction(state, action, options) {
     if (action.type !== 'NAVIGATE') return stock.getStateForAction(state, action, options);
-    const id = idIn(action.payload.params);
+    const id = idIn((action.payload as { params?: object }).params);
     const another = id !== undefined && id !== idIn(state.routes[state.index]?.params);
     return stock.getStateForAction(state, another ? { ...action, type: 'PUSH' } : action, options);
   },

@@ -37,6 +37,9 @@ export function DateTimeLayout({ label, error, children, below }: LayoutProps): 
   );
 }
 
+/** For what holds a pill: in large text a date with its year is wider than the row, and must wrap. */
+export const PILL_HOLDER = { maxWidth: '100%' } as const;
+
 export function ValuePill({ text, active }: { text: string; active?: boolean }): ReactNode {
   const { well } = usePalette();
   return (

@@ -11,7 +11,7 @@ import { usePalette } from '@/contexts/ThemeContext';
 import { useConventions } from '@/hooks/useConventions';
 import { InlinePicker, openPickerDialog, type PickerMode } from '@/lib/device/date-picker';
 import { clockValue, clockValueText, dayText } from '@/lib/i18n/format';
-import { DateTimeLayout, ValuePill, type DateTimeRowProps } from './DateTimeLayout';
+import { DateTimeLayout, PILL_HOLDER, ValuePill, type DateTimeRowProps } from './DateTimeLayout';
 import { Tappable } from './Tappable';
 
 // Dates are picked at noon and times on a fixed day, so that no change of the clocks can shift either.
@@ -69,6 +69,7 @@ export function DateTimeRow({
       aria-label={own === 'date' ? (dateLabel ?? t('common.dateOf', { label })) : t('common.timeOf', { label })}
       aria-valuetext={text}
       aria-expanded={mode === own}
+      style={PILL_HOLDER}
       onPress={() => {
         Keyboard.dismiss();
         setMode(mode === own ? null : own);

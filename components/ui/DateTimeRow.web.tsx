@@ -8,7 +8,7 @@ import { LIMITS } from '@core/limits';
 import { CORNER, GAP, SIZE } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
 import { clockValueText, dayText } from '@/lib/i18n/format';
-import { DateTimeLayout, ValuePill, type DateTimeRowProps } from './DateTimeLayout';
+import { DateTimeLayout, PILL_HOLDER, ValuePill, type DateTimeRowProps } from './DateTimeLayout';
 import { useSizedText } from './text-size';
 
 interface InputPillProps {
@@ -27,7 +27,7 @@ function InputPill({ type, label, value, onChange }: InputPillProps): ReactNode 
   const isWhole = (entry: string): boolean => (type === 'date' ? dayField.validate(entry) : entry !== '');
   const borderColor = isWhole(typed ?? value) ? hand : danger;
   return (
-    <View>
+    <View style={PILL_HOLDER}>
       <ValuePill text={type === 'date' ? dayText(value, 'short') : clockValueText(value)} active={typed !== null} />
       <input
         type={type}

@@ -70,10 +70,13 @@ function PageFrame({
   );
 }
 
-/** `line` is the handwritten line under the title. On a narrow screen it runs on under the buttons. */
+/**
+ * `line` is the handwritten line under the title. On a narrow screen it runs on under the buttons,
+ * and where text is large it makes way for a toolbar.
+ */
 export function TabPage({ title, line, actions, ...rest }: PageProps & { line: string }): ReactNode {
-  const { narrow } = useTextRoom();
-  const handwritten = <Txt variant="hand">{line}</Txt>;
+  const { narrow, cramped } = useTextRoom();
+  const handwritten = !(cramped && rest.toolbar) && <Txt variant="hand">{line}</Txt>;
   const head = (
     <View style={!narrow && styles.tabBar}>
       <View style={[styles.bar, narrow && styles.wrapping]}>

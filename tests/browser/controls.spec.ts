@@ -25,7 +25,7 @@ test('a sheet can be worked by keyboard, and a refused field is brought into vie
   await expect(page.locator('[role=tablist] ~ :focus')).toHaveCount(0);
   await page.getByLabel('Starts date').pressSequentially('05052028');
   await page.getByRole('switch', { name: 'All day' }).press('Space');
-  await chip(page, '1 day').press('Space');
+  await chip(page, 'The day before').press('Space');
   await field(page, 'Memo').fill('Bring a kite');
   await button(page, 'Save').press('Enter');
   await expect(field(page, 'Title')).toBeFocused();

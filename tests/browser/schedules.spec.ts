@@ -119,7 +119,7 @@ test('markup in a title, a memo or a name stays text', async ({ world }) => {
   await expect(heading(page, markup)).toBeVisible();
   await expect(page.getByText('<a href="/">link</a>')).toBeVisible();
   await page.goto('/inbox');
-  await expect(button(page, /added a schedule/)).toContainText(`<img src=x> {{name}} added a schedule${markup}`);
+  await expect(button(page, /added a schedule/)).toContainText(`${markup}<img src=x> {{name}} added a schedule`);
   await expect(button(page, /added a schedule/)).toContainText('<b>$t(common.save)</b>');
 });
 

@@ -52,7 +52,9 @@ test('holidays are fetched only for someone who is shown them, once a day, and a
   await app.launch({ link: '/calendar' });
   await see('Korean holidays could not be loaded.');
 
+  await app.kill();
   network.goOnline();
+  network.requests = [];
   for (let launches = 0; launches < 2; launches++) await app.launch();
   expect(fetches()).toBe(1);
   await app.kill();

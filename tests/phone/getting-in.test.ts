@@ -188,10 +188,10 @@ describe('the Inbox', () => {
     const { id } = await makeSchedule(jun, { spaceId: space.id });
     await app.launch({ as: mina });
     await tap('Inbox, unread items');
-    await tap(/^Unread, Jun added a schedule, Dentist/);
+    await tap(/^Unread, Dentist, Jun added a schedule/);
     expect(app.path).toBe(`/schedule/${id}`);
     await app.back();
-    await control(/^Jun added a schedule/);
+    await control(/^Dentist, Jun added a schedule/);
     expect(buttonsNamed(/^Unread/)).toHaveLength(1);
     await tap('Mark all read');
     await see('you’re all caught up');
@@ -201,7 +201,8 @@ describe('the Inbox', () => {
   test('older items load at the end of the list, and the first page can be read offline', async () => {
     const { mina, jun, space } = await makeFamily();
     const schedule = await makeSchedule(jun, { spaceId: space.id, title: 'Plan 0' });
-    for (let count = 1; count < 60; count++) await makeSchedule(jun, { spaceId: space.id, title: `Plan ${count}` });
+    for (let count = 1; count < 60; count++)
+      await jun.call('POST', '/posts', { spaceId: space.id, body: `News ${count}` });
     await editSchedule(jun, schedule, { title: 'Newest' });
     await app.launch({ as: mina, link: '/inbox' });
     await see(/^Newest/);

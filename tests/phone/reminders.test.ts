@@ -259,7 +259,7 @@ describe('reminders of a series', () => {
     notifications.tap(reminders(notifications.tray)[0]!);
     await app.launch();
     await see('Tue 2 Mar, 15:00 – 16:00');
-    expect(await rungIn(mina)).toMatchObject([{ detail: { date: '2027-03-02' } }]);
+    expect(await rungIn(mina)).toMatchObject([{ detail: { occurrence: '2027-03-02' } }]);
   });
 
   test('R16: with the app closed the soonest ring in order, and a last notification asks to open it', async () => {
@@ -351,7 +351,7 @@ describe('a reminder that has rung', () => {
     notifications.tap(reminders(notifications.tray)[0]!);
     await app.launch();
     await see(/was deleted/);
-    expect(notifications.tray).toMatchObject([{ title: expect.stringMatching(/Jun deleted/) }]);
+    expect(notifications.tray).toMatchObject([{ title: 'Swimming', body: expect.stringMatching(/Jun deleted/) }]);
   });
 
   test('it reaches the Inbox once, although the app was closed, then offline, and an answer was lost', async () => {
@@ -410,9 +410,7 @@ describe('alerts', () => {
     const { mina, swimming } = await withSwimming();
     expect((await inboxOf(mina)).map(({ event }: any) => event)).toEqual(['schedule_added', 'member_joined']);
     await app.launch();
-    expect(alerts()).toMatchObject([
-      { title: expect.stringContaining('Jun'), body: expect.stringContaining('Swimming') },
-    ]);
+    expect(alerts()).toMatchObject([{ title: 'Swimming', body: 'Jun added a schedule · Tue 2 Mar, 15:00 – 16:00' }]);
     notifications.tap(alerts()[0]!);
     await settle();
     expect(app.path).toBe(`/schedule/${swimming.id}`);
@@ -429,7 +427,7 @@ describe('alerts', () => {
       await makeSchedule(guest, { spaceId: space.id });
       await settle();
     }
-    expect(alerts().map(({ title }) => title)).toEqual([
+    expect(alerts().map(({ title, body }) => `${title} ${body}`)).toEqual([
       expect.stringMatching(/Jun joined/),
       expect.stringMatching(/Sora added/),
     ]);
@@ -443,12 +441,22 @@ describe('the background task', () => {
     await app.kill();
     secureStore.screenLocked = true;
     await editSchedule(jun, swimming, hourFrom('17:00'));
-    for (const title of 'ABCDEF') await makeSchedule(jun, { spaceId: space.id, title });
+    for (const body of 'ABCDEF') await jun.call('POST', '/posts', { spaceId: space.id, body });
     expect(await app.runBackgroundTask()).toEqual([1]);
     expect(pendingTimes()).toEqual([today('16:50')]);
-    expect(alerts().map(({ body }) => body.split(' ')[0])).toEqual(['Swimming', ...'BCDEF']);
+    expect(alerts().map(({ body }) => body.split(' ')[0])).toEqual(['Jun', ...'BCDEF']);
     await app.launch();
     expect(alerts()).toHaveLength(6);
+  });
+
+  test('from its third addition a run is one notification, which each later addition replaces', async () => {
+    const { jun, space } = await withSwimming();
+    await app.kill();
+    for (const title of ['Piano', 'Judo', 'Choir']) {
+      await makeSchedule(jun, { spaceId: space.id, title });
+      await app.runBackgroundTask();
+    }
+    expect(notifications.tray.map(({ title }) => title)).toEqual(['Swimming', 'Piano', 'Choir and 3 more']);
   });
 
   test('offline it reports failure and leaves the reminders as they are', async () => {
@@ -464,6 +472,7 @@ describe('the background task', () => {
     await app.kill();
     await mina.call('POST', '/auth/logout');
     await app.runBackgroundTask();
-    expect([notifications.pending, notifications.tray, secureStore.values.has('session')]).toEqual([[], [], false]);
+    expect([notifications.pending, secureStore.values.has('session')]).toEqual([[], false]);
+    expect(notifications.tray).toMatchObject([{ title: 'Reminders have stopped' }]);
   });
 });

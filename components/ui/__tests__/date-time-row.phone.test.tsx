@@ -63,6 +63,7 @@ test.each([
     ['Starts date', dateOptions],
     ['Starts time', timeOptions],
   ] as const) {
+    await act(async () => pickerDialog.close());
     await open(name);
     if (ios) expect(inlinePicker()!.props.locale).toBeUndefined();
     else expect(pickerDialog.shown!.options).toMatchObject(options);

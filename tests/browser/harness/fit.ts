@@ -46,7 +46,7 @@ function findMisfits(): string[] {
     if (Math.max(...beyond) > SLACK) faults.push(`spills out of its control: ${text}`);
 
     for (const node of [...element.childNodes].filter((child) => child instanceof Text)) {
-      for (const { 0: word, index } of node.data.matchAll(/[\p{L}\p{N}₩]+([,:]\d+)*/gu)) {
+      for (const { 0: word, index } of node.data.matchAll(/\S+@\S+|[\p{L}\p{N}₩]+([,:]\d+)*/gu)) {
         const tops = new Set(linesOf(node, index, index + word.length).map(({ bottom }) => Math.round(bottom / 10)));
         if (tops.size > 1 && widthInLetters(word) <= LONG_WORD) faults.push(`broken word: ${word} in ${text}`);
       }

@@ -14,5 +14,5 @@ export async function scrollTo(target: Locator): Promise<void> {
     await mouse.move(10, 500);
     await mouse.wheel(0, 3000);
     await expect(target).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0] });
+  }).toPass({ intervals: [0], timeout: 60_000 });
 }

@@ -1,7 +1,6 @@
 // Spaces, their news and members, and the Inbox.
 import { button, chip, expect, field, heading, openTab } from '../harness';
 import type { Tour } from '../harness/tour';
-import { scrollTo } from '../harness/steps';
 
 export async function show({ world, profile, page, say: { common, inbox, news, space }, inspect, visit }: Tour) {
   await openTab(page, common.tabs.spaces);
@@ -44,7 +43,7 @@ export async function show({ world, profile, page, say: { common, inbox, news, s
   await openTab(page, common.tabs.inbox);
   await inspect('inbox');
   const run = button(page, new RegExp(inbox.run.added.replace(/{{\w+}}/g, '.+'))).first();
-  await scrollTo(run);
+  await run.scrollIntoViewIfNeeded();
   await inspect('inbox-folded');
   await run.click();
   await expect(heading(page, inbox.run.title)).toBeVisible();
