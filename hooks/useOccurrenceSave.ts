@@ -80,7 +80,7 @@ export function useOccurrenceSave(
     if (!scope) return null;
     attempt.current = { scope, content };
     try {
-      if (reopen && latest && !deleted) await tickOccurrence(account, latest, false);
+      if (reopen && latest && !(await isGone())) await tickOccurrence(account, latest, false);
       const alone = latest?.date && scope === 'one';
       const place = (await store(alone ? { ...content, repeat: base.repeat } : content, base))
         ? attempt.current.place!

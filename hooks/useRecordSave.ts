@@ -13,7 +13,7 @@ export interface RecordSave<Stored, Content> {
   /** The record's last known version; null for a new one. */
   latest: Local<Stored> | null;
   /** Whether it has been deleted since the form opened. */
-  isDeleted(): boolean | Promise<boolean>;
+  isDeleted?(): boolean | Promise<boolean>;
   save(account: Account, edit: Edit<Stored, Content>): Promise<boolean>;
   /** What to say when someone else's later change won. */
   lostMessage: string;
@@ -39,7 +39,7 @@ export function useRecordSave<Stored extends Versioned, Content>({
       message: t('sync.restore.message'),
       confirmLabel: t('sync.restore.confirm'),
     };
-    if ((await isDeleted()) && !(await confirm(question))) return false;
+    if ((await isDeleted?.()) && !(await confirm(question))) return false;
     const original = latest && opened && { ...latest, ...base, updatedAt: opened.updatedAt };
     if (!(await save(account, { id, content, original, savedAt: new Date().toISOString() }))) toast(lostMessage);
     return true;
