@@ -23,8 +23,16 @@ async function sendOne(account: Account, senders: OutboxSenders, id: string): Pr
   account.invalidate('outbox', subject);
 }
 
+/** An item that the server fails on stays queued, and the ones behind it are still sent. */
 export async function sendOutbox(account: Account, senders: OutboxSenders): Promise<void> {
+  let serverFault: unknown;
   for (const { id, refusal } of await listUnsent(account.cache)) {
-    if (!refusal) await account.exclusive(id, () => sendOne(account, senders, id));
+    try {
+      if (!refusal) await account.exclusive(id, () => sendOne(account, senders, id));
+    } catch (error) {
+      if (!isApiError(error) || error.status !== 500) throw error;
+      serverFault = error;
+    }
   }
+  if (serverFault) throw serverFault;
 }

@@ -1,5 +1,6 @@
-// The queue at its edges: deletions that the server refuses, and saves made before the first sync.
+// The queue at its edges: what the server refuses or fails on, and saves made before the first sync.
 import { randomUUID } from 'node:crypto';
+import { ApiError } from '@core/api-error';
 import type { ScheduleContent } from '@core/schedule';
 import { admit, foundSpace, heldSchedules, type Call } from '@/tests/http';
 import { startServer, type RunningServer } from '../../../apps/server/start';
@@ -78,6 +79,18 @@ describe('a refused deletion', () => {
     expect(jun.account.state.getState().failure).toBeNull();
     expect([titlesIn(await shownOn(jun)), await listUnsent(jun.account.cache)]).toEqual([['Dentist', 'Picnic'], []]);
   });
+});
+
+test('an item that the server fails on stays queued, and the one behind it is still sent', async () => {
+  const device: Device = await simulatedDevice(await signIn(randomUUID()), (method, path, body: any) =>
+    body?.title === 'Poison' ? Promise.reject(new ApiError('server_error')) : device.ask(method, path, body),
+  );
+  await add(device, 'Poison');
+  await add(device, 'Dentist');
+  await device.account.sync();
+  expect(titlesIn(await heldSchedules(callOf(device)))).toEqual(['Dentist']);
+  expect(await listUnsent(device.account.cache)).toMatchObject([{ body: { title: 'Poison' }, refusal: null }]);
+  expect(device.account.state.getState().failure).toMatchObject({ code: 'server_error' });
 });
 
 describe('a save made before the first sync', () => {
