@@ -1,7 +1,10 @@
 // Writes one item into several people's Inboxes.
 import { randomUUID } from 'node:crypto';
+import type { Insertable } from 'kysely';
 import { INBOX_KINDS, type InboxDetail, type InboxEvent, type InboxItem } from '@core/inbox';
 import type { Space } from '@core/space';
+import { prepared } from '../database/prepared';
+import type { Tables } from '../database/tables';
 import type { Write } from '../database/write';
 import { extendRuns } from './runs';
 
@@ -28,26 +31,29 @@ export function lossNotice(event: InboxEvent, { id, name }: Pick<Space, 'id' | '
   return { event, title: name, spaceId: null, actorId: null, targetType: 'space', targetId: id, detail: {} };
 }
 
-export async function addToInboxes(write: Write, userIds: readonly string[], item: NewInboxItem): Promise<void> {
-  if (userIds.length === 0) return;
-  const readers = await write.db
+const takeSeqs = prepared((db, userIds: readonly string[]) =>
+  db
     .updateTable('users')
     .set((eb) => ({ lastInboxSeq: eb('lastInboxSeq', '+', 1) }))
     .where('id', 'in', userIds)
-    .returning(['id as userId', 'lastInboxSeq as seq'])
-    .execute();
+    .returning(['id as userId', 'lastInboxSeq as seq']),
+);
+
+const insertItems = prepared((db, rows: Insertable<Tables['inbox_items']>[]) =>
+  db.insertInto('inbox_items').values(rows),
+);
+
+export async function addToInboxes(write: Write, userIds: readonly string[], item: NewInboxItem): Promise<void> {
+  if (userIds.length === 0) return;
+  const readers = await takeSeqs(write.db, userIds);
   const { event, actorId, spaceId } = item;
   const runs =
     event === 'schedule_added' && actorId && spaceId ? await extendRuns(write, { actorId, spaceId }, userIds) : null;
   const shared = { createdAt: write.at, ...item, kind: INBOX_KINDS[item.event], detail: JSON.stringify(item.detail) };
-  await write.db
-    .insertInto('inbox_items')
-    .values(
-      readers.map(({ userId, seq }) => {
-        const place = runs?.get(userId) ?? { runSeq: runs && seq, runSize: 1 };
-        return { ...shared, ...place, userId, seq, id: randomUUID() };
-      }),
-    )
-    .execute();
+  const rows = readers.map(({ userId, seq }) => {
+    const place = runs?.get(userId) ?? { runSeq: runs && seq, runSize: 1 };
+    return { ...shared, ...place, userId, seq, id: randomUUID() };
+  });
+  await insertItems(write.db, rows);
   write.stamp('inbox', userIds);
 }
