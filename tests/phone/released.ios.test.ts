@@ -26,6 +26,8 @@ jest.mock('pg', () => globalThis.host.require('pg'));
 describe.each(RELEASES)('the phone of release %s', (release) => {
   const { at, sessions, answers } = serverRecord(release, 'sqlite');
   const answerTo = (start: string) => answers.find(({ path }) => path.startsWith(start))!;
+  // Since 0.3.0 there is a stored series and a queued one, each with two occurrences and the first of them ticked.
+  const series = ['0.1.0', '0.2.0'].includes(release) ? [] : ['태권도', 'Unsent 산책'];
   let database: TestDatabase;
   let cache: import('better-sqlite3').Database;
 
@@ -53,6 +55,7 @@ describe.each(RELEASES)('the phone of release %s', (release) => {
     await see('Locked');
     await ownerPrompt.pass();
     for (const title of ['Dentist', 'Vitamins', 'Bins', 'Picnic', 'Swim', 'Unsent 요가']) await see(title);
+    for (const title of series) expect(screen.getAllByRole('checkbox', { name: new RegExp(title) })[0]).toBeChecked();
     expect(screen.queryByText('Regretted')).toBeNull();
     expect([notifications.pending.length, notifications.tray.length]).toEqual([3, 1]);
 
@@ -70,10 +73,15 @@ describe.each(RELEASES)('the phone of release %s', (release) => {
     await clock.advance(20_000);
     const titles = ['Bins', 'Book club', 'Cinema', 'Dentist', 'Piano', 'Swim', 'Unsent 요가', 'Vitamins', '제주 여행'];
     const sorted = (things: { title: string | null }[]) => things.map(({ title }) => title).sort();
-    expect(sorted(await onServer('/schedules'))).toEqual([...titles, 'Piano'].sort());
-    expect(sorted(phoneCalendar.events)).toEqual(titles);
-    // Picnic's event is removed, and Cinema and the queued schedule are exported.
-    expect([phoneCalendar.writes, network.count(/^GET \/schedules$|^POST \/imports$/)]).toEqual([3, 0]);
+    expect(sorted(await onServer('/schedules'))).toEqual([...titles, 'Piano', ...series].sort());
+    expect(sorted(phoneCalendar.events)).toEqual([...titles, ...series, ...series].sort());
+    // Picnic's event is removed, and Cinema and what was queued are exported.
+    const writes = series.length > 0 ? 5 : 3;
+    expect([phoneCalendar.writes, network.count(/^GET \/schedules$|^POST \/imports$/)]).toEqual([writes, 0]);
+    for (const { id } of (await onServer('/schedules')).filter(({ repeat }) => repeat)) {
+      const occurrences = await onServer(`/schedules/${id}/occurrences?from=2027-03-01&to=2027-03-31`);
+      expect(occurrences.map(({ done }) => done)).toEqual([true, false]);
+    }
     const memos = (await onServer('/ledger/entries?month=2027-03')).map(({ memo }) => memo);
     expect(memos.filter(Boolean).sort()).toEqual(['Unsent 점심', '병원']);
     expect(await onServer('/inbox')).toContainEqual(expect.objectContaining({ kind: 'reminder', title: 'Vitamins' }));

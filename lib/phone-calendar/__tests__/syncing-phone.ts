@@ -8,7 +8,8 @@ import { syncCalendars } from '../sync';
 import type { Choices, DeletionDecision } from '../types';
 import { pretendCalendars } from './pretend-calendars';
 
-const TODAY = Math.floor(Date.now() / DAY_MS) * DAY_MS;
+// Noon in Seoul, so that day 1 is hours ahead whenever the tests run.
+const TODAY = Math.floor(Date.now() / DAY_MS) * DAY_MS + 3 * HOUR_MS;
 export const hourOn = (day: number) => ({
   start: new Date(TODAY + day * DAY_MS).toISOString(),
   end: new Date(TODAY + day * DAY_MS + HOUR_MS).toISOString(),
