@@ -47,6 +47,8 @@ module.exports = {
   testTimeout: 180_000,
   // Jest would leave a core free, which on two cores is half of them.
   maxWorkers: Math.min(availableParallelism(), 6),
+  // Each file of phone tests leaves its copy of React Native behind, and a worker that holds several is slow to exit.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     {
       ...inNode,

@@ -16,12 +16,21 @@ export function readHolidays(sql: Sql): Promise<KeptHolidays | null> {
   return readDocument(sql, PATH);
 }
 
-export async function freshHolidays(account: Account): Promise<KeptHolidays> {
+async function fetchUnlessKept(account: Account): Promise<KeptHolidays> {
   const [kept, today] = [await readHolidays(account.cache), localDayOf(Date.now())];
   if (kept?.fetchedOn === today) return kept;
   const fetched = { ...(await account.request<HolidayList>('GET', PATH)), fetchedOn: today };
   await writeDocument(account.cache, PATH, fetched);
   return fetched;
+}
+
+const underWay = new WeakMap<Account, Promise<KeptHolidays>>();
+
+/** At a launch a screen and the sync both ask, and share one request. */
+export function freshHolidays(account: Account): Promise<KeptHolidays> {
+  const holidays = underWay.get(account) ?? fetchUnlessKept(account).finally(() => underWay.delete(account));
+  underWay.set(account, holidays);
+  return holidays;
 }
 
 /** A step of each sync, so that Calendar has them even if it is first opened offline. */
