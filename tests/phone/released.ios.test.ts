@@ -63,7 +63,7 @@ describe.each(RELEASES)('the phone of release %s', (release) => {
     await eventually(() => screen.getByLabelText('Income, ₩3,000,000'));
     for (const memo of ['병원', 'Unsent 점심', 'Refused']) await see(memo);
     await app.open('/inbox');
-    await see(/See you there/);
+    await see(new RegExp(series[0] ?? 'Swim'));
     await app.open(`/post/${answerTo('/posts').body.items[0].id}`);
     await see(/할머니/);
     await see('See you there');
