@@ -17,7 +17,7 @@ import type { Tables } from './tables';
 
 const STATEMENTS_KEPT = 500;
 /** In columns. */
-const WIDE_ROW = 24;
+const WIDE_ROW = 20;
 /** What the journal grows to before it is written back. */
 const LEAST_FREE_BYTES = 4_000_000;
 

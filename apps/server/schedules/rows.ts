@@ -12,7 +12,14 @@ import { requireRole, spaceSeenBy } from '../spaces/access';
 
 export type ScheduleRow = Selectable<Tables['schedules']>;
 
-export function scheduleOf(row: ScheduleRow): Schedule {
+/** All that `scheduleOf` needs. A sync reads thousands of rows, and no column in vain. */
+export const SHOWN_COLUMNS = [
+  ...(['id', 'ownerId', 'spaceId', 'title', 'start', 'end', 'allDay', 'reminderMin', 'memo', 'assigneeIds'] as const),
+  ...(['rule', 'timeZone', 'localStart', 'localEnd', 'lastDate', 'done', 'doneBy', 'updatedAt'] as const),
+  ...(['externalEventId', 'externalCalendarId', 'readOnly'] as const),
+];
+
+export function scheduleOf(row: Pick<ScheduleRow, (typeof SHOWN_COLUMNS)[number]>): Schedule {
   return {
     id: row.id,
     ownerId: row.ownerId,

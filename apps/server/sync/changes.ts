@@ -6,8 +6,8 @@ import { readHeads, type FeedHead, type Heads } from './heads';
 import { Page } from './page';
 import { lastRevBefore, readFeed } from './read-feed';
 
-/** Few enough that little is read in vain when the page turns out to be full. */
-const CHANGES_PER_READ = 100;
+/** Bounds what is read in vain when long changes follow short ones. */
+const MOST_PER_READ = 300;
 
 /** Where a reader starts: a cursor, an instant in milliseconds, or nothing. */
 export type Since = Cursor | number | undefined;
@@ -37,11 +37,12 @@ async function readPage(db: Db, heads: Heads, since: Since, pageBytes: number): 
   /** Moves the place on for as long as the page has room, and says whether it reached the feed's end. */
   async function drain({ feedId, rev }: FeedHead, place: Place): Promise<boolean> {
     while (place.rev < rev) {
-      const changes = await readFeed(db, feedId, place, readable, CHANGES_PER_READ);
+      const limit = Math.min(page.wanted(), MOST_PER_READ);
+      const changes = await readFeed(db, feedId, place, readable, limit);
       const taken = page.take(changes);
       place.rev = changes[taken - 1]?.position ?? place.rev;
       if (taken < changes.length) return false;
-      if (changes.length < CHANGES_PER_READ) break;
+      if (changes.length < limit) break;
     }
     return true;
   }

@@ -4,6 +4,8 @@ import type { Changes } from '@core/sync';
 const LISTS = ['items', 'exceptions', 'ownReminders'] as const;
 type List = (typeof LISTS)[number];
 
+const FIRST_READ = 100;
+
 export type Change = { [Name in List]: { list: Name; value: NonNullable<Changes[Name]>[number] } }[List];
 
 export class Page {
@@ -11,8 +13,14 @@ export class Page {
   private readonly written: Partial<Record<List, string[]>> = { items: [] };
   private readonly scheduleIds = new Set<string>();
   private bytes = 0;
+  private count = 0;
 
   constructor(private readonly mostBytes: number) {}
+
+  /** How many more changes are worth reading: one more than would fit, were they like those so far. */
+  wanted(): number {
+    return this.bytes === 0 ? FIRST_READ : Math.max(1, Math.ceil((this.mostBytes / this.bytes - 1) * this.count));
+  }
 
   /** Takes as many as fit, in order, and says how many. An empty page takes one of any size, so a reader moves on. */
   take(changes: readonly Change[]): number {
@@ -41,6 +49,7 @@ export class Page {
     if (bytes > mostBytes) return false;
 
     this.bytes = bytes;
+    this.count += fresh.length;
     for (const id of ids) this.scheduleIds.add(id);
     for (const { name, json } of parts) (this.written[name] ??= []).push(json);
     return true;

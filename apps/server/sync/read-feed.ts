@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { prepared } from '../database/prepared';
 import type { Db } from '../database/store';
 import { readFeedExtras } from '../schedules/feed-extras';
-import { scheduleOf } from '../schedules/rows';
+import { scheduleOf, SHOWN_COLUMNS } from '../schedules/rows';
 import type { Place } from './cursor';
 import type { FeedHead } from './heads';
 import type { Change } from './page';
@@ -31,8 +31,7 @@ type Range = { feedId: string; after: number; began: number; instant: string; li
 const selectChanged = prepared((db, { feedId, after, began, instant, limit }: Range) =>
   db
     .selectFrom('schedules')
-    .selectAll()
-    .select('rev as position')
+    .select([...SHOWN_COLUMNS, 'deleted', 'rev as position'])
     .where('feedId', '=', feedId)
     .where('rev', '>', after)
     .where((eb) => eb('rev', '>', began).or('updatedAt', '>', instant))
@@ -67,10 +66,11 @@ export async function readFeed(
   const changed = await selectChanged(db, range);
   const left = await selectLeft(db, instant ? range : { ...range, after: Math.max(rev, began) });
   // An exit is answered with the schedule itself if the reader still sees it, so the order of feeds does not matter.
-  const items = [...changed, ...left].map((row) => ({
+  const exits = left.map((row) => (readable.has(row.feedId) ? row : { ...row, deleted: 1 }));
+  const items = [...changed, ...exits].map((row) => ({
     position: row.position,
     list: 'items' as const,
-    value: !row.deleted && readable.has(row.feedId) ? scheduleOf(row) : { id: row.id, deleted: true as const },
+    value: row.deleted ? { id: row.id, deleted: true as const } : scheduleOf(row),
   }));
   const extras = await readFeedExtras(db, feedId, rev, limit);
   return [...items, ...extras].sort((a, b) => a.position - b.position).slice(0, limit);
