@@ -1,5 +1,5 @@
 // The palette, which follows the system's light or dark setting, and the display typefaces once they have loaded.
-import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useContext, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { PALETTES, type Colours } from '@/constants';
@@ -31,7 +31,7 @@ export function usePalette(): Colours {
   return useContext(PaletteContext);
 }
 
-/** Null until they have loaded; text is drawn in the system font meanwhile. */
-export function useTypefaces(): Typefaces | null {
-  return useContext(TypefacesContext);
+/** Text is drawn in the system font until its face has loaded. Text that has none is not drawn again then. */
+export function useTypeface(face?: keyof Typefaces): Typefaces[keyof Typefaces] | undefined {
+  return face && use(TypefacesContext)?.[face];
 }

@@ -1,5 +1,5 @@
 // Runs what a button asks for, once at a time. A refused field gets its message; any other failure a toast with Retry.
-import { useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import { useTapGuard } from '@/contexts/TapGuardContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import { isUnconfirmed } from '@/lib/api/client';
@@ -40,8 +40,11 @@ export function useAction<Args extends unknown[]>(
     if (running.current) return;
     running.current = true;
     withdrawRetry.current?.();
-    setBusy(true);
-    setRejection(undefined);
+    // Drawing a whole form as busy must not hold up the work itself.
+    startTransition(() => {
+      setBusy(true);
+      setRejection(undefined);
+    });
     const sent = latest.current;
     try {
       await sent.work(...args);

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { TYPE_SCALE, type TextVariant, type Tone, type TypeStep } from '@/constants';
-import { usePalette, useTypefaces } from '@/contexts/ThemeContext';
+import { usePalette, useTypeface } from '@/contexts/ThemeContext';
 import { useSizedText } from './text-size';
 
 export interface TxtProps extends TextProps {
@@ -16,10 +16,9 @@ export interface TxtProps extends TextProps {
 export function Txt(props: TxtProps): ReactNode {
   const { variant = 'body', tone, colour, centred, style, maxFontSizeMultiplier: most, ...rest } = props;
   const palette = usePalette();
-  const faces = useTypefaces();
   const { face, tone: usualTone = 'text' }: TypeStep = TYPE_SCALE[variant];
   const { metrics, maxFontSizeMultiplier } = useSizedText(variant, most);
-  const themed = { color: colour ?? palette[tone ?? usualTone], ...(face && faces?.[face]) };
+  const themed = { color: colour ?? palette[tone ?? usualTone], ...useTypeface(face) };
   return (
     <Text
       maxFontSizeMultiplier={maxFontSizeMultiplier}

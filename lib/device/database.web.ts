@@ -14,25 +14,26 @@ function claimCache(): Promise<void> {
   });
 }
 
-/** Preparing and finalizing are two of a read's five round trips to the worker, so each read is prepared only once. */
+/** Preparing and finalizing are each a round trip to the worker, so each statement is prepared only once. */
 function keepingStatements(database: SQLiteDatabase): Connection {
   const idle = new Map<string, SQLiteStatement>();
+  async function execute<Row>(source: string, values: SqlValue[]): Promise<Row[]> {
+    const statement = idle.get(source) ?? (await database.prepareAsync(source));
+    idle.delete(source);
+    try {
+      const rows = await (await statement.executeAsync<Row>(values)).getAllAsync();
+      idle.set(source, statement);
+      return rows;
+    } catch (error) {
+      await statement.finalizeAsync();
+      throw error;
+    }
+  }
   return {
     execAsync: (source) => database.execAsync(source),
-    runAsync: (source, values) => database.runAsync(source, values),
     withTransactionAsync: (task) => database.withTransactionAsync(task),
-    async getAllAsync<Row>(source: string, values: SqlValue[]) {
-      const statement = idle.get(source) ?? (await database.prepareAsync(source));
-      idle.delete(source);
-      try {
-        const rows = await (await statement.executeAsync<Row>(values)).getAllAsync();
-        idle.set(source, statement);
-        return rows;
-      } catch (error) {
-        await statement.finalizeAsync();
-        throw error;
-      }
-    },
+    runAsync: execute,
+    getAllAsync: execute,
   };
 }
 
