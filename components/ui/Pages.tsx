@@ -5,7 +5,7 @@ import { createContext, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BAR_TEXT_SCALE, COLUMN, GAP, SIZE } from '@/constants';
+import { BAR_TEXT_SCALE, COLUMN, GAP, SIZE, TYPE_SCALE } from '@/constants';
 import { usePalette } from '@/contexts/ThemeContext';
 import { IconButton } from './Button';
 import { Inert } from './Inert';
@@ -72,7 +72,7 @@ function PageFrame({
 
 /**
  * `line` is the handwritten line under the title. On a narrow screen it runs on under the buttons,
- * and where text is large it makes way for a toolbar.
+ * and where text is large it makes way for a toolbar. A narrow page with a toolbar has a smaller title.
  */
 export function TabPage({ title, line, actions, ...rest }: PageProps & { line: string }): ReactNode {
   const { narrow, cramped } = useTextRoom();
@@ -81,7 +81,12 @@ export function TabPage({ title, line, actions, ...rest }: PageProps & { line: s
     <View style={!narrow && styles.tabBar}>
       <View style={[styles.bar, narrow && styles.wrapping]}>
         <View style={narrow ? styles.whole : styles.titles}>
-          <Txt variant="title" role="heading" aria-level={1}>
+          <Txt
+            variant={narrow && rest.toolbar ? 'subtitle' : 'title'}
+            maxFontSizeMultiplier={TYPE_SCALE.title.maxScale}
+            role="heading"
+            aria-level={1}
+          >
             {title}
           </Txt>
           {!narrow && handwritten}

@@ -57,7 +57,7 @@ const OWNER = '200 403 403 403 404 404 401';
 const LEDGER_OWNER = '200 403 403 403 403 403 401';
 
 const inSpace = ({ spaceId }) => ({ spaceId });
-const nextOccurrence = ({ people, spaceId }) =>
+const occurrenceEdit = ({ people, spaceId }) =>
   people.owner.draft({ spaceId, allDay: true, start: NEXT_DATE, end: NEXT_DATE });
 /** Each split takes the end of the series, so the next must start a day earlier. */
 function split({ people, spaceId, splits }) {
@@ -107,7 +107,7 @@ const TABLE: Record<string, [string, ((scene: any) => object)?]> = {
   'DELETE /schedules/{id}': [EDITORS],
   'GET /schedules/{id}/occurrences': [MEMBERS, () => ({ from: DATE, to: NEXT_DATE })],
   'GET /schedules/{id}/occurrences/{date}': [MEMBERS],
-  'PUT /schedules/{id}/occurrences/{date}': [EDITORS, nextOccurrence],
+  'PUT /schedules/{id}/occurrences/{date}': [EDITORS, occurrenceEdit],
   'PUT /schedules/{id}/occurrences/{date}/done': [TICKERS, () => ({ done: true })],
   'DELETE /schedules/{id}/occurrences/{date}': [EDITORS],
   'DELETE /schedules/{id}/occurrences/{date}/following': [EDITORS],
