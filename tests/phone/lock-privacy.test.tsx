@@ -1,4 +1,5 @@
 // What stays hidden and what is kept while the app is locked, its settings, and the owner check for grave steps.
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { AccessibilityInfo, BackHandler, DeviceEventEmitter, Keyboard, Linking, Pressable, Text } from 'react-native';
 import { addressesOfRoutes } from '../route-tree';
@@ -117,6 +118,7 @@ describe('behind the lock', () => {
       await app.open(address);
       expectLocked();
       onScreen.mounted().forEach((text) => mounted.add(text));
+      if (router.canDismiss()) await app.back();
     }
     // The screens did open behind the lock, so there was something to hide.
     expect([...mounted]).toEqual(expect.arrayContaining([SECRET, 'Edit schedule', 'Lock now']));

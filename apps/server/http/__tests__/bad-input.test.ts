@@ -6,7 +6,7 @@ import { API_ERRORS } from '@core/api-error';
 import { refused, type Answer, type Client } from '../../__tests__/client';
 import { serverForTests } from '../../__tests__/harness';
 
-const server = serverForTests();
+const server = serverForTests(() => ({ limits: { rate: { burst: 1e9, perSecond: 1e9 } } }));
 const DEEP = '['.repeat(100_000) + ']'.repeat(100_000);
 /** As JSON text. No field of any route takes these. */
 const NEVER_VALID = ['[[1]]', DEEP];
@@ -67,7 +67,10 @@ function spoiled(value: any, bad: string): string[] {
 }
 
 const filled = (path: string) => path.replace(/\{\w+\}/g, () => randomUUID());
-const isRefused = ({ status, body }: Answer) => status >= 400 && status < 500 && body.code in API_ERRORS;
+/** These come before the input is looked at, and so prove nothing about it. */
+const UNREAD = ['rate_limited', 'signed_out'];
+const isRefused = ({ status, body }: Answer) =>
+  status >= 400 && status < 500 && body.code in API_ERRORS && !UNREAD.includes(body.code);
 const withBodies = () => routes.filter(({ operation }) => operation.requestBody);
 const bodyOf = (operation: any) => example(operation.requestBody.content['application/json'].schema);
 
