@@ -1,5 +1,5 @@
 // Reads occurrences from the cache. Reading some days costs what those days hold, whatever the size of the history.
-import { groupByDay, localDayOf, localMidnight, shiftDay } from '@core/days';
+import { daysTouched, localDayOf, shiftDay } from '@core/days';
 import {
   expand,
   occurrencesOn,
@@ -61,10 +61,6 @@ export async function seriesNear(sql: Sql, first: string, last: string): Promise
   return { schedules: schedules.filter(({ repeat }) => repeat), exceptions };
 }
 
-export async function occurrencesByDay(sql: Sql, days: readonly string[]): Promise<Record<string, LocalOccurrence[]>> {
-  return groupByDay(await occurrencesNear(sql, days[0]!, days[days.length - 1]!), days);
-}
-
 function ofSeries(exceptions: readonly ScheduleException[], id: string): ScheduleException[] {
   return exceptions.filter(({ scheduleId }) => scheduleId === id);
 }
@@ -109,8 +105,7 @@ function nextElseLast(
   const near = occurrencesOn(series, [...new Set([...dates, ...moved])], exceptions).sort((a, b) =>
     a.start < b.start ? -1 : 1,
   );
-  const midnight = localMidnight(today).toISOString();
-  const next = near.find(({ allDay, start, end }) => (allDay ? end >= today : end > midnight || start === midnight));
+  const next = near.find((each) => daysTouched(each).last >= today);
   return next ? [next] : near.slice(-1);
 }
 

@@ -1,5 +1,5 @@
 // Schedules in the cache, with their exceptions and the person's own reminders: how they are stored and indexed.
-import { DAY_MS, groupByDay, MINUTE_MS } from '@core/days';
+import { DAY_MS, MINUTE_MS } from '@core/days';
 import type { Tombstone } from '@core/fields';
 import { isErased, reachOf } from '@core/occurrences';
 import { reminderFor, type Reminded } from '@core/reminder';
@@ -140,15 +140,6 @@ export function selectSchedules(sql: Sql, source: string, ...values: (string | n
 export async function findSchedule(sql: Sql, id: string): Promise<LocalSchedule | null> {
   const found = await selectSchedules(sql, 'SELECT json FROM schedules WHERE id = ?', id);
   return found.find((schedule) => schedule.id === id) ?? null;
-}
-
-/** Every one-off that touches the days from `first` to `last` in any zone, and a few close by. */
-export function schedulesNear(sql: Sql, first: string, last: string): Promise<LocalSchedule[]> {
-  return selectSchedules(sql, ONE_OFFS_NEAR, ...nearValues(...reachOf(first, last)));
-}
-
-export async function schedulesByDay(sql: Sql, days: readonly string[]): Promise<Record<string, LocalSchedule[]>> {
-  return groupByDay(await schedulesNear(sql, days[0]!, days[days.length - 1]!), days);
 }
 
 export async function dropSpaceSchedules(sql: Sql, spaceId: string): Promise<void> {

@@ -1,5 +1,5 @@
 // Schedules with the local days that they touch, worked out once so that the screens compare only strings.
-import { DAY_MS, localDayOf } from '@core/days';
+import { DAY_MS, daysTouched } from '@core/days';
 import type { LocalOccurrence } from '../cache/occurrences';
 
 export interface PlacedSchedule {
@@ -8,21 +8,14 @@ export interface PlacedSchedule {
   last: string;
 }
 
-function place(schedule: LocalOccurrence): PlacedSchedule {
-  const { start, end, allDay } = schedule;
-  if (allDay) return { schedule, first: start, last: end };
-  const startMs = Date.parse(start);
-  // One that ends at 00:00 does not touch that day.
-  return { schedule, first: localDayOf(startMs), last: localDayOf(Math.max(startMs, Date.parse(end) - 1)) };
-}
-
 function compareText(a: string, b: string): number {
   return a < b ? -1 : Number(a > b);
 }
 
 /** Those that touch the days from `from` to `to`: all-day ones first, then by start. */
 export function placeOnDays(schedules: readonly LocalOccurrence[], from: string, to: string): PlacedSchedule[] {
-  return placedOn(schedules.map(place), from, to).sort(
+  const placed = schedules.map((schedule) => ({ schedule, ...daysTouched(schedule) }));
+  return placedOn(placed, from, to).sort(
     (a, b) =>
       Number(b.schedule.allDay) - Number(a.schedule.allDay) ||
       compareText(a.schedule.start, b.schedule.start) ||

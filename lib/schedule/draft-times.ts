@@ -1,6 +1,6 @@
 // How a schedule's times follow the form's controls. A clock time is `HH:mm` in the device's zone, and lengths are
 // measured on the wall clock, so that a change of the clocks moves nothing that the person chose.
-import { daysApart, HOUR_MS, localDayOf, shiftDay } from '@core/days';
+import { daysApart, daysTouched, HOUR_MS, localDayOf, shiftDay } from '@core/days';
 import type { ScheduleTimes } from '@core/schedule';
 import { clockValue } from '../i18n/format';
 
@@ -58,8 +58,8 @@ export function suggestedTimes(day: string, now: number): ScheduleTimes {
 
 /** The days that `times` touch. */
 export function asAllDay(times: ScheduleTimes): ScheduleTimes {
-  const lastMoment = Math.max(Date.parse(times.start), Date.parse(times.end) - 1);
-  return { allDay: true, start: dayAt(times, 'start'), end: localDayOf(lastMoment) };
+  const { first, last } = daysTouched(times);
+  return { allDay: true, start: first, end: last };
 }
 
 export function untouchedDraft({ start, end, allDay }: ScheduleTimes): TimesDraft {

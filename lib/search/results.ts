@@ -1,5 +1,5 @@
 // Searches the cached schedules: those from today on first, then the latest past, and each series once.
-import { localMidnight, startsAt } from '@core/days';
+import { daysTouched, startsAt } from '@core/days';
 import { currentOccurrences, type LocalOccurrence } from '../cache/occurrences';
 import type { Cache } from '../cache/types';
 import { excerptOf, matches } from './terms';
@@ -34,9 +34,7 @@ export async function searchSchedules(cache: Cache, { terms, today, limits, edit
     ...edited.filter((each) => matches(each, terms)),
   ].sort((a, b) => startsAt(a) - startsAt(b) || (a.id < b.id ? -1 : 1));
 
-  const midnight = localMidnight(today).toISOString();
-  const isPast = ({ allDay, start, end }: LocalOccurrence): boolean =>
-    allDay ? end < today : end <= midnight && start < midnight;
+  const isPast = (occurrence: LocalOccurrence): boolean => daysTouched(occurrence).last < today;
   const listed = new Set<string>();
   function section(candidates: LocalOccurrence[], limit: number): Hits[Section] {
     const firsts = candidates.filter(({ id }) => !listed.has(id) && listed.add(id));

@@ -86,23 +86,9 @@ export function ringsAt(schedule: Pick<Schedule, 'start' | 'allDay' | 'reminderM
   return localMidnight(shiftDay(schedule.start, -Math.floor(lead / DAY_MS))).setHours(ALL_DAY_RING_HOUR);
 }
 
-/**
- * Puts each schedule on every one of the consecutive `days` that it touches: all-day ones first, then by start.
- * One that ends at 00:00 does not touch that day.
- */
-export function groupByDay<Item extends ScheduleTimes & Pick<Schedule, 'id' | 'title'>>(
-  schedules: readonly Item[],
-  days: readonly string[],
-): Record<string, Item[]> {
-  const order = (item: Item): string => `${item.allDay ? 0 : 1}${item.start}${item.title}\n${item.id}`;
-  const sorted = schedules.map((item) => ({ item, key: order(item) })).sort((a, b) => (a.key < b.key ? -1 : 1));
-  return Object.fromEntries(
-    days.map((day) => {
-      const opens = localMidnight(day).toISOString();
-      const closes = localMidnight(shiftDay(day, 1)).toISOString();
-      const touches = ({ allDay, start, end }: Item): boolean =>
-        allDay ? start <= day && day <= end : start < closes && (end > opens || start >= opens);
-      return [day, sorted.filter(({ item }) => touches(item)).map(({ item }) => item)];
-    }),
-  );
+/** The first and the last local day that a schedule is on. One that ends at 00:00 does not touch that day. */
+export function daysTouched({ start, end, allDay }: ScheduleTimes): { first: string; last: string } {
+  if (allDay) return { first: start, last: end };
+  const startMs = Date.parse(start);
+  return { first: localDayOf(startMs), last: localDayOf(Math.max(startMs, Date.parse(end) - 1)) };
 }

@@ -25,6 +25,23 @@ function layOut(schedules: LocalOccurrence[], holidays: string[] = []) {
   return { ...layout, placed, barsIn, titlesIn: (at: number) => barsIn(at).map((bar) => bar.placed.schedule.title) };
 }
 
+test('a day lists all-day schedules first, then the rest by start', () => {
+  const timed = (key: string, start: string, end: string) => ({
+    key,
+    title: '',
+    allDay: false,
+    start: new Date(start).toISOString(),
+    end: new Date(end).toISOString(),
+  });
+  const list = [
+    timed('late', '2027-03-02T15:00', '2027-03-02T16:00'),
+    timed('early', '2027-03-01T22:00', '2027-03-02T02:00'),
+    { key: 'all', title: '', allDay: true, start: '2027-03-02', end: '2027-03-02' },
+  ] as LocalOccurrence[];
+  const placed = placeOnDays(list, '2027-03-02', '2027-03-02');
+  expect(placed.map(({ schedule }) => schedule.key)).toEqual(['all', 'early', 'late']);
+});
+
 test('a trip is one bar, cut at the week’s edge and set under a holiday’s name', () => {
   expect(layOut([over('Busan', -2, 2)], [WEEK[1]!]).bars).toMatchObject([{ line: 1, column: 0, length: 3 }]);
 });

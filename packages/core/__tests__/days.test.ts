@@ -13,8 +13,8 @@ function timed(start: string | number, end: string | number, id = 'a') {
   return { id, title: '', allDay: false, start: new Date(start).toISOString(), end: new Date(end).toISOString() };
 }
 function daysTouched(schedule: ReturnType<typeof timed>, range = days.daysFrom('2027-03-01', 4)) {
-  const grouped = days.groupByDay([schedule], range);
-  return range.filter((day) => grouped[day].length > 0);
+  const { first, last } = days.daysTouched(schedule);
+  return range.filter((day) => first <= day && day <= last);
 }
 
 test('C1: at 07:30 in Seoul today is the local date', () => {
@@ -47,16 +47,6 @@ test("C4: a day's reminder across the clock change rings 24 real hours earlier",
   );
 });
 
-test('a day lists all-day schedules first, then the rest by start', () => {
-  const allDay = { id: 'all', title: '', allDay: true, start: '2027-03-02', end: '2027-03-02' };
-  const list = [
-    timed('2027-03-02T15:00', '2027-03-02T16:00', 'late'),
-    timed('2027-03-01T22:00', '2027-03-02T02:00', 'early'),
-    allDay,
-  ];
-  expect(days.groupByDay(list, ['2027-03-02'])['2027-03-02'].map(({ id }) => id)).toEqual(['all', 'early', 'late']);
-});
-
 test('check 9, C23: a day beyond the end of a month is its last day', () => {
   const months = ['2027-01', '2027-02', '2027-03', '2028-02', '2100-02'];
   expect(months.map((month) => days.dayInMonth(month, 30))).toEqual([
@@ -76,9 +66,13 @@ test.each(ZONES)('in %s a schedule is on exactly the local days from its start t
     const start = Date.parse(day) + offset * 30 * days.MINUTE_MS;
     const end = start + length * 30 * days.MINUTE_MS;
     const [first, last] = [days.localDayOf(start), days.localDayOf(Math.max(start, end - 1))];
-    expect(daysTouched(timed(start, end), days.daysFrom(days.shiftDay(day, -2), 10))).toEqual(
-      days.daysFrom(first, days.daysApart(first, last) + 1),
-    );
+    const range = days.daysFrom(days.shiftDay(day, -2), 10);
+    const touched = daysTouched(timed(start, end), range);
+    expect(touched).toEqual(days.daysFrom(first, days.daysApart(first, last) + 1));
+    const opens = (each: string) => days.localMidnight(each).getTime();
+    const overlaps = (each: string) =>
+      start < opens(days.shiftDay(each, 1)) && (end > opens(each) || start >= opens(each));
+    expect(touched).toEqual(range.filter(overlaps));
   });
   fc.assert(property, SEEDED);
 });
