@@ -39,10 +39,10 @@ export function ToastSlotProvider({ children }: { children: ReactNode }): ReactN
   );
 }
 
-/** `notify(message, { retry })` shows a toast in place of the last one. */
+/** `toast(message, { retry })` shows a toast in place of the last one. */
 export function useShowToast(): ShowToast {
   const show = useContext(ShowContext);
-  if (!show) throw new Error('useNotice needs a NoticeProvider');
+  if (!show) throw new Error('useShowToast needs a ToastSlotProvider');
   return show;
 }
 

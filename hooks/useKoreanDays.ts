@@ -2,6 +2,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { yearOfDay } from '@core/days';
 import { useAccount } from '@/contexts/AccountContext';
 import type { AppLanguage } from '@/lib/device/language';
 import { readKoreanDaysChoice, showsKoreanDays, writeKoreanDaysChoice } from '@/lib/holidays/choice';
@@ -62,7 +63,7 @@ export function useKoreanDays(): KoreanDays {
       holidayOn: (day) => byDay.get(day),
       noteFor(dayOrMonth) {
         if (!list) return shown && isError ? t('holidays.notLoaded') : null;
-        const year = Number(dayOrMonth.slice(0, 4));
+        const year = yearOfDay(dayOrMonth);
         return list.years.includes(year) ? null : t('holidays.noData', { year });
       },
     };

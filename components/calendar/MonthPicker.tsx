@@ -7,7 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsFocused } from 'expo-router';
-import { shiftMonth } from '@core/days';
+import { shiftMonth, yearOfDay } from '@core/days';
 import { LIMITS } from '@core/limits';
 import { IconButton, Tappable, Txt, useDismissKey, useTextRoom } from '@/components/ui';
 import { CORNER, GAP, SIZE, TYPE_SCALE } from '@/constants';
@@ -24,7 +24,7 @@ export function MonthPicker({ month: shown, onPick, onClose }: MonthPickerProps)
   const { t } = useTranslation();
   const { wood, line } = usePalette();
   const { cramped } = useTextRoom();
-  const [year, setYear] = useState(Number(shown.slice(0, 4)));
+  const [year, setYear] = useState(yearOfDay(shown));
   const step = (by: number): void => setYear(Math.min(Math.max(year + by, LIMITS.firstYear), LIMITS.lastYear));
   useDismissKey(useIsFocused(), onClose);
 

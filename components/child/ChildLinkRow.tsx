@@ -22,7 +22,7 @@ interface ChildLinkRowProps {
 export const ChildLinkRow = memo(function ChildLinkRow({ link, members }: ChildLinkRowProps): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const [now, own] = [useMinute(), link.guardianId === useAccount().userId];
+  const [now, own] = [useMinute(), link.guardianId === account.userId];
   const name = link.childName;
   const linked = link.state === 'linked';
   const waiting = isWaiting(link, now);

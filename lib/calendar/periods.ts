@@ -1,5 +1,14 @@
 // The Calendar's pages: the month or the week around a day.
-import { dayInMonth, daysApart, monthOfDay, shiftDay, shiftMonth, weekAround, weeksCovering } from '@core/days';
+import {
+  dayInMonth,
+  daysApart,
+  monthOfDay,
+  shiftDay,
+  shiftMonth,
+  weekAround,
+  weeksCovering,
+  yearOfDay,
+} from '@core/days';
 import { LIMITS } from '@core/limits';
 
 export const CALENDAR_SPANS = ['month', 'week'] as const;
@@ -11,7 +20,7 @@ export function daysOfPage(span: CalendarSpan, day: string, firstWeekday: number
 
 /** Pages that follow each other have numbers that do. */
 export function pageNumber(span: CalendarSpan, day: string, firstWeekday: number): number {
-  if (span === 'month') return Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
+  if (span === 'month') return yearOfDay(day) * 12 + Number(day.slice(5, 7));
   return Math.floor(daysApart('2000-01-01', weekAround(day, firstWeekday)[0]!) / 7);
 }
 
@@ -24,6 +33,6 @@ export function openingDay(month: string, today: string): string {
 export function dayAfterStep(span: CalendarSpan, day: string, by: number, today: string): string | undefined {
   if (by === 0) return day;
   const next = span === 'month' ? openingDay(shiftMonth(monthOfDay(day), by), today) : shiftDay(day, 7 * by);
-  const year = Number(next.slice(0, 4));
+  const year = yearOfDay(next);
   return LIMITS.firstYear <= year && year <= LIMITS.lastYear ? next : undefined;
 }

@@ -4,6 +4,7 @@ import type { HolidayList } from '@core/holidays';
 import { readDocument, writeDocument } from '../cache/documents';
 import type { Sql } from '../cache/types';
 import type { Account } from '../sync/types';
+import { mutexOf } from '../util/mutex';
 import { readKoreanDaysChoice, showsKoreanDays } from './choice';
 
 const PATH = '/holidays';
@@ -24,13 +25,9 @@ async function fetchUnlessKept(account: Account): Promise<KeptHolidays> {
   return fetched;
 }
 
-const underWay = new WeakMap<Account, Promise<KeptHolidays>>();
-
-/** At a launch a screen and the sync both ask, and share one request. */
+/** At a launch a screen and the sync both ask. They take turns, so one request serves both. */
 export function freshHolidays(account: Account): Promise<KeptHolidays> {
-  const holidays = underWay.get(account) ?? fetchUnlessKept(account).finally(() => underWay.delete(account));
-  underWay.set(account, holidays);
-  return holidays;
+  return mutexOf(account, PATH)(() => fetchUnlessKept(account));
 }
 
 /** A step of each sync, so that Calendar has them even if it is first opened offline. */

@@ -1,6 +1,6 @@
 // Days, times and won as a person reads them, in the app's language and the device's conventions.
 // No Intl: Hermes has only part of it, and slowly.
-import { HOUR_MS, localDayOf, monthOfDay, shiftDay } from '@core/days';
+import { HOUR_MS, localDayOf, monthOfDay, shiftDay, weekdayOf, yearOfDay } from '@core/days';
 import type { ScheduleTimes } from '@core/schedule';
 import en from '@/locales/en/common';
 import ko from '@/locales/ko/common';
@@ -30,7 +30,7 @@ function dayPatterns(): typeof en.dates.dayFirst {
 }
 
 function withOtherYear(text: string, day: string): string {
-  const year = Number(day.slice(0, 4));
+  const year = yearOfDay(day);
   return year === new Date().getFullYear() ? text : fill(dayPatterns().withYear, { text, year });
 }
 
@@ -42,7 +42,7 @@ export function dayText(day: string, style: 'long' | 'short' | 'date' | 'inMonth
   const { dates, names } = spoken();
   const brief = style === 'short' || style === 'date';
   const text = fill(style === 'inMonth' ? dates.inMonth : dayPatterns()[style], {
-    weekday: (brief ? names.weekdaysShort : names.weekdays)[new Date(day).getUTCDay()],
+    weekday: (brief ? names.weekdaysShort : names.weekdays)[weekdayOf(day)],
     month: (brief ? names.monthsShort : names.months)[Number(day.slice(5, 7)) - 1],
     day: Number(day.slice(8, 10)),
   });

@@ -7,7 +7,7 @@ import type { Sql } from '../cache/types';
 import { i18n } from '../i18n/instance';
 import { readPosition } from '../sync/pull';
 import type { Account } from '../sync/types';
-import { createMutex, type Mutex } from '../util/mutex';
+import { mutexOf } from '../util/mutex';
 import { replaceMonth, findEntry, type LocalEntry } from './stored-entries';
 
 export interface LedgerList<Item> {
@@ -74,13 +74,9 @@ async function fetchIfStale<Item>(account: Account, list: LedgerList<Item>): Pro
   }
 }
 
-const mutexes = new WeakMap<Account, Record<string, Mutex>>();
-
 /** Calls for one list take turns, so that those who ask together share one request. */
 export function reconcileList<Item>(account: Account, list: LedgerList<Item>): Promise<void> {
-  const lists = mutexes.get(account) ?? {};
-  mutexes.set(account, lists);
-  return (lists[list.key] ??= createMutex())(() => fetchIfStale(account, list));
+  return mutexOf(account, list.key)(() => fetchIfStale(account, list));
 }
 
 /** A step of each sync. It keeps what Home shows, and what a new entry needs offline, whichever screens are opened. */

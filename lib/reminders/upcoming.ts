@@ -2,17 +2,12 @@
 import { ringsAt } from '@core/days';
 import { reminderFor } from '@core/reminder';
 import { findOccurrence, type LocalOccurrence } from '../cache/occurrences';
-import { upcomingRings } from '../cache/rings';
+import { upcomingRings, type Ring } from '../cache/rings';
 import type { LocalNotification } from '../device/ports/notifier';
 import type { Account } from '../sync/types';
 
 /** iOS holds 64 pending notifications and drops the rest. */
 export const MOST_PENDING = 60;
-
-export interface Reminder {
-  schedule: LocalOccurrence;
-  at: number;
-}
 
 /** What a reminder was set for. */
 export type ReminderTarget = Pick<LocalNotification, 'scheduleId' | 'date' | 'at'>;
@@ -21,7 +16,7 @@ function mutedSpaceIds({ state }: Account): string[] {
   return state.getState().household.spaces.flatMap(({ id, muted }) => (muted ? id : []));
 }
 
-export function upcomingReminders(account: Account, now: number, limit: number): Promise<Reminder[]> {
+export function upcomingReminders(account: Account, now: number, limit: number): Promise<Ring[]> {
   return upcomingRings(account.cache, now, limit, mutedSpaceIds(account));
 }
 

@@ -1,4 +1,5 @@
 // A rule of repetition in words. Its days are those of the zone that the series was made in.
+import { weekdayOf } from '@core/days';
 import { lunarOf } from '@core/lunar';
 import { choiceOf, type RepeatChoice } from '@core/repeat-choice';
 import type { ScheduleContent, ScheduleTimes } from '@core/schedule';
@@ -35,7 +36,7 @@ export function monthlyDayText({ monthlyOn, dayOfMonth }: RepeatChoice, day: str
 }
 
 function weekdaysText(weekdays: readonly number[], day: string): string {
-  if (weekdays.length <= 1) return weekdayName(weekdays[0] ?? new Date(day).getUTCDay());
+  if (weekdays.length <= 1) return weekdayName(weekdays[0] ?? weekdayOf(day));
   const place = (weekday: number): number => (weekday + 7 - conventions.getState().firstWeekday) % 7;
   const ordered = [...weekdays].sort((a, b) => place(a) - place(b));
   return listText(ordered.map((weekday) => weekdayNames('weekdaysShort')[weekday]!));

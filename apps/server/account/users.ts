@@ -2,21 +2,15 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '@core/account';
 import { ApiError } from '@core/api-error';
-import { failing } from '@core/problems';
+import { invalidField } from '@core/problems';
 import type { Identity } from '../auth/providers';
 import type { Db } from '../database/store';
 import type { Tables } from '../database/tables';
 import type { Write } from '../database/write';
 
 export function requireYearIn(field: string, year: number, first: number, last: number): void {
-  if (year >= first && year <= last) return;
-  const [problem, limit] = year < first ? (['too_small', first] as const) : (['too_large', last] as const);
-  throw new ApiError('invalid_input', {
-    field,
-    problem,
-    limit,
-    message: `${field} ${failing(problem, limit).message}`,
-  });
+  if (year < first) throw invalidField(field, 'too_small', first);
+  if (year > last) throw invalidField(field, 'too_large', last);
 }
 
 export async function createUser(

@@ -1,6 +1,7 @@
 // The account of someone whom a provider has vouched for, which is made the first time.
 import { birthdayDecides, needsGuardian, type ProfileInput } from '@core/account';
 import { ApiError } from '@core/api-error';
+import { yearOfDay } from '@core/days';
 import { LIMITS } from '@core/limits';
 import { createUser, requireYearIn, userIdOf } from '../account/users';
 import type { Write } from '../database/write';
@@ -16,7 +17,7 @@ export async function findOrCreateUser(
   if (!profile) throw new ApiError('profile_required');
 
   const { displayName, birthYear, birthdayPassed } = profile;
-  const thisYear = Number(write.at.slice(0, 4));
+  const thisYear = yearOfDay(write.at);
   requireYearIn('profile.birthYear', birthYear, LIMITS.firstYear, thisYear);
   if (birthdayDecides(birthYear, thisYear) && birthdayPassed === undefined) {
     const field = 'profile.birthdayPassed';

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Selectable } from 'kysely';
 import { ApiError } from '@core/api-error';
 import { firstChildYear, type ChildLink, type ChildLinkInput } from '@core/child';
+import { yearOfDay } from '@core/days';
 import { LIMITS } from '@core/limits';
 import { may } from '@core/roles';
 import { requireYearIn } from '../account/users';
@@ -69,7 +70,7 @@ export function linksOfGuardian(db: Db, guardianId: string): Promise<LinkRow[]> 
 }
 
 export function requireChildYear(birthYear: number, at: string): void {
-  const thisYear = Number(at.slice(0, 4));
+  const thisYear = yearOfDay(at);
   requireYearIn('birthYear', birthYear, firstChildYear(thisYear), thisYear);
 }
 

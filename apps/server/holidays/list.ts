@@ -2,6 +2,7 @@
 import { readFileSync } from 'node:fs';
 import * as gazette from '@hyunbinseo/holidays-kr/all';
 import { z } from 'zod';
+import { yearOfDay } from '@core/days';
 import { dayField } from '@core/fields';
 import type { HolidayList } from '@core/holidays';
 import { holidayOf } from './names';
@@ -27,7 +28,7 @@ export function loadHolidays(hostFile?: string): HolidayList {
     .filter((date) => byDate[date]!.length > 0)
     .sort();
   return {
-    years: [...new Set(dates.map((date) => Number(date.slice(0, 4))))],
+    years: [...new Set(dates.map((date) => yearOfDay(date)))],
     items: dates.map((date) => holidayOf(date, byDate[date]!)),
   };
 }

@@ -1,7 +1,7 @@
 // The ledger: categories, entries, recurring items and a month's totals, for their adult owner alone.
 import { z } from 'zod';
 import { ApiError } from '@core/api-error';
-import { HOUR_MS } from '@core/days';
+import { HOUR_MS, utcDay } from '@core/days';
 import { dayField, listOf, monthField, uuidField, tombstoneSchema } from '@core/fields';
 import {
   categoryInput,
@@ -37,8 +37,7 @@ const ZONE_HOURS = { west: -12, east: 14 };
 
 /** A device whose clock is wrong gets the nearest day that it is somewhere. */
 function todayOf(write: Write, query: z.infer<typeof datedQuery>): string {
-  const dayAt = (offsetHours: number): string =>
-    new Date(Date.parse(write.at) + offsetHours * HOUR_MS).toISOString().slice(0, 10);
+  const dayAt = (offsetHours: number): string => utcDay(Date.parse(write.at) + offsetHours * HOUR_MS);
   const [earliest, latest, claimed] = [dayAt(ZONE_HOURS.west), dayAt(ZONE_HOURS.east), query.today ?? dayAt(0)];
   return claimed < earliest ? earliest : claimed > latest ? latest : claimed;
 }
