@@ -144,7 +144,6 @@ test('R16: of ten daily reminders the soonest ring in order, and an open page ne
   await ringsAt(world, profile, 'Dose 0', seoul('15:00'));
   await ringsAt(world, profile, 'Dose 1', seoul('15:01'));
   for (let days = 1; days <= 7; days++) {
-    await profile.settled();
     await world.advanceTo(Date.parse(seoul('15:09', `2027-03-0${days + 1}`)) + 1000);
     await expect.poll(() => reminders(profile)).toHaveLength(days * 10);
   }

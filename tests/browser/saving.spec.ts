@@ -115,8 +115,7 @@ test('C34: an edit corrected after a lost answer holds, and nobody hears of a co
 test('C35: an open form follows a partner’s move, and asks before undoing their deletion', async ({ world }) => {
   const { mina, jun, space } = await world.family();
   const lunch = await jun.addSchedule({ title: 'Lunch', spaceId: space.id, start: seoul('12:00') });
-  const profile = await world.open(mina);
-  const { page } = profile;
+  const { page } = await world.open(mina);
   await startEditing(page, 'Lunch', { memo: 'Table by the window' });
   await jun.editSchedule(lunch, { start: seoul('14:00'), end: seoul('15:00') });
   await expect(page.getByLabel('Starts time')).toHaveValue('14:00');
@@ -132,7 +131,6 @@ test('C35: an open form follows a partner’s move, and asks before undoing thei
   );
   await jun.call('DELETE', `/schedules/${lunch.id}`);
   await synced;
-  await profile.settled();
   await world.advance(2000);
   await button(page, 'Save').click();
   await agree(page, 'Cancel');

@@ -12,7 +12,6 @@ export async function reminders(profile: Profile): Promise<string[]> {
 /** Stops the jump two seconds short, so a reminder that is set too early shows itself by its time. */
 export async function ringsAt(world: World, profile: Profile, title: string, instant: string): Promise<void> {
   const due = Date.parse(instant);
-  await profile.settled();
   const rung = async () =>
     (await profile.notifications()).filter((shown) => shown.title === title && shown.tag.startsWith('reminder'));
   const before = (await rung()).length;

@@ -51,14 +51,24 @@ export class World implements Backend {
     await this.server.close();
   }
 
-  /** Moves the server's clock and every profile's. Timers that fall due on the way fire once, at the end. */
-  async advance(ms: number): Promise<void> {
-    this.aheadMs += ms;
-    await Promise.all(this.profiles.map(({ context }) => context.clock.fastForward(ms)));
+  advance(ms: number): Promise<void> {
+    return this.jump(() => ms);
   }
 
   advanceTo(instant: string | number): Promise<void> {
-    return this.advance(new Date(instant).getTime() - this.now());
+    return this.jump(() => new Date(instant).getTime() - this.now());
+  }
+
+  /**
+   * Moves the server's clock and every profile's. Timers that fall due on the way fire once, at the end.
+   * Each app first ends the work that it has begun, as it would in real minutes. Otherwise, on a slow machine, a request
+   * would time out, or a reminder's time would pass before it was set.
+   */
+  private async jump(length: () => number): Promise<void> {
+    await Promise.all(this.profiles.map((profile) => profile.settled()));
+    const ms = length();
+    this.aheadMs += ms;
+    await Promise.all(this.profiles.map(({ context }) => context.clock.fastForward(ms)));
   }
 
   account(name: string, birthYear?: number): Promise<Account> {
