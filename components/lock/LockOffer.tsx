@@ -30,7 +30,7 @@ export function LockOffer(): ReactNode {
       <Txt variant="quiet">{t(lapsed ? 'lock.gap.noScreenLock' : 'lock.offer.body')}</Txt>
       <View style={styles.answers}>
         <Button small kind="quiet" label={t('lock.offer.decline')} onPress={() => void change({ offered: true })} />
-        <Button small label={t('lock.offer.accept')} onPress={() => void accept()} />
+        <Button small label={t(lapsed ? 'common.openSettings' : 'lock.offer.accept')} onPress={() => void accept()} />
       </View>
     </Card>
   );

@@ -77,7 +77,7 @@ test.each(['before leaving', 'while away'])(
     await signInAgain(mina);
     await stayAway(2 * MINUTE);
     expectOpen('App lock is off');
-    await tap('Turn on lock');
+    await tap('Open Settings');
     await see(/lock is off until this device has a screen lock/);
 
     if (when === 'while away') await app.leave();
