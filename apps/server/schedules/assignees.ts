@@ -1,4 +1,5 @@
 // Who a schedule is for: only people who can see it.
+import { sql } from 'kysely';
 import { invalidField } from '@core/problems';
 import type { Db } from '../database/store';
 import type { Write } from '../database/write';
@@ -26,16 +27,19 @@ export async function forgetMember(write: Write, spaceId: string, userId: string
   const { db } = write;
   await muteSpace(write, userId, spaceId, false);
   const naming = `%"${userId}"%`;
+  // Each `<>` is the condition of a partial index, which leaves out most of a history.
   const schedules = await db
     .selectFrom('schedules')
     .select(['id', 'assigneeIds'])
     .where('feedId', '=', spaceId)
+    .where('assigneeIds', '<>', sql.lit('[]'))
     .where('assigneeIds', 'like', naming)
     .execute();
   const exceptions = await db
     .selectFrom('schedule_exceptions')
     .selectAll()
     .where('feedId', '=', spaceId)
+    .where('changes', '<>', sql.lit('{}'))
     .where('changes', 'like', naming)
     .execute();
   const count = schedules.length + exceptions.length;

@@ -11,6 +11,7 @@ alter table schedules add column "lastDate" text;
 alter table schedules add column "cutAfter" text;
 alter table schedules add column "assigneeIds" text not null default '[]';
 create index series_by_feed on schedules ("feedId", "lastDate") where rule is not null;
+create index schedules_with_assignees on schedules ("feedId", "assigneeIds") where "assigneeIds" <> '[]';
 
 create table schedule_exceptions (
   "scheduleId" text not null references schedules on delete cascade,
@@ -29,6 +30,7 @@ create table schedule_exceptions (
 );
 create index exceptions_by_feed on schedule_exceptions ("feedId", rev);
 create index exceptions_by_change on schedule_exceptions ("feedId", "changedAt");
+create index exceptions_with_changes on schedule_exceptions ("feedId") where changes <> '{}';
 create index exceptions_by_ticker on schedule_exceptions ("doneBy") where "doneBy" is not null;
 create index exceptions_by_editor on schedule_exceptions ("updatedBy") where "updatedBy" is not null;
 
