@@ -14,7 +14,7 @@ const LIB_FLOORS = [
   ['runtime'],
   ['notifications'],
   ['calendar', 'inbox', 'phone-calendar', 'reminders', 'search'],
-  ['auth', 'holidays', 'ledger', 'lock', 'schedule'],
+  ['auth', 'holidays', 'ledger', 'lock', 'news', 'schedule'],
   ['sync'],
   ['cache', 'i18n', 'push', 'session'],
   ['api'],

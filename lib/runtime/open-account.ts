@@ -4,6 +4,7 @@ import type { LiveHello } from '@core/sync';
 import { freshId } from '../device/ids';
 import { keepHolidays } from '../holidays/kept';
 import { reconcileLedger } from '../ledger/lists';
+import { reconcileKeptNews } from '../news/kept';
 import { createCalendarSync, type CalendarSync } from '../phone-calendar/calendar-sync';
 import { socketGateway } from '../push/socket-gateway';
 import { buildAccount, type AccountParts } from '../sync/account';
@@ -32,6 +33,7 @@ export async function openAccount(
   const calendarSync = createCalendarSync(account);
   account.afterFetch(notifications.afterFetch);
   account.afterFetch(calendarSync.run);
+  account.afterFetch(reconcileKeptNews);
 
   function watch(): () => void {
     const platform = Platform.OS as LiveHello['platform'];

@@ -23,7 +23,8 @@ export const householdSchema = z.object({
 export type Household = z.infer<typeof householdSchema>;
 export type HouseholdSpace = Household['spaces'][number];
 
-export const TOPICS = ['household', 'inbox', 'news', 'ledger'] as const;
+/** `retraction` changes along with `news` when a post or comment is edited or deleted. */
+export const TOPICS = ['household', 'inbox', 'news', 'retraction', 'ledger'] as const;
 export type Topic = (typeof TOPICS)[number];
 
 /** `GET /schedules?since=`. */

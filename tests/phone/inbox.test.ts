@@ -63,6 +63,32 @@ test('C26: a deleted post’s words leave the tray and the kept Inbox, though th
   await eventually(() => expect(held()).toEqual([['other'], ['other']]));
 });
 
+test('C26: deleted or edited words leave the news that was opened earlier, and the rest still opens offline', async () => {
+  const { mina, jun, space } = await makeFamily();
+  const post = await mina.call('POST', '/posts', { spaceId: space.id, body: 'Marked post' });
+  const comment = await mina.call('POST', '/comments', { postId: post.id, body: 'Marked comment' });
+  const other = await mina.call('POST', '/posts', { spaceId: space.id, body: 'Marked draft' });
+  const link = `/space/${space.id}?tab=news`;
+  await app.launch({ as: jun, link });
+  await tap(/Marked post/);
+  await see('Marked comment');
+  await app.kill();
+  const heldAfterSync = () => app.runBackgroundTask().then(() => markersIn(everyCachedRow()));
+
+  await mina.call('POST', '/posts', { spaceId: space.id, body: 'Picnic' });
+  expect(await heldAfterSync()).toEqual(['comment', 'draft', 'post']);
+  await mina.call('DELETE', `/comments/${comment.id}`);
+  expect(await heldAfterSync()).toEqual(['draft', 'post']);
+  await mina.call('PATCH', `/posts/${other.id}`, { body: 'Marked final' });
+  expect(await heldAfterSync()).toEqual(['final', 'post']);
+  await mina.call('DELETE', `/posts/${post.id}`);
+  expect(await heldAfterSync()).toEqual(['final']);
+
+  network.goOffline();
+  await app.launch({ link });
+  await see('Marked final');
+});
+
 test('a run of additions is one notification, and opens offline though the Inbox was never opened', async () => {
   const { mina, jun, space } = await makeFamily();
   await app.launch({ as: jun });

@@ -7,7 +7,7 @@ import type { Db } from '../database/store';
 import { isReplay, type Write } from '../database/write';
 import { idInUse } from '../http/input';
 import { requote, unquote } from '../inbox/quotes';
-import { addNewsToInboxes } from './inbox-items';
+import { addNewsToInboxes, retractNews } from './inbox-items';
 import { requirePost } from './rows';
 
 function findComment(db: Db, id: string): Promise<Comment | undefined> {
@@ -35,7 +35,7 @@ export async function addComment(
     if (sent.authorId !== authorId || sent.postId !== postId) throw idInUse();
     await db.updateTable('comments').set({ body }).where('id', '=', id).execute();
     await requote(write, id, body);
-    await addNewsToInboxes(write, post);
+    await retractNews(write, post);
     return { ...sent, body };
   }
   // A late retry must not bring back a comment that has since been deleted.
@@ -66,5 +66,5 @@ export async function deleteComment(write: Write, userId: string, id: string): P
   await unquote(write, [id]);
   await write.db.deleteFrom('comments').where('id', '=', id).execute();
   await countComment(write.db, post.id, -1);
-  await addNewsToInboxes(write, post);
+  await retractNews(write, post);
 }

@@ -17,15 +17,21 @@ interface Telling {
   to?: readonly (string | null)[];
 }
 
-/** Makes every member's devices read the news again and, given a `telling`, writes to Inboxes. */
+/** Makes every member's devices read the news again, and replace what they have kept of it. */
+export async function retractNews(write: Write, { spaceId }: Pick<Post, 'spaceId'>): Promise<void> {
+  const memberIds = await memberIdsOf(write.db, spaceId);
+  write.stamp('news', memberIds);
+  write.stamp('retraction', memberIds);
+}
+
+/** Writes to Inboxes, and makes every member's devices read the news again. */
 export async function addNewsToInboxes(
   write: Write,
   post: Pick<Post, 'id' | 'spaceId'>,
-  telling?: Telling,
+  telling: Telling,
 ): Promise<void> {
   const memberIds = await memberIdsOf(write.db, post.spaceId);
   write.stamp('news', memberIds);
-  if (!telling) return;
   const { text, to = memberIds, ...item } = telling;
   await addToInboxes(
     write,

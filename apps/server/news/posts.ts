@@ -6,7 +6,7 @@ import type { Write } from '../database/write';
 import { idInUse } from '../http/input';
 import { requote, unquote } from '../inbox/quotes';
 import { requireRole } from '../spaces/access';
-import { addNewsToInboxes } from './inbox-items';
+import { addNewsToInboxes, retractNews } from './inbox-items';
 import { requirePost } from './rows';
 
 export async function editPost(write: Write, userId: string, id: string, body: string): Promise<Post> {
@@ -16,7 +16,7 @@ export async function editPost(write: Write, userId: string, id: string, body: s
   const edit = { body, editedAt: write.at };
   await write.db.updateTable('posts').set(edit).where('id', '=', id).execute();
   await requote(write, id, body);
-  await addNewsToInboxes(write, post);
+  await retractNews(write, post);
   return { ...post, ...edit };
 }
 
@@ -50,5 +50,6 @@ export async function deletePost(write: Write, userId: string, id: string): Prom
   await unquote(write, write.db.selectFrom('comments').select('id').where('postId', '=', id));
   await write.db.deleteFrom('comments').where('postId', '=', id).execute();
   await write.db.updateTable('posts').set({ body: '', commentCount: 0, deleted: 1 }).where('id', '=', id).execute();
+  await retractNews(write, post);
   await addNewsToInboxes(write, post, { event: 'post_deleted', actorId: userId, text: '', to: [post.authorId] });
 }

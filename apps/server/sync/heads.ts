@@ -22,7 +22,7 @@ const selectHeads = prepared((db, { userId }: { userId: string }) =>
   db
     .selectFrom('users')
     .leftJoin(seenSpaces(db, userId).select(['slot', 'spaceId', 'spaces.rev']).as('seen'), (join) => join.onTrue())
-    .select(['users.rev', 'householdStamp', 'inboxStamp', 'newsStamp', 'ledgerStamp'])
+    .select(['users.rev', 'householdStamp', 'inboxStamp', 'newsStamp', 'retractionStamp', 'ledgerStamp'])
     .select(['seen.slot', 'seen.spaceId', 'seen.rev as spaceRev'])
     .select((eb) => [
       eb.selectFrom('history').select('era').as('era'),
@@ -58,6 +58,7 @@ export async function readHeads(db: Db, userId: string): Promise<Heads> {
       household: era + own.householdStamp,
       inbox: era + own.inboxStamp,
       news: era + own.newsStamp,
+      retraction: era + own.retractionStamp,
       ledger: era + own.ledgerStamp,
     },
     unread: own.unreadSeq !== null,

@@ -6,6 +6,7 @@ import * as inbox from './004-inbox';
 import * as repeats from './005-repeats';
 import * as ledger from './006-ledger';
 import * as limits from './007-limits';
+import * as retractions from './008-retractions';
 
 export const MIGRATIONS = {
   '001-first': first,
@@ -15,4 +16,5 @@ export const MIGRATIONS = {
   '005-repeats': repeats,
   '006-ledger': ledger,
   '007-limits': limits,
+  '008-retractions': retractions,
 };
