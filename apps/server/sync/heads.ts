@@ -58,7 +58,8 @@ export async function readHeads(db: Db, userId: string): Promise<Heads> {
       household: era + own.householdStamp,
       inbox: era + own.inboxStamp,
       news: era + own.newsStamp,
-      retraction: era + own.retractionStamp,
+      // It needs no era: a device drops all that it has kept when the era changes.
+      retraction: own.retractionStamp,
       ledger: era + own.ledgerStamp,
     },
     unread: own.unreadSeq !== null,
