@@ -37,7 +37,7 @@ function Chip({ label, colour, chosen, ...rest }: ChipProps): ReactNode {
     <Tappable role="radio" aria-checked={chosen} aria-label={label} style={styles.target} {...rest}>
       <View style={[styles.chip, themed]}>
         {colour && <ColourDot colour={chosen ? chip : colour} />}
-        <Txt variant="control" tone={chosen ? 'onFill' : 'quiet'} numberOfLines={2} style={styles.label}>
+        <Txt variant="control" tone={chosen ? 'onFill' : 'quiet'} numberOfLines={3} style={styles.label}>
           {label}
         </Txt>
       </View>
