@@ -11,7 +11,7 @@ test('the clock, the order of day and month and the first weekday follow the lan
   ] as const) {
     const { page } = await world.open(mina, { locale });
     await expect(heading(page, date)).toBeVisible();
-    await expect(page.getByText(time, { exact: true })).toBeVisible();
+    await expect(page.getByRole('region').getByText(time, { exact: true })).toBeVisible();
     await openTab(page, tab);
     await expect(page.getByRole('radio', { name: /\d/ }).first()).toHaveAccessibleName(firstDay);
     if (locale === 'ko-KR') await expect(page.getByRole('radio', { name: /^3월 1일.*삼일절/ })).toBeVisible();

@@ -1,6 +1,6 @@
 // The app lock in Chromium, with real WebAuthn calls answered by its virtual authenticator.
 import { addressesOfRoutes } from '../route-tree';
-import { expect, expectAccessible, test } from './harness';
+import { expect, expectAccessible, row, test } from './harness';
 import { deviceWithLock, LockDevice, SECRET } from './lock-device';
 
 const [SECOND, MINUTE] = [1000, 60_000];
@@ -9,7 +9,7 @@ test('check 11, L2, L3, L5, L7, L9, L10, L14: away and back, failing and passing
   const { device, page } = await deviceWithLock(world);
 
   await device.stayAway(30 * SECOND, async () => expect(await device.exposed()).toEqual([]));
-  await expect(page.getByText(SECRET)).toBeVisible();
+  await expect(row(page, SECRET)).toBeVisible();
   await device.expectPrompts(1);
 
   await device.heldBy('stranger');
@@ -29,10 +29,10 @@ test('check 11, L2, L3, L5, L7, L9, L10, L14: away and back, failing and passing
   await device.expectLocked();
 
   await device.unlock();
-  await expect(page.getByText(SECRET)).toBeVisible();
+  await expect(row(page, SECRET)).toBeVisible();
   await device.stayAway(60 * SECOND);
   await device.expectPrompts(3);
-  await expect(page.getByText(SECRET)).toBeVisible();
+  await expect(row(page, SECRET)).toBeVisible();
 });
 
 test('L1, L4, L8: nothing mounts at launch, and a prompt that never ends is replaced', async ({ world }) => {
@@ -52,7 +52,7 @@ test('L1, L4, L8: nothing mounts at launch, and a prompt that never ends is repl
 
   await world.advance(5 * SECOND);
   await device.unlock();
-  await expect(page.getByText(SECRET)).toBeVisible();
+  await expect(row(page, SECRET)).toBeVisible();
   expect((await device.watched()).mounted).toBe(true);
 });
 
@@ -90,7 +90,7 @@ test('L15, L16: a corrupt or missing preference locks, and a passed check opens'
     await expect(page.getByText(/did not confirm/)).toBeVisible();
     await device.expectLocked();
     await device.unlock();
-    await expect(page.getByText(SECRET)).toBeVisible();
+    await expect(row(page, SECRET)).toBeVisible();
   }
 });
 
@@ -111,7 +111,7 @@ test('L17: a fresh sign-in to an account with the lock on is checked before any 
   await device.expectLocked();
   expect((await device.watched()).mounted).toBe(false);
   await device.unlock();
-  await expect(device.page.getByText(SECRET)).toBeVisible();
+  await expect(row(device.page, SECRET)).toBeVisible();
 });
 
 test('L18, L19, L20, L21, L23, L31: a draft and its confirmation are out of reach, then as they were', async ({
@@ -187,7 +187,7 @@ test('L22, L24: a reminder shows only a time, and opens its schedule after the u
   const { mina, device, page } = await deviceWithLock(world);
   const start = new Date('2027-03-02T10:05:00+09:00').toISOString();
   const { id } = await mina.addSchedule({ title: 'Pills', start, reminderMin: 0 });
-  await expect(page.getByText('Pills')).toBeVisible();
+  await expect(row(page, 'Pills')).toBeVisible();
   await device.lockByAbsence();
   await world.advance(4 * MINUTE);
   await expect
@@ -275,7 +275,7 @@ test('L27, L37: a lost credential stays locked; signing in again makes a new one
   await device.press('Add schedule');
   await page.getByLabel('Title', { exact: true }).fill('Written offline');
   await device.press('Save');
-  await expect(page.getByText('Not sent yet')).toBeVisible();
+  await expect(row(page, 'Written offline')).toContainText('Not sent yet');
 
   await device.loseCredential();
   await device.stayAway(2 * MINUTE);
@@ -293,5 +293,5 @@ test('L27, L37: a lost credential stays locked; signing in again makes a new one
   await signIn(device);
   await expect(page.getByText(/did not confirm/)).toBeVisible();
   await device.unlock();
-  await expect(page.getByText('Written offline')).toBeVisible();
+  await expect(row(page, 'Written offline')).toBeVisible();
 });
