@@ -1,20 +1,17 @@
 // Sends a person to Sign-in or into the app, by whether the device holds a session.
-import Stack from 'expo-router/js-stack';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorNote, LoadingNote } from '@/components/ui';
 import { useSession, useRuntime } from '@/contexts/RuntimeContext';
 import { onWake } from '@/lib/device/wake';
 import { followDeviceLanguage } from '@/lib/i18n/instance';
-import { withScreenBoundary } from './ScreenBoundary';
+import { PlainStack } from './PlainStack';
 import { StartupPage } from './StartupPage';
-import { useCardOptions } from './useCardOptions';
 
 export function RootNavigator(): ReactNode {
   const { restore } = useRuntime().session;
   const { t } = useTranslation();
   const session = useSession();
-  const card = useCardOptions();
   useEffect(() => onWake(() => void followDeviceLanguage()), []);
 
   if (session.status === 'loading' || session.status === 'unreadable') {
@@ -25,16 +22,13 @@ export function RootNavigator(): ReactNode {
     );
   }
   return (
-    <Stack
-      screenLayout={withScreenBoundary}
-      screenOptions={{ ...card.page, animation: 'none', title: t('common.appName') }}
-    >
-      <Stack.Protected guard={session.status === 'signedIn'}>
-        <Stack.Screen name="(signed-in)" />
-      </Stack.Protected>
-      <Stack.Protected guard={session.status === 'signedOut'}>
-        <Stack.Screen name="sign-in" />
-      </Stack.Protected>
-    </Stack>
+    <PlainStack screenOptions={{ title: t('common.appName') }}>
+      <PlainStack.Protected guard={session.status === 'signedIn'}>
+        <PlainStack.Screen name="(signed-in)" />
+      </PlainStack.Protected>
+      <PlainStack.Protected guard={session.status === 'signedOut'}>
+        <PlainStack.Screen name="sign-in" />
+      </PlainStack.Protected>
+    </PlainStack>
   );
 }
