@@ -1,6 +1,6 @@
 // Home's card with this month's net. A child has no ledger, and sees nothing.
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { monthOfDay } from '@core/days';
@@ -45,14 +45,14 @@ function NetOfThisMonth(): ReactNode {
   );
 }
 
-export function LedgerNetCard(): ReactNode {
+export const LedgerNetCard = memo(function LedgerNetCard(): ReactNode {
   if (useIsChild()) return null;
   return (
     <SectionBoundary>
       <NetOfThisMonth />
     </SectionBoundary>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: { borderRadius: CORNER.lg },

@@ -1,8 +1,13 @@
 // The query for the schedules of some days, shared by the screens and by what reads ahead of them.
-import { replaceEqualDeep, type QueryKey } from '@tanstack/react-query';
+import { replaceEqualDeep, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import type { Tombstone } from '@core/fields';
+import { soleOccurrence } from '@core/occurrences';
+import type { Schedule } from '@core/schedule';
 import { occurrencesNear } from '../cache/occurrences';
 import type { Account } from '../sync/types';
-import { placeOnDays, type PlacedSchedule } from './placed';
+import { inDayOrder, placeOnDays, type PlacedSchedule } from './placed';
+
+const DAYS = ['schedules', 'days'];
 
 interface DaysQuery {
   queryKey: QueryKey;
@@ -18,10 +23,23 @@ export function daysQuery(
   zone: number = new Date().getTimezoneOffset(),
 ): DaysQuery {
   return {
-    queryKey: ['schedules', 'days', from, to, zone],
+    queryKey: [...DAYS, from, to, zone],
     queryFn: async () => placeOnDays(await occurrencesNear(cache, from, to), from, to),
     structuralSharing: keepUnchanged,
   };
+}
+
+/** Puts a saved or deleted one-off into the days that have been read. A series needs its exceptions, and waits for the cache. */
+export function showInDays(queries: QueryClient, saved: Schedule | Tombstone): void {
+  if (!saved.deleted && saved.repeat) return;
+  for (const [queryKey, placed] of queries.getQueriesData<PlacedSchedule[]>({ queryKey: DAYS })) {
+    if (!placed) continue;
+    const [from, to] = queryKey.slice(DAYS.length) as [string, string];
+    const before = placed.find(({ schedule }) => schedule.id === saved.id)?.schedule;
+    const after = saved.deleted ? [] : placeOnDays([{ ...before, ...soleOccurrence(saved) }], from, to);
+    const others = placed.filter(({ schedule }) => schedule.id !== saved.id);
+    if (before || after.length > 0) queries.setQueryData(queryKey, [...others, ...after].sort(inDayOrder));
+  }
 }
 
 /** Keeps the objects of unchanged schedules even where they have moved in the list, so that only changed rows redraw. */

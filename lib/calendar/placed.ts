@@ -12,16 +12,20 @@ function compareText(a: string, b: string): number {
   return a < b ? -1 : Number(a > b);
 }
 
-/** Those that touch the days from `from` to `to`: all-day ones first, then by start. */
+/** All-day ones first, then by start. */
+export function inDayOrder({ schedule: a }: PlacedSchedule, { schedule: b }: PlacedSchedule): number {
+  return (
+    Number(b.allDay) - Number(a.allDay) ||
+    compareText(a.start, b.start) ||
+    compareText(a.title, b.title) ||
+    compareText(a.key, b.key)
+  );
+}
+
+/** Those that touch the days from `from` to `to`, in order. */
 export function placeOnDays(schedules: readonly LocalOccurrence[], from: string, to: string): PlacedSchedule[] {
   const placed = schedules.map((schedule) => ({ schedule, ...daysTouched(schedule) }));
-  return placedOn(placed, from, to).sort(
-    (a, b) =>
-      Number(b.schedule.allDay) - Number(a.schedule.allDay) ||
-      compareText(a.schedule.start, b.schedule.start) ||
-      compareText(a.schedule.title, b.schedule.title) ||
-      compareText(a.schedule.key, b.schedule.key),
-  );
+  return placedOn(placed, from, to).sort(inDayOrder);
 }
 
 /** Those that touch a day, or any from that day to `to`. */

@@ -12,7 +12,7 @@ import { coalesced } from '../util/mutex';
 import { withTimeout } from '../util/timeout';
 import { pullChanges, readPosition } from './pull';
 import { sendOutbox, type OutboxSenders } from './send';
-import type { Account, AccountState, Subject, SyncStep } from './types';
+import type { Account, AccountState, ChangeListener, SyncStep } from './types';
 
 /** How long a confirmed write waits to be shown before its form closes anyway. */
 const REFRESH_TIMEOUT_MS = 3000;
@@ -37,7 +37,7 @@ export async function buildAccount({ user, cache, call, senders, onSignedOut }: 
     offline: false,
     failure: null,
   }));
-  const listeners = new Set<(subject: Subject) => void>();
+  const listeners = new Set<ChangeListener>();
   const steps = new Set<SyncStep>();
   const pull = coalesced(() => pullChanges(account));
 
@@ -89,6 +89,7 @@ export async function buildAccount({ user, cache, call, senders, onSignedOut }: 
       return () => steps.delete(step);
     },
     invalidate: (...subjects) => subjects.forEach((subject) => listeners.forEach((listener) => listener(subject))),
+    publish: (subject, saved) => listeners.forEach((listener) => listener(subject, saved)),
     onChange(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

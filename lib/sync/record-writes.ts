@@ -138,8 +138,11 @@ export function recordWrites<Stored extends Outgoing<Content> & { deleted: false
           account.exclusive(id, async () => {
             const queued = await findUnsent(account.cache, id);
             const answer = await write.send(token, unconfirmed);
-            await keepAnswer(account, answer, queued);
-            account.invalidate(kind.subject, 'outbox');
+            const keeping = keepAnswer(account, answer, queued);
+            if (queued) await keeping.then(() => account.invalidate('outbox'));
+            // Nobody waits for the cache: later reads queue behind this write, and a sync makes up for its failure.
+            else keeping.catch(account.sync);
+            account.publish(kind.subject, answer);
             return answer;
           }),
       }),

@@ -30,6 +30,8 @@ export interface OutboxSender {
   send(account: Account, item: Unsent<never>): Promise<void>;
 }
 
+export type ChangeListener = (subject: Subject, saved?: unknown) => void;
+
 export type SyncStep = (account: Account) => Promise<void>;
 
 export interface Account extends Api, Fence {
@@ -41,5 +43,7 @@ export interface Account extends Api, Fence {
   /** Adds a step to each sync, run once the changes are stored. If it throws, the sync has failed and is tried again. */
   afterFetch(step: SyncStep): () => void;
   invalidate(...subjects: Subject[]): void;
-  onChange(listener: (subject: Subject) => void): () => void;
+  /** Invalidates, and hands on the server's version of the record that was written, to be shown before it is read back. */
+  publish(subject: Subject, saved: unknown): void;
+  onChange(listener: ChangeListener): () => void;
 }

@@ -1,5 +1,20 @@
-// What a phone adds to saving: touches that land on a spot, and links from other apps.
-import { app, clock, control, fill, fireEvent, linking, makeFamily, screen, see, settle } from './harness';
+// What a phone adds to saving: touches that land on a spot, links from other apps, and a disk that fills.
+import {
+  app,
+  clock,
+  control,
+  fill,
+  fireEvent,
+  linking,
+  makeFamily,
+  network,
+  screen,
+  see,
+  seeNo,
+  settle,
+  sqlite,
+  tap,
+} from './harness';
 
 test('C37: a second touch on the same spot makes no second invite, and a later one does', async () => {
   const { mina, space } = await makeFamily();
@@ -23,4 +38,34 @@ test('C38: a half-typed comment outlives a link to another post', async () => {
   await see('New school term');
   await app.back();
   expect(screen.getByDisplayValue('What time shall')).toBeTruthy();
+});
+
+test('a half-filled form outlives a link that leads nowhere', async () => {
+  const { mina } = await makeFamily();
+  await app.launch({ as: mina, link: '/schedule/new' });
+  await fill('Title', 'Swimming');
+  linking.open('/no/such/screen');
+  await see(/That link leads nowhere/);
+  expect(screen.queryByDisplayValue('Swimming')).toBeNull();
+  await tap('Back');
+  expect(screen.getByDisplayValue('Swimming')).toBeTruthy();
+});
+
+test('a save that the server took counts as saved though the cache fails, and a later sync stores it', async () => {
+  const { mina } = await makeFamily();
+  await app.launch({ as: mina });
+  await tap('Add schedule');
+  await tap('Our family');
+  await fill('Title', 'Swimming');
+  sqlite.failing = /^REPLACE INTO schedules/;
+  await tap('Save');
+  await seeNo('New schedule');
+  await control('Retry');
+
+  sqlite.failing = null;
+  await tap('Retry');
+  await app.kill();
+  network.goOffline();
+  await app.launch();
+  await control(/^Swimming,.*Our family/);
 });

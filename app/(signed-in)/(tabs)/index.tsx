@@ -1,16 +1,15 @@
 // Home: today's personal and shared schedules in one timeline, and a look at tomorrow.
-import { router } from 'expo-router';
-import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { shiftDay } from '@core/days';
+import { SettingsButton } from '@/components/home/SettingsButton';
 import { SpaceOffer } from '@/components/home/SpaceOffer';
 import { LedgerNetCard } from '@/components/ledger/LedgerNetCard';
 import { LockOffer } from '@/components/lock/LockOffer';
 import { NotifyBanner } from '@/components/reminders/NotifyBanner';
 import { DayCard } from '@/components/schedule/DayCard';
-import { IconButton, TabPage, useTextRoom } from '@/components/ui';
+import { TabPage, useTextRoom } from '@/components/ui';
 import { GAP, SIZE, TYPE_SCALE } from '@/constants';
 import { useDays } from '@/hooks/useDays';
 import { useLocalDay, useMinute } from '@/hooks/useNow';
@@ -38,14 +37,7 @@ export default function HomeRoute(): ReactNode {
     <TabPage
       title={dayText(today, width >= Math.max(needed, SIZE.narrow) ? 'long' : 'short')}
       line={homeLine(useMinute(), source.whole ? todays : undefined)}
-      actions={
-        <IconButton
-          raised
-          icon={Settings}
-          label={t('calendar.home.settings')}
-          onPress={() => router.push('/settings')}
-        />
-      }
+      actions={<SettingsButton />}
     >
       <NotifyBanner />
       <LedgerNetCard />
