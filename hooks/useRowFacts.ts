@@ -7,7 +7,7 @@ import { useAccount } from '@/contexts/AccountContext';
 import { usePalette } from '@/contexts/ThemeContext';
 import type { PlacedSchedule } from '@/lib/calendar/placed';
 import { timesOnDay, type TimesOnDay } from '@/lib/calendar/wording';
-import { reminderPhrase } from '@/lib/schedule/wording';
+import { reminderPhrase, unsentText } from '@/lib/schedule/wording';
 import { useSpace } from './useHousehold';
 import { spaceLook, type SpaceLook } from './useSpaceLook';
 
@@ -18,8 +18,6 @@ export interface RowFacts {
   names: string[];
   /** The reminder that rings for this person. */
   reminder: ReminderMinutes | null;
-  /** Set while the server has not taken it. */
-  status: string | undefined;
   /** All of it, for a screen reader. */
   spoken: string;
 }
@@ -32,14 +30,13 @@ export function useRowFacts(placed: PlacedSchedule, day: string, t: TFunction): 
   const times = timesOnDay(placed, day);
   const named = space?.members.filter(({ userId }) => assigneeIds.includes(userId)) ?? [];
   const names = named.map(({ displayName }) => givenNameOf(displayName));
-  const status = unsent && t(unsent.refusal ? 'schedule.refused' : 'schedule.unsent');
   const parts = [
     title,
     times.range,
     look.label,
     ...names,
     reminder !== null && reminderPhrase(reminder, allDay),
-    status,
+    unsentText(unsent),
   ];
-  return { times, look, names, reminder, status, spoken: parts.filter(Boolean).join(', ') };
+  return { times, look, names, reminder, spoken: parts.filter(Boolean).join(', ') };
 }

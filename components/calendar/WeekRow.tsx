@@ -11,6 +11,7 @@ import { useRowFacts } from '@/hooks/useRowFacts';
 import type { PlacedSchedule } from '@/lib/calendar/placed';
 import { occurrenceRoute } from '@/lib/schedule/route';
 import { NameTags } from './NameTags';
+import { UnsentCaption } from './UnsentCaption';
 
 /** A range that needs two lines breaks after its dash. */
 const SPACE_IN_A_TIME = /(?<!–) /g;
@@ -18,7 +19,7 @@ const SPACE_IN_A_TIME = /(?<!–) /g;
 export const WeekRow = memo(function WeekRow({ placed, day }: { placed: PlacedSchedule; day: string }): ReactNode {
   const { t } = useTranslation();
   const { title, done, unsent } = placed.schedule;
-  const { times, look, names, status, spoken } = useRowFacts(placed, day, t);
+  const { times, look, names, spoken } = useRowFacts(placed, day, t);
   const { scale, narrow, cramped } = useTextRoom();
   const width = scale * (useConventions().hour12 ? SIZE.range12 : SIZE.range24);
   const time = (
@@ -56,11 +57,7 @@ export const WeekRow = memo(function WeekRow({ placed, day }: { placed: PlacedSc
             <NameTags names={names} most={2} />
           </View>
         )}
-        {status && (
-          <Txt variant="caption" tone={unsent?.refusal ? 'danger' : 'quiet'}>
-            {status}
-          </Txt>
-        )}
+        {unsent && <UnsentCaption unsent={unsent} />}
       </View>
     </Tappable>
   );

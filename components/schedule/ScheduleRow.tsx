@@ -5,6 +5,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { NameTags } from '@/components/calendar/NameTags';
+import { UnsentCaption } from '@/components/calendar/UnsentCaption';
 import { ColourTag, Glyph, Tappable, TickBox, Txt, useTextRoom } from '@/components/ui';
 import { CORNER, GAP, SIZE } from '@/constants';
 import { useConventions } from '@/hooks/useConventions';
@@ -40,7 +41,7 @@ function Line({ placed, day }: { placed: PlacedSchedule; day: string }): ReactNo
   const { title, allDay, unsent } = schedule;
   // A birthday's rule is worth a line. A routine's would add one to nearly every row of a busy day.
   const rule = allDay && ruleText(schedule);
-  const { times, look, names, reminder, status, spoken } = useRowFacts(placed, day, t);
+  const { times, look, names, reminder, spoken } = useRowFacts(placed, day, t);
   const { done, disabled, setDone } = useTick(schedule);
   const { cramped } = useTextRoom();
 
@@ -64,11 +65,7 @@ function Line({ placed, day }: { placed: PlacedSchedule; day: string }): ReactNo
                 <Txt variant="caption">{reminderLabel(reminder, allDay)}</Txt>
               </View>
             )}
-            {status && (
-              <Txt variant="caption" tone={unsent?.refusal ? 'danger' : 'quiet'}>
-                {status}
-              </Txt>
-            )}
+            {unsent && <UnsentCaption unsent={unsent} />}
           </View>
         </View>
       </Tappable>

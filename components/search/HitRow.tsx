@@ -9,6 +9,7 @@ import { useSpaceLook } from '@/hooks/useSpaceLook';
 import { spanText } from '@/lib/i18n/format';
 import { ruleText } from '@/lib/schedule/repeat-wording';
 import { occurrenceRoute } from '@/lib/schedule/route';
+import { unsentText } from '@/lib/schedule/wording';
 import type { Hit } from '@/lib/search/results';
 
 export const HitRow = memo(function HitRow({ occurrence, excerpt }: Hit): ReactNode {
@@ -17,11 +18,7 @@ export const HitRow = memo(function HitRow({ occurrence, excerpt }: Hit): ReactN
   const look = useSpaceLook()(spaceId);
   const lines = useTextRoom().cramped ? 4 : 2;
   const when = spanText(occurrence);
-  const notes = [
-    ruleText(occurrence),
-    done && t('search.done'),
-    unsent && t(unsent.refusal ? 'schedule.refused' : 'schedule.unsent'),
-  ].filter(Boolean);
+  const notes = [ruleText(occurrence), done && t('search.done'), unsentText(unsent)].filter(Boolean);
   const open = (): void => {
     Keyboard.dismiss();
     router.navigate(occurrenceRoute(occurrence));

@@ -1,5 +1,6 @@
 // Small phrases about schedules, in the app's language.
 import type { ReminderMinutes } from '@core/schedule';
+import type { LocalSchedule } from '../cache/schedules';
 import { i18n } from '../i18n/instance';
 
 /** Mina, Jun and Sora. */
@@ -22,4 +23,9 @@ export function reminderLabel(minutes: ReminderMinutes | null, allDay = false): 
 export function reminderPhrase(minutes: ReminderMinutes | null, allDay = false): string {
   const label = reminderLabel(minutes, allDay);
   return minutes && !allDay ? i18n.t('schedule.before', { time: label }) : label;
+}
+
+/** Not sent yet, or that it was refused; nothing once the server has taken it. */
+export function unsentText(unsent: LocalSchedule['unsent']): string | undefined {
+  return unsent && i18n.t(unsent.refusal ? 'schedule.refused' : 'schedule.unsent');
 }
