@@ -11,7 +11,8 @@ function flatten(tree: object, prefix = ''): [string, string][] {
 const placeholders = (tree: object) =>
   Object.fromEntries(flatten(tree).map(([key, text]) => [key, [...new Set(text.match(/{{.+?}}/g))].sort()]));
 
-const keysWhere = (tree: object, pattern: RegExp) => flatten(tree).flatMap(([key, text]) => (pattern.test(text) ? key : []));
+const keysWhere = (tree: object, pattern: RegExp) =>
+  flatten(tree).flatMap(([key, text]) => (pattern.test(text) ? key : []));
 
 test('both languages have the same keys and placeholders', () => {
   expect(placeholders(ko)).toEqual(placeholders(en));
