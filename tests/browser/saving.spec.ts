@@ -161,6 +161,8 @@ test('a queued item that hangs holds up no other save', async ({ world }) => {
   await expect(page.getByText('Nothing planned today')).toBeVisible();
   const answer = await holdAnswer(page, /^PUT \/schedules/);
   await addSchedule(page, { title: 'Dentist' });
+  // The queue is sent in the background, and the answer that is held must be its own.
+  await expect.poll(() => mina.schedules()).toHaveLength(1);
   await addSchedule(page, { title: 'Picnic', whose: 'Our family' });
   await expect(row(page, 'Dentist')).toContainText('Not sent yet');
   expect(await jun.schedules()).toMatchObject([{ title: 'Picnic' }]);
